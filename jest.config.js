@@ -1,0 +1,45 @@
+// Packages that ship only ES modules or untranspiled React Native code.
+const TRANSPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "@reduxjs",
+  "react-redux",
+  "immer",
+  "@noble",
+  "d3-",
+  "marked",
+  "standard-navigation",
+];
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSPILED.join("|")})`];
+
+const nativeProject = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/native/**/*.test.js"],
+  setupFiles: ["<rootDir>/tests/native/support/nativeModules.js"],
+  transformIgnorePatterns,
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "node",
+      testMatch: ["<rootDir>/tests/{unit,server,cli}/**/*.test.js"],
+      transform: {
+        "\\.m?js$": [
+          "babel-jest",
+          { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
+        ],
+      },
+      transformIgnorePatterns,
+      // Globals are slow to reach from Jest's sandbox, and timing calls Math for every fix.
+      sandboxInjectedGlobals: ["Math"],
+    },
+    nativeProject("ios"),
+    nativeProject("android"),
+  ],
+};

@@ -1,0 +1,3 @@
+import fastifyPlugin from "fastify-plugin";
+
+export const accountsRoutes = fastifyPlugin(async () => {});

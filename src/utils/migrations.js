@@ -1,0 +1,25 @@
+import { Migrator, SqliteAdapter } from "kysely";
+
+/** SQLite can roll a schema change back, so a kill during an upgrade leaves the old version whole. */
+export class AtomicSqliteAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export class NewerDataError extends Error {
+  constructor() {
+    super("This data was written by a newer version of Lap Timer. Update to open it.");
+    this.name = "NewerDataError";
+  }
+}
+
+/** Applies the numbered `migrations` that `db` lacks. Data from a newer version is left untouched. */
+export const migrate = async (db, migrations) => {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (/previously executed migration .* is missing/.test(error?.message)) {
+    throw new NewerDataError();
+  }
+  if (error) throw error;
+};

@@ -1,0 +1,28 @@
+import { test as base, expect } from "@playwright/test";
+import { startServer } from "../../support/server.js";
+
+/** Opens the app as on a first start, and puts the welcome sheet away. */
+export const openApp = async (page, url) => {
+  await page.goto(url);
+  await page.getByRole("button", { name: "Get started" }).click();
+  await expect(page.getByRole("button", { name: "Get started" })).toBeHidden();
+};
+
+export const test = base.extend({
+  serverSettings: [{}, { option: true }],
+  server: async ({ serverSettings }, use) => {
+    const server = await startServer(serverSettings);
+    await use(server);
+    await server.stop();
+  },
+  /** A page on Home, with a new server and an empty logbook. An uncaught error fails the test. */
+  app: async ({ page, server }, use) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+    await openApp(page, server.url);
+    await use(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export { expect };
