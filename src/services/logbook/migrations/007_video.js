@@ -5,6 +5,7 @@ export const up = async (db) => {
     .addColumn("sessionId", "text", (column) =>
       column.notNull().references("sessions.id").onDelete("cascade"),
     )
+    .addColumn("takeId", "text", (column) => column.notNull())
     .addColumn("source", "text", (column) => column.notNull())
     .addColumn("name", "text", (column) => column.notNull())
     .addColumn("fileUri", "text", (column) => column.notNull())
@@ -33,7 +34,7 @@ export const up = async (db) => {
 
   // When an action camera began to record, which places its clips once they are downloaded.
   await db.schema
-    .createTable("cameraTakes")
+    .createTable("cameraStarts")
     .addColumn("sessionId", "text", (column) =>
       column.notNull().references("sessions.id").onDelete("cascade"),
     )
