@@ -1,10 +1,15 @@
 import Fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { identifyUsers } from "./accounts/identity.js";
 import { accountsRoutes } from "./accounts/routes.js";
 import { clipsRoutes } from "./clips/routes.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { exportsRoutes } from "./exports/routes.js";
 import { guideRoutes } from "./guide/routes.js";
+import { MAX_JSON_BYTES, parseBodies } from "./http/bodies.js";
+import { answerErrors } from "./http/errors.js";
+import { describeApi } from "./http/openApi.js";
+import { limitRates } from "./http/rateLimits.js";
 import { sessionsRoutes } from "./sessions/routes.js";
 import { streamingRoutes } from "./streaming/routes.js";
 import { teamsRoutes } from "./teams/routes.js";
@@ -27,14 +32,27 @@ const FEATURES = [
 
 export const buildServer = async (settings) => {
   const db = await openDatabase(settings);
-  const app = Fastify({ logger: { level: "warn" }, forceCloseConnections: true });
+  const app = Fastify({
+    logger: { level: "warn" },
+    forceCloseConnections: true,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: 120_000,
+    trustProxy: settings.trustProxy,
+  });
   app.decorate("settings", settings);
   app.decorate("db", db);
   app.addHook("onClose", () => db.destroy());
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
+  answerErrors(app);
+  parseBodies(app);
+  identifyUsers(app);
+  await limitRates(app);
+  await describeApi(app);
 
-  app.get("/health", async () => ({ status: "ok" }));
+  app.get("/health", { schema: { summary: "Whether the server is up" } }, async () => ({
+    status: "ok",
+  }));
   for (const feature of FEATURES) await app.register(feature);
   return app;
 };

@@ -1,0 +1,81 @@
+import { createHash, randomBytes, randomUUID } from "node:crypto";
+
+const DAY_MS = 86_400_000;
+const TOKEN_IDLE_MS = 365 * DAY_MS;
+
+// A token is 256 random bits, so a fast hash is enough.
+const hashOf = (token) => createHash("sha256").update(token).digest("hex");
+
+/** The new user, or undefined when the handle is taken in any letter case. */
+export const insertUser = (db, { handle, email, passwordHash }) =>
+  db
+    .insertInto("users")
+    .values({
+      id: randomUUID(),
+      handle,
+      handleKey: handle.toLowerCase(),
+      email,
+      passwordHash,
+      createdAt: Date.now(),
+    })
+    .onConflict((conflict) => conflict.column("handleKey").doNothing())
+    .returning(["id", "handle"])
+    .executeTakeFirst();
+
+export const findUserByHandle = (db, handle) =>
+  db
+    .selectFrom("users")
+    .select(["id", "handle", "passwordHash"])
+    .where("handleKey", "=", handle.toLowerCase())
+    .executeTakeFirst();
+
+/** Makes the user's other transactions wait for this one, on both databases. */
+export const lockUser = (trx, userId) =>
+  trx
+    .updateTable("users")
+    .set((row) => ({ createdAt: row.ref("createdAt") }))
+    .where("id", "=", userId)
+    .execute();
+
+export const issueToken = async (db, userId) => {
+  const token = randomBytes(32).toString("base64url");
+  await db
+    .insertInto("tokens")
+    .values({ hash: hashOf(token), userId, usedAt: Date.now() })
+    .execute();
+  return token;
+};
+
+export const findUserByToken = async (db, token) => {
+  const hash = hashOf(token);
+  const now = Date.now();
+  const row = await db
+    .selectFrom("tokens")
+    .innerJoin("users", "users.id", "tokens.userId")
+    .select(["users.id", "handle", "email", "usedAt"])
+    .where("hash", "=", hash)
+    .where("usedAt", ">", now - TOKEN_IDLE_MS)
+    .executeTakeFirst();
+  if (!row) return null;
+  const { usedAt, ...user } = row;
+  if (now - usedAt > DAY_MS) {
+    await db.updateTable("tokens").set({ usedAt: now }).where("hash", "=", hash).execute();
+  }
+  return user;
+};
+
+export const endToken = (db, token) =>
+  db.deleteFrom("tokens").where("hash", "=", hashOf(token)).execute();
+
+/** Also signs the user out everywhere but on the phone that holds `keptToken`. */
+export const replacePassword = (db, { userId, passwordHash, keptToken }) =>
+  db.transaction().execute(async (trx) => {
+    await trx.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
+    await trx
+      .deleteFrom("tokens")
+      .where("userId", "=", userId)
+      .where("hash", "!=", hashOf(keptToken))
+      .execute();
+  });
+
+export const deleteUser = (db, userId) => db.deleteFrom("users").where("id", "=", userId).execute();

@@ -1,0 +1,47 @@
+import { STATUS_CODES } from "node:http";
+
+/** A refusal that the client may show. `details` (such as `field`) join the reply. */
+export class HttpError extends Error {
+  constructor(statusCode, code, message, details = {}) {
+    super(message);
+    Object.assign(this, { statusCode, code, details });
+  }
+}
+
+export const notFound = (what) => new HttpError(404, "not_found", `${what} was not found.`);
+
+const codeOf = (status) => STATUS_CODES[status].toLowerCase().replaceAll(" ", "_");
+
+const describe = (error, request) => {
+  if (error instanceof HttpError) {
+    return [error.statusCode, { code: error.code, message: error.message, ...error.details }];
+  }
+  if (error.validation) {
+    const [{ instancePath, message }] = error.validation;
+    const field = instancePath.slice(1).replaceAll("/", ".") || error.validationContext;
+    return [400, { code: "invalid", message: `${field}: ${message}`, field }];
+  }
+  if (error.statusCode === 413) {
+    const message = `The request is over the limit of ${request.routeOptions.bodyLimit} bytes.`;
+    return [413, { code: "too_large", message }];
+  }
+  if (error.statusCode >= 400 && error.statusCode < 500) {
+    return [error.statusCode, { code: codeOf(error.statusCode), message: error.message }];
+  }
+  request.log.error(error);
+  if (error.code === "ENOSPC") {
+    return [507, { code: "server_full", message: "The server's disk is full. Try again later." }];
+  }
+  return [500, { code: "server_error", message: "The server had a problem. Try again later." }];
+};
+
+/** Every failure is answered as `{code, message}`. */
+export const answerErrors = (app) => {
+  app.setErrorHandler((error, request, reply) => {
+    const [status, body] = describe(error, request);
+    return reply.code(status).type("application/json").send(JSON.stringify(body));
+  });
+  app.setNotFoundHandler(async () => {
+    throw notFound("That address");
+  });
+};
