@@ -4,6 +4,8 @@ import { z } from "zod";
 export const GAUGES = ["speed", "delta", "lapTime", "map"];
 /** The overlay's figures change this often. */
 export const TICK_MS = 100;
+/** A lap's time stays on screen this long after the line. */
+export const RESULT_HOLD_MS = 2000;
 export const MAX_EXPORT_MS = 30 * 60_000;
 export const MAX_PARTS = 8;
 /** Map points lie on a square of this side, y down. No coordinates leave the phone. */
