@@ -1,0 +1,43 @@
+/**
+ * Time and timers for everything that supervises a device. Android stops JavaScript timers in the
+ * background but still delivers positions and bytes, so each of those calls `catchUp`.
+ */
+export const createClock = () => {
+  const waiting = new Set();
+  let nextDueMs = Infinity;
+
+  const cancel = (timer) => {
+    clearTimeout(timer.handle);
+    return waiting.delete(timer);
+  };
+  const fire = (timer) => cancel(timer) && timer.action();
+
+  /** Runs `action` once. Returns a function that cancels it. */
+  const after = (ms, action) => {
+    const timer = { action, dueMs: Date.now() + ms, handle: setTimeout(() => fire(timer), ms) };
+    waiting.add(timer);
+    nextDueMs = Math.min(nextDueMs, timer.dueMs);
+    return () => void cancel(timer);
+  };
+
+  const every = (ms, action) => {
+    const tick = () => {
+      stop = after(ms, tick);
+      action();
+    };
+    let stop = after(ms, tick);
+    return () => stop();
+  };
+
+  const catchUp = () => {
+    const nowMs = Date.now();
+    if (nowMs <= nextDueMs) return;
+    nextDueMs = Infinity;
+    for (const timer of [...waiting]) {
+      if (timer.dueMs < nowMs) fire(timer);
+      else nextDueMs = Math.min(nextDueMs, timer.dueMs);
+    }
+  };
+
+  return { now: () => Date.now(), after, every, catchUp };
+};

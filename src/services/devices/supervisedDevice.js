@@ -1,0 +1,138 @@
+import { EventEmitter } from "eventemitter3";
+import { deviceError, problemOf } from "./deviceError.js";
+import { createLink } from "./link.js";
+import { createReadings } from "./readings.js";
+
+export const RETRY_MS = 5000;
+const WATCH_MS = 500;
+const DEAD_AFTER_MS = 8000;
+// Room for a pairing prompt, or an ELM327's search for the car's protocol.
+const START_UP_MS = 45_000;
+const RATE_LOG_MS = 30_000;
+
+/**
+ * Keeps one device connected, one attempt at a time, from `connect` until `disconnect`.
+ * `protocol` is a row of the protocol table; `prepare` runs before each attempt.
+ */
+export const createSupervisedDevice = ({ record, protocol, transports, clock, log, prepare }) => {
+  const events = new EventEmitter();
+  const counts = { connections: 0, drops: 0, badFrames: 0 };
+  let readings = createReadings(protocol, clock);
+  let state = { status: "disconnected", problem: null };
+  let isWanted = false;
+  let link = null;
+  let controls = null;
+  let closing = null;
+  let stopRetry = null;
+  let heardAtMs = 0;
+
+  const setState = (status, problem = null, detail) => {
+    if (status === state.status && problem === state.problem) return;
+    state = { status, problem };
+    log(status, { ...(problem && { problem }), ...(detail && { detail }) });
+    events.emit("status", status);
+  };
+
+  const review = () => {
+    if (!controls) return;
+    if (!protocol.mayBeSilent && clock.now() - heardAtMs > DEAD_AFTER_MS) {
+      link.fail(deviceError("silent"));
+    } else setState(...readings.verdict());
+  };
+
+  const emit = (sample) => {
+    heardAtMs = clock.now();
+    readings.add(sample);
+    if (state.status !== "connected" || state.problem) review();
+    events.emit("sample", sample);
+    clock.catchUp();
+  };
+
+  const logRate = () => log("rate", { hz: readings.rateHz(), ...counts });
+
+  const attempt = async (isFirst) => {
+    const startedAtMs = clock.now();
+    const earlierClosing = closing;
+    let opening = null;
+    readings = createReadings(protocol, clock);
+    const current = createLink({
+      record,
+      transports,
+      clock,
+      emit,
+      report: (info) => readings.report(info),
+      count: (name) => (counts[name] = (counts[name] ?? 0) + 1),
+      onBytes: () => (heardAtMs = clock.now()),
+      onEnd: (error, closed) => {
+        const wasOpen = controls !== null;
+        if (wasOpen) {
+          if (isWanted) counts.drops++;
+          logRate();
+        }
+        link = controls = null;
+        // A radio still connecting or closing would undo the next attempt.
+        closing = Promise.allSettled([opening, closed]).then(() => {});
+        if (!isWanted) return;
+        const waitMs = wasOpen ? RETRY_MS : startedAtMs + RETRY_MS - clock.now();
+        stopRetry = clock.after(Math.max(0, waitMs), () => attempt(false));
+        setState("disconnected", problemOf(error), error.code ?? error.name);
+      },
+    });
+    link = current;
+
+    const open = async () => {
+      await current.within(START_UP_MS, Promise.resolve(earlierClosing));
+      await current.within(START_UP_MS, Promise.resolve(prepare?.(isFirst)));
+      opening = protocol.adapter(current);
+      return current.within(START_UP_MS, opening);
+    };
+    try {
+      const opened = await open();
+      if (link !== current) return;
+      controls = opened ?? {};
+      counts.connections++;
+      heardAtMs = clock.now();
+      readings.start();
+      current.onClose(clock.every(WATCH_MS, review));
+      current.onClose(clock.every(RATE_LOG_MS, logRate));
+      review();
+    } catch (error) {
+      current.fail(error);
+    }
+  };
+
+  const listen = (event) => (listener) => {
+    events.on(event, listener);
+    return () => void events.off(event, listener);
+  };
+
+  return {
+    id: record.id,
+    type: protocol.type,
+    /** Also cuts short the wait for the next retry. Retries show as "disconnected". */
+    connect: () => {
+      isWanted = true;
+      if (link) return;
+      stopRetry?.();
+      setState("connecting");
+      attempt(true);
+    },
+    disconnect: () => {
+      isWanted = false;
+      stopRetry?.();
+      link?.fail(deviceError("dropped"));
+      setState("disconnected");
+    },
+    status: () => state.status,
+    rateHz: () => (controls ? readings.rateHz() : 0),
+    subscribe: listen("sample"),
+    onStatus: listen("status"),
+    /** What the adapter returned, such as a camera's shutter. Null while the link is down. */
+    controls: () => controls,
+    snapshot: () => ({
+      ...state,
+      ...(controls ? readings.snapshot() : { rateHz: 0, info: {}, values: {} }),
+      counts: { ...counts },
+    }),
+  };
+};
