@@ -1,1 +1,137 @@
-export const ticketsRoutes = async () => {};
+import { z } from "zod";
+import { ATTACHMENT_KINDS, SECRET_HEADER, TICKET_LIMITS } from "../../src/constants/tickets.js";
+import { newReplySchema, newTicketSchema } from "../../src/services/support/ticketSchema.js";
+import { receiveChunk } from "./attachments.js";
+import { removeFromMaildir } from "./mail/maildir.js";
+import { requeueMail } from "./mail/mailQueue.js";
+import { startMailService } from "./mail/mailService.js";
+import { spendQuota } from "./quotas.js";
+import { refusal } from "./refusal.js";
+import { readTicketSettings } from "./settings.js";
+import {
+  addMessage,
+  createTicket,
+  deleteTickets,
+  describeTicket,
+  findTicket,
+  listUserTickets,
+  setStatus,
+} from "./tickets.js";
+import { isSameSecret } from "./tokens.js";
+
+const TEXT_BODY_BYTES = 256 * 1024;
+const RESENDS_PER_HOUR = 10;
+const REFERENCE = /^[A-Z0-9-]+$/;
+
+const attachmentSchema = {
+  params: z.object({ reference: z.string(), kind: z.enum(ATTACHMENT_KINDS) }),
+  querystring: z.object({
+    offset: z.coerce.number().int().min(0),
+    size: z.coerce
+      .number()
+      .int()
+      .positive()
+      .max(TICKET_LIMITS.attachmentBytes, `A file may be ${TICKET_LIMITS.attachmentBytes / 1e6} MB at most.`),
+  }),
+};
+
+export const ticketsRoutes = async (app) => {
+  const { db, log } = app;
+  const settings = readTicketSettings(app.settings, process.env);
+  const mail = await startMailService({ db, settings, log });
+  app.addHook("onClose", mail.stop);
+
+  const erase = async (column, value) =>
+    removeFromMaildir(settings.maildir, await deleteTickets(db, column, value));
+
+  // Someone else's ticket and a missing one get the same answer.
+  const ownTicket = async ({ params: { reference }, headers, user }) => {
+    const ticket = REFERENCE.test(reference) && (await findTicket(db, "reference", reference));
+    const isOwn =
+      ticket &&
+      ((user && user.id === ticket.userId) || isSameSecret(headers[SECRET_HEADER], ticket.secret));
+    if (!isOwn) throw refusal(404, "There is no such ticket, or it is not yours.");
+    return ticket;
+  };
+
+  /** A handler that changes the sender's own ticket, and answers with the ticket as it then is. */
+  const changing = (change) => async (request) => {
+    await change(await ownTicket(request), request);
+    mail.sendSoon();
+    return describeTicket(db, await ownTicket(request));
+  };
+
+  app.post(
+    "/tickets",
+    { schema: { body: newTicketSchema }, bodyLimit: TEXT_BODY_BYTES },
+    async ({ body, user, ip }, reply) => {
+      if (!body.email && !user) {
+        throw refusal(400, "Give an email address for the answer, or sign in.");
+      }
+      const { reference, secret } = await createTicket(db, settings, {
+        ...body,
+        userId: user?.id,
+        client: ip,
+      });
+      mail.sendSoon();
+      return reply.code(201).send({ reference, secret, ...(!settings.smtpUrl && { delivery: "notEmailed" }) });
+    },
+  );
+
+  app.get("/tickets", async ({ user }) => {
+    if (!user) throw refusal(401, "Sign in to list your tickets.");
+    return listUserTickets(db, user.id);
+  });
+
+  app.get(
+    "/tickets/:reference",
+    { schema: { querystring: z.object({ known: z.string().optional() }) } },
+    async (request, reply) => {
+      const view = await describeTicket(db, await ownTicket(request));
+      reply.header("cache-control", "no-store");
+      return view.version === request.query.known ? reply.code(204).send() : view;
+    },
+  );
+
+  app.post(
+    "/tickets/:reference/messages",
+    { schema: { body: newReplySchema }, bodyLimit: TEXT_BODY_BYTES },
+    changing((ticket, { body }) => addMessage(db, ticket, { ...body, author: "user" })),
+  );
+
+  app.post(
+    "/tickets/:reference/close",
+    changing(({ reference }) => setStatus(db, reference, "closed")),
+  );
+
+  app.post(
+    "/tickets/:reference/resend",
+    changing(({ reference }) =>
+      db.transaction().execute(async (trx) => {
+        await spendQuota(trx, `resends:${reference}`, RESENDS_PER_HOUR, "resends of this ticket");
+        await requeueMail(trx, reference);
+      }),
+    ),
+  );
+
+  app.delete("/tickets/:reference", async (request, reply) => {
+    await erase("reference", (await ownTicket(request)).reference);
+    return reply.code(204).send();
+  });
+
+  app.addContentTypeParser("application/octet-stream", { parseAs: "buffer" }, async (_, bytes) => bytes);
+  app.put(
+    "/tickets/:reference/attachments/:kind",
+    { schema: attachmentSchema, bodyLimit: TICKET_LIMITS.chunkBytes },
+    async (request) => {
+      const { reference } = await ownTicket(request);
+      const { body: bytes, params, query } = request;
+      if (!Buffer.isBuffer(bytes) || bytes.length === 0) {
+        throw refusal(400, "Send the chunk's bytes as application/octet-stream.");
+      }
+      const received = await receiveChunk(db, reference, { ...query, kind: params.kind, bytes });
+      mail.sendSoon();
+      return { received };
+    },
+  );
+};

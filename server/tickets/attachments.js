@@ -1,0 +1,53 @@
+import { TICKET_LIMITS } from "../../src/constants/tickets.js";
+import { NOT_A_PICTURE, pictureExtension } from "../../src/services/support/pictureType.js";
+import { queueMail } from "./mail/mailQueue.js";
+import { refusal } from "./refusal.js";
+
+// Keeps the count of rows, and the work of joining them, in step with the file's size.
+const MIN_CHUNK_BYTES = TICKET_LIMITS.chunkBytes / 16;
+
+const chunksOf = (db, reference, kind) =>
+  db.selectFrom("ticketChunks").where("reference", "=", reference).where("kind", "=", kind);
+
+/**
+ * Stores the chunk if it is the next one, and gives the count of bytes held, which is where the
+ * sender goes on. The last chunk mails the file to support.
+ */
+export const receiveChunk = (db, reference, { kind, offset, size, bytes }) =>
+  db.transaction().execute(async (trx) => {
+    const end = offset + bytes.length;
+    if (end > size) throw refusal(400, "The chunk runs past the size given for the file.");
+    if (end < size && bytes.length < MIN_CHUNK_BYTES) {
+      throw refusal(400, `Every chunk but the last must be ${MIN_CHUNK_BYTES} bytes or more.`);
+    }
+    if (kind === "picture" && offset === 0 && !pictureExtension(bytes)) {
+      throw refusal(415, NOT_A_PICTURE);
+    }
+    const last = await chunksOf(trx, reference, kind)
+      .select(["end", "fileBytes"])
+      .orderBy("start", "desc")
+      .limit(1)
+      .executeTakeFirst();
+    if (last && last.fileBytes !== size) throw refusal(409, `This ticket has another ${kind}.`);
+    const held = last?.end ?? 0;
+    if (offset !== held) return held;
+
+    const stored = await trx
+      .insertInto("ticketChunks")
+      .values({ reference, kind, start: offset, end, fileBytes: size, bytes })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("end")
+      .executeTakeFirst();
+    if (stored && end === size) {
+      await queueMail(trx, { reference, audience: "support", kind: "file", about: kind });
+    }
+    return end;
+  });
+
+/** The file under a name of our choosing, never the sender's. */
+export const readAttachment = async (db, reference, kind) => {
+  const chunks = await chunksOf(db, reference, kind).select("bytes").orderBy("start").execute();
+  const content = Buffer.concat(chunks.map((chunk) => chunk.bytes));
+  const extension = { log: "csv", track: "json" }[kind] ?? pictureExtension(content);
+  return { filename: `${reference}-${kind}.${extension}`, content };
+};

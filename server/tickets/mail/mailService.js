@@ -1,0 +1,47 @@
+import { startRepeatingJob } from "../repeatingJob.js";
+import { composeMail } from "./composeMail.js";
+import { cancelBackOff, createMailSender } from "./mailQueue.js";
+
+const LONGEST_IDLE_MS = 1000;
+
+// The mail libraries load on first use, so that they add nothing to the server's start.
+const lazyTransport = ({ smtpUrl, maildir }, log) => {
+  let transport;
+  return async (...args) => {
+    const { maildirTransport, smtpTransport } = await import("./transports.js");
+    transport ??= smtpUrl ? smtpTransport(smtpUrl) : maildirTransport(maildir, log);
+    return transport(...args);
+  };
+};
+
+/** Sends queued mail and reads support's mailbox, until stopped. */
+export const startMailService = async ({ db, settings, log }) => {
+  const { imapUrl, supportEmail, retryMs, pollMs } = settings;
+  const transport = lazyTransport(settings, log);
+  const deliver = async (mail) => transport(await composeMail(db, settings, mail), mail);
+
+  await cancelBackOff(db);
+  const sender = startRepeatingJob({
+    job: createMailSender({ db, deliver, retryMs, log }),
+    everyMs: Math.min(retryMs, LONGEST_IDLE_MS),
+    onError: (error) => log.error(error),
+  });
+
+  const readMailbox = async (signal) => {
+    const { readNewMail } = await import("./mailbox.js");
+    const { takeIncomingMail } = await import("./incomingMail.js");
+    const take = (mail) => takeIncomingMail({ db, supportEmail, log }, mail);
+    await readNewMail({ db, imapUrl, take }, signal);
+    sender.wake();
+  };
+  const reader =
+    imapUrl &&
+    startRepeatingJob({
+      job: readMailbox,
+      everyMs: pollMs,
+      onError: (error) =>
+        log.warn(`The support mailbox was not read: ${error.responseText ?? error.message}`),
+    });
+
+  return { sendSoon: sender.wake, stop: () => Promise.all([reader?.stop(), sender.stop()]) };
+};

@@ -1,0 +1,1 @@
+export const refusal = (statusCode, message) => Object.assign(new Error(message), { statusCode });

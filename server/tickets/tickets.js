@@ -1,0 +1,132 @@
+import { randomUUID } from "node:crypto";
+import { queueMail } from "./mail/mailQueue.js";
+import { addressKey, spendQuota } from "./quotas.js";
+import { refusal } from "./refusal.js";
+import { digest, newReference, newToken } from "./tokens.js";
+
+const REPLIES_PER_HOUR = 30;
+const MAX_MESSAGES = 200;
+
+export const findTicket = (db, column, value) =>
+  db.selectFrom("tickets").selectAll().where(column, "=", value).executeTakeFirst();
+
+export const setStatus = (db, reference, status) =>
+  db.updateTable("tickets").set({ status }).where("reference", "=", reference).execute();
+
+/** Stores a ticket and its mail in one transaction. The same ticket again changes nothing. */
+export const createTicket = (db, limits, { id = randomUUID(), userId, client, ...input }) =>
+  db.transaction().execute(async (trx) => {
+    const { subject, body, email = null } = input;
+    const fingerprint = digest(subject, body, email);
+    const ticket = await trx
+      .insertInto("tickets")
+      .values({
+        id,
+        fingerprint,
+        reference: newReference(),
+        secret: newToken(),
+        supportToken: newToken(),
+        userToken: newToken(),
+        userId,
+        email,
+        subject,
+        topic: input.topic ?? "other",
+        diagnostics: input.diagnostics,
+        promisedFiles: JSON.stringify(input.attachments ?? []),
+        status: "open",
+        createdAt: Date.now(),
+      })
+      .onConflict((conflict) => conflict.column("id").doNothing())
+      .returningAll()
+      .executeTakeFirst();
+
+    if (!ticket) {
+      // The answer holds the secret, so knowing an id is not enough to get it.
+      const stored = await findTicket(trx, "id", id);
+      if (stored.fingerprint === fingerprint) return stored;
+      throw refusal(409, "Another ticket has this id. Send this one with a new id.");
+    }
+
+    const { reference, createdAt } = ticket;
+    const sender = email ? addressKey(email) : `user:${userId}`;
+    await spendQuota(trx, sender, limits.perAddress, "tickets from this address");
+    await spendQuota(trx, `client:${client}`, limits.perClient, "tickets from this connection");
+    await trx
+      .insertInto("ticketMessages")
+      .values({ reference, id, position: 0, author: "user", body, createdAt })
+      .execute();
+    await queueMail(trx, { reference, audience: "support", kind: "ticket", about: id });
+    if (email) await queueMail(trx, { reference, audience: "user", kind: "receipt" });
+    return ticket;
+  });
+
+/** Adds to the conversation and mails the other side, once for each message id. */
+export const addMessage = (db, ticket, { id = randomUUID(), author, body }) =>
+  db.transaction().execute(async (trx) => {
+    const { reference } = ticket;
+    // This write locks the ticket's row, so that instances add their messages one after another.
+    await trx
+      .updateTable("tickets")
+      .set({ topic: ticket.topic })
+      .where("reference", "=", reference)
+      .execute();
+    const earlier = await trx
+      .selectFrom("ticketMessages")
+      .select("id")
+      .where("reference", "=", reference)
+      .execute();
+    if (earlier.some((message) => message.id === id)) return;
+
+    const isAnswer = author === "support";
+    if (!isAnswer) {
+      if (earlier.length >= MAX_MESSAGES) {
+        throw refusal(409, `A ticket holds ${MAX_MESSAGES} messages at most. Start a new one.`);
+      }
+      await spendQuota(trx, `replies:${reference}`, REPLIES_PER_HOUR, "replies to this ticket");
+    }
+    await trx
+      .insertInto("ticketMessages")
+      .values({ reference, id, position: earlier.length, author, body, createdAt: Date.now() })
+      .execute();
+    await setStatus(trx, reference, isAnswer ? "answered" : "open");
+    if (isAnswer && !ticket.email) return;
+    const audience = isAnswer ? "user" : "support";
+    await queueMail(trx, { reference, audience, kind: isAnswer ? "answer" : "reply", about: id });
+  });
+
+// The worst state among the mails to support speaks for the ticket.
+const DELIVERY_WORST_FIRST = ["failed", "notEmailed", "queued", "emailed"];
+
+/** What the sender may see of a ticket. `version` changes whenever any of it does. */
+export const describeTicket = async (db, ticket) => {
+  const { id, reference, subject, topic, email, status, createdAt } = ticket;
+  const messages = await db
+    .selectFrom("ticketMessages")
+    .select(["id", "author", "body", "createdAt"])
+    .where("reference", "=", reference)
+    .orderBy("position")
+    .execute();
+  const mails = await db
+    .selectFrom("ticketMails")
+    .select("state")
+    .where("reference", "=", reference)
+    .where("audience", "=", "support")
+    .execute();
+  const delivery = DELIVERY_WORST_FIRST.find((state) => mails.some((mail) => mail.state === state));
+  const view = { id, reference, subject, topic, email, status, delivery, createdAt, messages };
+  return { ...view, version: digest(view) };
+};
+
+export const listUserTickets = (db, userId) =>
+  db
+    .selectFrom("tickets")
+    .select(["id", "reference", "secret", "subject", "topic", "createdAt"])
+    .where("userId", "=", userId)
+    .orderBy("createdAt", "desc")
+    .execute();
+
+/** Deletes tickets with their messages, files and waiting mail, and gives their references. */
+export const deleteTickets = async (db, column, value) => {
+  const rows = await db.deleteFrom("tickets").where(column, "=", value).returning("reference").execute();
+  return rows.map((row) => row.reference);
+};

@@ -1,0 +1,15 @@
+export const TICKET_TOPICS = ["timing", "devices", "tracks", "analysis", "video", "cloud", "other"];
+
+export const TICKET_LIMITS = {
+  subjectChars: 150,
+  bodyChars: 10_000,
+  diagnosticsChars: 30_000,
+  // Base64 adds a third, and many mail servers stop at 25 MB.
+  attachmentBytes: 15_000_000,
+  chunkBytes: 256 * 1024,
+};
+
+export const ATTACHMENT_KINDS = ["track", "log", "picture"];
+
+/** The request header in which a signed-out sender shows a ticket's secret. */
+export const SECRET_HEADER = "x-ticket-secret";

@@ -1,0 +1,23 @@
+import { createTransport } from "nodemailer";
+
+export const SUPPORT_EMAIL = "support@laptimer.test";
+
+const composer = createTransport({ streamTransport: true, buffer: true });
+
+export const writeMail = async (fields) =>
+  (await composer.sendMail({ to: SUPPORT_EMAIL, ...fields })).message;
+
+/** A reply as a mail client writes it: threaded by headers, with the original quoted below. */
+export const writeReply = (original, { answer, from = SUPPORT_EMAIL, ...fields }) =>
+  writeMail({
+    from,
+    subject: `Re: ${original.subject}`,
+    inReplyTo: original.messageId,
+    references: [original.references, original.messageId].flat(),
+    text: [
+      answer,
+      `On Wed, 6 Jan 2027 at 10:00, Lap Timer <${SUPPORT_EMAIL}> wrote:`,
+      original.text.replace(/^/gm, "> "),
+    ].join("\n\n"),
+    ...fields,
+  });
