@@ -1,7 +1,7 @@
 import { TICKET_LIMITS } from "../../src/constants/tickets.js";
 import { NOT_A_PICTURE, pictureExtension } from "../../src/services/support/pictureType.js";
+import { HttpError } from "../http/errors.js";
 import { queueMail } from "./mail/mailQueue.js";
-import { refusal } from "./refusal.js";
 
 // Keeps the count of rows, and the work of joining them, in step with the file's size.
 const MIN_CHUNK_BYTES = TICKET_LIMITS.chunkBytes / 16;
@@ -16,19 +16,25 @@ const chunksOf = (db, reference, kind) =>
 export const receiveChunk = (db, reference, { kind, offset, size, bytes }) =>
   db.transaction().execute(async (trx) => {
     const end = offset + bytes.length;
-    if (end > size) throw refusal(400, "The chunk runs past the size given for the file.");
+    if (end > size)
+      throw new HttpError(400, "invalid", "The chunk runs past the size given for the file.");
     if (end < size && bytes.length < MIN_CHUNK_BYTES) {
-      throw refusal(400, `Every chunk but the last must be ${MIN_CHUNK_BYTES} bytes or more.`);
+      throw new HttpError(
+        400,
+        "invalid",
+        `Every chunk but the last must be ${MIN_CHUNK_BYTES} bytes or more.`,
+      );
     }
     if (kind === "picture" && offset === 0 && !pictureExtension(bytes)) {
-      throw refusal(415, NOT_A_PICTURE);
+      throw new HttpError(415, "not_a_picture", NOT_A_PICTURE);
     }
     const last = await chunksOf(trx, reference, kind)
       .select(["end", "fileBytes"])
       .orderBy("start", "desc")
       .limit(1)
       .executeTakeFirst();
-    if (last && last.fileBytes !== size) throw refusal(409, `This ticket has another ${kind}.`);
+    if (last && last.fileBytes !== size)
+      throw new HttpError(409, "file_differs", `This ticket has another ${kind}.`);
     const held = last?.end ?? 0;
     if (offset !== held) return held;
 
@@ -51,3 +57,17 @@ export const readAttachment = async (db, reference, kind) => {
   const extension = { log: "csv", track: "json" }[kind] ?? pictureExtension(content);
   return { filename: `${reference}-${kind}.${extension}`, content };
 };
+
+/** Deletes the files on a user's tickets with their mail, and gives the ids of that mail. */
+export const deleteUserAttachments = (db, userId) =>
+  db.transaction().execute(async (trx) => {
+    const own = trx.selectFrom("tickets").select("reference").where("userId", "=", userId);
+    await trx.deleteFrom("ticketChunks").where("reference", "in", own).execute();
+    const mails = await trx
+      .deleteFrom("ticketMails")
+      .where("reference", "in", own)
+      .where("kind", "=", "file")
+      .returning("id")
+      .execute();
+    return mails.map((mail) => mail.id);
+  });

@@ -1,4 +1,4 @@
-import { refusal } from "./refusal.js";
+import { HttpError } from "../http/errors.js";
 import { digest } from "./tokens.js";
 
 const HOUR_MS = 3_600_000;
@@ -21,12 +21,14 @@ export const spendQuota = async (trx, key, limit, what) => {
     .insertInto("ticketQuotas")
     .values({ hour, key: digest(key), used: 1 })
     .onConflict((conflict) =>
-      conflict.columns(["hour", "key"]).doUpdateSet((eb) => ({ used: eb("ticketQuotas.used", "+", 1) })),
+      conflict
+        .columns(["hour", "key"])
+        .doUpdateSet((eb) => ({ used: eb("ticketQuotas.used", "+", 1) })),
     )
     .returning("used")
     .executeTakeFirstOrThrow();
   if (used <= limit) return;
-  const error = refusal(429, `Too many ${what}: the limit is ${limit} an hour. Try again later.`);
-  error.headers = { "retry-after": Math.ceil((HOUR_MS - (now % HOUR_MS)) / 1000) };
-  throw error;
+  const minutes = Math.ceil((HOUR_MS - (now % HOUR_MS)) / 60_000);
+  const message = `Too many ${what}: the limit is ${limit} an hour. Try again in ${minutes} min.`;
+  throw new HttpError(429, "rate_limited", message);
 };

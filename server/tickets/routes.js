@@ -1,12 +1,12 @@
 import { z } from "zod";
 import { ATTACHMENT_KINDS, SECRET_HEADER, TICKET_LIMITS } from "../../src/constants/tickets.js";
 import { newReplySchema, newTicketSchema } from "../../src/services/support/ticketSchema.js";
-import { receiveChunk } from "./attachments.js";
+import { HttpError, notFound } from "../http/errors.js";
+import { deleteUserAttachments, receiveChunk } from "./attachments.js";
 import { removeFromMaildir } from "./mail/maildir.js";
 import { requeueMail } from "./mail/mailQueue.js";
 import { startMailService } from "./mail/mailService.js";
 import { spendQuota } from "./quotas.js";
-import { refusal } from "./refusal.js";
 import { readTicketSettings } from "./settings.js";
 import {
   addMessage,
@@ -24,6 +24,7 @@ const RESENDS_PER_HOUR = 10;
 const REFERENCE = /^[A-Z0-9-]+$/;
 
 const attachmentSchema = {
+  summary: "Upload the next chunk of a ticket's file",
   params: z.object({ reference: z.string(), kind: z.enum(ATTACHMENT_KINDS) }),
   querystring: z.object({
     offset: z.coerce.number().int().min(0),
@@ -31,7 +32,10 @@ const attachmentSchema = {
       .number()
       .int()
       .positive()
-      .max(TICKET_LIMITS.attachmentBytes, `A file may be ${TICKET_LIMITS.attachmentBytes / 1e6} MB at most.`),
+      .max(
+        TICKET_LIMITS.attachmentBytes,
+        `A file may be ${TICKET_LIMITS.attachmentBytes / 1e6} MB at most.`,
+      ),
   }),
 };
 
@@ -43,6 +47,10 @@ export const ticketsRoutes = async (app) => {
 
   const erase = async (column, value) =>
     removeFromMaildir(settings.maildir, await deleteTickets(db, column, value));
+  app.onEraseUserData(async ({ userId, deletingAccount }) => {
+    if (deletingAccount) await erase("userId", userId);
+    else await removeFromMaildir(settings.maildir, await deleteUserAttachments(db, userId));
+  });
 
   // Someone else's ticket and a missing one get the same answer.
   const ownTicket = async ({ params: { reference }, headers, user }) => {
@@ -50,7 +58,7 @@ export const ticketsRoutes = async (app) => {
     const isOwn =
       ticket &&
       ((user && user.id === ticket.userId) || isSameSecret(headers[SECRET_HEADER], ticket.secret));
-    if (!isOwn) throw refusal(404, "There is no such ticket, or it is not yours.");
+    if (!isOwn) throw notFound("That ticket");
     return ticket;
   };
 
@@ -63,29 +71,40 @@ export const ticketsRoutes = async (app) => {
 
   app.post(
     "/tickets",
-    { schema: { body: newTicketSchema }, bodyLimit: TEXT_BODY_BYTES },
+    { schema: { summary: "Send a ticket", body: newTicketSchema }, bodyLimit: TEXT_BODY_BYTES },
     async ({ body, user, ip }, reply) => {
-      if (!body.email && !user) {
-        throw refusal(400, "Give an email address for the answer, or sign in.");
+      const email = body.email ?? user?.email;
+      if (!email) {
+        const message = "Give an email address for the answer, or sign in.";
+        throw new HttpError(400, "invalid", message, { field: "email" });
       }
       const { reference, secret } = await createTicket(db, settings, {
         ...body,
+        email,
         userId: user?.id,
         client: ip,
       });
       mail.sendSoon();
-      return reply.code(201).send({ reference, secret, ...(!settings.smtpUrl && { delivery: "notEmailed" }) });
+      return reply
+        .code(201)
+        .send({ reference, secret, ...(!settings.smtpUrl && { delivery: "notEmailed" }) });
     },
   );
 
-  app.get("/tickets", async ({ user }) => {
-    if (!user) throw refusal(401, "Sign in to list your tickets.");
-    return listUserTickets(db, user.id);
-  });
+  app.get(
+    "/tickets",
+    { onRequest: app.requireUser, schema: { summary: "Your tickets, with their secrets" } },
+    ({ user }) => listUserTickets(db, user.id),
+  );
 
   app.get(
     "/tickets/:reference",
-    { schema: { querystring: z.object({ known: z.string().optional() }) } },
+    {
+      schema: {
+        summary: "A ticket and its conversation",
+        querystring: z.object({ known: z.string().optional() }),
+      },
+    },
     async (request, reply) => {
       const view = await describeTicket(db, await ownTicket(request));
       reply.header("cache-control", "no-store");
@@ -95,17 +114,19 @@ export const ticketsRoutes = async (app) => {
 
   app.post(
     "/tickets/:reference/messages",
-    { schema: { body: newReplySchema }, bodyLimit: TEXT_BODY_BYTES },
+    { schema: { summary: "Reply to a ticket", body: newReplySchema }, bodyLimit: TEXT_BODY_BYTES },
     changing((ticket, { body }) => addMessage(db, ticket, { ...body, author: "user" })),
   );
 
   app.post(
     "/tickets/:reference/close",
+    { schema: { summary: "Close a ticket" } },
     changing(({ reference }) => setStatus(db, reference, "closed")),
   );
 
   app.post(
     "/tickets/:reference/resend",
+    { schema: { summary: "Queue a ticket's undelivered mail again" } },
     changing(({ reference }) =>
       db.transaction().execute(async (trx) => {
         await spendQuota(trx, `resends:${reference}`, RESENDS_PER_HOUR, "resends of this ticket");
@@ -114,12 +135,15 @@ export const ticketsRoutes = async (app) => {
     ),
   );
 
-  app.delete("/tickets/:reference", async (request, reply) => {
-    await erase("reference", (await ownTicket(request)).reference);
-    return reply.code(204).send();
-  });
+  app.delete(
+    "/tickets/:reference",
+    { schema: { summary: "Delete a ticket" } },
+    async (request, reply) => {
+      await erase("reference", (await ownTicket(request)).reference);
+      return reply.code(204).send();
+    },
+  );
 
-  app.addContentTypeParser("application/octet-stream", { parseAs: "buffer" }, async (_, bytes) => bytes);
   app.put(
     "/tickets/:reference/attachments/:kind",
     { schema: attachmentSchema, bodyLimit: TICKET_LIMITS.chunkBytes },
@@ -127,7 +151,7 @@ export const ticketsRoutes = async (app) => {
       const { reference } = await ownTicket(request);
       const { body: bytes, params, query } = request;
       if (!Buffer.isBuffer(bytes) || bytes.length === 0) {
-        throw refusal(400, "Send the chunk's bytes as application/octet-stream.");
+        throw new HttpError(400, "invalid", "Send the chunk's bytes as application/octet-stream.");
       }
       const received = await receiveChunk(db, reference, { ...query, kind: params.kind, bytes });
       mail.sendSoon();

@@ -7,8 +7,12 @@ const seconds = (fallback) => z.coerce.number().positive().max(86_400).default(f
 
 const environmentSchema = z
   .object({
-    SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" }).optional(),
-    IMAP_URL: z.url({ protocol: /^imaps?$/, error: "must start with imap:// or imaps://" }).optional(),
+    SMTP_URL: z
+      .url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" })
+      .optional(),
+    IMAP_URL: z
+      .url({ protocol: /^imaps?$/, error: "must start with imap:// or imaps://" })
+      .optional(),
     SUPPORT_EMAIL: z
       .email({ pattern: z.regexes.html5Email, error: "must be a plain email address" })
       .optional(),

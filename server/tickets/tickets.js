@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { HttpError } from "../http/errors.js";
 import { queueMail } from "./mail/mailQueue.js";
 import { addressKey, spendQuota } from "./quotas.js";
-import { refusal } from "./refusal.js";
 import { digest, newReference, newToken } from "./tokens.js";
 
 const REPLIES_PER_HOUR = 30;
@@ -16,7 +16,7 @@ export const setStatus = (db, reference, status) =>
 /** Stores a ticket and its mail in one transaction. The same ticket again changes nothing. */
 export const createTicket = (db, limits, { id = randomUUID(), userId, client, ...input }) =>
   db.transaction().execute(async (trx) => {
-    const { subject, body, email = null } = input;
+    const { subject, body, email } = input;
     const fingerprint = digest(subject, body, email);
     const ticket = await trx
       .insertInto("tickets")
@@ -44,19 +44,22 @@ export const createTicket = (db, limits, { id = randomUUID(), userId, client, ..
       // The answer holds the secret, so knowing an id is not enough to get it.
       const stored = await findTicket(trx, "id", id);
       if (stored.fingerprint === fingerprint) return stored;
-      throw refusal(409, "Another ticket has this id. Send this one with a new id.");
+      throw new HttpError(
+        409,
+        "id_taken",
+        "Another ticket has this id. Send this one with a new id.",
+      );
     }
 
     const { reference, createdAt } = ticket;
-    const sender = email ? addressKey(email) : `user:${userId}`;
-    await spendQuota(trx, sender, limits.perAddress, "tickets from this address");
+    await spendQuota(trx, addressKey(email), limits.perAddress, "tickets from this address");
     await spendQuota(trx, `client:${client}`, limits.perClient, "tickets from this connection");
     await trx
       .insertInto("ticketMessages")
       .values({ reference, id, position: 0, author: "user", body, createdAt })
       .execute();
     await queueMail(trx, { reference, audience: "support", kind: "ticket", about: id });
-    if (email) await queueMail(trx, { reference, audience: "user", kind: "receipt" });
+    await queueMail(trx, { reference, audience: "user", kind: "receipt" });
     return ticket;
   });
 
@@ -80,7 +83,11 @@ export const addMessage = (db, ticket, { id = randomUUID(), author, body }) =>
     const isAnswer = author === "support";
     if (!isAnswer) {
       if (earlier.length >= MAX_MESSAGES) {
-        throw refusal(409, `A ticket holds ${MAX_MESSAGES} messages at most. Start a new one.`);
+        throw new HttpError(
+          409,
+          "ticket_full",
+          `A ticket holds ${MAX_MESSAGES} messages at most. Start a new one.`,
+        );
       }
       await spendQuota(trx, `replies:${reference}`, REPLIES_PER_HOUR, "replies to this ticket");
     }
@@ -89,7 +96,6 @@ export const addMessage = (db, ticket, { id = randomUUID(), author, body }) =>
       .values({ reference, id, position: earlier.length, author, body, createdAt: Date.now() })
       .execute();
     await setStatus(trx, reference, isAnswer ? "answered" : "open");
-    if (isAnswer && !ticket.email) return;
     const audience = isAnswer ? "user" : "support";
     await queueMail(trx, { reference, audience, kind: isAnswer ? "answer" : "reply", about: id });
   });
@@ -127,6 +133,10 @@ export const listUserTickets = (db, userId) =>
 
 /** Deletes tickets with their messages, files and waiting mail, and gives their references. */
 export const deleteTickets = async (db, column, value) => {
-  const rows = await db.deleteFrom("tickets").where(column, "=", value).returning("reference").execute();
+  const rows = await db
+    .deleteFrom("tickets")
+    .where(column, "=", value)
+    .returning("reference")
+    .execute();
   return rows.map((row) => row.reference);
 };

@@ -82,7 +82,13 @@ export const startDovecot = async () => {
   const exited = once(child, "exit");
 
   const withClient = async (work) => {
-    const client = new ImapFlow({ host: "127.0.0.1", port, secure: false, auth: AUTH, logger: false });
+    const client = new ImapFlow({
+      host: "127.0.0.1",
+      port,
+      secure: false,
+      auth: AUTH,
+      logger: false,
+    });
     client.on("error", () => {});
     try {
       await client.connect();

@@ -2,7 +2,8 @@ import { once } from "node:events";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-export const smtpError = (responseCode, message) => Object.assign(new Error(message), { responseCode });
+export const smtpError = (responseCode, message) =>
+  Object.assign(new Error(message), { responseCode });
 
 /**
  * A real SMTP server on loopback. `mails` holds what it received, parsed. Set `refuse(address)` to

@@ -17,14 +17,12 @@ const messageBody = async (db, { reference, about }) => {
 const howToAnswer = (ticket, { imapUrl }) =>
   imapUrl
     ? "Reply to this mail to answer. The driver gets what you write, without the quoted text."
-    : `Replies to this mail are not passed on, because the server has no IMAP_URL.${
-        ticket.email ? ` Write to ${ticket.email}.` : ""
-      }`;
+    : `Your answer will not show in the app, because the server has no IMAP_URL. Write to ${ticket.email}.`;
 
 const ticketFacts = (ticket) => {
   const files = JSON.parse(ticket.promisedFiles).map((kind) => FILE_NAMES[kind]);
   return [
-    `Driver: ${ticket.email ?? "no address, reads answers in the app"}`,
+    `Driver: ${ticket.email}`,
     `Account: ${ticket.userId ?? "signed out"}`,
     `Topic: ${ticket.topic}`,
     ...(files.length > 0 ? [`To follow when the phone's network allows: ${files.join(", ")}`] : []),
@@ -32,7 +30,9 @@ const ticketFacts = (ticket) => {
 };
 
 const replayHint = ({ reference, promisedFiles }) => {
-  const track = JSON.parse(promisedFiles).includes("track") ? ` --track ${reference}-track.json` : "";
+  const track = JSON.parse(promisedFiles).includes("track")
+    ? ` --track ${reference}-track.json`
+    : "";
   return `To time it as the app did: laptimer replay ${reference}-log.csv${track}`;
 };
 
@@ -40,7 +40,9 @@ const replayHint = ({ reference, promisedFiles }) => {
 const CONTENT = {
   ticket: async ({ db, ticket, mail, settings }) => ({
     paragraphs: [await messageBody(db, mail), ticketFacts(ticket), howToAnswer(ticket, settings)],
-    attachments: ticket.diagnostics ? [{ filename: "diagnostics.txt", content: ticket.diagnostics }] : [],
+    attachments: ticket.diagnostics
+      ? [{ filename: "diagnostics.txt", content: ticket.diagnostics }]
+      : [],
   }),
   reply: async ({ db, ticket, mail, settings }) => ({
     paragraphs: ["The driver replied:", await messageBody(db, mail), howToAnswer(ticket, settings)],
@@ -77,7 +79,7 @@ export const composeMail = async (db, settings, mail) => {
     from: { name: toSupport ? "Lap Timer tickets" : "Lap Timer support", address: supportEmail },
     to: toSupport ? supportEmail : ticket.email,
     // With no mailbox to read, the only way for an answer to arrive is directly.
-    replyTo: toSupport && !imapUrl && ticket.email ? ticket.email : supportEmail,
+    replyTo: toSupport && !imapUrl ? ticket.email : supportEmail,
     subject: ["ticket", "receipt"].includes(mail.kind) ? subject : `Re: ${subject}`,
     date: new Date(mail.createdAt),
     text: `${[openingLine(ticket.reference), ...paragraphs].join("\n\n")}\n`,

@@ -1,4 +1,5 @@
 import { simpleParser } from "mailparser";
+import { HttpError } from "../../http/errors.js";
 import { addMessage, findTicket } from "../tickets.js";
 import { digest } from "../tokens.js";
 import { replyText } from "./replyText.js";
@@ -24,7 +25,7 @@ const findThread = async (db, mail, supportEmail) => {
   for (const token of tokensIn(mail)) {
     const ticket = await findTicket(db, "supportToken", token);
     // A driver whom support copied in has support's token, and is still the driver.
-    const isFromDriver = !isFromSupport && from && from === ticket?.email?.toLowerCase();
+    const isFromDriver = !isFromSupport && from && from === ticket?.email.toLowerCase();
     if (ticket) return { ticket, author: isFromDriver ? "user" : "support" };
     const own = await findTicket(db, "userToken", token);
     if (own && !isFromSupport) return { ticket: own, author: "user" };
@@ -39,7 +40,8 @@ const findThread = async (db, mail, supportEmail) => {
 export const takeIncomingMail = async ({ db, supportEmail, log }, { headers, download }) => {
   const skip = (error) => log.warn(`A mail in the support mailbox was skipped: ${error.message}`);
   const head = await parse(headers).catch(skip);
-  if (!head || head.headerLines.some(({ line }) => AUTOMATIC.some((sign) => sign.test(line)))) return;
+  if (!head || head.headerLines.some(({ line }) => AUTOMATIC.some((sign) => sign.test(line))))
+    return;
   const thread = await findThread(db, head, supportEmail);
   if (!thread) return;
 
@@ -49,7 +51,8 @@ export const takeIncomingMail = async ({ db, supportEmail, log }, { headers, dow
   const hasFiles = mail.attachments.some((file) => !file.related);
   const body = [
     replyText(mail.text ?? "", ticket.reference),
-    hasFiles && "[This mail had attachments. They are in support's mailbox and were not passed on.]",
+    hasFiles &&
+      "[This mail had attachments. They are in support's mailbox and were not passed on.]",
   ]
     .filter(Boolean)
     .join("\n\n");
@@ -57,7 +60,7 @@ export const takeIncomingMail = async ({ db, supportEmail, log }, { headers, dow
 
   const id = `mail-${digest(head.messageId ?? headers.toString())}`;
   await addMessage(db, ticket, { id, author, body }).catch((error) => {
-    if (!error.statusCode) throw error;
+    if (!(error instanceof HttpError)) throw error;
     skip(error);
   });
 };

@@ -56,7 +56,10 @@ export const createMailSender = ({ db, deliver, retryMs, log }) => {
     const mail = await lease(id).where(isReady).returningAll().executeTakeFirst();
     if (!mail) return;
     const renewal = setInterval(
-      () => lease(id).execute().catch((error) => log.error(error)),
+      () =>
+        lease(id)
+          .execute()
+          .catch((error) => log.error(error)),
       LEASE_MS / 5,
     );
     const result = await attempt(mail);

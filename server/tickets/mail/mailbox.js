@@ -61,7 +61,11 @@ export const readNewMail = async ({ db, imapUrl, take }, signal) => {
 
     for (let start = 0; start < uids.length && !signal.aborted; start += BATCH) {
       const batch = uids.slice(start, start + BATCH);
-      for (const { uid, headers } of await client.fetchAll(batch, { headers: true }, { uid: true })) {
+      for (const { uid, headers } of await client.fetchAll(
+        batch,
+        { headers: true },
+        { uid: true },
+      )) {
         const download = async () => {
           const query = { source: { maxLength: MAX_DOWNLOAD_BYTES } };
           const { source } = (await client.fetchOne(String(uid), query, { uid: true })) || {};

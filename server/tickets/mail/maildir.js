@@ -6,18 +6,22 @@ const FOLDERS = ["tmp", "new", "cur"];
 
 /** The name comes from the mail, so writing it again after a kill leaves one copy. */
 export const writeToMaildir = async (maildir, reference, mailId, source) => {
-  for (const folder of FOLDERS) await mkdir(join(maildir, folder), { recursive: true, mode: 0o700 });
+  for (const folder of FOLDERS)
+    await mkdir(join(maildir, folder), { recursive: true, mode: 0o700 });
   const [draft, kept] = FOLDERS.map((folder) => join(maildir, folder, `${reference}.${mailId}`));
   await writeFile(draft, source, { flush: true });
   await rename(draft, kept);
   return kept;
 };
 
-export const removeFromMaildir = async (maildir, references) => {
-  const doomed = new Set(references);
+/** Removes the mail of the tickets, and the single mails, that `keys` names by reference or id. */
+export const removeFromMaildir = async (maildir, keys) => {
+  const doomed = new Set(keys);
   for (const folder of FOLDERS.map((name) => join(maildir, name)).filter(existsSync)) {
     for (const name of await readdir(folder)) {
-      if (doomed.has(name.split(".")[0])) await rm(join(folder, name), { force: true });
+      // A mail client adds flags after a colon.
+      if (name.split(/[.:]/).some((key) => doomed.has(key)))
+        await rm(join(folder, name), { force: true });
     }
   }
 };

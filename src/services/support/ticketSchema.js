@@ -28,8 +28,11 @@ export const ticketFormSchema = z.object({
 
 export const newTicketSchema = ticketFormSchema.partial({ topic: true, email: true }).extend({
   id: id.optional(),
-  diagnostics: text("diagnostics", TICKET_LIMITS.diagnosticsChars, "Leave out empty diagnostics.")
-    .optional(),
+  diagnostics: text(
+    "diagnostics",
+    TICKET_LIMITS.diagnosticsChars,
+    "Leave out empty diagnostics.",
+  ).optional(),
   /** Files that will be uploaded later, so that support knows to wait for them. */
   attachments: z.array(z.enum(ATTACHMENT_KINDS)).max(ATTACHMENT_KINDS.length).optional(),
 });

@@ -1,1 +1,0 @@
-export const refusal = (statusCode, message) => Object.assign(new Error(message), { statusCode });
