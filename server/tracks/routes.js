@@ -1,1 +1,33 @@
-export const tracksRoutes = async () => {};
+import { z } from "zod";
+import { MAX_QUERY_LENGTH, unpackTrack } from "../../src/services/tracks/trackRows.js";
+import { addBuiltInTracks } from "./builtInTracks.js";
+import { findTracks } from "./queries.js";
+
+// A form with nothing typed in sends "?q=&lat=&lon=".
+const optional = (schema) => z.preprocess((value) => value || undefined, schema.optional());
+
+const querystring = z
+  .object({
+    q: optional(z.string().max(MAX_QUERY_LENGTH)).describe("Words of a name or a country"),
+    lat: optional(z.coerce.number().min(-90).max(90)).describe("With lon: nearest first"),
+    lon: optional(z.coerce.number().min(-180).max(180)),
+    limit: optional(z.coerce.number().int().min(1).max(100_000)),
+    updatedAfter: optional(z.iso.datetime({ precision: 3 })).describe("Later changes, in order"),
+    packed: optional(z.stringbool()).describe("Send outlineSteps in place of outline"),
+  })
+  .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
+    error: "Give both lat and lon, or neither",
+  });
+
+export const tracksRoutes = async (app) => {
+  await addBuiltInTracks(app.db);
+
+  app.get(
+    "/tracks",
+    { schema: { summary: "The track catalogue; needs no account", tags: ["tracks"], querystring } },
+    async ({ query }) => {
+      const tracks = await findTracks(app.db, query);
+      return query.packed ? tracks : tracks.map(unpackTrack);
+    },
+  );
+};

@@ -1,0 +1,79 @@
+import { distanceM } from "../../../src/utils/geo.js";
+
+// Each source's entry as a venue for `trackFromVenue`.
+
+const METRES_PER_MILE = 1609.344;
+const SAME_LINE_M = 50;
+
+const fromLonLat = (pair) => ({ lat: pair?.[1], lon: pair?.[0] });
+const fromLatLon = (pair) => ({ lat: pair?.[0], lon: pair?.[1] });
+const fromNamed = (point) => ({ lat: point?.latitude, lon: point?.longitude });
+const listOf = (value, convert) => (Array.isArray(value) ? value.map(convert) : []);
+
+const geoJsonVenue = ({ id, properties, geometry }) => {
+  const lowerCased = Object.entries(properties ?? {}).map(([key, value]) => [
+    key.toLowerCase(),
+    value,
+  ]);
+  const { id: code = id, name, country, length } = Object.fromEntries(lowerCased);
+  const { type, coordinates } = geometry ?? {};
+  const outline = listOf({ LineString: coordinates, Polygon: coordinates?.[0] }[type], fromLonLat);
+  return {
+    key: `geojson:${code ?? ""}:${name}`,
+    name,
+    // An id such as "it-1922" begins with the country.
+    country: country ?? /^([a-z]{2})-\d{4}$/.exec(code)?.[1],
+    lengthM: Number(length),
+    location: type === "Point" ? fromLonLat(coordinates) : undefined,
+    start: outline[0],
+    outline,
+  };
+};
+
+const centreOf = (points) => ({
+  lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
+  lon: points.reduce((sum, { lon }) => sum + lon, 0) / points.length,
+});
+
+const racetrackDbVenue = ({ id, name, locationGps, finishLinePolygon, overlay }) => {
+  const finishArea = listOf(finishLinePolygon, fromNamed);
+  return {
+    key: `racetrackdb:${id ?? name}`,
+    name,
+    location: fromNamed(locationGps),
+    start: finishArea.length > 0 ? centreOf(finishArea) : undefined,
+    outline: listOf(overlay?.gpsShape, fromLonLat),
+  };
+};
+
+// A point that was never set is null, an empty list or zeros.
+const platformPoint = (pair) => (pair?.[0] || pair?.[1] ? fromLatLon(pair) : undefined);
+
+export const platformVenue = (entry) => {
+  const [start, finish] = [entry.start_finish, entry.finish].map(platformPoint);
+  if (start && finish && distanceM(start, finish) > SAME_LINE_M) {
+    throw new Error("It is a point-to-point course");
+  }
+  const layout = entry.configuration?.trim();
+  return {
+    key: `platform:${entry.id}`,
+    name: entry.name && layout ? `${entry.name} (${layout})` : entry.name,
+    country: entry.country_code,
+    lengthM: entry.length * METRES_PER_MILE,
+    location: Array.isArray(entry.centerpoint) ? platformPoint(entry.centerpoint) : undefined,
+    start,
+    sectorPoints: listOf(entry.sector_points, fromLatLon),
+    outline: listOf(entry.track_map_array, fromLatLon),
+  };
+};
+
+/** The entries of a parsed file, and the function that reads one. */
+export const recogniseVenueList = (json) => {
+  if (Array.isArray(json?.features)) return { entries: json.features, toVenue: geoJsonVenue };
+  if (json?.type === "Feature") return { entries: [json], toVenue: geoJsonVenue };
+  if (Array.isArray(json?.venues)) return { entries: json.venues, toVenue: platformVenue };
+  if (Array.isArray(json) && json.some((entry) => entry?.locationGps)) {
+    return { entries: json, toVenue: racetrackDbVenue };
+  }
+  throw new Error("it is not GeoJSON, a racetrackdb list or a page of the platform's venues");
+};

@@ -1,0 +1,49 @@
+import { z } from "zod";
+import { trackSchema } from "../timing/trackSchema.js";
+import { CATALOGUE_PAGE_SIZE, trackLocation, trackToRow, unpackTrack } from "./trackRows.js";
+
+const pageSchema = z.array(
+  z.looseObject({ updatedAt: z.string(), outlineSteps: z.array(z.int()).optional() }),
+);
+
+const catalogueRows = (query) => query.where("origin", "=", "catalogue");
+
+const newestCached = async (db, serverUrl) => {
+  const { newest } = await catalogueRows(db.selectFrom("tracks"))
+    .select((eb) => eb.fn.max("updatedAt").as("newest"))
+    .where("serverUrl", "=", serverUrl)
+    .executeTakeFirstOrThrow();
+  return newest ?? new Date(0).toISOString();
+};
+
+// One venue that this version of the app cannot read must not cost the driver the rest.
+const readableTracks = (page) =>
+  page
+    .map((entry) => trackSchema.safeParse(unpackTrack(entry)).data)
+    .filter((track) => track?.id && trackLocation(track));
+
+/**
+ * Fetches the venues that changed since the last refresh, and returns how many there were. Each
+ * page is kept as it arrives, so a refresh that is cut off resumes where it stopped.
+ */
+export const refreshCatalogue = async (db, { serverUrl, fetchTracks }) => {
+  let updatedAfter = await newestCached(db, serverUrl);
+  let changed = 0;
+  for (;;) {
+    const reply = await fetchTracks({ updatedAfter, limit: CATALOGUE_PAGE_SIZE, packed: true });
+    const page = pageSchema.safeParse(reply).data;
+    if (!page) throw new Error("The server's answer is not a list of tracks");
+    const rows = readableTracks(page).map((track) => ({
+      ...trackToRow({ ...track, source: "platform" }),
+      origin: "catalogue",
+      serverUrl,
+    }));
+    if (rows.length > 0) await db.replaceInto("tracks").values(rows).execute();
+    changed += rows.length;
+    if (page.length < CATALOGUE_PAGE_SIZE || page.at(-1).updatedAt <= updatedAfter) break;
+    updatedAfter = page.at(-1).updatedAt;
+  }
+  // Another server's venues stay usable until this one has answered in full.
+  await catalogueRows(db.deleteFrom("tracks")).where("serverUrl", "!=", serverUrl).execute();
+  return changed;
+};
