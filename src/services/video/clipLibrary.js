@@ -70,6 +70,16 @@ export const createClipLibrary = ({ db, files, measureClip, newId }) => {
     return addStored({ sessionId, ref, name, source, placeAt: () => 0 });
   };
 
+  /** Adds what the phone's camera filmed up to session time `endMs`. */
+  const addFilmed = async (sessionId, file, endMs) => {
+    const ref = await files.storeFile(
+      file,
+      mediaRef(sessionId, `${newId()}.${extensionOf(file.name)}`),
+    );
+    const placeAt = (durationMs) => endMs - durationMs;
+    return addStored({ sessionId, ref, name: "Phone camera", source: "phone", placeAt });
+  };
+
   /** Removes a take's clips and the exports made from them. Copies in the gallery stay. */
   const removeTake = async (take) => {
     const ids = take.clips.map(({ id }) => id);
@@ -87,5 +97,5 @@ export const createClipLibrary = ({ db, files, measureClip, newId }) => {
     await db.deleteFrom("clips").where("id", "in", ids).execute();
   };
 
-  return { addStored, addPicked, removeTake };
+  return { addStored, addPicked, addFilmed, removeTake };
 };

@@ -1,5 +1,5 @@
 // Open GoPro's BLE messages, without their packet headers.
-import { Buffer } from "buffer";
+import { toBytes, toText } from "../protocols/bytes.js";
 
 const gp = (id) => `b5f9${id}-aa8d-11e3-9046-0002a5d5c51b`;
 
@@ -38,7 +38,7 @@ export const REQUESTS = {
   hardwareInfo: request("command", 0x3c),
   keepAlive: request("setting", 0x5b, 1, 0x42),
   watchStatuses: request("query", 0x53, ...Object.values(STATUS_IDS)),
-  pairingFinished: request("network", 0x03, 0x01, 0x08, 0, 0x12, 3, ...Buffer.from("app")),
+  pairingFinished: request("network", 0x03, 0x01, 0x08, 0, 0x12, 3, ...toBytes("app")),
 };
 
 /** The network channel answers in protobuf, where 1 means success. Elsewhere 0 does. */
@@ -58,7 +58,7 @@ export const readStatuses = (answer) => {
 export const readHardwareInfo = (answer) => {
   const fields = [];
   for (let at = 2; fields.length < 4 && at < answer.length; at += 1 + answer[at]) {
-    fields.push(Buffer.from(answer.subarray(at + 1, at + 1 + answer[at])).toString());
+    fields.push(toText(answer.subarray(at + 1, at + 1 + answer[at])));
   }
   const [, model, , firmware] = fields;
   return { model, firmware };
