@@ -26,11 +26,21 @@ const isSameLayout = (builtIn, track) => {
   return lengthGap <= SIMILAR_LENGTH && ownWords(track.name).every((word) => known.includes(word));
 };
 
-/** A built-in entry keeps its id and name, and whatever else the import knows less about. */
+/** A built-in entry keeps its id and name. Once one list has given it a line, no other moves it. */
 const improve = (stored, track) => {
-  if (stored.outline && !track.outline) return stored;
+  const isFromAnotherList = stored.importId && stored.importId !== track.id;
+  if (isFromAnotherList && (stored.startLine || !track.startLine)) return stored;
   const { id, name, country, countryName } = stored;
-  return { ...track, id, name, country, countryName, lengthM: track.lengthM ?? stored.lengthM };
+  return {
+    ...track,
+    id,
+    name,
+    country,
+    countryName,
+    lengthM: track.lengthM ?? stored.lengthM,
+    alsoKnownAs: track.name === name ? undefined : track.name,
+    importId: track.id,
+  };
 };
 
 const asStored = ({ updatedAt, ...track }) => JSON.parse(JSON.stringify(packTrack(track)));

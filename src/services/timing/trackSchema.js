@@ -47,6 +47,7 @@ export const trackSchema = z.object(
   {
     id: text(200).nullish(),
     name: text(MAX_TRACK_NAME_LENGTH).min(1, { error: "must not be empty" }),
+    alsoKnownAs: text(MAX_TRACK_NAME_LENGTH).nullish(),
     country: text(60).nullish(),
     countryName: text(60).nullish(),
     source: z.enum(["platform", "user"], { error: 'must be "platform" or "user"' }).optional(),

@@ -47,5 +47,5 @@ export const createTrail = (reachM) => {
   /** The crumb `steps` before the newest, or the first of a trail that is not yet so long. */
   const back = (steps) => ring[Math.max(0, count - 1 - steps) % CAPACITY];
 
-  return { add, back, forEachNear, since, size: () => Math.min(count, CAPACITY) };
+  return { add, back, forEachNear, since };
 };
