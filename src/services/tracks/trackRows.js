@@ -27,7 +27,9 @@ export const unpackTrack = ({ outlineSteps, ...track }) =>
 
 export const trackToRow = (track) => ({
   id: track.id,
-  searchText: searchWords([track.name, track.alsoKnownAs, track.countryName, track.country].join(" ")).join(" "),
+  searchText: searchWords(
+    [track.name, track.alsoKnownAs, track.countryName, track.country].join(" "),
+  ).join(" "),
   ...onUnitSphere(trackLocation(track)),
   updatedAt: track.updatedAt,
   packed: JSON.stringify(packTrack(track)),

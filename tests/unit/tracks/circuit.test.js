@@ -43,7 +43,10 @@ describe("learning a circuit", () => {
   test("finds the length and a fast line, for any vehicle and receiver, anywhere on Earth", () => {
     const drives = fc.record({
       seed: fc.integer({ min: 1, max: 1e6 }),
-      place: fc.record({ lat: fc.integer({ min: -70, max: 70 }), lon: fc.constantFrom(-180, 0, 97) }),
+      place: fc.record({
+        lat: fc.integer({ min: -70, max: 70 }),
+        lon: fc.constantFrom(-180, 0, 97),
+      }),
       kind: fc.constantFrom(
         { vehicle: "kart", lengthM: 900, rateHz: 1, receiver: "phone" },
         { vehicle: "car", lengthM: 4000, rateHz: 1, receiver: "phone" },
@@ -106,7 +109,11 @@ describe("learning a circuit", () => {
   });
 
   sharedDataTest("learns real circuits to within 5% of their length", () => {
-    for (const name of ["lignano-kart-racebox", "ridge-car-racecapture", "goodwood-car-trackaddict"]) {
+    for (const name of [
+      "lignano-kart-racebox",
+      "ridge-car-racecapture",
+      "goodwood-car-trackaddict",
+    ]) {
       const { lengthM } = learnCircuit(firstLoop(recordingFixes(name)));
       expect(lengthM / recordingJson(name, "track.json").lengthM).toBeCloseTo(1, 1);
     }

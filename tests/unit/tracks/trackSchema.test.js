@@ -18,7 +18,10 @@ test.each([
   ["[]", "The track must be a JSON object"],
   ["null", "The track must be a JSON object"],
   ["{}", "The track has no startLine and no location"],
-  [file({ startLine: { ...startLine, aLat: 91 } }), "startLine.aLat must be a number from -90 to 90"],
+  [
+    file({ startLine: { ...startLine, aLat: 91 } }),
+    "startLine.aLat must be a number from -90 to 90",
+  ],
   [file({ startLine: { ...startLine, bLat: 52, bLon: -1 } }), "startLine must be 1 to 1000 m wide"],
   [file({ sectorLines: [startLine, { aLat: 1 }] }), "sectorLines[1].aLon must be a number"],
   [file({ lengthM: "long" }), "lengthM must be a number"],

@@ -23,14 +23,14 @@ const resample = (fixes, plane, count) => {
   return { x, y, stepS: stepMs / 1000 };
 };
 
-/** Smoothed values, with one more at each end. The ends are carried on in a straight line. */
-const smooth = (values) => {
-  const last = values.length - 1;
-  const padded = new Float64Array(values.length + 2 * (REACH + 1));
+/** Smoothed values of a lap that ends `gap` from its start, with one more value at each end. */
+const smooth = (values, gap) => {
+  const count = values.length;
+  const padded = new Float64Array(count + 2 * (REACH + 1));
   padded.set(values, REACH + 1);
-  for (let out = 1; out <= REACH + 1; out++) {
-    padded[REACH + 1 - out] = 2 * values[0] - values[out];
-    padded[REACH + 1 + last + out] = 2 * values[last] - values[last - out];
+  for (let out = 0; out <= REACH; out++) {
+    padded[REACH - out] = values[count - 1 - out] - gap;
+    padded[REACH + 1 + count + out] = values[out] + gap;
   }
   const smoothed = new Float64Array(values.length + 2);
   for (let index = 0, at = REACH; index < smoothed.length; index++, at++) {
@@ -56,9 +56,10 @@ export const measureLap = (fixes) => {
   if (count < 3 * REACH) return null;
   const plane = planeAround(fixes[0]);
   const { x, y, stepS } = resample(fixes, plane, count);
-  const [smoothX, smoothY] = [smooth(x), smooth(y)];
+  const end = plane.toXY(fixes.at(-1).lat, fixes.at(-1).lon);
+  const [smoothX, smoothY] = [smooth(x, end.x), smooth(y, end.y)];
   const [east, north, speed, sideways] = [0, 0, 0, 0].map(() => new Float64Array(count));
-  let lengthM = Math.hypot(x[0] - x[count - 1], y[0] - y[count - 1]);
+  let lengthM = Math.hypot(end.x - x[count - 1], end.y - y[count - 1]);
   for (let index = 0; index < count; index++) {
     const vx = (smoothX[index + 2] - smoothX[index]) / (2 * stepS);
     const vy = (smoothY[index + 2] - smoothY[index]) / (2 * stepS);

@@ -13,10 +13,11 @@ const straightScores = (shape) => {
   const level = corneringLevel(shape) || 1;
   const ahead = Math.ceil(STRAIGHT_AHEAD_S / stepS);
   const scores = new Float64Array(count);
-  for (let index = ahead; index < count - 2 * ahead; index++) {
+  for (let index = 0; index < count; index++) {
+    const [before, after] = [(index + count - 1) % count, (index + ahead) % count];
     const cornering =
-      Math.abs(sideways[index - 1]) + Math.abs(sideways[index]) + Math.abs(sideways[index + ahead]);
-    scores[index] = (speed[index] + speed[index + ahead]) / (1 + cornering / (6 * level));
+      Math.abs(sideways[before]) + Math.abs(sideways[index]) + Math.abs(sideways[after]);
+    scores[index] = (speed[index] + speed[after]) / (1 + cornering / (6 * level));
   }
   return scores;
 };
