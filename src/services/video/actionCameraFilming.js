@@ -1,0 +1,92 @@
+// Starts and stops a session's action cameras with the session.
+import { deviceError } from "../devices/deviceError.js";
+import { noteCameraStart } from "./clips.js";
+import { followSessionClock } from "./sessionClock.js";
+
+/** How long a camera that is out of reach at Stop is waited for. */
+const STOP_WAIT_MS = 20_000;
+
+const controlsWithin = (device, ms) =>
+  new Promise((resolve) => {
+    const settle = () => {
+      clearTimeout(timer);
+      stopListening();
+      resolve(device.controls());
+    };
+    const timer = setTimeout(settle, ms);
+    const stopListening = device.onStatus(() => device.controls() && settle());
+    if (device.controls()) settle();
+  });
+
+/** Returns the function that ends the filming. A camera that connects late, or again, is started then. */
+const filmWith = ({ device, release }, { onRolling, onProblem }) => {
+  let isWanted = true;
+  let wasReached = false;
+  let work = Promise.resolve();
+
+  const start = () => {
+    work = work
+      .then(async () => {
+        const controls = isWanted && device.controls();
+        if (!controls) return;
+        wasReached = true;
+        if (await controls.startRecording()) await onRolling();
+      })
+      .catch((error) => onProblem("start", error));
+  };
+  const stopListening = device.onStatus((status) => status === "connected" && start());
+  start();
+
+  return async () => {
+    isWanted = false;
+    stopListening();
+    await work;
+    try {
+      if (!wasReached) return;
+      const controls = await controlsWithin(device, STOP_WAIT_MS);
+      if (!controls) throw deviceError("dropped");
+      await controls.stopRecording();
+    } catch (error) {
+      onProblem("stop", error);
+    } finally {
+      release();
+    }
+  };
+};
+
+/** Follows every session from now on. `onProblem(step, error, camera)`. Returns a function that ends it. */
+export const filmWithActionCameras = ({ db, deviceHub, sessionEvents, onProblem }) => {
+  let endings = [];
+  // The next session's start must not overtake the last one's stop.
+  let turn = Promise.resolve();
+
+  const begin = (session) => {
+    const cameras = deviceHub
+      .records()
+      .filter(({ id, type }) => type === "actioncam" && session.deviceIds.includes(id));
+    if (!cameras.length) return;
+    const clock = followSessionClock(sessionEvents, session);
+    const films = cameras.map((camera) =>
+      filmWith(deviceHub.hold(camera.id), {
+        onRolling: () =>
+          noteCameraStart(db, {
+            sessionId: session.id,
+            deviceId: camera.id,
+            offsetMs: clock.at(Date.now()),
+          }),
+        onProblem: (step, error) => onProblem(step, error, camera),
+      }),
+    );
+    endings = [clock.close, ...films];
+  };
+
+  const onStarted = ({ session }) => (turn = turn.then(() => begin(session)));
+  const onStopped = () =>
+    (turn = turn.then(() => Promise.all(endings.splice(0).map((end) => end()))));
+
+  sessionEvents.on("started", onStarted).on("stopped", onStopped);
+  return () => {
+    sessionEvents.off("started", onStarted).off("stopped", onStopped);
+    return onStopped();
+  };
+};
