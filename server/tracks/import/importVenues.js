@@ -14,6 +14,8 @@ const COMMON_WORDS = new Set(
     internacional international internazionale motor motorsport motorsports of park race raceway
     racing speedway the track`),
 );
+const LAYOUT_WORD =
+  /kart|^(club|east|grand|indy|junior|national|nordschleife|north|oval|short|south|streets|west)$/;
 
 const ownWords = (name) => searchWords(name).filter((word) => !COMMON_WORDS.has(word));
 
@@ -23,7 +25,12 @@ const isSameLayout = (builtIn, track) => {
   const lengthGap = track.lengthM ? Math.abs(track.lengthM / builtIn.lengthM - 1) : null;
   if (lengthGap !== null && lengthGap <= SAME_LENGTH) return true;
   const known = ownWords(builtIn.name);
-  return lengthGap <= SIMILAR_LENGTH && ownWords(track.name).every((word) => known.includes(word));
+  const words = ownWords(track.name);
+  return (
+    (lengthGap ?? 0) <= SIMILAR_LENGTH &&
+    words.some((word) => known.includes(word)) &&
+    words.every((word) => known.includes(word) || !LAYOUT_WORD.test(word))
+  );
 };
 
 /** A built-in entry keeps its id and name. Once one list has given it a line, no other moves it. */
