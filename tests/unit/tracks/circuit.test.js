@@ -55,14 +55,17 @@ describe("learning a circuit", () => {
     });
     fc.assert(
       fc.property(drives, ({ kind, ...options }) => {
-        const { fixes, track } = generateDrive({ ...options, ...kind, laps: 2 });
+        const drive = generateDrive({ ...options, ...kind, laps: 2 });
+        const { fixes, track } = drive;
         const { lengthM, startLine, headingDeg } = learnCircuit(firstLoop(fixes));
         expect(Math.abs(lengthM / track.lengthM - 1)).toBeLessThan(0.05);
         const onTrack = nearestOnOutline(track.outline, lineCentre(startLine));
         expect(onTrack.awayM).toBeLessThan(12);
         expect(Math.abs(wrapDegrees(headingDeg - onTrack.headingDeg))).toBeLessThan(25);
         const topKph = Math.max(...fixes.map(({ speedKph }) => speedKph));
-        expect(fixNearest(fixes, lineCentre(startLine)).speedKph).toBeGreaterThan(0.7 * topKph);
+        expect(fixNearest(lapFixes(drive, 2), lineCentre(startLine)).speedKph).toBeGreaterThan(
+          0.7 * topKph,
+        );
       }),
       { seed: 5, numRuns: 30 },
     );
