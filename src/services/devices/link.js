@@ -5,7 +5,7 @@ import { httpGet } from "./transports/httpGet.js";
  * One attempt at talking to a device: what an adapter is given to work with. Whatever is opened,
  * started or awaited through the link ends with it, so an adapter has no clean-up of its own.
  */
-export const createLink = ({ record, transports, clock, onEnd, emit, report, count, onBytes }) => {
+export const createLink = ({ record, transports, clock, onEnd, onBytes, ...supervisor }) => {
   const cleanUps = new Set();
   let endedBy = null;
 
@@ -62,8 +62,11 @@ export const createLink = ({ record, transports, clock, onEnd, emit, report, cou
 
   const openGatt = async () => {
     const gatt = await transports.ble.connect(record.address, fail);
+    if (endedBy) {
+      await gatt.close();
+      throw endedBy;
+    }
     onClose(gatt.close);
-    if (endedBy) throw endedBy;
     return { ...gatt, subscribe: (uuid, onData) => gatt.subscribe(uuid, receiving(onData)) };
   };
 
@@ -78,9 +81,10 @@ export const createLink = ({ record, transports, clock, onEnd, emit, report, cou
     record,
     transports,
     clock,
-    emit: whileOpen(emit),
-    report: whileOpen(report),
-    count,
+    emit: whileOpen(supervisor.emit),
+    report: whileOpen(supervisor.report),
+    count: supervisor.count,
+    excuseSilence: whileOpen(supervisor.excuseSilence),
     fail,
     onClose,
     within,

@@ -25,6 +25,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
   let closing = null;
   let stopRetry = null;
   let heardAtMs = 0;
+  let excusedUntilMs = 0;
 
   const setState = (status, problem = null, detail) => {
     if (status === state.status && problem === state.problem) return;
@@ -35,7 +36,8 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
 
   const review = () => {
     if (!controls) return;
-    if (!protocol.mayBeSilent && clock.now() - heardAtMs > DEAD_AFTER_MS) {
+    const isDead = clock.now() > Math.max(heardAtMs + DEAD_AFTER_MS, excusedUntilMs);
+    if (isDead && !protocol.mayBeSilent) {
       link.fail(deviceError("silent"));
     } else setState(...readings.verdict());
   };
@@ -52,8 +54,8 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
 
   const attempt = async (isFirst) => {
     const startedAtMs = clock.now();
-    const earlierClosing = closing;
-    let opening = null;
+    let opening = closing;
+    excusedUntilMs = 0;
     readings = createReadings(protocol, clock);
     const current = createLink({
       record,
@@ -62,6 +64,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
       emit,
       report: (info) => readings.report(info),
       count: (name) => (counts[name] = (counts[name] ?? 0) + 1),
+      excuseSilence: (ms) => (excusedUntilMs = clock.now() + ms),
       onBytes: () => (heardAtMs = clock.now()),
       onEnd: (error, closed) => {
         const wasOpen = controls !== null;
@@ -71,7 +74,9 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
         }
         link = controls = null;
         // A radio still connecting or closing would undo the next attempt.
-        closing = Promise.allSettled([opening, closed]).then(() => {});
+        closing = Promise.allSettled([error.problem !== "noAnswer" && opening, closed]).then(
+          () => {},
+        );
         if (!isWanted) return;
         const waitMs = wasOpen ? RETRY_MS : startedAtMs + RETRY_MS - clock.now();
         stopRetry = clock.after(Math.max(0, waitMs), () => attempt(false));
@@ -81,7 +86,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
     link = current;
 
     const open = async () => {
-      await current.within(START_UP_MS, Promise.resolve(earlierClosing));
+      await current.within(START_UP_MS, Promise.resolve(closing));
       await current.within(START_UP_MS, Promise.resolve(prepare?.(isFirst)));
       opening = protocol.adapter(current);
       return current.within(START_UP_MS, opening);

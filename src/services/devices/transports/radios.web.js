@@ -1,0 +1,17 @@
+import { deviceError } from "../deviceError.js";
+
+const refuse = () => Promise.reject(deviceError("needsPhone"));
+
+/** A page has no sockets, and no Bluetooth that reconnects unattended. It offers the simulators. */
+export const hasRadios = false;
+
+export const createRadios = () => ({
+  ble: { connect: refuse, scan: () => () => {} },
+  tcp: { connect: refuse },
+  wifi: {
+    rejoinsByItself: true,
+    currentSsid: async () => null,
+    join: refuse,
+    leave: async () => {},
+  },
+});
