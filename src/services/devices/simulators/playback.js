@@ -63,3 +63,13 @@ export const createPlayback = (fixes, clock) => {
     },
   };
 };
+
+/** A playback that loads its fixes, and starts, when a simulator is first connected. */
+export const createLazyPlayback = (loadFixes, clock) => {
+  let playback = null;
+  const started = () => (playback ??= createPlayback(loadFixes(), clock));
+  return {
+    channels: () => started().channels(),
+    follow: (peer, onFix) => started().follow(peer, onFix),
+  };
+};

@@ -1,0 +1,67 @@
+import { z } from "zod";
+import { PROTOCOLS } from "./protocolTable.js";
+
+export const PHONE_ID = "phone";
+export const MAX_DEVICES = 20;
+
+const HOST = /^[a-z0-9]([a-z0-9_.-]{0,251}[a-z0-9])?$/i;
+const isHost = (host) =>
+  HOST.test(host) && (!/^[\d.]+$/.test(host) || z.ipv4().safeParse(host).success);
+const isPort = (port) => /^\d{1,5}$/.test(port) && Number(port) >= 1 && Number(port) <= 65535;
+
+// Messages are keys in the devices locale.
+export const deviceNameSchema = z.object({
+  name: z.string().trim().min(1, "rules.nameMissing").max(60, "rules.nameLong"),
+});
+
+export const wifiDeviceSchema = deviceNameSchema.extend({
+  ssid: z.string().max(32, "rules.ssid"),
+  wifiPassword: z.string().regex(/^(.{8,63})?$/, "rules.wifiPassword"),
+  host: z.string().trim().refine(isHost, "rules.host"),
+  port: z.string().trim().refine(isPort, "rules.port"),
+  user: z.string().trim().max(100, "rules.long"),
+  password: z.string().max(100, "rules.long"),
+});
+
+export const wifiRecord = (protocol, { name, host, port, ...options }) => ({
+  protocol,
+  name,
+  transport: "wifi",
+  address: `${host}:${Number(port)}`,
+  options,
+});
+
+export const bleRecord = ({ protocol, address, name, model }) => ({
+  protocol,
+  name: (name || model).slice(0, 60),
+  transport: "ble",
+  address,
+  options: {},
+});
+
+export const simulatedRecord = (protocol) => {
+  const { label, ble, wifi } = PROTOCOLS[protocol];
+  return {
+    protocol,
+    name: `Simulated ${label}`,
+    transport: ble ? "ble" : "wifi",
+    address: ble ? `simulated-${protocol}` : `127.0.0.1:${wifi.port}`,
+    options: { simulated: true, ...(ble ? { httpAddress: "127.0.0.1:8080" } : { ssid: label }) },
+  };
+};
+
+const subnetOf = ({ address }) => /^\d+\.\d+\.\d+\./.exec(address)?.[0];
+
+/** Two of `records` that are on different Wi-Fi networks, or null. A phone joins one at a time. */
+export const findWifiClash = (records) => {
+  const onWifi = records.filter(({ transport }) => transport === "wifi");
+  const differ = (first, second) => first && second && first !== second;
+  for (const first of onWifi) {
+    const second = onWifi.find(
+      (other) =>
+        differ(first.options.ssid, other.options.ssid) || differ(subnetOf(first), subnetOf(other)),
+    );
+    if (second) return [first, second];
+  }
+  return null;
+};
