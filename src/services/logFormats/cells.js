@@ -5,6 +5,7 @@ const GROUPED = {
 };
 const NO_VALUE = /^(|-|nan|null|none|#?n\/?a)$/i;
 const LONGEST_CELL = 40;
+const MAX_COLUMNS = 256;
 
 /** A cell as a number: null when it holds no value, NaN when it holds something else. */
 export const parseNumber = (cell = "", decimalMark = ".") => {
@@ -34,3 +35,8 @@ export const labelKey = (label = "") => label.toLowerCase().replace(/[^a-z0-9]/g
 
 export const cutOffError = (line) =>
   new Error(`The file is cut off at line ${line}. Copy it from the logger again.`);
+
+export const checkColumnCount = (count) => {
+  if (count <= MAX_COLUMNS) return;
+  throw new Error(`The file has ${count} columns. The limit is ${MAX_COLUMNS}.`);
+};

@@ -1,10 +1,9 @@
 import Papa from "papaparse";
-import { cutOffError, labelKey, requireNumber } from "./cells.js";
+import { checkColumnCount, cutOffError, labelKey } from "./cells.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_LINES = 200;
 const HEADER_SEARCH_CHARACTERS = 65536;
-export const MAX_COLUMNS = 256;
 
 const isBlank = (cells) => cells.every((cell) => cell.trim() === "");
 
@@ -19,9 +18,7 @@ export const findTable = (text, isHeader) => {
     const index = rows.findIndex((cells) => isHeader(cells.map(labelKey)));
     if (index < 0) continue;
     const header = rows[index].map((label) => label.trim());
-    if (header.length > MAX_COLUMNS) {
-      throw new Error(`The file has ${header.length} columns. The limit is ${MAX_COLUMNS}.`);
-    }
+    checkColumnCount(header.length);
     return { text, delimiter, header, preamble: rows.slice(0, index) };
   }
   return null;
@@ -47,16 +44,17 @@ export const forEachRow = ({ text, delimiter, header, preamble }, onRow) => {
         throw new Error(`Line ${line} has ${cells.length} values for ${header.length} columns.`);
       }
       previousWidth = Math.min(cells.length, header.length);
-      if (labelKey(cells[0]) !== labelKey(header[0]) || cells[0] === "") onRow(cells, line);
+      const repeatsHeader = cells[0] === header[0] && cells[1] === header[1];
+      if (!repeatsHeader) onRow(cells, line);
     },
   });
 };
 
 /**
- * Gives `(cells, column, line) => number | null`. "1,234" could be either of two numbers, but a
- * latitude always has decimals, so the first one in the table shows the mark that the file uses.
+ * "1,234" could be either of two numbers. A latitude always has decimals, so the first one in the
+ * table shows which mark the file uses.
  */
-export const numberReader = ({ text, delimiter, header, preamble }, latitudeColumn) => {
+export const findDecimalMark = ({ text, delimiter, preamble }, latitudeColumn) => {
   let decimalMark = ".";
   let line = 0;
   Papa.parse(text, {
@@ -71,5 +69,9 @@ export const numberReader = ({ text, delimiter, header, preamble }, latitudeColu
       parser.abort();
     },
   });
-  return (cells, column, at) => requireNumber(cells[column], decimalMark, header[column], at);
+  return decimalMark;
 };
+
+/** The cells after the label in each row of the preamble that starts with `label`. */
+export const preambleRows = ({ preamble }, label) =>
+  preamble.filter(([first]) => labelKey(first) === labelKey(label)).map((cells) => cells.slice(1));
