@@ -3,7 +3,7 @@ import { drivePath, VEHICLES } from "./generated/driver.js";
 import { centreLine, randomCorners } from "./generated/layout.js";
 import { seededRandom } from "./generated/random.js";
 import { createReceiver, RECEIVERS } from "./generated/receiver.js";
-import { floorIndex } from "./sorted.js";
+import { floorIndex } from "./numbers.js";
 
 const OUTLINE_STEP = 8;
 

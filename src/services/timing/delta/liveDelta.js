@@ -1,0 +1,161 @@
+import { pastGateM } from "../laps/gate.js";
+import { clamp, mix } from "../numbers.js";
+import { placeAt, risingValueAt, valueAtKnot } from "./course.js";
+import { coastS, createTracker } from "./tracker.js";
+
+// The display is redrawn ten times a second, so faster fixes are only cleaned, not tracked.
+const TRACKED_INTERVAL_MS = 90;
+const STALE_MS = 5500;
+export const EASE = { leastMs: 150, msPerMs: 1, homeS: 3, settledS: 0.3 };
+const TREND = { memoryMs: 700, steadyShare: 0.012 };
+const NEAR_END = { seconds: 3, metres: 60 };
+const MISSED_LINE_S = 3;
+
+/** The running delta: the car's place on the course, held against the reference's time there. */
+export const createLiveDelta = (gate) => {
+  let [course, reference, tracker] = [null, null, null];
+  let trackedMs = -Infinity;
+  let lap = null;
+  // All that the display needs until the next fix.
+  let basis = null;
+  let lossRate = 0;
+
+  const referenceMsAt = (courseS) => 1000 * risingValueAt(course, reference.timeS, courseS);
+
+  const rawDeltaAt = ({ tMs: fromMs, courseS, pace, form, startMs, homeMs }, tMs) => {
+    const nowS = courseS + coastS(pace, form, Math.max(0, tMs - fromMs) / 1000);
+    const homing = clamp((nowS - course.lapS + EASE.homeS + EASE.settledS) / EASE.homeS, 0, 1);
+    return Math.max(tMs, fromMs) - startMs - referenceMsAt(nowS) + homing * homeMs;
+  };
+
+  const deltaAt = (tMs) => {
+    if (!basis || tMs - basis.soundMs > STALE_MS) return null;
+    const easeMs = EASE.leastMs + Math.abs(basis.stepMs) / EASE.msPerMs;
+    return rawDeltaAt(basis, tMs) + basis.stepMs * clamp(1 - (tMs - basis.tMs) / easeMs, 0, 1);
+  };
+
+  /**
+   * The lap's time is taken where the cleaned fixes cross the line, drift and all. This is what
+   * the delta must take on by then, so that the last prediction is the lap time.
+   */
+  const homeMsOf = (sample, startMs) => {
+    const { courseS, pace } = tracker.view;
+    if (courseS < course.lapS - 2 * EASE.homeS) return 0;
+    const [here, end] = [placeAt(course, courseS), placeAt(course, 0)];
+    const atLine = { x: end.x + sample.x - here.x, y: end.y + sample.y - here.y };
+    const closing = pace * end.speed * (end.east * gate.normalX + end.north * gate.normalY);
+    const earlyMs = Math.abs(closing) > 2 ? (1000 * pastGateM(gate, atLine)) / closing : 0;
+    return startMs - lap.startMs - earlyMs + referenceMsAt(course.lapS) - reference.timeMs;
+  };
+
+  const rebase = (sample, shownMs) => {
+    const { isLocked, hasStart, tMs, soundMs, courseS, pace, form, startS } = tracker.view;
+    if (!isLocked || !lap || !reference) {
+      basis = null;
+      return;
+    }
+    const startMs =
+      hasStart && lap.markMs !== null ? lap.markMs - (1000 * startS) / lap.pace : lap.startMs;
+    basis = {
+      tMs,
+      soundMs,
+      courseS,
+      pace,
+      form,
+      startMs,
+      homeMs: homeMsOf(sample, startMs),
+      stepMs: 0,
+    };
+    if (shownMs !== null) basis.stepMs = shownMs - rawDeltaAt(basis, tMs);
+  };
+
+  const markStart = () => {
+    const { tMs, pace, hasStart } = tracker.view;
+    [lap.markMs, lap.pace] = [hasStart ? tMs : null, Math.max(0.3, pace)];
+  };
+
+  /** Takes the next sample; `isNeeded` when it must not be passed over. True if it was tracked. */
+  const add = (sample, isNeeded) => {
+    if (
+      !tracker ||
+      (sample.tMs - trackedMs < TRACKED_INTERVAL_MS && !isNeeded && !sample.hasJumped)
+    )
+      return false;
+    const [shownMs, before] = [deltaAt(sample.tMs), basis];
+    tracker.follow(sample, lap && (sample.tMs - lap.startMs) / 1000);
+    rebase(sample, shownMs);
+    if (basis && before) {
+      const rate =
+        1 -
+        (basis.pace * (referenceMsAt(basis.courseS + 0.5) - referenceMsAt(basis.courseS - 0.5))) /
+          1000;
+      lossRate = mix(lossRate, rate, 1 - Math.exp((trackedMs - sample.tMs) / TREND.memoryMs));
+    }
+    trackedMs = sample.tMs;
+    return true;
+  };
+
+  /** `sample` is the first after the line, and has been added. */
+  const beginLap = (startMs, sample, isOnTime) => {
+    lap = { startMs, markMs: null, pace: 1 };
+    if (!tracker) return;
+    tracker.beginLap(isOnTime);
+    markStart();
+    rebase(sample, null);
+  };
+
+  /** `samples` are those of the lap so far, for a tracker that has to catch up with the car. */
+  const use = ({ course: next, reference: nextReference, isNewCourse }, samples) => {
+    const latest = samples.at(-1);
+    const shownMs = nextReference?.lap === reference?.lap && basis ? deltaAt(basis.tMs) : null;
+    [course, reference] = [next, nextReference];
+    if (isNewCourse) {
+      [tracker, basis] = [course && createTracker(course), null];
+      const recent = lap && tracker ? samples.slice(-20) : [];
+      for (const sample of recent) {
+        tracker.follow(sample, (sample.tMs - lap.startMs) / 1000);
+        if (sample.tMs >= lap.startMs && sample === samples[1]) beginLap(lap.startMs, sample, true);
+      }
+    } else {
+      tracker.adopt(course);
+    }
+    if (tracker && latest) rebase(latest, shownMs);
+  };
+
+  const isLocked = () => tracker !== null && tracker.view.isLocked;
+
+  return {
+    add,
+    beginLap,
+    use,
+    deltaAt,
+    /** The delta as it stood at a knot that the car has just passed. */
+    deltaAtKnot: (knot) => {
+      if (!basis) return null;
+      const courseS = valueAtKnot(course.timeS, knot);
+      const passedMs = basis.tMs - (1000 * (basis.courseS - courseS)) / Math.max(0.3, basis.pace);
+      return passedMs - basis.startMs - referenceMsAt(courseS);
+    },
+    reference: () => reference,
+    view: () => tracker && tracker.view,
+    trend: () =>
+      Math.abs(lossRate) < TREND.steadyShare ? "steady" : lossRate < 0 ? "gaining" : "losing",
+    distM: () =>
+      isLocked()
+        ? clamp(risingValueAt(course, course.distM, tracker.view.courseS), 0, course.lengthM)
+        : null,
+    /** Seconds of the course since the car passed `knot`, or null if the car is lost. */
+    secondsPast: (knot) =>
+      isLocked() ? tracker.view.courseS - valueAtKnot(course.timeS, knot) : null,
+    isNearEnd: () => {
+      if (!isLocked()) return null;
+      const { courseS, usualSpeed } = tracker.view;
+      return courseS > course.lapS - Math.max(NEAR_END.seconds, NEAR_END.metres / usualSpeed);
+    },
+    /** How long ago the line was passed, if the car is well into a lap that has not been begun. */
+    overrunS: () => {
+      const pastS = isLocked() ? tracker.view.courseS - course.lapS : 0;
+      return pastS > MISSED_LINE_S ? pastS : null;
+    },
+  };
+};

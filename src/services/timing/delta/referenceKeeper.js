@@ -1,0 +1,104 @@
+import { markLap, timesAtKnots } from "./alignment.js";
+import { courseFromLap, refineCourse } from "./courseBuilder.js";
+import { FEWEST_SAMPLES, recutLap } from "./outsideLap.js";
+
+const REPRESENTATIVE_PACE = 1.08;
+const LEAST_MARKED_SHARE = 0.9;
+const OTHER_LAYOUT_SHARE = 0.06;
+// The reference is placed again while each new lap still changes the course much.
+export const KEEP = { youngCourseLaps: 8, refine: 1 };
+// Another day's receiver may sit this far off, whatever accuracy it claimed.
+const OTHER_DAY_VARIANCE = 2 ** 2;
+const KEPT_LAPS = 3;
+
+/**
+ * Keeps the course and the reference lap: the outside lap until a session lap beats it (never, if
+ * it is pinned), else the session's best. Its methods are jobs. `onChange` gets `{course,
+ * reference, isNewCourse, lap}` and returns a job, which is run before they are next changed.
+ */
+export const createReferenceKeeper = (book, onChange) => {
+  let course = null;
+  let reference = null;
+  let outside = null;
+  // Laps whose samples are held, in case the best is struck out.
+  let kept = [];
+
+  const referenceOf = (lap, timeS) => ({
+    lap,
+    startMs: lap.ownStartMs ?? lap.startMs,
+    timeMs: lap.timeMs,
+    timeS,
+  });
+
+  const wantedLap = () => {
+    const best = kept.find((lap) => lap.invalidReason === null) ?? null;
+    return outside && (outside.pinned || !best || outside.timeMs <= best.timeMs) ? outside : best;
+  };
+
+  function* startCourse(lap) {
+    course = yield* courseFromLap(lap);
+    if (lap === outside) course.offsetVariance = OTHER_DAY_VARIANCE;
+    reference = referenceOf(lap, course.timeS);
+    yield* onChange({ course, reference, isNewCourse: true });
+  }
+
+  function* adoptOutside(given, plane, gate) {
+    const lap = yield* recutLap(given, plane, gate);
+    if (!lap) return false;
+    outside = { ...lap, ownStartMs: given.startMs, pinned: Boolean(given.pinned) };
+    yield* startCourse(outside);
+    return true;
+  }
+
+  function* place(lap) {
+    const marks = yield* markLap(course, lap.samples, lap.startMs);
+    if (marks.length < FEWEST_SAMPLES) return null;
+    const isWhole = marks.length > LEAST_MARKED_SHARE * lap.samples.length;
+    return { marks, isWhole, timeS: yield* timesAtKnots(course, marks) };
+  }
+
+  const hold = (lap) => {
+    const candidates = [...kept, lap].filter(({ samples, tag }) => samples && !tag);
+    const rank = (one) => (one.invalidReason === null ? 0 : 1e9) + one.timeMs;
+    const fastest = candidates.sort((a, b) => rank(a) - rank(b)).slice(0, KEPT_LAPS);
+    for (const other of [...kept, lap]) {
+      if (!fastest.includes(other) && other !== reference?.lap) other.samples = null;
+    }
+    kept = fastest;
+  };
+
+  /** Brings the reference up to date, after `lap` has ended or, with none, after a changed verdict. */
+  function* update(lap) {
+    const samples = lap?.samples;
+    if (lap) hold(lap);
+    const { expectedM, isMeasured } = book.state;
+    const isSettled = isMeasured || reference?.lap.invalidReason === "cut";
+    if (course && isSettled && Math.abs(course.lengthM / expectedM - 1) > OTHER_LAYOUT_SHARE) {
+      [course, outside] = [null, null];
+    }
+    const wanted = wantedLap();
+    if (!wanted) {
+      reference = null;
+      return yield* onChange({ course, reference, isNewCourse: !course });
+    }
+    if (!course) return yield* startCourse(wanted);
+
+    const isUsual =
+      samples &&
+      lap.invalidReason === null &&
+      lap.timeMs < 1000 * REPRESENTATIVE_PACE * course.lapS;
+    const placed = isUsual ? yield* place({ ...lap, samples }) : null;
+    if (placed && wanted === lap) reference = referenceOf(lap, placed.timeS);
+    if (placed?.isWhole && KEEP.refine)
+      course = yield* refineCourse(course, samples, placed.marks, placed.timeS);
+    const isStale = placed?.isWhole && wanted !== lap && course.lapCount <= KEEP.youngCourseLaps;
+    if (reference?.lap !== wanted || isStale) {
+      const again = yield* place(wanted);
+      if (!again) return yield* startCourse(wanted);
+      reference = referenceOf(wanted, again.timeS);
+    }
+    yield* onChange({ course, reference, isNewCourse: false });
+  }
+
+  return { adoptOutside, update };
+};
