@@ -1,0 +1,120 @@
+import { strFromU8, strToU8 } from "fflate";
+import { ApiError, blockedError } from "./apiError.js";
+import { addressProblem } from "./serverAddress.js";
+
+const TIMEOUT_MS = 20_000;
+// The request line's fixed part, and the headers that the system adds: Host, User-Agent and so on.
+const UNSEEN_HEADER_BYTES = 200;
+
+const headerBytes = (entries) =>
+  [...entries].reduce((sum, [name, value]) => sum + name.length + String(value).length + 4, 0);
+
+const encodeBody = (body) => {
+  if (body === undefined) return {};
+  if (ArrayBuffer.isView(body)) return { bytes: body, type: "application/octet-stream" };
+  return { bytes: strToU8(JSON.stringify(body)), type: "application/json" };
+};
+
+const parseJson = (bytes) => {
+  try {
+    return JSON.parse(strFromU8(bytes));
+  } catch {
+    return undefined;
+  }
+};
+
+const refusalOf = ({ status, headers }, bytes) => {
+  const { code, message, ...details } = parseJson(bytes) ?? {};
+  return new ApiError(code ?? "refused", message ?? `The server answered with error ${status}.`, {
+    ...details,
+    status,
+    retryAfterMs: Number(headers.get("retry-after")) * 1000 || 0,
+  });
+};
+
+/**
+ * The one way to the server. `serverUrl` and `account` have `get()`; `onSignedOut(token)` is told
+ * of a token that the server no longer takes; `ready()` resolves once settings have loaded.
+ */
+export const createApiClient = (dependencies) => {
+  const { fetch, serverUrl, account, traffic, network, ready, onSignedOut } = dependencies;
+
+  const exchange = async (url, init, { signal, timeoutMs }) => {
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const timer = setTimeout(abort, timeoutMs);
+    signal?.addEventListener("abort", abort);
+    try {
+      const response = await fetch(url, { ...init, signal: controller.signal });
+      return { response, bytes: new Uint8Array(await response.arrayBuffer()) };
+    } catch {
+      if (signal?.aborted) throw new ApiError("cancelled", "Cancelled.");
+      throw controller.signal.aborted
+        ? new ApiError("timeout", "The server took too long to answer. Try again.")
+        : new ApiError("offline", "The server could not be reached. Check your connection.");
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener("abort", abort);
+    }
+  };
+
+  /** Resolves to `{status, headers, bytes}`, and throws an ApiError on status 400 or above. */
+  const send = async (method, path, options = {}) => {
+    const { kind = "api", expectedBytes = 0, timeoutMs = TIMEOUT_MS, approved, signal } = options;
+    await ready();
+    const problem = addressProblem(serverUrl.get(), dependencies);
+    if (problem) throw new ApiError("noServer", problem);
+    if (signal?.aborted) throw new ApiError("cancelled", "Cancelled.");
+
+    const { bytes: body, type } = encodeBody(options.body);
+    const token = account.get()?.token;
+    const headers = {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(type && { "content-type": type }),
+      ...options.headers,
+    };
+    const sent =
+      UNSEEN_HEADER_BYTES +
+      path.length +
+      headerBytes(Object.entries(headers)) +
+      (body?.length ?? 0);
+    const verdict = traffic.check({ kind, bytes: sent + expectedBytes, approved });
+    if (!verdict.allowed) throw blockedError(verdict.reason);
+
+    const count = (bytes) => {
+      traffic.record({ kind, bytes, metered: verdict.metered });
+      options.onBytes?.(bytes);
+    };
+    const wasOnline = network.get().online;
+    const init = { method, headers, body, credentials: "omit" };
+    const { response, bytes } = await exchange(serverUrl.get() + path, init, {
+      signal,
+      timeoutMs,
+    }).catch((error) => {
+      // How much of a broken call crossed the network is unknown, so all of it counts.
+      if (wasOnline) count(sent + expectedBytes);
+      throw error;
+    });
+    // A compressed reply is larger here than it was on the wire.
+    const received = Number(response.headers.get("content-length")) || bytes.length;
+    count(sent + headerBytes(response.headers.entries()) + received);
+
+    if (response.status < 400) return { status: response.status, headers: response.headers, bytes };
+    const error = refusalOf(response, bytes);
+    if (error.code === "signed_out" && token) await onSignedOut(token);
+    throw error;
+  };
+
+  /** As `send`, but resolves to the reply's JSON, or null when it has no body. */
+  const request = async (method, path, options) => {
+    const { bytes } = await send(method, path, options);
+    const reply = bytes.length === 0 ? null : parseJson(bytes);
+    if (reply !== undefined) return reply;
+    throw new ApiError(
+      "bad_reply",
+      "That reply was not from a Lap Timer server. This Wi-Fi may want you to sign in first.",
+    );
+  };
+
+  return { send, request };
+};

@@ -1,0 +1,40 @@
+import NetInfo from "@react-native-community/netinfo";
+import { Platform } from "react-native";
+import { UNKNOWN_NETWORK, describeNetwork } from "./describeNetwork.js";
+import { createObservable } from "./observable.js";
+
+// Left alone, NetInfo polls a Google address. Our own calls show whether the server answers.
+NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: true });
+
+/** The phone's connection. `deviceNetworks` is a setting that lists SSIDs with no internet. */
+export const createNetworkMonitor = (deviceNetworks) => {
+  const network = createObservable(UNKNOWN_NETWORK);
+  let latest = null;
+  let connectionId = null;
+
+  const publish = () => {
+    if (!latest) return;
+    const context = { platform: Platform.OS, connectionId, deviceNetworks: deviceNetworks.get() };
+    const next = describeNetwork(latest, context);
+    // Android also reports each change of signal strength.
+    if (JSON.stringify(next) !== JSON.stringify(network.get())) network.set(next);
+  };
+
+  const accept = (state) => {
+    const moved =
+      state.type !== latest?.type || state.details?.ipAddress !== latest.details?.ipAddress;
+    if (moved) connectionId = Date.now();
+    latest = state;
+    publish();
+  };
+
+  NetInfo.addEventListener(accept);
+  deviceNetworks.subscribe(publish);
+
+  return {
+    get: network.get,
+    subscribe: network.subscribe,
+    /** Asks the system anew: iOS sends no event for a change from one Wi-Fi to another. */
+    refresh: async () => accept(await NetInfo.refresh()),
+  };
+};

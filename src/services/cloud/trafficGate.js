@@ -1,0 +1,23 @@
+import { decideTraffic, networkCost } from "./dataPolicy.js";
+import { subscribeToAll } from "./observable.js";
+
+/** The data policy applied to the present moment. All traffic asks here, and is counted here. */
+export const createTrafficGate = ({ policy, network, ledger, sessionRunning }) => {
+  const isMetered = () => networkCost(network.get(), policy.get()) !== "unmetered";
+  return {
+    isMetered,
+    /** `{kind, bytes, approved}` gives `{allowed, reason, metered}`. */
+    check: (traffic) =>
+      decideTraffic(traffic, {
+        policy: policy.get(),
+        network: network.get(),
+        mobileBytesUsed: ledger.mobileBytesUsed(),
+        sessionRunning: sessionRunning.get(),
+      }),
+    /** Bytes count as mobile data if the network was metered when they set out, or is now. */
+    record: ({ kind, bytes, metered = false }) =>
+      ledger.record({ kind, bytes, metered: metered || isMetered() }),
+    /** Calls `listener` whenever `check` may answer differently. */
+    subscribe: (listener) => subscribeToAll([policy, network, sessionRunning], listener),
+  };
+};
