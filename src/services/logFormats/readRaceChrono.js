@@ -24,7 +24,8 @@ const describeColumns = (header, [units = [], sources = []]) =>
 const columnsOf = (described) => {
   const isFromCar = ({ source }) => /obd|can/i.test(source);
   const find = (key, convert) => {
-    const found = described.find((column) => column.key === key && !isFromCar(column));
+    const named = described.filter((column) => column.key === key && !isFromCar(column));
+    const found = named.find(({ source }) => /gps/i.test(source)) ?? named[0];
     return found && columnAt(found.index, found.label, convert?.(found));
   };
   const inMs = () => (seconds) => Math.round(seconds * 1000);

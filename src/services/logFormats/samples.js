@@ -1,5 +1,5 @@
 import { makeFix } from "../devices/protocols/fix.js";
-import { requireNumber } from "./cells.js";
+import { parseNumber, requireNumber } from "./cells.js";
 
 /** A column of a table: its place, its label for messages, and how a value becomes the app's unit. */
 export const columnAt = (index, label, convert = (value) => value) => ({ index, label, convert });
@@ -11,6 +11,7 @@ export const columnAt = (index, label, convert = (value) => value) => ({ index, 
 export const createSampleCollector = (columns, decimalMark = ".") => {
   const fixes = [];
   const channelRows = [];
+  const numeric = new Set();
 
   const read = (column, cells, line) => {
     if (!column) return null;
@@ -45,6 +46,11 @@ export const createSampleCollector = (columns, decimalMark = ".") => {
 
     let channels = null;
     for (const column of columns.channels) {
+      // Words in a column that has held no number are somebody's remarks, not a fault.
+      if (!numeric.has(column) && !Number.isFinite(parseNumber(cells[column.index], decimalMark))) {
+        continue;
+      }
+      numeric.add(column);
       const value = read(column, cells, line);
       if (value !== null) (channels ??= {})[column.name] = value;
     }
