@@ -1,3 +1,4 @@
+import "./src/services/installRandom.js";
 import { registerRootComponent } from "expo";
 import { App } from "./src/App.js";
 

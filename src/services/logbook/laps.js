@@ -1,0 +1,99 @@
+import { newId } from "../../utils/ids.js";
+import { atomically, insertRows } from "./writes.js";
+
+// Demos, replays and teammates' logs never hold a driver's record.
+const RECORD_KINDS = ["live", "imported"];
+
+const toRow = (sessionId, lap) => ({
+  id: lap.id ?? newId(),
+  sessionId,
+  number: lap.number,
+  startMs: Math.round(lap.startMs),
+  timeMs: Math.round(lap.timeMs),
+  sectorMs: JSON.stringify(lap.sectorMs ?? []),
+  timedValid: Number(lap.overruled ? !lap.valid : lap.valid),
+  invalidReason: lap.invalidReason ?? null,
+  tag: lap.tag ?? null,
+  overruledValid: lap.overruled ? Number(lap.valid) : null,
+});
+
+const fromRow = ({ timedValid, overruledValid, ...row }) => ({
+  ...row,
+  sectorMs: JSON.parse(row.sectorMs),
+  valid: Boolean(row.valid),
+  overruled: overruledValid !== null && overruledValid !== timedValid,
+});
+
+/** Writing a lap's number again updates that lap, and keeps its id and the driver's ruling. */
+export const addLap = (db, sessionId, lap) => {
+  const row = toRow(sessionId, lap);
+  const { id, overruledValid, ...timing } = row;
+  return db
+    .insertInto("laps")
+    .values(row)
+    .onConflict((conflict) => conflict.columns(["sessionId", "number"]).doUpdateSet(timing))
+    .execute();
+};
+
+export const listLaps = async (db, sessionId) => {
+  const rows = await db
+    .selectFrom("laps")
+    .selectAll()
+    .where("sessionId", "=", sessionId)
+    .orderBy("number")
+    .execute();
+  const best = rows.reduce(
+    (fastest, row) => (row.valid && !(fastest?.timeMs <= row.timeMs) ? row : fastest),
+    null,
+  );
+  return rows.map((row) => ({ ...fromRow(row), isBest: row === best }));
+};
+
+export const getLap = async (db, id) => {
+  const row = await db.selectFrom("laps").selectAll().where("id", "=", id).executeTakeFirst();
+  return row ? fromRow(row) : null;
+};
+
+/** Replaces all laps of a session. A lap may bring its `id`, and `overruled` beside its `valid`. */
+export const replaceLaps = (db, sessionId, laps) =>
+  atomically(db, async (transaction) => {
+    await transaction.deleteFrom("laps").where("sessionId", "=", sessionId).execute();
+    const rows = laps.map((lap) => toRow(sessionId, lap));
+    await insertRows(transaction, "laps", rows);
+  });
+
+export const overruleLap = (db, id, valid) =>
+  db
+    .updateTable("laps")
+    .set({ overruledValid: Number(valid) })
+    .where("id", "=", id)
+    .execute();
+
+const validLapsAt = (db, trackId) =>
+  db
+    .selectFrom("laps")
+    .innerJoin("sessions", "sessions.id", "laps.sessionId")
+    .leftJoin("vehicles", "vehicles.id", "sessions.vehicleId")
+    .selectAll("laps")
+    .select(["kind", "startedAt", "options", "vehicles.name as vehicleName"])
+    .where("trackId", "=", trackId)
+    .where("valid", "=", 1)
+    .orderBy("timeMs");
+
+const withSession = (row) => ({ ...fromRow(row), options: JSON.parse(row.options) });
+
+/** The driver's fastest valid lap of a track in a vehicle, or null. */
+export const findAllTimeBest = async (db, { trackId, vehicleId }) => {
+  const row = await validLapsAt(db, trackId)
+    .where("kind", "in", RECORD_KINDS)
+    .where("vehicleId", vehicleId ? "=" : "is", vehicleId ?? null)
+    .limit(1)
+    .executeTakeFirst();
+  return row ? withSession(row) : null;
+};
+
+/** Valid laps of a track, fastest first, each with its session's kind, start, options and vehicle. */
+export const listTrackLaps = async (db, trackId, { limit = 100 } = {}) => {
+  const rows = await validLapsAt(db, trackId).where("kind", "!=", "demo").limit(limit).execute();
+  return rows.map(withSession);
+};

@@ -1,0 +1,87 @@
+import { newId } from "../../utils/ids.js";
+
+const JSON_FIELDS = ["track", "deviceIds", "options"];
+
+const toRow = (fields) => {
+  const row = { ...fields };
+  for (const name of JSON_FIELDS) if (name in row) row[name] = JSON.stringify(row[name] ?? null);
+  if ("liveStream" in row) row.liveStream = Number(Boolean(row.liveStream));
+  if ("track" in fields && !("trackId" in fields)) row.trackId = fields.track?.id ?? null;
+  return row;
+};
+
+const fromRow = (row) => {
+  const session = { ...row, liveStream: Boolean(row.liveStream) };
+  for (const name of JSON_FIELDS) session[name] = JSON.parse(row[name]);
+  return session;
+};
+
+const described = (db) =>
+  db
+    .selectFrom("sessions")
+    .leftJoin("vehicles", "vehicles.id", "sessions.vehicleId")
+    .selectAll("sessions")
+    .select(({ selectFrom }) => {
+      const laps = selectFrom("laps").whereRef("laps.sessionId", "=", "sessions.id");
+      return [
+        "vehicles.name as vehicleName",
+        laps.select(({ fn }) => fn.countAll().as("count")).as("lapCount"),
+        laps
+          .where("valid", "=", 1)
+          .select(({ fn }) => fn.min("timeMs").as("best"))
+          .as("bestLapMs"),
+      ];
+    });
+
+/** The session with its `vehicleName`, `lapCount` and `bestLapMs`, or null. */
+export const getSession = async (db, id) => {
+  const row = await described(db).where("sessions.id", "=", id).executeTakeFirst();
+  return row ? fromRow(row) : null;
+};
+
+/** `options` is the recorder's own JSON. `trackId` follows `track.id` unless it is given. */
+export const createSession = async (db, fields) => {
+  const session = {
+    id: newId(),
+    kind: "live",
+    track: null,
+    deviceIds: [],
+    state: "armed",
+    uploadState: "local",
+    liveStream: false,
+    options: {},
+    ...Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)),
+  };
+  await db.insertInto("sessions").values(toRow(session)).execute();
+  return getSession(db, session.id);
+};
+
+export const updateSession = (db, id, changes) =>
+  db.updateTable("sessions").set(toRow(changes)).where("id", "=", id).execute();
+
+export const OWN_KINDS = ["live", "demo", "replay", "imported"];
+
+/** Saved sessions, newest first. Teammates' logs come only when `kinds` names "shared". */
+export const listSessions = async (db, { kinds = OWN_KINDS, trackId, limit } = {}) => {
+  const rows = await described(db)
+    .where("state", "=", "saved")
+    .where("kind", "in", kinds)
+    .$if(trackId !== undefined, (query) => query.where("trackId", "=", trackId))
+    .$if(limit !== undefined, (query) => query.limit(limit))
+    .orderBy("startedAt", "desc")
+    .execute();
+  return rows.map(fromRow);
+};
+
+/** The newest session that was never closed, as after a kill, or null. */
+export const findUnfinishedSession = async (db) => {
+  const row = await described(db)
+    .where("state", "!=", "saved")
+    .orderBy("startedAt", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  return row ? fromRow(row) : null;
+};
+
+/** Its laps, samples and gaps, and every other row that refers to it, go with it. */
+export const deleteSession = (db, id) => db.deleteFrom("sessions").where("id", "=", id).execute();
