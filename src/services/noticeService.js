@@ -8,3 +8,5 @@ export const showNotice = (text, tone = "info") =>
     props: { tone },
     visibilityTime: tone === "danger" ? 6000 : 3000,
   });
+
+export const showError = (error) => showNotice(error.message, "danger");
