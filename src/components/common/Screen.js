@@ -1,0 +1,67 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
+import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAX_CONTENT_WIDTH, PAGE_PADDING, TAB_BAR } from "../../constants/theme.js";
+import { useTheme } from "../../contexts/PreferencesContext.js";
+import { AppText } from "./AppText.js";
+import { BackButton, HelpButton } from "./HeaderButtons.js";
+import { Row } from "./Section.js";
+
+const Body = ({ list, scroll, paddingBottom, children }) => {
+  const content = [styles.column, styles.content, { paddingBottom }];
+  const scrolling = { keyboardShouldPersistTaps: "handled", contentContainerStyle: content };
+  if (list) {
+    const header = <View style={styles.stack}>{children}</View>;
+    return <FlatList {...scrolling} ListHeaderComponent={header} {...list} />;
+  }
+  if (scroll) return <ScrollView {...scrolling}>{children}</ScrollView>;
+  return <View style={[content, styles.fill]}>{children}</View>;
+};
+
+/**
+ * A page: a row of icon buttons (Back, `actions`, "?"), its title and its content, clear of the
+ * system bars, the tab bar and the keyboard. `list` takes FlatList's props and puts the children
+ * above its rows. `footer` stays at the bottom.
+ */
+export const Screen = ({ title, subtitle, actions, footer, list, scroll = true, children }) => {
+  const { page } = useTheme();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const clearance =
+    PAGE_PADDING + (isTab ? TAB_BAR.height + Math.max(bottom, TAB_BAR.margin) : bottom);
+  const frame = { backgroundColor: page, paddingTop: top, paddingLeft: left, paddingRight: right };
+  const heading = (
+    <AppText variant="title" style={isTab && styles.tabTitle}>
+      {title}
+    </AppText>
+  );
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame]}>
+      <Row style={[styles.column, styles.buttons]}>
+        {isTab ? heading : <BackButton />}
+        {!isTab && <View style={styles.fill} />}
+        {actions}
+        <HelpButton />
+      </Row>
+      <Body list={list} scroll={scroll} paddingBottom={footer ? PAGE_PADDING : clearance}>
+        {!isTab && title ? heading : null}
+        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {children}
+      </Body>
+      {footer && (
+        <View style={[styles.column, styles.content, { paddingBottom: clearance }]}>{footer}</View>
+      )}
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  buttons: { gap: 0, paddingHorizontal: 6, paddingTop: 8 },
+  tabTitle: { flex: 1, paddingLeft: 10 },
+  content: { paddingHorizontal: PAGE_PADDING, paddingTop: 8, gap: 12 },
+  stack: { gap: 12 },
+});

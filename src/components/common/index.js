@@ -1,0 +1,18 @@
+export { AppText } from "./AppText.js";
+export { Badge } from "./Badge.js";
+export { Banner } from "./Banner.js";
+export { Button, IconButton } from "./Button.js";
+export { Card } from "./Card.js";
+export { ChoiceRow } from "./ChoiceRow.js";
+export { ConfirmModal } from "./ConfirmModal.js";
+export { EmptyState, QueryView } from "./EmptyState.js";
+export { BackButton, HelpButton } from "./HeaderButtons.js";
+export { Icon, IconSquare } from "./Icon.js";
+export { ListRow, OptionRow, SwitchRow } from "./ListRow.js";
+export { NoticeHost } from "./NoticeHost.js";
+export { ProgressBar } from "./ProgressBar.js";
+export { Screen } from "./Screen.js";
+export { Row, Section } from "./Section.js";
+export { SheetModal } from "./SheetModal.js";
+export { FormField, TextField } from "./TextField.js";
+export { Touchable } from "./Touchable.js";

@@ -1,0 +1,3 @@
+import { Screen } from "../components/common/index.js";
+
+export const HelpPageScreen = () => <Screen title="HelpPage" />;

@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const liveSlice = createSlice({ name: "live", initialState: {}, reducers: {} });
