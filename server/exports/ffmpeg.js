@@ -89,7 +89,7 @@ export const renderArguments = ({ parts, format, overlayFilter, output }) => {
   ];
 };
 
-/** Resolves, or rejects, only once ffmpeg has exited, so that its files can then be removed. */
+/** Gives the frames written. Settles only once ffmpeg has exited, so its files can be removed. */
 export const runFfmpeg = async (args, { cwd, signal, onRenderedMs }) => {
   signal?.throwIfAborted();
   const child = spawn("ffmpeg", ["-v", "error", "-nostdin", "-y", "-progress", "pipe:1", ...args], {
@@ -100,14 +100,17 @@ export const runFfmpeg = async (args, { cwd, signal, onRenderedMs }) => {
   signal?.addEventListener("abort", kill);
 
   let errors = "";
+  let frames = 0;
   child.stderr.on("data", (text) => (errors = (errors + text).slice(-KEPT_ERROR_CHARACTERS)));
   createInterface({ input: child.stdout }).on("line", (line) => {
-    const microseconds = line.match(/^out_time_us=(\d+)/)?.[1];
-    if (microseconds) onRenderedMs?.(microseconds / 1000);
+    const [key, value] = line.split("=");
+    if (key === "frame") frames = Number(value);
+    if (key === "out_time_us" && value > 0) onRenderedMs?.(value / 1000);
   });
 
   const [code] = await once(child, "close");
   signal?.removeEventListener("abort", kill);
   signal?.throwIfAborted();
   if (code !== 0) throw new Error(`ffmpeg ended with ${code}: ${errors}`);
+  return frames;
 };

@@ -1,22 +1,7 @@
 // Starts and stops a session's action cameras with the session.
-import { deviceError } from "../devices/deviceError.js";
+import { controlsOf } from "./cameraVisit.js";
 import { noteCameraStart } from "./clips.js";
 import { followSessionClock } from "./sessionClock.js";
-
-/** How long a camera that is out of reach at Stop is waited for. */
-const STOP_WAIT_MS = 20_000;
-
-const controlsWithin = (device, ms) =>
-  new Promise((resolve) => {
-    const settle = () => {
-      clearTimeout(timer);
-      stopListening();
-      resolve(device.controls());
-    };
-    const timer = setTimeout(settle, ms);
-    const stopListening = device.onStatus(() => device.controls() && settle());
-    if (device.controls()) settle();
-  });
 
 /** Returns the function that ends the filming. A camera that connects late, or again, is started then. */
 const filmWith = ({ device, release }, { onRolling, onProblem }) => {
@@ -42,10 +27,7 @@ const filmWith = ({ device, release }, { onRolling, onProblem }) => {
     stopListening();
     await work;
     try {
-      if (!wasReached) return;
-      const controls = await controlsWithin(device, STOP_WAIT_MS);
-      if (!controls) throw deviceError("dropped");
-      await controls.stopRecording();
+      if (wasReached) await (await controlsOf(device)).stopRecording();
     } catch (error) {
       onProblem("stop", error);
     } finally {

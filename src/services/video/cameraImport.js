@@ -4,12 +4,6 @@ import { ensureRoom, mediaRef } from "./mediaFiles.js";
 
 const TIME_ZONE_STEP_MS = 15 * 60_000;
 
-/** A recording's files at `quality`, "full" or "preview". Null if the camera made no such copy. */
-export const filesOf = (recording, quality) => {
-  const chosen = recording.chapters.map((chapter) => chapter[quality]);
-  return chosen.includes(null) ? null : chosen;
-};
-
 /**
  * Of the moments at which the app started this camera, the one that suits the recording. The
  * camera's clock may be in any time zone, so whole quarters of an hour are set aside.
@@ -22,14 +16,19 @@ export const startOffsetMs = (starts, session, recording) => {
   return [...starts].sort((a, b) => misfitMs(a) - misfitMs(b))[0]?.offsetMs ?? 0;
 };
 
-/** Run again after a failure, it carries on from the last byte stored. `onProgress` gets 0 to 1. */
+/**
+ * `quality` is "full" or "preview". Run again after a failure, it carries on from the last byte
+ * stored. `onProgress` gets 0 to 1.
+ */
 export const importRecording = async (
   { db, files, library, media },
   { session, deviceId, recording, quality, signal, onProgress },
 ) => {
   const known = new Set((await listClips(db, session.id)).map(({ name }) => name));
   const wanted = [];
-  for (const file of filesOf(recording, quality).filter(({ name }) => !known.has(name))) {
+  for (const file of recording.chapters
+    .map((chapter) => chapter[quality])
+    .filter(({ name }) => !known.has(name))) {
     // With the size in the name, a different file of the same name is never resumed into.
     const ref = mediaRef(session.id, `${file.name}-${file.sizeBytes}.mp4`);
     wanted.push({ file, ref, fromByte: (await files.fileSize(ref)) ?? 0 });

@@ -1,8 +1,12 @@
-export const listExports = (db, sessionId) =>
+const exportsWithSession = (db) =>
   db
     .selectFrom("exports")
     .innerJoin("clips", "clips.id", "exports.clipId")
     .selectAll("exports")
+    .select("clips.sessionId");
+
+export const listExports = (db, sessionId) =>
+  exportsWithSession(db)
     .where("clips.sessionId", "=", sessionId)
     .orderBy("exports.createdAt", "desc")
     .execute();
@@ -19,4 +23,4 @@ export const updateExport = (db, id, changes) =>
 export const deleteExport = (db, id) => db.deleteFrom("exports").where("id", "=", id).execute();
 
 export const listUnfinishedExports = (db) =>
-  db.selectFrom("exports").select("id").where("state", "in", ["queued", "rendering"]).execute();
+  exportsWithSession(db).where("exports.state", "in", ["queued", "rendering"]).execute();

@@ -1,0 +1,53 @@
+// The Advanced SubStation (ASS) format, which ffmpeg draws through libass.
+export const FONT_NAME = "JetBrains Mono";
+
+// Colours are written blue, green, red.
+export const COLOURS = {
+  white: "FFFFFF",
+  grey: "D6D1D1",
+  gain: "58D130",
+  loss: "6169FF",
+  blue: "FF9C40",
+};
+
+const clock = (ms) => {
+  const centis = Math.round(ms / 10);
+  const minutes = Math.floor(centis / 6000);
+  const two = (value) => String(value).padStart(2, "0");
+  return `${Math.floor(minutes / 60)}:${two(minutes % 60)}:${two(Math.floor(centis / 100) % 60)}.${two(centis % 100)}`;
+};
+
+/** One thing on screen for a time. Higher layers are drawn over lower ones. */
+export const cue = (layer, fromMs, toMs, content) =>
+  `Dialogue: ${layer},${clock(fromMs)},${clock(toMs)},Gauge,${content}`;
+
+/** Text whose top left is at `x, y`. Give it no text of a user's: braces are commands here. */
+export const text = ({ x, y, size, colour = COLOURS.white }, words) =>
+  `{\\pos(${x},${y})\\fs${size}\\c&H${colour}&}${words}`;
+
+export const roundedBox = (width, height, r) =>
+  [
+    `m ${r} 0 l ${width - r} 0 b ${width} 0 ${width} 0 ${width} ${r}`,
+    `l ${width} ${height - r} b ${width} ${height} ${width} ${height} ${width - r} ${height}`,
+    `l ${r} ${height} b 0 ${height} 0 ${height} 0 ${height - r}`,
+    `l 0 ${r} b 0 0 0 0 ${r} 0`,
+  ].join(" ");
+
+export const shape = (tags, path) => `{${tags}\\p1}${path}`;
+
+export const subtitleFile = ({ width, height }, cues) =>
+  [
+    "[Script Info]",
+    "ScriptType: v4.00+",
+    `PlayResX: ${width}`,
+    `PlayResY: ${height}`,
+    "ScaledBorderAndShadow: yes",
+    "WrapStyle: 2",
+    "[V4+ Styles]",
+    "Format: Name, Fontname, Fontsize, PrimaryColour, Bold, ScaleX, ScaleY, BorderStyle, Outline, Shadow, Alignment",
+    `Style: Gauge,${FONT_NAME},40,&H00FFFFFF,-1,100,100,1,0,0,7`,
+    "[Events]",
+    "Format: Layer, Start, End, Style, Text",
+    ...cues,
+    "",
+  ].join("\n");

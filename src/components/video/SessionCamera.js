@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+import { useFilming, useSessionToFilm } from "../../hooks/useSessionCamera.js";
+import { Badge, Row } from "../common/index.js";
+import { askForCamera, Viewfinder } from "./Viewfinder";
+
+const Filming = ({ session }) => {
+  const { t } = useTranslation("video");
+  const { state, isRecording, onReady, onError } = useFilming(session, askForCamera);
+  if (state === "failed")
+    return <Badge icon="video-off" tone="warning" label={t("camera.noVideo")} />;
+  return (
+    <Row>
+      {state === "open" && (
+        <Viewfinder facing={session.options.camera} onReady={onReady} onError={onError} />
+      )}
+      {isRecording && <Badge icon="record" tone="danger" label={t("camera.recording")} />}
+    </Row>
+  );
+};
+
+/** Films the running session while it is on screen, if the session asks for a camera. */
+export const SessionCamera = () => {
+  const session = useSessionToFilm();
+  return session && <Filming key={session.id} session={session} />;
+};

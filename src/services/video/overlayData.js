@@ -1,0 +1,119 @@
+// Turns a stretch of a session into the figures that the server draws over its video.
+import { speedIn, speedUnit } from "../../utils/format.js";
+import { distanceM, planeAround } from "../../utils/geo.js";
+import { resample } from "../analysis/series.js";
+import { readFixes } from "../logbook/samples.js";
+import { createLapTimer, NO_GPS_MS } from "../timing/lapTimer.js";
+import { MAP_SIDE, MAX_OUTLINE_POINTS, TICK_MS } from "./exportRequest.js";
+
+/** The timer needs a run-up to see the line being crossed. */
+const RUN_UP_MS = 10_000;
+const TICKS_BETWEEN_PAUSES = 300;
+
+const readAround = (db, sessionId, startMs, lengthMs) =>
+  readFixes(db, sessionId, { fromMs: startMs - RUN_UP_MS, toMs: startMs + lengthMs + RUN_UP_MS });
+
+const sampled = (fixes, valueOf, times) =>
+  Array.from(
+    resample({ tMs: fixes.map(({ tMs }) => tMs), values: fixes.map(valueOf) }, times, {
+      maxGapMs: NO_GPS_MS,
+    }),
+  );
+
+const speedKphOf = (fix, index, fixes) => {
+  if (fix.speedKph !== null) return fix.speedKph;
+  const [before, after] = [fixes[index - 1] ?? fix, fixes[index + 1] ?? fix];
+  return (distanceM(before, after) * 3600) / (after.tMs - before.tMs);
+};
+
+const speedGauge = ({ fixes, times, units }) => ({
+  unit: speedUnit(units),
+  values: sampled(fixes, speedKphOf, times).map((kph) =>
+    kph >= 0 && kph < 1000 ? Math.round(speedIn(units, kph)) : null,
+  ),
+});
+
+/** What the Live timer would have shown, with `reference` as its reference lap. */
+const deltaGauge = async ({ db, session, reference, fixes, times }) => {
+  const { startMs, timeMs } = reference;
+  const timer = createLapTimer({
+    track: session.track,
+    reference: {
+      fixes: await readAround(db, session.id, startMs, timeMs),
+      startMs,
+      timeMs,
+      pinned: true,
+    },
+  });
+  const valuesMs = [];
+  let next = 0;
+  for (const tMs of times) {
+    while (fixes[next]?.tMs <= tMs) timer.addFix(fixes[next++]);
+    const { deltaMs } = timer.frameAt(tMs);
+    valuesMs.push(deltaMs === null ? null : Math.round(deltaMs));
+    // Lets the screen draw during a long export.
+    if (valuesMs.length % TICKS_BETWEEN_PAUSES === 0)
+      await new Promise((resolve) => setTimeout(resolve));
+  }
+  return { valuesMs };
+};
+
+const lapTimeGauge = ({ laps, footage }) => ({
+  laps: laps.map(({ number, startMs, timeMs }) => ({
+    number,
+    startMs: startMs - footage.startMs,
+    timeMs,
+  })),
+});
+
+const mapGauge = ({ laps, fixes, times }) => {
+  const { startMs, timeMs } = laps.find(({ valid }) => valid) ?? laps[0];
+  const lapFixes = fixes.filter(({ tMs }) => tMs >= startMs && tMs <= startMs + timeMs);
+  if (lapFixes.length < 2) return { outline: [], places: [] };
+
+  const plane = planeAround(lapFixes[0]);
+  const toXY = ({ lat, lon }) => plane.toXY(lat, lon);
+  const step = Math.ceil(lapFixes.length / (MAX_OUTLINE_POINTS - 1));
+  const outline = [...lapFixes.filter((_, index) => index % step === 0), lapFixes.at(-1)].map(toXY);
+  const [xs, ys] = [outline.map(({ x }) => x), outline.map(({ y }) => y)];
+  const [west, east, south, north] = [
+    Math.min(...xs),
+    Math.max(...xs),
+    Math.min(...ys),
+    Math.max(...ys),
+  ];
+  const scale = MAP_SIDE / Math.max(east - west, north - south, 1);
+  const fromCentre = (metres) =>
+    Math.round(Math.min(MAP_SIDE, Math.max(0, MAP_SIDE / 2 + metres * scale)));
+  const onMap = ({ x, y }) => [
+    fromCentre(x - (west + east) / 2),
+    fromCentre((south + north) / 2 - y),
+  ];
+
+  const northings = sampled(fixes, (fix) => toXY(fix).y, times);
+  const places = sampled(fixes, (fix) => toXY(fix).x, times).map((x, tick) =>
+    Number.isNaN(x) ? null : onMap({ x, y: northings[tick] }),
+  );
+  return { outline: outline.map(onMap), places };
+};
+
+const BUILDERS = { speed: speedGauge, delta: deltaGauge, lapTime: lapTimeGauge, map: mapGauge };
+
+/** `plan` comes from `planExport`. */
+export const buildOverlay = async (db, { session, plan, gauges, units }) => {
+  const { footage, laps } = plan;
+  const [startMs, endMs] = [
+    laps[0].startMs,
+    Math.max(footage.startMs + footage.durationMs, laps.at(-1).startMs + laps.at(-1).timeMs),
+  ];
+  const fixes = await readAround(db, session.id, startMs, endMs - startMs);
+  const times = Array.from(
+    { length: Math.ceil(footage.durationMs / TICK_MS) },
+    (_, tick) => footage.startMs + tick * TICK_MS,
+  );
+
+  const overlay = {};
+  for (const name of gauges)
+    overlay[name] = await BUILDERS[name]({ ...plan, db, session, fixes, times, units });
+  return overlay;
+};
