@@ -1,8 +1,6 @@
 import { z } from "zod";
 import { MAX_TRACK_LENGTH_M, MAX_TRACK_NAME_LENGTH, pointSchema } from "../timing/trackSchema.js";
 
-// Messages are keys of the tracks locale.
-
 const DEGREES = String.raw`([-+]?\d{1,3}(?:[.,]\d+)?)\s*°?\s*`;
 const COORDINATES = new RegExp(String.raw`^\(?${DEGREES}([NS])?[\s,;]+${DEGREES}([EW])?\)?$`, "i");
 
@@ -17,24 +15,28 @@ export const parseCoordinates = (text) => {
   return pointSchema.safeParse(point).data ?? null;
 };
 
-export const placeFormSchema = z.object({
-  coordinates: z
-    .string()
-    .max(80, "errors.coordinates")
-    .transform(parseCoordinates)
-    .refine(Boolean, "errors.coordinates"),
-});
-
 export const detailsFormSchema = z.object({
-  name: z.string().trim().min(1, "errors.name").max(MAX_TRACK_NAME_LENGTH, "errors.tooLong"),
-  country: z.string().trim().max(60, "errors.tooLong"),
+  name: z
+    .string()
+    .trim()
+    .min(1, "tracks:errors.name")
+    .max(MAX_TRACK_NAME_LENGTH, "tracks:errors.tooLong"),
+  country: z.string().trim().max(60, "tracks:errors.tooLong"),
   lengthM: z
     .string()
     .trim()
-    .regex(/^\d*$/, "errors.length")
+    .regex(/^\d*$/, "tracks:errors.length")
     .transform((digits) => Number(digits) || null)
     .refine(
       (metres) => metres === null || (metres >= 100 && metres <= MAX_TRACK_LENGTH_M),
-      "errors.length",
+      "tracks:errors.length",
     ),
+});
+
+export const newTrackFormSchema = detailsFormSchema.extend({
+  location: z
+    .string()
+    .max(80, "tracks:errors.coordinates")
+    .transform(parseCoordinates)
+    .refine(Boolean, "tracks:errors.coordinates"),
 });

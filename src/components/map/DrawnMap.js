@@ -1,0 +1,134 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useTheme } from "../../contexts/PreferencesContext.js";
+import { AppText, IconButton } from "../common/index.js";
+import { DrawnLayers } from "./DrawnLayers.js";
+import { LineHandle } from "./LineHandle.js";
+import { CarDot, DOT_SIZE } from "./MapMarks.js";
+import { boundsOf, fittedView, fromScreen, toScreen, zoomedView } from "./mapView.js";
+
+const SMALLEST_CELL = 48;
+const CELLS_M = [5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10_000];
+
+const MapButtons = ({ padding, cellM, onZoom, onFit }) => {
+  const { t } = useTranslation("tracks");
+  const theme = useTheme();
+  return (
+    <View style={[styles.buttons, { bottom: padding.bottom - 16, right: padding.right - 8 }]}>
+      <AppText variant="caption">{t("map.grid", { metres: cellM })}</AppText>
+      <View style={[styles.pill, { backgroundColor: theme.card, borderColor: theme.border }]}>
+        <IconButton icon="minus" label={t("map.zoomOut")} onPress={() => onZoom(0.5)} />
+        <IconButton icon="fit-to-screen-outline" label={t("map.fit")} onPress={onFit} />
+        <IconButton icon="plus" label={t("map.zoomIn")} onPress={() => onZoom(2)} />
+      </View>
+    </View>
+  );
+};
+
+const Canvas = ({ size, places, padding, dots, interactive, ...scene }) => {
+  const { lines, numbered, onPress, onLinePress, onLineDrag } = scene;
+  const bounds = useMemo(() => boundsOf(places), [places]);
+  const { plane } = bounds;
+  const fitted = useMemo(() => {
+    const clearOfButtons = { ...padding, bottom: padding.bottom + (interactive ? 44 : 0) };
+    return fittedView(bounds, size, clearOfButtons);
+  }, [bounds, size, padding, interactive]);
+
+  // The driver's own view lasts until there is something else to show.
+  const [moved, setMoved] = useState(null);
+  const viewAfter = (change) => (change?.bounds === bounds ? change.view : fitted);
+  const view = viewAfter(moved);
+  const move = (next) => setMoved((last) => ({ bounds, view: next(viewAfter(last)) }));
+  const zoom = (factor, focus) => move((old) => zoomedView(old, factor, focus));
+
+  const gestures = Gesture.Race(
+    Gesture.Simultaneous(
+      Gesture.Pan()
+        .runOnJS(true)
+        .averageTouches(true)
+        .onChange(({ changeX, changeY }) =>
+          move((old) => ({ ...old, left: old.left + changeX, top: old.top + changeY })),
+        ),
+      Gesture.Pinch()
+        .runOnJS(true)
+        .onChange(({ scaleChange, focalX, focalY }) => zoom(scaleChange, { x: focalX, y: focalY })),
+    ),
+    Gesture.Tap()
+      .runOnJS(true)
+      .maxDistance(10)
+      .onEnd((point, isTap) => isTap && onPress?.(fromScreen(plane, view, point))),
+  );
+
+  const cellM = interactive
+    ? (CELLS_M.find((metres) => metres * view.scale >= SMALLEST_CELL) ?? CELLS_M.at(-1))
+    : null;
+  const { outline, paths, pin } = scene;
+  const layers = (
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <DrawnLayers {...{ plane, view, size, cellM, outline, paths, lines, pin, numbered }} />
+    </View>
+  );
+  const selected = lines.find(({ isSelected }) => isSelected);
+  const zoomFocus = selected
+    ? toScreen(plane, view, selected.centre)
+    : { x: size.width / 2, y: (padding.top + size.height - padding.bottom) / 2 };
+
+  return (
+    <>
+      {interactive ? <GestureDetector gesture={gestures}>{layers}</GestureDetector> : layers}
+      {numbered &&
+        lines.map((line) => (
+          <LineHandle
+            key={line.number}
+            line={line}
+            at={toScreen(plane, view, line.centre)}
+            onPress={onLinePress && (() => onLinePress(line.number))}
+            onDrop={onLineDrag && ((to) => onLineDrag(line.number, fromScreen(plane, view, to)))}
+          />
+        ))}
+      {dots.map((dot) => {
+        const { x, y } = toScreen(plane, view, dot);
+        const transform = [{ translateX: x }, { translateY: y }];
+        return (
+          <View key={dot.id} testID={`map-dot-${dot.id}`} style={[styles.dot, { transform }]}>
+            <CarDot color={dot.color} />
+          </View>
+        );
+      })}
+      {interactive && (
+        <MapButtons
+          {...{ padding, cellM }}
+          onZoom={(factor) => zoom(factor, zoomFocus)}
+          onFit={() => setMoved(null)}
+        />
+      )}
+    </>
+  );
+};
+
+/** The map drawn with SVG, which needs no network and no key. */
+export const DrawnMap = (props) => {
+  const [size, setSize] = useState(null);
+  const measure = ({ nativeEvent: { layout } }) =>
+    setSize({ width: layout.width, height: layout.height });
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={measure}>
+      {size?.width > 0 && <Canvas size={size} {...props} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  dot: { position: "absolute", left: -DOT_SIZE / 2, top: -DOT_SIZE / 2, pointerEvents: "none" },
+  buttons: {
+    position: "absolute",
+    zIndex: 2,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    pointerEvents: "box-none",
+  },
+  pill: { flexDirection: "row", borderRadius: 12, borderWidth: 1 },
+});

@@ -1,0 +1,56 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { useUnits } from "../../contexts/PreferencesContext.js";
+import { AppText, Badge, Banner, Button, ProgressBar, Row } from "../common/index.js";
+import { trackFacts } from "./trackFacts.js";
+
+const linesNote = ({ startLine, sectorLines }) => {
+  if (!startLine) return "info.noLine";
+  return sectorLines.length === 0 ? "info.noSectors" : "info.lines";
+};
+
+export const TrackInfoPanel = ({ track, actions, onEdit, onDrive }) => {
+  const { t } = useTranslation("tracks");
+  const facts = trackFacts(track, useUnits());
+  const { progress, staleCount, retime } = actions;
+  return (
+    <>
+      <Row wrap>
+        {facts ? <AppText variant="strong">{facts}</AppText> : null}
+        {track.isOwn && <Badge tone="success" label={t(`own.${track.source}`)} />}
+      </Row>
+      <AppText variant="secondary">
+        {t(linesNote(track), { count: track.sectorLines.length })}
+        {!track.startLine && !track.isOwn ? ` ${t("info.approximate")}` : ""}
+      </AppText>
+      {progress && (
+        <Banner message={t("retime.running", { number: progress.done + 1, total: progress.total })}>
+          <ProgressBar value={progress.done / progress.total} label={t("retime.action")} />
+        </Banner>
+      )}
+      {!progress && staleCount > 0 && (
+        <Banner tone="warning" message={t("retime.stale", { count: staleCount })}>
+          <Button label={t("retime.action")} variant="secondary" onPress={retime} />
+        </Banner>
+      )}
+      <Row wrap>
+        <Button
+          label={t("info.edit")}
+          icon="pencil"
+          variant="secondary"
+          disabled={Boolean(progress)}
+          onPress={onEdit}
+          style={styles.grow}
+        />
+        <Button
+          label={t("info.drive")}
+          icon="flag-checkered"
+          onPress={onDrive}
+          style={styles.grow}
+        />
+      </Row>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

@@ -1,0 +1,95 @@
+import { lineCentre } from "../../utils/geo.js";
+import { newId } from "../../utils/ids.js";
+import { listLaps } from "../logbook/laps.js";
+import { readFixes } from "../logbook/samples.js";
+import { getSession, listSessions, updateSession } from "../logbook/sessions.js";
+import { learnCircuit } from "../timing/circuit/learnCircuit.js";
+import { hasSameLines } from "./lineEditing.js";
+import { nearestOnOutline } from "./outline.js";
+import { retimeSession } from "./retimeSession.js";
+import { getTrack, saveTrack, suggestTrack } from "./trackStore.js";
+
+// What a session teaches about its track, and how that reaches the saved track.
+
+const SAME_LENGTH = 0.06;
+const ON_COURSE_M = 25;
+const SHORTEST_LAP_MS = 10_000;
+
+/** The outline and length of a session's best lap, or nothing if it has none. */
+const shapeDriven = async (db, sessionId) => {
+  const best = (await listLaps(db, sessionId)).find(({ isBest }) => isBest);
+  if (!best) return {};
+  const fixes = await readFixes(db, sessionId, {
+    fromMs: best.startMs,
+    toMs: best.startMs + best.timeMs,
+  });
+  if (!(fixes.at(-1)?.tMs - fixes[0]?.tMs > SHORTEST_LAP_MS)) return {};
+  const { outline, lengthM } = learnCircuit(fixes);
+  return { outline, lengthM };
+};
+
+const withShape = async (db, sessionId, track) => {
+  if (track.outline?.length) return track;
+  const { outline, lengthM } = await shapeDriven(db, sessionId);
+  return { ...track, outline, lengthM: track.lengthM || lengthM };
+};
+
+/**
+ * After a drive on a saved line, gives the track the corner exits and the outline that it lacked,
+ * so that every later session has the same sectors.
+ */
+export const keepSessionFindings = async (db, sessionId) => {
+  const session = await getSession(db, sessionId);
+  const stored =
+    session?.kind === "live" && session.trackId && (await getTrack(db, session.trackId));
+  if (!stored?.startLine) return;
+  const startOnly = (track) => ({ ...track, sectorLines: [] });
+  if (!hasSameLines(startOnly(stored), startOnly(session.track))) return;
+  const sectorLines = stored.sectorLines.length ? stored.sectorLines : session.track.sectorLines;
+  const track = await withShape(db, sessionId, { ...stored, sectorLines });
+  if (track.outline !== stored.outline || !hasSameLines(track, stored)) await saveTrack(db, track);
+};
+
+const couldBeSameLayout = (known, driven) => {
+  if (known.lengthM && Math.abs(driven.lengthM / known.lengthM - 1) > SAME_LENGTH) return false;
+  if (!known.startLine) return true;
+  return nearestOnOutline(driven.outline, lineCentre(known.startLine))?.awayM <= ON_COURSE_M;
+};
+
+/**
+ * For a session that is not on a saved line: `{driven, known}`, the track that it was timed on and
+ * the saved track or venue, if any, that this seems to be. Otherwise null.
+ */
+export const findTrackOffer = async (db, session) => {
+  if (!session.track?.startLine || ["demo", "shared"].includes(session.kind)) return null;
+  const chosen = session.trackId ? await getTrack(db, session.trackId) : null;
+  if (chosen?.startLine) return null;
+  const driven = await withShape(db, session.id, session.track);
+  if (chosen) return { driven, known: chosen };
+  const nearby = await suggestTrack(db, lineCentre(driven.startLine));
+  return { driven, known: nearby && couldBeSameLayout(nearby, driven) ? nearby : null };
+};
+
+/** Saves a track, and shows its sessions under the name that it has now. */
+export const saveAndRename = async (db, input) => {
+  const track = await saveTrack(db, input);
+  for (const session of await listSessions(db, { trackId: track.id })) {
+    if (session.track.name === track.name) continue;
+    await updateSession(db, session.id, { track: { ...session.track, name: track.name } });
+  }
+  return track;
+};
+
+/** Files the session under `known`, or with no `known` under a new track called `name`. */
+export const acceptTrackOffer = async (db, sessionId, { driven, known, name }) => {
+  if (known?.startLine) {
+    if (await retimeSession(db, sessionId, known)) return known;
+    throw new Error(`This session never crosses the start line of ${known.name}`);
+  }
+  const { startLine, sectorLines, headingDeg, outline, lengthM, country } = driven;
+  const identity = known ?? { id: newId(), name, country };
+  const shape = { startLine, sectorLines, headingDeg, outline, lengthM };
+  const track = await saveTrack(db, { ...identity, ...shape });
+  await updateSession(db, sessionId, { track });
+  return track;
+};
