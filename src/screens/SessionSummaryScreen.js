@@ -1,3 +1,87 @@
-import { Screen } from "../components/common/index.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, EmptyState, QueryView, Screen, Section } from "../components/common/index.js";
+import { SessionKindBadge } from "../components/home/SessionRow.js";
+import { CostliestCorners } from "../components/summary/CostliestCorners.js";
+import { DeleteSessionButton } from "../components/summary/DeleteSessionButton.js";
+import { GapsBanner } from "../components/summary/GapsBanner.js";
+import { LapModal } from "../components/summary/LapModal.js";
+import { LapRow } from "../components/summary/LapRow.js";
+import { LapTimesCard } from "../components/summary/LapTimesCard.js";
+import { PaceCard } from "../components/summary/PaceCard.js";
+import { SessionActions } from "../components/summary/SessionActions.js";
+import { StintList } from "../components/summary/StintList.js";
+import { useSessionSummary } from "../hooks/useSessionSummary.js";
+import { formatDateTime } from "../utils/format.js";
 
-export const SessionSummaryScreen = () => <Screen title="SessionSummary" />;
+const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
+  const { t } = useTranslation("summary");
+  const [isHidden, setHidden] = useState(Boolean(session.options.logOnly));
+  const [openLapId, setOpenLapId] = useState(null);
+  const openLap = laps.find((lap) => lap.id === openLapId);
+  const hasTimes = !isHidden && laps.length > 0;
+
+  const analyse = (params) => {
+    setOpenLapId(null);
+    navigation.popTo("Tabs", { screen: "Analysis", params });
+  };
+
+  return (
+    <Screen
+      title={session.track?.name ?? t("home:unknownTrack")}
+      subtitle={[formatDateTime(session.startedAt), session.vehicleName]
+        .filter(Boolean)
+        .join(" · ")}
+      actions={
+        <DeleteSessionButton sessionId={session.id} onDeleted={() => navigation.popToTop()} />
+      }
+      list={{
+        data: hasTimes ? laps : [],
+        initialNumToRender: 20,
+        renderItem: ({ item }) => <LapRow lap={item} figures={figures} onOpen={setOpenLapId} />,
+      }}
+    >
+      <SessionKindBadge kind={session.kind} />
+      {isHidden && (
+        <EmptyState icon="eye-off" title={t("hidden")} message={t("hiddenWhy")}>
+          <Button label={t("showTimes")} variant="secondary" onPress={() => setHidden(false)} />
+        </EmptyState>
+      )}
+      {!isHidden && !hasTimes && (
+        <EmptyState icon="flag-checkered" title={t("noLaps")} message={t("noLapsWhy")} />
+      )}
+      {hasTimes && <PaceCard figures={figures} lapCount={laps.length} />}
+      <GapsBanner gaps={gaps} />
+      <SessionActions session={session} onAnalyse={() => analyse({ sessionId: session.id })} />
+      {hasTimes && (
+        <>
+          <LapTimesCard laps={laps} />
+          <CostliestCorners figures={figures} track={session.track} />
+          <StintList stints={figures.stints} />
+          <Section title={t("laps")} />
+        </>
+      )}
+      {openLap && (
+        <LapModal
+          lap={openLap}
+          bestSectorMs={figures.bestSectorMs}
+          onAnalyse={() => analyse({ lapIds: [openLap.id] })}
+          onClose={() => setOpenLapId(null)}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export const SessionSummaryScreen = ({ route, navigation }) => {
+  const { t } = useTranslation("summary");
+  const query = useSessionSummary(route.params.sessionId);
+  if (query.data) return <Summary summary={query.data} navigation={navigation} />;
+  return (
+    <Screen>
+      <QueryView query={query}>
+        {() => <EmptyState icon="trash-can-outline" title={t("gone")} />}
+      </QueryView>
+    </Screen>
+  );
+};

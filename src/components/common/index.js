@@ -16,3 +16,4 @@ export { Row, Section } from "./Section.js";
 export { SheetModal } from "./SheetModal.js";
 export { FormField, TextField } from "./TextField.js";
 export { Touchable } from "./Touchable.js";
+export { TileGrid } from "./TileGrid.js";

@@ -1,0 +1,53 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { FONTS } from "../../constants/theme.js";
+import { formatDelta, formatLapTime } from "../../utils/format.js";
+import { AppText, Badge, Card, Row } from "../common/index.js";
+
+export const LapRow = memo(function LapRow({ lap, figures: { bestMs, bestSectorMs }, onOpen }) {
+  const { t } = useTranslation("summary");
+  const { id, number, timeMs, sectorMs, valid, isBest, tag, overruled } = lap;
+  return (
+    <Card size="row" testID="lap-row" style={styles.card} onPress={() => onOpen(id)}>
+      <Row>
+        <Row wrap style={styles.fill}>
+          <AppText variant="strong">{t("lap", { number })}</AppText>
+          {isBest && <Badge label={t("bestBadge")} tone="success" icon="trophy" />}
+          {!valid && <Badge label={t("invalid")} tone="danger" />}
+          {tag && <Badge label={t(`tags.${tag}`)} />}
+          {overruled && <Badge label={t("overruled")} tone="info" />}
+        </Row>
+        {valid && !isBest && <AppText variant="secondary">{formatDelta(timeMs - bestMs)}</AppText>}
+        <AppText variant="time" tone={valid ? undefined : "muted"} testID="lap-time">
+          {formatLapTime(timeMs)}
+        </AppText>
+      </Row>
+      {sectorMs.length > 0 && (
+        <Row wrap style={styles.sectors}>
+          {sectorMs.map((ms, sector) => {
+            const isFastest = valid && ms !== null && ms === bestSectorMs[sector];
+            return (
+              <AppText
+                key={sector}
+                variant="caption"
+                tone={isFastest ? "success" : "muted"}
+                style={[styles.sector, isFastest && styles.fastest]}
+              >
+                {formatLapTime(ms, 2)}
+              </AppText>
+            );
+          })}
+        </Row>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12, gap: 6 },
+  fill: { flex: 1 },
+  sectors: { columnGap: 6, rowGap: 2 },
+  sector: { minWidth: 40, textAlign: "right", fontVariant: ["tabular-nums"] },
+  fastest: { fontFamily: FONTS.bold },
+});

@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button, TileGrid } from "../common/index.js";
+
+export const SessionActions = ({ session, onAnalyse }) => {
+  const { t } = useTranslation("summary");
+  const navigation = useNavigation();
+  const opens = (route) => () => navigation.navigate(route, { sessionId: session.id });
+  return (
+    <>
+      <Button
+        label={t("analyse")}
+        icon="chart-line"
+        disabled={session.lapCount === 0}
+        onPress={onAnalyse}
+      />
+      <TileGrid
+        tiles={[
+          { label: t("video"), icon: "video", tone: "warning", onPress: opens("SessionVideo") },
+          {
+            label: t("exportVideo"),
+            icon: "movie-open",
+            tone: "success",
+            onPress: opens("ExportVideo"),
+          },
+        ]}
+      />
+    </>
+  );
+};
