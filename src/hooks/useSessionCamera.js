@@ -45,7 +45,11 @@ export const useFilming = ({ id, startedAt }, askForCamera) => {
 
   useEffect(() => {
     askForCamera()
-      .then((isAllowed) => (isAllowed ? setState("open") : fail(new Error(t("camera.notAllowed")))))
+      .then((isAllowed) => {
+        logDiagnostic("video", "permissions", { cameraAndMicrophone: isAllowed });
+        if (!isAllowed) throw new Error(t("camera.notAllowed"));
+        setState("open");
+      })
       .catch(fail);
   }, [askForCamera, fail, t]);
 

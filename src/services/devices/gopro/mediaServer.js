@@ -74,7 +74,10 @@ export const openMediaServer = (link) => {
       const headers = { Range: `bytes=${asked}-${Math.min(asked + RANGE_BYTES, sizeBytes) - 1}` };
       try {
         await link.httpGet(address, `/videos/DCIM/${folder}/${name}`, { headers, onBody });
+      } catch (error) {
+        throw deviceError("cameraTransfer", error);
       } finally {
+        // A failed write is reported in its own words.
         await writer.finish();
       }
       if (have === asked) throw deviceError("cameraTransfer");
