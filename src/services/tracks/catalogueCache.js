@@ -1,10 +1,13 @@
 import { z } from "zod";
 import { trackSchema } from "../timing/trackSchema.js";
-import { CATALOGUE_PAGE_SIZE, trackLocation, trackToRow, unpackTrack } from "./trackRows.js";
+import { CATALOGUE_PAGE_SIZE, trackLocation, trackToRow } from "./trackRows.js";
 
-const pageSchema = z.array(
-  z.looseObject({ updatedAt: z.string(), outlineSteps: z.array(z.int()).optional() }),
-);
+const pageSchema = z.array(z.looseObject({ updatedAt: z.string() }));
+
+// Outlines stay packed and are checked in one pass: point by point they took most of a refresh.
+const isPackedOutline = (steps) =>
+  Array.isArray(steps) && steps.length % 2 === 0 && steps.every(Number.isInteger);
+const entrySchema = trackSchema.extend({ outlineSteps: z.custom(isPackedOutline).optional() });
 
 const catalogueRows = (query) => query.where("origin", "=", "catalogue");
 
@@ -19,7 +22,7 @@ const newestCached = async (db, serverUrl) => {
 // One venue that this version of the app cannot read must not cost the driver the rest.
 const readableTracks = (page) =>
   page
-    .map((entry) => trackSchema.safeParse(unpackTrack(entry)).data)
+    .map((entry) => entrySchema.safeParse(entry).data)
     .filter((track) => track?.id && trackLocation(track));
 
 /**
