@@ -5,6 +5,7 @@ export const createWifiNetworks = (wifi, onChange) => {
   // The devices that want each network, and the networks that the app itself joined.
   const users = new Map();
   const joined = new Set();
+  const refusals = new Map();
 
   const join = async (network) => {
     await wifi.join(network);
@@ -24,17 +25,24 @@ export const createWifiNetworks = (wifi, onChange) => {
     /** Gets the phone onto a device's network before an attempt to connect. */
     enter: async ({ id, options: { ssid, wifiPassword } }, isFirst) => {
       if (!ssid) return;
-      if ([...joined].some((other) => other !== ssid)) throw deviceError("wifiClash");
+      // A device whose network could not be joined does not stand in the way of another.
+      const claims = [...users].filter(([user]) => !refusals.has(user)).map(([, name]) => name);
+      if ([...joined, ...claims].some((other) => other !== ssid)) throw deviceError("wifiClash");
+      const isNewUser = !users.has(id);
       users.set(id, ssid);
       if ((await wifi.currentSsid()) === ssid) return;
       // Joining shows a system prompt, which a retry may repeat only for a network once accepted.
-      const mayJoin = isFirst || (joined.has(ssid) && !wifi.rejoinsByItself);
-      if (mayJoin) await join({ ssid, password: wifiPassword });
+      if (isFirst || isNewUser || (joined.has(ssid) && !wifi.rejoinsByItself)) {
+        refusals.delete(id);
+        await join({ ssid, password: wifiPassword }).catch((error) => refusals.set(id, error));
+      }
+      if (refusals.has(id) && !joined.has(ssid)) throw refusals.get(id);
       if (!users.has(id)) await leave(ssid);
     },
     /** Gives the phone its own network back once no device needs this one. */
     exit: ({ id, options: { ssid } }) => {
       users.delete(id);
+      refusals.delete(id);
       if (ssid && ![...users.values()].includes(ssid)) leave(ssid);
     },
   };

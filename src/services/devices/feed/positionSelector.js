@@ -10,7 +10,7 @@ const STEADY_MS = 1000;
  * Makes one stream of fixes, in time order, from several sources. The lowest `rank` that is
  * delivering is used. Fixes come in on the session's clock.
  */
-export const createPositionSelector = ({ onFix, onSwitch }) => {
+export const createPositionSelector = ({ clock, onFix, onSwitch }) => {
   const sources = new Map();
   let active = null;
   let lastMs = -Infinity;
@@ -27,9 +27,13 @@ export const createPositionSelector = ({ onFix, onSwitch }) => {
     onFix(aligned);
   };
 
+  // Either test alone can be fooled: by a clock that is ahead, or by a pause in the app.
+  const isActiveSilentAt = (tMs) =>
+    Math.min(tMs - lastMs, clock.now() - active.heardAtMs) > silenceLimitMs(active);
+
   const shouldTakeOver = (source, fix) =>
     !active ||
-    source.aligner.align(fix).tMs - lastMs > silenceLimitMs(active) ||
+    isActiveSilentAt(source.aligner.align(fix).tMs) ||
     (source.rank < active.rank && fix.tMs - source.steadySinceMs >= STEADY_MS);
 
   const add = (id, rank, fix) => {
@@ -45,6 +49,7 @@ export const createPositionSelector = ({ onFix, onSwitch }) => {
     const previous = source.recent[source.recent.length - 1];
     if (previous && fix.tMs <= previous.tMs) return;
     if (previous && fix.tMs - previous.tMs > MAX_SILENCE_MS) source.steadySinceMs = fix.tMs;
+    source.heardAtMs = clock.now();
     source.recent.push(fix);
     while (fix.tMs - source.recent[0].tMs > KEEP_MS) source.recent.shift();
 

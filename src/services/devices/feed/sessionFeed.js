@@ -24,6 +24,7 @@ export const createSessionFeed = ({ clock, onFix, onChannels, onGap, onStatus })
     });
 
   const selector = createPositionSelector({
+    clock,
     onFix: (fix) => {
       sessionClock.follow(fix.tMs);
       onFix(fix);

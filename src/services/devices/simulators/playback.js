@@ -1,4 +1,4 @@
-const LOOP_PAUSE_MS = 5000;
+const LOOP_PAUSE_MS = 200;
 const GEAR_TOPS_KPH = [55, 90, 130, 175, 225, 330];
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value));
 

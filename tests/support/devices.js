@@ -1,0 +1,51 @@
+import { randomUUID } from "node:crypto";
+import { createClock } from "../../src/services/devices/clock.js";
+import { simulatedRecord } from "../../src/services/devices/deviceRecords.js";
+import { PROTOCOLS } from "../../src/services/devices/protocolTable.js";
+import { createPlayback } from "../../src/services/devices/simulators/playback.js";
+import { createSimulatedDevice } from "../../src/services/devices/simulators/simulatedDevice.js";
+import { createSupervisedDevice } from "../../src/services/devices/supervisedDevice.js";
+
+export const hex = (text) => Buffer.from(text.replace(/\s/g, ""), "hex");
+
+/** Two minutes north at 108 km/h and 25 Hz. The simulated engine turns at 5982 rpm. */
+export const STRAIGHT = Array.from({ length: 3000 }, (_, index) => ({
+  tMs: index * 40,
+  lat: 48 + (index * 1.2) / 111_195,
+  lon: -3.5,
+  speedKph: 108,
+  heading: 0,
+  accuracyM: 0.6,
+}));
+
+/** A simulator of `protocol` in a car that drives `fixes`. */
+export const simulationOf = (protocol, { clock, fixes = STRAIGHT, ...options }) => {
+  const playback = createPlayback(fixes, clock);
+  const simulator = PROTOCOLS[protocol].createSimulator({ clock, playback, ...options });
+  return createSimulatedDevice({ clock, simulator });
+};
+
+/** The real adapter, supervised, connected to a simulator; `transports` may replace the way there. */
+export const connectSimulated = (protocol, settings = {}) => {
+  const { record, faults = [], transports, clock = createClock(), ...options } = settings;
+  const simulation = options.simulation ?? simulationOf(protocol, { clock, ...options });
+  faults.forEach((fault) => simulation.setFault(fault, true));
+  const [samples, logged] = [[], []];
+  const device = createSupervisedDevice({
+    record: { id: protocol, ...simulatedRecord(protocol), ...record },
+    protocol: PROTOCOLS[protocol],
+    transports: { newId: randomUUID, ...simulation.transports, ...transports?.(simulation) },
+    clock,
+    log: (event, details) => logged.push({ event, ...details }),
+  });
+  device.subscribe((sample) => samples.push(sample));
+  device.connect();
+  return { device, simulation, samples, logged, clock };
+};
+
+/** Fake time for a test file. Returns the function that lets some pass. */
+export const withFakeTime = () => {
+  beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2026, 5, 13, 23, 59, 50) }));
+  afterEach(() => jest.useRealTimers());
+  return (ms) => jest.advanceTimersByTimeAsync(ms);
+};
