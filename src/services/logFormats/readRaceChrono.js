@@ -1,9 +1,14 @@
 import { labelKey, parseNumber } from "./cells.js";
 import { channelColumns, speedConverter } from "./channelColumns.js";
 import { findDecimalMark, findTable, forEachRow, preambleRows } from "./csvTable.js";
-import { columnAt, createSampleCollector, firstSampleMs, startClockAt } from "./samples.js";
+import {
+  columnAt,
+  createSampleCollector,
+  firstSampleMs,
+  isEpochMs,
+  startClockAt,
+} from "./samples.js";
 
-const YEAR_2000_MS = Date.UTC(2000, 0, 1);
 const LEAST_SHARE_ON_GRID = 0.8;
 // Worked out by RaceChrono or about its receiver; nothing that a driver would graph.
 const BOOKKEEPING =
@@ -98,5 +103,5 @@ export const readRaceChrono = (text) => {
   };
   const zeroMs = firstSampleMs(log);
   startClockAt(log, zeroMs);
-  return { ...log, startedAt: zeroMs > YEAR_2000_MS ? zeroMs : null };
+  return { ...log, startedAt: isEpochMs(zeroMs) ? zeroMs : null };
 };

@@ -68,3 +68,6 @@ export const startClockAt = ({ fixes, channelRows }, zeroMs) => {
 
 export const firstSampleMs = ({ fixes, channelRows }) =>
   Math.min(fixes[0]?.tMs ?? Infinity, channelRows[0]?.tMs ?? Infinity);
+
+/** Whether a time is a date in this century, rather than a count from the start of a log. */
+export const isEpochMs = (ms) => ms >= Date.UTC(2000, 0, 1) && ms < Date.UTC(2100, 0, 1);

@@ -1,0 +1,83 @@
+import { distanceM } from "../../utils/geo.js";
+import { CHANNELS, FIXES, toBlocks } from "../logbook/blocks.js";
+import { replaceLaps } from "../logbook/laps.js";
+import { insertBlocks } from "../logbook/samples.js";
+import { createSession } from "../logbook/sessions.js";
+import { atomically } from "../logbook/writes.js";
+import { readLog } from "../logFormats/readLog.js";
+import { firstSampleMs, isEpochMs, startClockAt } from "../logFormats/samples.js";
+import { timeLaps } from "../timing/lapTimer.js";
+import { MAX_TRACK_NAME_LENGTH } from "../timing/trackSchema.js";
+import { suggestTrack } from "../tracks/trackStore.js";
+
+const MOST_LATE_SHARE = 0.1;
+const SAME_LAYOUT_SHARE = 0.1;
+
+// A receiver repeats or delays the odd fix. Many of them mean that the rows were reordered.
+const inTimeOrder = (samples) => {
+  let latestMs = -Infinity;
+  const kept = samples.filter(({ tMs }) => (latestMs = Math.max(latestMs, tMs)) === tMs);
+  if (samples.length - kept.length > MOST_LATE_SHARE * samples.length) {
+    throw new Error("The times in the file run backwards. Sort its rows by time, oldest first.");
+  }
+  return kept;
+};
+
+// Layouts of a venue often share a start line, but not a length.
+const fitsTrack = ({ laps }, { lengthM }, fixes) => {
+  const lap = laps.find(({ valid }) => valid);
+  if (!lap || !lengthM) return Boolean(lap);
+  const path = fixes.filter(({ tMs }) => tMs >= lap.startMs && tMs <= lap.startMs + lap.timeMs);
+  const drivenM = path.reduce((sum, fix, i) => sum + distanceM(path[i - 1] ?? fix, fix), 0);
+  return Math.abs(drivenM - lengthM) <= SAME_LAYOUT_SHARE * lengthM;
+};
+
+/** Times a log on the known track at its place, else on its own start line, else on a learned one. */
+const timeLog = async (db, { fixes, track, venue }) => {
+  const known = await suggestTrack(db, fixes[fixes.length >> 1]);
+  if (known?.startLine) {
+    const timed = timeLaps(fixes, known);
+    if (fitsTrack(timed, known, fixes)) return { ...timed, isNewTrack: false };
+  }
+  const name = (known?.name ?? track?.name ?? venue)?.slice(0, MAX_TRACK_NAME_LENGTH);
+  const timed = timeLaps(fixes, {
+    country: "",
+    source: "user",
+    ...(known && !known.startLine && known),
+    ...track,
+    ...(name && { name }),
+  });
+  const isNewTrack = Boolean(timed.track.startLine);
+  return { ...timed, track: isNewTrack || name ? timed.track : null, isNewTrack };
+};
+
+/** Saves a logger's file as a session of kind "imported": all of it, or on any failure none. */
+export const importLog = async (db, bytes, nowMs = Date.now()) => {
+  const read = readLog(bytes);
+  const log = {
+    ...read,
+    fixes: inTimeOrder(read.fixes),
+    channelRows: inTimeOrder(read.channelRows),
+  };
+  const zeroMs = Math.floor(firstSampleMs(log));
+  const fileStartedAt = log.startedAt === null ? zeroMs : log.startedAt + zeroMs;
+  const startedAt = isEpochMs(fileStartedAt) ? fileStartedAt : nowMs;
+  startClockAt(log, zeroMs);
+
+  const { track, laps, isNewTrack } = await timeLog(db, log);
+  const blocks = [...toBlocks(FIXES, log.fixes), ...toBlocks(CHANNELS, log.channelRows)];
+  const id = await atomically(db, async (transaction) => {
+    const session = await createSession(transaction, {
+      kind: "imported",
+      state: "saved",
+      track,
+      startedAt,
+      endedAt: startedAt + Math.round(log.fixes.at(-1).tMs),
+      options: { trackLearned: isNewTrack },
+    });
+    await insertBlocks(transaction, session.id, blocks);
+    await replaceLaps(transaction, session.id, laps);
+    return session.id;
+  });
+  return { id, lapCount: laps.length };
+};
