@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { CHANNELS } from "../../constants/channels.js";
+import { LAP_CHANNELS } from "./comparison.js";
 import { channelsIn, FUNCTION_NAMES, parseExpression } from "./expression.js";
 
 export const MAX_MATH_CHANNELS = 50;
@@ -24,6 +26,17 @@ const inputsOf = ({ expression }) => channelsIn(parseExpression(expression));
 /** The names of the maths channels whose expressions use the channel `name`. */
 export const usersOf = (name, mathChannels) =>
   mathChannels.filter((other) => inputsOf(other).includes(name)).map((other) => other.name);
+
+/**
+ * The recorded channels that an expression may name: the app's own, those of the open laps, and
+ * any logger's own that a saved expression already uses.
+ */
+export const knownChannelNames = (lapChannelNames, mathChannels) => {
+  const names = new Set([...LAP_CHANNELS, ...Object.keys(CHANNELS), ...lapChannelNames]);
+  for (const name of mathChannels.flatMap(inputsOf)) names.add(name);
+  for (const { name } of mathChannels) names.delete(name);
+  return [...names];
+};
 
 const nameFault = ({ id, name }, recordedNames, mathChannels) => {
   const others = mathChannels.filter((other) => other.id !== id);

@@ -1,4 +1,4 @@
-import { floorIndex } from "../timing/sorted.js";
+import { floorIndex, mix } from "../timing/numbers.js";
 
 /** The value of `ys` where the rising `xs` reach `x`. Beyond either end it is that end's value. */
 export const valueAt = (xs, ys, x) => {
@@ -7,15 +7,14 @@ export const valueAt = (xs, ys, x) => {
   return ys[index] + ((ys[index + 1] - ys[index]) * (x - xs[index])) / (xs[index + 1] - xs[index]);
 };
 
-const blendLinearly = (from, to, share) => from + (to - from) * share;
-
 /**
- * Reads the series `{tMs, values}` at the rising `times`. It is NaN inside a gap of more than
+ * Reads the series `{tMs, values}` at `times`, which mostly rise. It is NaN inside a gap of more than
  * `maxGapMs`, next to a null value, and further than half of that gap beyond either end.
  */
-export const resample = ({ tMs, values }, times, { maxGapMs, blend = blendLinearly }) => {
+export const resample = ({ tMs, values }, times, { maxGapMs, blend = mix }) => {
   let index = 0;
   return Float64Array.from(times, (time) => {
+    if (time < tMs[index]) index = 0;
     while (tMs[index + 1] <= time) index += 1;
     const from = values[index] ?? NaN;
     if (time <= tMs[index] || index === tMs.length - 1) {

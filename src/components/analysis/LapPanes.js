@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { RADIUS } from "../../constants/theme.js";
+import { useUnits } from "../../contexts/PreferencesContext.js";
+import { useLapCursor } from "../../hooks/useLapCursor.js";
+import { AppText, Row } from "../common/index.js";
+import { TrackMap } from "../map/TrackMap.js";
+import { SyncedVideo } from "../video/SyncedVideo.js";
+import { GraphCard } from "./GraphCard.js";
+import { formatAxisValue, trackNameOf } from "./labels.js";
+
+const PICTURE_SHARE = 0.19;
+
+/** The map and the video stay in view above the graphs, which scroll. One cursor moves them all. */
+export const LapPanes = ({ comparison: { track, traces }, layout, mathChannels }) => {
+  const { t } = useTranslation("analysis");
+  const units = useUnits();
+  const cursor = useLapCursor(traces, layout, mathChannels);
+  const { video, graphs } = cursor;
+  const [hasMap, hasVideo] = ["map", "video"].map((pane) => layout.panes.includes(pane));
+  const height = Math.round(PICTURE_SHARE * useWindowDimensions().height);
+  const cursorText = t("graph.position", {
+    x: formatAxisValue(layout.axis, cursor.x, units),
+    length: formatAxisValue(layout.axis, cursor.length, units),
+  });
+
+  return (
+    <>
+      {(hasMap || hasVideo) && (
+        <View style={[styles.pictures, { height }]}>
+          {hasMap && (
+            <TrackMap
+              track={track}
+              paths={cursor.paths}
+              dots={cursor.dots}
+              style={styles.picture}
+            />
+          )}
+          {hasVideo && (
+            <View
+              aria-label={t("videoOf", video.lap)}
+              style={[styles.picture, styles.video, { borderColor: video.color }]}
+            >
+              <SyncedVideo sessionId={video.lap.sessionId} tMs={video.tMs} style={styles.film} />
+            </View>
+          )}
+        </View>
+      )}
+      <Row>
+        <AppText variant="secondary" numberOfLines={1} style={styles.fill}>
+          {trackNameOf({ track }, t)}
+        </AppText>
+        <AppText testID="cursor-position" variant="secondary" tone="plain" style={styles.digits}>
+          {cursorText}
+        </AppText>
+      </Row>
+      <ScrollView style={styles.fill} contentContainerStyle={styles.graphs}>
+        {graphs.map((graph) => (
+          <GraphCard key={graph.id} graph={graph} cursor={cursor} cursorText={cursorText} />
+        ))}
+        {graphs.length === 0 && <AppText tone="muted">{t("graph.none")}</AppText>}
+      </ScrollView>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  pictures: { flexDirection: "row", gap: 8 },
+  picture: { flex: 1, height: "100%", borderRadius: RADIUS.row, overflow: "hidden" },
+  video: { flex: 1.3, borderWidth: 2 },
+  film: { width: "100%", height: "100%", aspectRatio: undefined, borderRadius: 0 },
+  digits: { fontVariant: ["tabular-nums"] },
+  graphs: { gap: 8 },
+});

@@ -1,0 +1,60 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useTheme } from "../../contexts/PreferencesContext.js";
+
+const STEPS = { increment: 0.01, decrement: -0.01, ArrowRight: 0.01, ArrowLeft: -0.01 };
+const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
+const withinEnds = (share) => Math.min(1, Math.max(0, share));
+
+/**
+ * Carries the cursor, at `share` of its width. A sideways drag or a tap moves it, and an upward
+ * drag is left to the page. `children` is a function of the width.
+ */
+export const ScrubArea = ({ label, valueText, share, onScrub, style, children }) => {
+  const { text } = useTheme();
+  const [width, setWidth] = useState(0);
+  const gesture = useMemo(() => {
+    const follow = ({ x }) => width > 0 && onScrub(withinEnds(x / width));
+    const drag = Gesture.Pan().activeOffsetX([-4, 4]).failOffsetY([-12, 12]);
+    return Gesture.Race(
+      drag.runOnJS(true).onStart(follow).onUpdate(follow),
+      Gesture.Tap().runOnJS(true).onStart(follow),
+    );
+  }, [width, onScrub]);
+  const step = (action) => STEPS[action] && onScrub(withinEnds(share + STEPS[action]));
+
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="slider"
+        tabIndex={0}
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(100 * share)}
+        aria-valuetext={valueText}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
+        onKeyDown={({ nativeEvent }) => step(nativeEvent.key)}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        style={style}
+      >
+        <View style={styles.drawing}>{width > 0 && children(width)}</View>
+        <View
+          style={[
+            styles.cursor,
+            { backgroundColor: text, transform: [{ translateX: share * width }] },
+          ]}
+        />
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({
+  drawing: { position: "absolute", inset: 0, pointerEvents: "none" },
+  cursor: { position: "absolute", top: 0, bottom: 0, left: -1, width: 2, pointerEvents: "none" },
+});

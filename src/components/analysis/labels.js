@@ -1,0 +1,25 @@
+import { formatDateTime, formatDelta, formatLapTime, NO_VALUE } from "../../utils/format.js";
+
+const FEET_PER_METRE = 1 / 0.3048;
+
+export const formatGraphValue = ({ isDelta, decimals }, value) => {
+  if (isDelta) return formatDelta(value);
+  if (!Number.isFinite(value)) return NO_VALUE;
+  const text = Math.abs(value) < 1e6 ? value.toFixed(decimals) : value.toExponential(1);
+  return Number(text) === 0 ? text.replace("-", "") : text.replace("-", "−");
+};
+
+export const formatAxisValue = (axis, x, units) => {
+  if (axis === "time") return formatLapTime(x, 2);
+  return units === "imperial" ? `${Math.round(x * FEET_PER_METRE)} ft` : `${Math.round(x)} m`;
+};
+
+export const trackNameOf = (session, t) => session.track?.name ?? t("unknownTrack");
+
+/** Whose session it is, or for the driver's own, when it was. */
+export const originOf = ({ kind, options, startedAt }, t) => {
+  if (kind !== "shared") return formatDateTime(startedAt);
+  return options.ownerHandle
+    ? t("laps.sharedBy", { owner: options.ownerHandle })
+    : t("laps.shared");
+};

@@ -1,0 +1,37 @@
+import { z } from "zod";
+import { newId } from "../../utils/ids.js";
+
+export const PANES = ["map", "video", "delta"];
+export const DEFAULT_LAYOUT = { axis: "distance", panes: PANES, channelIds: ["speedKph"] };
+
+export const layoutNameSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, "analysis:layout.nameMissing")
+    .max(40, "analysis:layout.nameTooLong"),
+});
+
+export const listLayouts = async (db) => {
+  const rows = await db.selectFrom("analysisLayouts").selectAll().orderBy("name").execute();
+  return rows.map(({ id, name, panes, channelIds }) => {
+    const { axis, shown } = JSON.parse(panes);
+    return { id, name, axis, panes: shown, channelIds: JSON.parse(channelIds) };
+  });
+};
+
+/** Saving under a name that is in use replaces that layout. */
+export const saveLayout = (db, { name, axis, panes, channelIds }) => {
+  const view = {
+    panes: JSON.stringify({ axis, shown: panes }),
+    channelIds: JSON.stringify(channelIds),
+  };
+  return db
+    .insertInto("analysisLayouts")
+    .values({ id: newId(), name, ...view })
+    .onConflict((conflict) => conflict.column("name").doUpdateSet(view))
+    .execute();
+};
+
+export const deleteLayout = (db, id) =>
+  db.deleteFrom("analysisLayouts").where("id", "=", id).execute();
