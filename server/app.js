@@ -10,6 +10,7 @@ import { MAX_JSON_BYTES, parseBodies } from "./http/bodies.js";
 import { answerErrors } from "./http/errors.js";
 import { describeApi } from "./http/openApi.js";
 import { limitRates } from "./http/rateLimits.js";
+import { mediaUpkeep } from "./media/routes.js";
 import { sessionsRoutes } from "./sessions/routes.js";
 import { streamingRoutes } from "./streaming/routes.js";
 import { teamsRoutes } from "./teams/routes.js";
@@ -20,6 +21,7 @@ import { webRoutes } from "./web/routes.js";
 const FEATURES = [
   accountsRoutes,
   teamsRoutes,
+  mediaUpkeep,
   sessionsRoutes,
   clipsRoutes,
   tracksRoutes,
