@@ -1,3 +1,93 @@
-import { Screen } from "../components/common/index.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Button,
+  ConfirmModal,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Screen,
+  SheetModal,
+} from "../components/common/index.js";
+import { DeviceBadges } from "../components/devices/DeviceBadges.js";
+import { DeviceFormModal } from "../components/devices/DeviceFormModal.js";
+import { DeviceLogList } from "../components/devices/DeviceLogList.js";
+import { describeLink } from "../components/devices/deviceLooks.js";
+import { LiveValues } from "../components/devices/LiveValues.js";
+import { ProblemBanner } from "../components/devices/ProblemBanner.js";
+import { SimulatorFaults } from "../components/devices/SimulatorFaults.js";
+import { useDeviceActions } from "../hooks/useDeviceDetail.js";
+import { useDeviceConnections, useDeviceRetry, useDevices } from "../hooks/useDevices.js";
 
-export const DeviceDetailScreen = () => <Screen title="DeviceDetail" />;
+const Detail = ({ device }) => {
+  const { t } = useTranslation("devices");
+  const [modal, setModal] = useState(null);
+  const close = () => setModal(null);
+  const { saving, forgetting } = useDeviceActions(device, close);
+  const retry = useDeviceRetry(device.id);
+  useDeviceConnections([device]);
+  const isPaired = device.type !== "phone";
+
+  return (
+    <Screen
+      title={isPaired ? device.name : t("types.phone.title")}
+      subtitle={describeLink(t, device)}
+      actions={
+        isPaired && <IconButton icon="pencil" label={t("edit")} onPress={() => setModal("edit")} />
+      }
+    >
+      <DeviceBadges device={device} />
+      {device.problem && (
+        <ProblemBanner
+          problem={device.problem}
+          subject={device.model}
+          onRetry={device.status === "disconnected" ? retry.mutate : null}
+        />
+      )}
+      {device.type !== "actioncam" && <LiveValues values={device.values} />}
+      <ListRow
+        icon="text-box-outline"
+        title={t("log.title")}
+        subtitle={t("log.counts", device.counts)}
+        onPress={() => setModal("log")}
+      />
+      {device.options.simulated && <SimulatorFaults device={device} />}
+      {isPaired && (
+        <Button label={t("forget.action")} variant="danger" onPress={() => setModal("forget")} />
+      )}
+
+      <SheetModal visible={modal === "log"} title={t("log.title")} scroll={false} onClose={close}>
+        <DeviceLogList device={device} />
+      </SheetModal>
+      <DeviceFormModal
+        visible={modal === "edit"}
+        title={t("edit")}
+        protocol={device.protocol}
+        id={device.id}
+        saving={saving}
+        onSave={saving.mutate}
+        onClose={close}
+      />
+      <ConfirmModal
+        visible={modal === "forget"}
+        title={t("forget.title", { name: device.name })}
+        message={t("forget.message")}
+        confirmLabel={t("forget.confirm")}
+        destructive
+        busy={forgetting.isPending}
+        onConfirm={() => forgetting.mutate()}
+        onCancel={close}
+      />
+    </Screen>
+  );
+};
+
+export const DeviceDetailScreen = ({ route }) => {
+  const { t } = useTranslation("devices");
+  const { all, isLoaded } = useDevices();
+  const device = all.find(({ id }) => id === route.params.deviceId);
+  if (device) return <Detail device={device} />;
+  return (
+    <Screen>{isLoaded && <EmptyState icon="link-off" title={t("problems.forgotten")} />}</Screen>
+  );
+};

@@ -9,18 +9,17 @@ const isHost = (host) =>
   HOST.test(host) && (!/^[\d.]+$/.test(host) || z.ipv4().safeParse(host).success);
 const isPort = (port) => /^\d{1,5}$/.test(port) && Number(port) >= 1 && Number(port) <= 65535;
 
-// Messages are keys in the devices locale.
 export const deviceNameSchema = z.object({
-  name: z.string().trim().min(1, "rules.nameMissing").max(60, "rules.nameLong"),
+  name: z.string().trim().min(1, "devices:rules.nameMissing").max(60, "devices:rules.nameLong"),
 });
 
 export const wifiDeviceSchema = deviceNameSchema.extend({
-  ssid: z.string().max(32, "rules.ssid"),
-  wifiPassword: z.string().regex(/^(.{8,63})?$/, "rules.wifiPassword"),
-  host: z.string().trim().refine(isHost, "rules.host"),
-  port: z.string().trim().refine(isPort, "rules.port"),
-  user: z.string().trim().max(100, "rules.long"),
-  password: z.string().max(100, "rules.long"),
+  ssid: z.string().max(32, "devices:rules.ssid"),
+  wifiPassword: z.string().regex(/^(.{8,63})?$/, "devices:rules.wifiPassword"),
+  host: z.string().trim().refine(isHost, "devices:rules.host"),
+  port: z.string().trim().refine(isPort, "devices:rules.port"),
+  user: z.string().trim().max(100, "devices:rules.long"),
+  password: z.string().max(100, "devices:rules.long"),
 });
 
 export const wifiRecord = (protocol, { name, host, port, ...options }) => ({

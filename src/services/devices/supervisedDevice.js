@@ -80,7 +80,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
         if (!isWanted) return;
         const waitMs = wasOpen ? RETRY_MS : startedAtMs + RETRY_MS - clock.now();
         stopRetry = clock.after(Math.max(0, waitMs), () => attempt(false));
-        setState("disconnected", problemOf(error), error.code ?? error.name);
+        setState("disconnected", problemOf(error), error.cause?.errorCode ?? error.cause?.code);
       },
     });
     link = current;

@@ -1,0 +1,17 @@
+/** The types that can be added, in the order offered. */
+export const DEVICE_TYPES = ["gnss", "logger", "obd", "carwifi", "actioncam"];
+
+export const TYPE_ICONS = {
+  gnss: "satellite-variant",
+  logger: "chip",
+  obd: "engine",
+  carwifi: "car-connected",
+  actioncam: "camera-wireless",
+  phone: "cellphone",
+};
+
+/** "RaceBox · Bluetooth" */
+export const describeLink = (t, { model, type, transport, options }) =>
+  type === "phone"
+    ? t("types.phone.hint")
+    : `${model} · ${t(`transports.${options.simulated ? "simulated" : transport}`)}`;

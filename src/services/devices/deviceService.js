@@ -1,0 +1,63 @@
+import { newId } from "../../utils/ids.js";
+import { secretStore } from "../cloud/secretStore";
+import { logDiagnostic } from "../diagnosticLog.js";
+import { i18n } from "../i18n.js";
+import { db } from "../logbook/database.js";
+import { createClock } from "./clock.js";
+import { createDeviceHub } from "./deviceHub.js";
+import { createDeviceStore } from "./deviceStore.js";
+import { openFeed } from "./feed/openFeed.js";
+import * as phone from "./phone/phoneSensors";
+import { createLazyPlayback } from "./simulators/playback.js";
+import { simulatedFixes } from "./simulators/simulatedDrive.js";
+import { createRadios, hasRadios } from "./transports/radios";
+
+const clock = createClock();
+const radios = createRadios(clock);
+
+export { hasRadios };
+export const scanBluetooth = radios.ble.scan;
+
+export const deviceHub = createDeviceHub({
+  store: createDeviceStore({ db, secrets: secretStore }),
+  transports: { ...radios, phone, newId },
+  clock,
+  log: logDiagnostic,
+  playback: createLazyPlayback(simulatedFixes, clock),
+});
+
+// In turn, so that a quick Stop cannot overtake the start and leave the service running.
+let backgroundTurn = Promise.resolve();
+const inBackgroundTurn = (change) => {
+  backgroundTurn = backgroundTurn
+    .then(change)
+    .catch((error) => logDiagnostic("device phone", "backgroundFailed", { code: error.code }));
+};
+
+/**
+ * One position source and every channel of a session's devices, on one epoch-ms clock, until
+ * `close`. Calls `onFix`, `onChannels`, `onGap({deviceId, fromMs, toMs})` and
+ * `onStatus({positionSourceId, devices})`.
+ */
+export const openSessionFeed = (options) => {
+  const feed = openFeed({ hub: deviceHub, clock }, options);
+  const notice = i18n.t("devices:backgroundNotice", { returnObjects: true });
+  inBackgroundTurn(() => phone.startBackgroundLocation(notice));
+  return {
+    now: feed.now,
+    close: () => {
+      feed.close();
+      inBackgroundTurn(phone.stopBackgroundLocation);
+    },
+  };
+};
+
+/** Whether the phone's Wi-Fi is a device's own network, which has no internet. */
+export const isOnDeviceWifi = deviceHub.isOnDeviceWifi;
+
+export const onDeviceWifiChange = (listener) => {
+  let last = isOnDeviceWifi();
+  const review = () => last !== isOnDeviceWifi() && listener((last = !last));
+  deviceHub.events.on("wifi", review).on("status", review);
+  return () => void deviceHub.events.off("wifi", review).off("status", review);
+};
