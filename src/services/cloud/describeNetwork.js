@@ -11,8 +11,8 @@ const idOf = ({ type, name, platform, connectionId }) => {
   return type === "wifi" ? `unnamed:${connectionId}` : null;
 };
 
-/** What the data policy needs of a NetInfo state. `deviceNetworks` are SSIDs of cars and cameras. */
-export const describeNetwork = (state, { platform, connectionId, deviceNetworks }) => {
+/** What the data policy needs of a NetInfo state. A car's or camera's Wi-Fi is not internet. */
+export const describeNetwork = (state, { platform, connectionId, onDeviceWifi }) => {
   const { type, details } = state;
   const name = details?.ssid || null;
   return {
@@ -24,8 +24,6 @@ export const describeNetwork = (state, { platform, connectionId, deviceNetworks 
       details?.isConnectionExpensive === true || IPHONE_HOTSPOT.test(details?.ipAddress ?? ""),
     // Only Android reports whether a Wi-Fi is metered, and whether it leads to the internet.
     costKnown: platform === "android" || type === "ethernet",
-    lacksInternet:
-      deviceNetworks.includes(name) ||
-      (platform === "android" && state.isInternetReachable === false),
+    lacksInternet: onDeviceWifi || (platform === "android" && state.isInternetReachable === false),
   };
 };

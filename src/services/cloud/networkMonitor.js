@@ -6,15 +6,15 @@ import { createObservable } from "./observable.js";
 // Left alone, NetInfo polls a Google address. Our own calls show whether the server answers.
 NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: true });
 
-/** The phone's connection. `deviceNetworks` is a setting that lists SSIDs with no internet. */
-export const createNetworkMonitor = (deviceNetworks) => {
+/** The phone's connection. `onDeviceWifi` holds whether its Wi-Fi is a device's own. */
+export const createNetworkMonitor = (onDeviceWifi) => {
   const network = createObservable(UNKNOWN_NETWORK);
   let latest = null;
   let connectionId = null;
 
   const publish = () => {
     if (!latest) return;
-    const context = { platform: Platform.OS, connectionId, deviceNetworks: deviceNetworks.get() };
+    const context = { platform: Platform.OS, connectionId, onDeviceWifi: onDeviceWifi.get() };
     const next = describeNetwork(latest, context);
     // Android also reports each change of signal strength.
     if (JSON.stringify(next) !== JSON.stringify(network.get())) network.set(next);
@@ -29,7 +29,7 @@ export const createNetworkMonitor = (deviceNetworks) => {
   };
 
   NetInfo.addEventListener(accept);
-  deviceNetworks.subscribe(publish);
+  onDeviceWifi.subscribe(publish);
 
   return {
     get: network.get,
