@@ -1,0 +1,122 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { platformEntry, runImport } from "../support/venues.js";
+import { expect, openApp, test } from "./support/fixtures.js";
+
+const button = (page, name) => page.getByRole("button", { name, exact: true });
+const rows = (page) => page.getByTestId("track-row");
+const search = (page, text) => page.getByLabel("Search tracks").fill(text);
+const openTracks = (page) => page.getByRole("tab", { name: "Tracks" }).click();
+
+const centreOf = async (locator) => {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+};
+
+test("acceptance 1: Empty start", async ({ page, server }) => {
+  const isCatalogue = ({ pathname }) => pathname === "/tracks";
+  const cutOff = () => page.route(isCatalogue, (route) => route.abort());
+  await cutOff();
+  await openApp(page, server.url);
+  await expect(page.getByText("No sessions yet – start one on track")).toBeVisible();
+  await openTracks(page);
+  await expect(page.getByText("The track list is not on this phone yet")).toBeVisible();
+
+  await page.unroute(isCatalogue);
+  await button(page, "Try again").click();
+  await expect(rows(page).first()).toBeVisible();
+
+  await cutOff();
+  await page.reload();
+  await openTracks(page);
+  await search(page, "NURBURG nord");
+  await expect(rows(page)).toHaveText([/Nürburgring Nordschleife.*Germany · 21 km/]);
+  await expect(page.getByText("The list could not be refreshed")).toBeVisible();
+});
+
+test.describe("at Zandvoort", () => {
+  test.use({ geolocation: { latitude: 52.388, longitude: 4.541 }, permissions: ["geolocation"] });
+
+  test("Nearby sorts by distance, and an own track is added, edited and deleted", async ({
+    app,
+  }) => {
+    await openTracks(app);
+    await app.getByRole("radio", { name: "Nearby" }).click();
+    await expect(rows(app).first()).toContainText(/Circuit Zandvoort.*0\.18 km away/);
+
+    await button(app, "Add a track").click();
+    await button(app, "Next: place the lines").click();
+    await expect(app.getByText("Enter a name.")).toBeVisible();
+    await app.getByLabel("Track name").fill("Paddock <b>slalom</b>");
+    await button(app, "Use my position").click();
+    await expect(app.getByLabel("Latitude and longitude")).toHaveValue("52.388000, 4.541000");
+    await button(app, "Next: place the lines").click();
+
+    await expect(app.getByText("Place the start line")).toBeVisible();
+    await app.mouse.click(195, 310);
+    await button(app, "Widen the line").click();
+    await expect(app.getByText("Start line, 35 m wide")).toBeVisible();
+    await button(app, "Add sector").click();
+    await app.mouse.click(100, 200);
+    await button(app, "Back").click();
+    await button(app, "Keep editing").click();
+    await button(app, "Save").click();
+    await expect(app.getByText("A start line and 1 sector line.")).toBeVisible();
+
+    await app.reload();
+    await openTracks(app);
+    await app.getByRole("radio", { name: "Mine" }).click();
+    await expect(rows(app)).toHaveText([/Paddock <b>slalom<\/b>/]);
+    await rows(app).click();
+    await button(app, "Edit").click();
+    await button(app, "Sector line 1").click();
+    await button(app, "Delete the line").click();
+    await button(app, "Save").click();
+    await expect(app.getByText("Corner exits are found on your first clean lap.")).toBeVisible();
+
+    await button(app, "Delete track").click();
+    await button(app, "Delete").click();
+    await expect(app.getByText("No tracks of your own yet")).toBeVisible();
+  });
+});
+
+test("a line dragged on a catalogue venue survives a refresh, and can be dropped", async ({
+  app,
+  server,
+}) => {
+  const publish = async (entry) => {
+    const file = join(server.dataDir, "venues.json");
+    writeFileSync(file, JSON.stringify({ venues: [entry] }));
+    await runImport({ DATA_DIR: server.dataDir }, file);
+    await button(app, "Refresh the track list").click();
+    await expect(app.getByText("1 track updated")).toBeVisible();
+  };
+  await openTracks(app);
+  await expect(rows(app).first()).toBeVisible();
+  await publish(platformEntry(7));
+  await search(app, "venue 7");
+  await expect(rows(app)).toHaveCount(1);
+  await rows(app).click();
+
+  await button(app, "Edit").click();
+  await button(app, "Start line").hover();
+  const from = await centreOf(button(app, "Start line"));
+  await app.mouse.down();
+  await app.mouse.move(from.x + 120, from.y + 10, { steps: 12 });
+  await app.mouse.up();
+  await expect
+    .poll(async () => (await centreOf(button(app, "Start line"))).y)
+    .toBeCloseTo(from.y, 0);
+  expect((await centreOf(button(app, "Start line"))).x).toBeGreaterThan(from.x + 90);
+  await button(app, "Save").click();
+  await expect(button(app, "Edit")).toBeVisible();
+  await button(app, "Back").click();
+
+  await expect(app.getByText("1 track updated")).not.toBeInViewport();
+  await publish(platformEntry(7, { sector_points: [] }));
+  await rows(app).filter({ hasText: "Your lines" }).click();
+  await expect(app.getByText("A start line and 2 sector lines.")).toBeVisible();
+  await button(app, "Restore the catalogue's track").click();
+  await button(app, "Drop my lines").click();
+  await expect(app.getByText("Corner exits are found on your first clean lap.")).toBeVisible();
+});

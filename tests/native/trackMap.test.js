@@ -1,0 +1,55 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { TiledMap } from "../../src/components/map/TiledMap.js";
+import { DrawnMap } from "../../src/components/map/DrawnMap.js";
+import { TrackMap } from "../../src/components/map/TrackMap.js";
+import { generateDrive } from "../../src/services/timing/generatedDrive.js";
+import "../../src/services/i18n.js";
+
+const mockFit = jest.fn();
+jest.mock("react-native-maps", () => {
+  const { createElement, useImperativeHandle } = require("react");
+  const MapView = ({ ref, ...props }) => {
+    useImperativeHandle(ref, () => ({ fitToCoordinates: mockFit }));
+    return createElement("MapView", props);
+  };
+  return { __esModule: true, default: MapView, Marker: "Marker", Polyline: "Polyline" };
+});
+
+const { track } = generateDrive({ laps: 1, rateHz: 1, sectors: 3 });
+const at = (latitude, longitude) => ({ nativeEvent: { coordinate: { latitude, longitude } } });
+
+test("iOS shows the platform's map, and Android with no Google key never mounts it", () => {
+  render(<TrackMap track={track} />);
+  const [shown, hidden] = Platform.OS === "ios" ? [TiledMap, DrawnMap] : [DrawnMap, TiledMap];
+  expect(screen.UNSAFE_queryAllByType(shown)).toHaveLength(1);
+  expect(screen.UNSAFE_queryAllByType(hidden)).toHaveLength(0);
+});
+
+test("the platform's map is fitted once it is ready, and reports taps and drags as places", () => {
+  const [onPress, onLineDrag] = [jest.fn(), jest.fn()];
+  const line = { number: 2, centre: track.location, ends: track.outline.slice(0, 2) };
+  const scene = {
+    places: track.outline,
+    outline: track.outline,
+    lines: [line],
+    paths: [],
+    dots: [],
+  };
+  render(<TiledMap numbered padding={{}} {...scene} {...{ onPress, onLineDrag }} />);
+  const map = screen.UNSAFE_getByType("MapView");
+
+  fireEvent(map, "mapReady");
+  expect(mockFit).not.toHaveBeenCalled();
+  fireEvent(map, "layout");
+  const [southWest, northEast] = mockFit.mock.lastCall[0];
+  const latitudes = track.outline.map(({ lat }) => lat);
+  expect(southWest.latitude).toBeCloseTo(Math.min(...latitudes), 6);
+  expect(northEast.latitude).toBeCloseTo(Math.max(...latitudes), 6);
+
+  fireEvent(map, "press", at(1, 2));
+  fireEvent(map, "press", { nativeEvent: { action: "marker-press" } });
+  expect(onPress.mock.calls).toEqual([[{ lat: 1, lon: 2 }]]);
+  fireEvent(screen.UNSAFE_getByType("Marker"), "dragEnd", at(3, 4));
+  expect(onLineDrag).toHaveBeenCalledWith(2, { lat: 3, lon: 4 });
+});
