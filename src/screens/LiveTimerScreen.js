@@ -1,3 +1,45 @@
-import { Screen } from "../components/common/index.js";
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { StyleSheet, View } from "react-native";
+import { HelpButton } from "../components/common/index.js";
+import { LiveDashboard } from "../components/recording/LiveDashboard.js";
+import { LIVE_COLORS } from "../components/recording/liveLook.js";
+import { SpeedButton } from "../components/recording/SpeedButton.js";
+import { UnsavedSession } from "../components/recording/UnsavedSession.js";
+import { PreferencesProvider } from "../contexts/PreferencesContext.js";
+import { useDashboardMode } from "../hooks/useDashboardMode.js";
+import { useRunningSession } from "../hooks/useRunningSession.js";
 
-export const LiveTimerScreen = () => <Screen title="LiveTimer" />;
+export const LiveTimerScreen = () => {
+  const { session, isSaving, problem, stop, leaveUnsaved, nextSpeed } = useRunningSession();
+  const isFocused = useIsFocused();
+  useDashboardMode();
+
+  const controls = (
+    <>
+      {session?.speed ? <SpeedButton speed={session.speed} onPress={nextSpeed} /> : null}
+      <HelpButton color={LIVE_COLORS.label} />
+    </>
+  );
+
+  return (
+    <PreferencesProvider appearance="dark">
+      <View style={styles.page}>
+        {isFocused && <StatusBar hidden />}
+        {problem && (
+          <UnsavedSession
+            problem={problem}
+            isSaving={isSaving}
+            onRetry={stop}
+            onLeave={leaveUnsaved}
+          />
+        )}
+        {session && !problem && (
+          <LiveDashboard session={session} controls={controls} onStop={stop} />
+        )}
+      </View>
+    </PreferencesProvider>
+  );
+};
+
+const styles = StyleSheet.create({ page: { flex: 1, backgroundColor: LIVE_COLORS.page } });

@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useLive } from "../../hooks/useLive.js";
+import { LiveLabel } from "./LiveLabel.js";
+import { LIVE_COLORS, SIDE_WIDTH } from "./liveLook.js";
+
+const LIT_BARS = { none: 0, poor: 1, fair: 2, good: 3 };
+const BAR_HEIGHTS = [9, 15, 21];
+
+/** Signal bars and the fix rate. It takes a colour only when the signal is poor or gone. */
+export const GpsMark = () => {
+  const { t } = useTranslation("recording");
+  const quality = useLive((live) => (live.hasFix ? live.quality : "none"));
+  const rateHz = useLive((live) => (live.hasFix ? live.rateHz : null));
+  const color = LIT_BARS[quality] < 2 ? LIVE_COLORS.warning : LIVE_COLORS.label;
+  return (
+    <View style={styles.mark} accessible role="img" aria-label={t(`live.quality.${quality}`)}>
+      <View style={styles.bars}>
+        {BAR_HEIGHTS.map((height, index) => {
+          const backgroundColor = index < LIT_BARS[quality] ? color : LIVE_COLORS.rule;
+          return <View key={height} style={[styles.bar, { height, backgroundColor }]} />;
+        })}
+      </View>
+      <LiveLabel size={12} color={color} maxFontSizeMultiplier={1.1}>
+        {rateHz ? t("live.gpsRate", { rateHz }) : t("live.gps")}
+      </LiveLabel>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  mark: { width: SIDE_WIDTH, height: 60, alignItems: "center", justifyContent: "center", gap: 4 },
+  bars: { flexDirection: "row", alignItems: "flex-end", gap: 3 },
+  bar: { width: 7, borderRadius: 2 },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useLive } from "../../hooks/useLive.js";
+import { formatLapTime, NO_VALUE } from "../../utils/format.js";
+import { Digits, fitDigits } from "./Digits.js";
+import { LiveLabel } from "./LiveLabel.js";
+import { LIVE_COLORS } from "./liveLook.js";
+
+const GAP = 12;
+const time = (ms) => formatLapTime(ms, 2);
+
+// `room` is the text that a figure keeps space for, so that nothing moves when it first appears.
+const FIGURES = {
+  predicted: { select: (live) => time(live.predictedMs), room: "0:00.00", share: 1.35 },
+  last: { select: (live) => time(live.lastLapMs), room: "0:00.00", share: 1 },
+  best: {
+    select: (live) => time(live.bestLapMs),
+    room: "0:00.00",
+    share: 1,
+    color: LIVE_COLORS.best,
+  },
+  laps: { select: (live) => String(live.lapCount), room: "00", share: 0.4 },
+};
+
+const Figure = ({ name, width, largest }) => {
+  const { t } = useTranslation("recording");
+  const { select, room, color } = FIGURES[name];
+  const text = useLive(select);
+  const size = fitDigits(text.length > room.length ? text : room, width - 4, largest);
+  return (
+    <View style={[styles.figure, { width }]}>
+      <Digits
+        testID={name}
+        text={text}
+        size={size}
+        color={text === NO_VALUE ? LIVE_COLORS.label : color}
+      />
+      <LiveLabel>{t(`live.figures.${name}`)}</LiveLabel>
+    </View>
+  );
+};
+
+/** A row of the named figures, which share `width` between them. */
+export const LapFigures = ({ names, width, largest }) => {
+  const shares = names.reduce((sum, name) => sum + FIGURES[name].share, 0);
+  const unit = (width - GAP * (names.length - 1)) / shares;
+  return (
+    <View style={styles.row}>
+      {names.map((name) => (
+        <Figure key={name} name={name} width={unit * FIGURES[name].share} largest={largest} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
+  figure: { alignItems: "center" },
+});

@@ -1,0 +1,58 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useLive } from "../../hooks/useLive.js";
+import { DeltaReadout } from "./DeltaReadout.js";
+import { LiveLabel } from "./LiveLabel.js";
+import { LIVE_COLORS } from "./liveLook.js";
+
+const Headline = ({ name, color, width, height }) => {
+  const { t } = useTranslation("recording");
+  const size = Math.min(height * 0.5, width * 0.2);
+  return (
+    <>
+      <LiveLabel role="alert" size={size} color={color} maxFontSizeMultiplier={1}>
+        {t(`live.${name}.title`)}
+      </LiveLabel>
+      <LiveLabel size={18} numberOfLines={2} style={styles.caption}>
+        {t(`live.${name}.detail`)}
+      </LiveLabel>
+    </>
+  );
+};
+
+const Content = ({ logOnly, ...box }) => {
+  const hasFix = useLive((live) => live.hasFix);
+  const isSearching = useLive((live) => live.isSearching);
+  if (isSearching) return <Headline name="searching" color={LIVE_COLORS.label} {...box} />;
+  if (!hasFix) return <Headline name="noGps" color={LIVE_COLORS.warning} {...box} />;
+  if (logOnly) return <Headline name="logOnly" color={LIVE_COLORS.text} {...box} />;
+  return <DeltaReadout {...box} />;
+};
+
+/** The middle of the Live timer, which takes all the room that is left. */
+export const LiveCentre = ({ logOnly }) => {
+  const [box, setBox] = useState(null);
+  return (
+    <View style={styles.room} onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
+      {/* Taller than the room, because a line of text is taller than its digits. */}
+      {box && (
+        <View style={[styles.content, { top: -box.height / 2, bottom: -box.height / 2 }]}>
+          <Content logOnly={logOnly} width={box.width} height={box.height} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  room: { flex: 1, pointerEvents: "none" },
+  content: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  caption: { textAlign: "center" },
+});

@@ -1,0 +1,13 @@
+import { useNavigation } from "@react-navigation/native";
+import { useMutation } from "@tanstack/react-query";
+import { showError } from "../services/noticeService.js";
+
+/** A mutation that runs `start` and then opens the Live timer. */
+export const useSessionStart = (start) => {
+  const navigation = useNavigation();
+  return useMutation({
+    mutationFn: start,
+    onSuccess: () => navigation.navigate("LiveTimer"),
+    onError: showError,
+  });
+};

@@ -1,0 +1,32 @@
+// What the driver is shown and told at a line. `tMs` is when the car passed it.
+
+const EVEN_MS = 50;
+
+/** `mode` is "corner" for what that corner gained or lost, or "total" for the lap so far. */
+export const splitFlash = ({ index, tMs, gainMs, totalMs, even }, mode) => {
+  const isTotal = mode === "total";
+  return {
+    kind: "split",
+    number: index + 1,
+    tMs,
+    isTotal,
+    differenceMs: isTotal ? totalMs : gainMs,
+    even: isTotal ? Math.abs(totalMs) < EVEN_MS : even,
+  };
+};
+
+/** Compares a finished lap with the one that it was driven against. */
+export const lapFlash = ({ number, startMs, timeMs, valid }, bestBefore, outside) => {
+  const rivals = outside?.pinned ? [outside] : [outside, bestBefore].filter(Boolean);
+  const isCompared = valid && rivals.length > 0;
+  return {
+    kind: "lap",
+    number,
+    tMs: startMs + timeMs,
+    timeMs,
+    valid,
+    isBest: valid && bestBefore !== null && timeMs < bestBefore.timeMs,
+    differenceMs: isCompared ? timeMs - Math.min(...rivals.map((lap) => lap.timeMs)) : null,
+    even: false,
+  };
+};

@@ -1,0 +1,37 @@
+import { openSessionFeed } from "../devices/deviceService.js";
+import { i18n } from "../i18n.js";
+import { db } from "../logbook/database.js";
+import { defineSetting } from "../settingsService.js";
+import { differencePhrase } from "./phrases.js";
+import { createSessionControl } from "./sessionControl.js";
+import { sessionEvents } from "./sessionEvents.js";
+import { prepareVoice, say } from "./voice.js";
+
+/** The choices of the last Session setup. A demo and a replay take their voice from here too. */
+export const lastSetup = defineSetting("lastSetup", {
+  vehicleName: "",
+  deviceIds: [],
+  voice: true,
+  splitMode: "corner",
+  reference: "sessionBest",
+  logOnly: false,
+  camera: "off",
+});
+
+const t = i18n.t.bind(i18n);
+const voice = { prepare: prepareVoice, say: (call) => say({ ...call, language: i18n.language }) };
+
+export const sessionControl = createSessionControl({
+  db,
+  events: sessionEvents,
+  openLiveFeed: openSessionFeed,
+  voice,
+  t,
+  wallClock: Date.now,
+});
+
+/** A sample call, through the same audio path as on track. */
+export const playSoundCheck = async () => {
+  await voice.prepare();
+  await voice.say({ tone: "rising", text: differencePhrase(t, { differenceMs: -200 }) });
+};

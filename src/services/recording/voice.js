@@ -1,0 +1,59 @@
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import * as Speech from "expo-speech";
+
+// Each clip is a tone and then six seconds of silence. Speech takes no audio focus of its own,
+// so the silence is what keeps music ducked and a Bluetooth helmet awake under the words.
+const CLIPS = {
+  rising: require("../../assets/tones/rising.mp3"),
+  falling: require("../../assets/tones/falling.mp3"),
+  level: require("../../assets/tones/level.mp3"),
+};
+const TONE_SECONDS = 0.28;
+const HELD_UP_MS = 2000;
+
+let players = null;
+let cancelCall = () => {};
+
+/** Loads the tones and asks for audio that plays on silent, in the background and over music. */
+export const prepareVoice = async () => {
+  players ??= Object.fromEntries(
+    Object.entries(CLIPS).map(([tone, clip]) => [
+      tone,
+      createAudioPlayer(clip, { updateInterval: 50 }),
+    ]),
+  );
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    interruptionMode: "duckOthers",
+    allowsRecording: false,
+    shouldPlayInBackground: true,
+  });
+};
+
+/** Plays the tone and then speaks, cutting off the call before. Needs `prepareVoice` first. */
+export const say = async ({ tone, text, language }) => {
+  cancelCall();
+  const player = players[tone];
+  const askedAt = Date.now();
+  let current = true;
+  let progress = null;
+  const finish = () => {
+    if (!current) return;
+    current = false;
+    progress?.remove();
+    player.pause();
+  };
+  cancelCall = finish;
+
+  await Promise.all([Speech.stop(), player.seekTo(0)]);
+  if (!current) return;
+  // The player's events time the words, because Android stops JS timers in the background.
+  progress = player.addListener("playbackStatusUpdate", ({ currentTime }) => {
+    if (currentTime < TONE_SECONDS) return;
+    progress.remove();
+    // A phone call can hold the tone back, and the words would then be about the wrong corner.
+    if (Date.now() - askedAt > HELD_UP_MS) finish();
+    else Speech.speak(text, { language, onDone: finish, onError: finish });
+  });
+  player.play();
+};
