@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLive } from "../../hooks/useLive.js";
 import { LiveLabel } from "./LiveLabel.js";
-import { LIVE_COLORS, SIDE_WIDTH } from "./liveLook.js";
+import { HEADER_HEIGHT, LIVE_COLORS, SIDE_WIDTH } from "./liveLook.js";
 
 const LIT_BARS = { none: 0, poor: 1, fair: 2, good: 3 };
 const BAR_HEIGHTS = [9, 15, 21];
@@ -29,7 +29,13 @@ export const GpsMark = () => {
 };
 
 const styles = StyleSheet.create({
-  mark: { width: SIDE_WIDTH, height: 60, alignItems: "center", justifyContent: "center", gap: 4 },
+  mark: {
+    width: SIDE_WIDTH,
+    height: HEADER_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+  },
   bars: { flexDirection: "row", alignItems: "flex-end", gap: 3 },
   bar: { width: 7, borderRadius: 2 },
 });

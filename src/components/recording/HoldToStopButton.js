@@ -10,7 +10,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { Icon } from "../common/index.js";
 import { LiveLabel } from "./LiveLabel.js";
-import { LIVE_COLORS, SIDE_WIDTH } from "./liveLook.js";
+import { HEADER_HEIGHT, LIVE_COLORS, SIDE_WIDTH } from "./liveLook.js";
 
 const HOLD_MS = 900;
 const FILL = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
@@ -48,7 +48,7 @@ export const HoldToStopButton = ({ onStop }) => {
 const styles = StyleSheet.create({
   button: {
     width: SIDE_WIDTH,
-    height: 60,
+    height: HEADER_HEIGHT,
     borderRadius: 16,
     overflow: "hidden",
     alignItems: "center",

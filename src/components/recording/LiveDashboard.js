@@ -1,12 +1,13 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TOUCH_SIZE } from "../../constants/theme.js";
+import { SessionCamera } from "../video/SessionCamera.js";
 import { DeltaBar } from "./DeltaBar.js";
 import { GpsMark } from "./GpsMark.js";
 import { HoldToStopButton } from "./HoldToStopButton.js";
 import { LapFigures } from "./LapFigures.js";
 import { LiveCentre } from "./LiveCentre.js";
-import { LIVE_COLORS } from "./liveLook.js";
+import { HEADER_HEIGHT, LIVE_COLORS } from "./liveLook.js";
 import { LiveStatusLine } from "./LiveStatusLine.js";
 import { SplitFlash } from "./SplitFlash.js";
 
@@ -73,9 +74,17 @@ export const LiveDashboard = (props) => {
     paddingTop: Math.max(insets.top, MARGIN),
     paddingBottom: Math.max(insets.bottom, MARGIN),
   };
+  const cameraPlace =
+    width > height
+      ? { top: padding.paddingTop + HEADER_HEIGHT }
+      : { bottom: padding.paddingBottom };
   return (
     <View style={[styles.page, padding]}>
       <Layout {...props} width={width - 2 * side} height={height} />
+      {/* Outside both layouts, so that turning the phone does not cut the film. */}
+      <View style={[styles.camera, { left: side }, cameraPlace]}>
+        <SessionCamera />
+      </View>
     </View>
   );
 };
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
   foot: { alignItems: "flex-end" },
   column: { flex: 1, gap: 16, paddingBottom: 12 },
   fill: { flex: 1 },
+  camera: { position: "absolute" },
   centred: { justifyContent: "center" },
-  band: { minHeight: 60, justifyContent: "center", gap: 4 },
+  band: { minHeight: HEADER_HEIGHT, justifyContent: "center", gap: 4 },
 });

@@ -13,6 +13,7 @@ export const LIVE_COLORS = {
 
 /** The GPS mark and the Stop button are equally wide, which centres the bar over the delta. */
 export const SIDE_WIDTH = 88;
+export const HEADER_HEIGHT = 60;
 
 export const differenceColor = (ms) => {
   // The display has two decimals, and a figure that reads as zero takes no side.

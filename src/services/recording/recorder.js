@@ -1,3 +1,4 @@
+import { logDiagnostic } from "../diagnosticLog.js";
 import { listLaps } from "../logbook/laps.js";
 import { forEachFixBlock } from "../logbook/samples.js";
 import { updateSession } from "../logbook/sessions.js";
@@ -52,6 +53,7 @@ export const openRecorder = async ({ db, session, fallbackReference, wallClock, 
       changeTrack({ ...track, sectorLines });
       if (session.kind === "live") saver.add("corners", () => keepCornerGates(db, track));
     },
+    rejectedCrossing: ({ reason }) => logDiagnostic("timing", "rejectedCrossing", { reason }),
     referenceRejected: () => {
       outside = null;
       listeners.onReferenceRejected?.();

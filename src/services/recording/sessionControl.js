@@ -29,7 +29,7 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
     changes.emit("state", state);
   };
 
-  const noteVoiceFailure = ({ message }) => logDiagnostic("recording", "voiceFailed", { message });
+  const noteVoiceFailure = ({ code }) => logDiagnostic("recording", "voiceFailed", { code });
 
   const end = (savedId) => {
     run.announceStopped();
@@ -43,7 +43,7 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
     try {
       await run.stop();
     } catch (error) {
-      logDiagnostic("recording", "stopFailed", { message: error.message });
+      logDiagnostic("recording", "stopFailed", { code: error.code });
       change({ status: "unsaved", problem: saveProblemOf(error) });
       return;
     }

@@ -44,7 +44,7 @@ export const startSessionRun = async ({ session, openFeed, fallbackReference }, 
       events.emit(name, payload);
     } catch (error) {
       // A fault in streaming or filming must not cost the driver the session.
-      logDiagnostic("recording", "listenerFailed", { name, message: error.message });
+      logDiagnostic("recording", "listenerFailed", { name, code: error.name });
     }
   };
 

@@ -55,7 +55,7 @@ export const createSessionSaver = ({ db, sessionId, wallClock }) => {
   };
 
   const noteFailure = (error) => {
-    if (!problem) logDiagnostic("recording", "saveFailed", { message: error.message });
+    if (!problem) logDiagnostic("recording", saveProblemOf(error), { code: error.code });
     problem = saveProblemOf(error);
   };
 
