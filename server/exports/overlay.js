@@ -8,6 +8,7 @@ const SHORT_SIDE = 1080;
 const MARGIN = 40;
 const PADDING = 24;
 const READOUT_HEIGHT = 140;
+const DIGIT_WIDTH = 44;
 const MAP_BOX = 300;
 const DOT = 26;
 const [PANEL_LAYER, FIGURE_LAYER, DOT_LAYER] = [0, 1, 2];
@@ -19,6 +20,8 @@ const panel = ({ x, y, width, height }, durationMs) =>
     durationMs,
     shape(`\\pos(${x},${y})\\c&H000000&\\1a&H50&`, roundedBox(width, height, 24)),
   );
+
+const widthFor = (characters) => characters * DIGIT_WIDTH + 2 * PADDING;
 
 /** One cue for each run of ticks that look the same. */
 const runs = (durationMs, contentAt) => {
@@ -50,7 +53,7 @@ const readout = (box, durationMs, labelAt, figureAt) => {
 
 const speedGauge = ({ unit, values }, screen, durationMs) =>
   readout(
-    { x: MARGIN, y: screen.height - MARGIN - READOUT_HEIGHT, width: 180 },
+    { x: MARGIN, y: screen.height - MARGIN - READOUT_HEIGHT, width: widthFor(3) },
     durationMs,
     () => unit,
     (tick) => ({ figure: values[tick] ?? NO_VALUE }),
@@ -63,7 +66,11 @@ const deltaColour = (deltaMs) => {
 
 const deltaGauge = ({ valuesMs }, screen, durationMs) =>
   readout(
-    { x: screen.width - MARGIN - 310, y: screen.height - MARGIN - READOUT_HEIGHT, width: 310 },
+    {
+      x: screen.width - MARGIN - widthFor(6),
+      y: screen.height - MARGIN - READOUT_HEIGHT,
+      width: widthFor(6),
+    },
     durationMs,
     () => "DELTA",
     (tick) => {
@@ -74,11 +81,12 @@ const deltaGauge = ({ valuesMs }, screen, durationMs) =>
   );
 
 const lapTimeGauge = ({ laps }, screen, durationMs) => {
+  const longestMs = Math.max(0, ...laps.map(({ timeMs }) => timeMs));
   // A lap that has just ended comes first in the list, so its result stays up for a moment.
   const lapAt = (tMs) =>
     laps.find(({ startMs, timeMs }) => startMs <= tMs && tMs < startMs + timeMs + RESULT_HOLD_MS);
   return readout(
-    { x: MARGIN, y: MARGIN, width: 440 },
+    { x: MARGIN, y: MARGIN, width: widthFor(formatLapTime(longestMs).length) },
     durationMs,
     (tick) => `LAP ${lapAt(tick * TICK_MS)?.number ?? ""}`,
     (tick) => {

@@ -2,8 +2,9 @@
 // files in the shared media folder, so any instance can report, serve or cancel them.
 import { rm } from "node:fs/promises";
 import { join } from "node:path";
+import { fileChecksum } from "../media/mediaFiles.js";
 import { RenderError } from "./ffmpeg.js";
-import { renderVideo } from "./renderVideo.js";
+import { renderVideo, RESULT_NAME } from "./renderVideo.js";
 
 const UNFINISHED = ["queued", "rendering"];
 
@@ -39,7 +40,9 @@ export const createRenderQueue = ({ db, folder, concurrency, log }) => {
         signal,
         onProgress,
       });
-      if (!(await update(id, { state: "done", progress: 1, sizeBytes }))) await removeFiles(id);
+      const checksum = await fileChecksum(join(folderOf(id), RESULT_NAME));
+      if (!(await update(id, { state: "done", progress: 1, sizeBytes, checksum })))
+        await removeFiles(id);
     } catch (cause) {
       await removeFiles(id);
       const explained = cause instanceof RenderError;

@@ -25,13 +25,16 @@ export const cue = (layer, fromMs, toMs, content) =>
 export const text = ({ x, y, size, colour = COLOURS.white }, words) =>
   `{\\pos(${x},${y})\\fs${size}\\c&H${colour}&}${words}`;
 
-export const roundedBox = (width, height, r) =>
-  [
-    `m ${r} 0 l ${width - r} 0 b ${width} 0 ${width} 0 ${width} ${r}`,
-    `l ${width} ${height - r} b ${width} ${height} ${width} ${height} ${width - r} ${height}`,
-    `l ${r} ${height} b 0 ${height} 0 ${height} 0 ${height - r}`,
-    `l 0 ${r} b 0 0 0 0 ${r} 0`,
+export const roundedBox = (width, height, r) => {
+  // How far from a corner the control points of a quarter circle lie.
+  const k = Math.round(r * 0.45);
+  return [
+    `m ${r} 0 l ${width - r} 0 b ${width - k} 0 ${width} ${k} ${width} ${r}`,
+    `l ${width} ${height - r} b ${width} ${height - k} ${width - k} ${height} ${width - r} ${height}`,
+    `l ${r} ${height} b ${k} ${height} 0 ${height - k} 0 ${height - r}`,
+    `l 0 ${r} b 0 ${k} ${k} 0 ${r} 0`,
   ].join(" ");
+};
 
 export const shape = (tags, path) => `{${tags}\\p1}${path}`;
 

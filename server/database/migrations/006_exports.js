@@ -9,6 +9,7 @@ export const up = async (db) => {
     .addColumn("progress", "real", (column) => column.notNull())
     .addColumn("error", "text")
     .addColumn("sizeBytes", "bigint")
+    .addColumn("checksum", "text")
     // When the rendering instance last reported, and when the app last asked.
     .addColumn("reportedAt", "bigint", (column) => column.notNull())
     .addColumn("askedAt", "bigint", (column) => column.notNull())

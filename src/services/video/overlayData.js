@@ -4,7 +4,7 @@ import { distanceM, planeAround } from "../../utils/geo.js";
 import { resample } from "../analysis/series.js";
 import { readFixes } from "../logbook/samples.js";
 import { createLapTimer, NO_GPS_MS } from "../timing/lapTimer.js";
-import { MAP_SIDE, MAX_OUTLINE_POINTS, TICK_MS } from "./exportRequest.js";
+import { MAP_SIDE, MAX_OUTLINE_POINTS, RESULT_HOLD_MS, TICK_MS } from "./exportRequest.js";
 
 /** The timer needs a run-up to see the line being crossed. */
 const RUN_UP_MS = 10_000;
@@ -33,8 +33,8 @@ const speedGauge = ({ fixes, times, units }) => ({
   ),
 });
 
-/** What the Live timer would have shown, with `reference` as its reference lap. */
-const deltaGauge = async ({ db, session, reference, fixes, times }) => {
+/** What the Live timer would have shown, with `reference` as its reference. A result stays a moment. */
+const deltaGauge = async ({ db, session, reference, laps, fixes, times }) => {
   const { startMs, timeMs } = reference;
   const timer = createLapTimer({
     track: session.track,
@@ -49,7 +49,9 @@ const deltaGauge = async ({ db, session, reference, fixes, times }) => {
   let next = 0;
   for (const tMs of times) {
     while (fixes[next]?.tMs <= tMs) timer.addFix(fixes[next++]);
-    const { deltaMs } = timer.frameAt(tMs);
+    const ended = laps.findLast((lap) => lap.startMs + lap.timeMs <= tMs);
+    const isHeld = ended && tMs < ended.startMs + ended.timeMs + RESULT_HOLD_MS;
+    const deltaMs = isHeld ? ended.timeMs - timeMs : timer.frameAt(tMs).deltaMs;
     valuesMs.push(deltaMs === null ? null : Math.round(deltaMs));
     // Lets the screen draw during a long export.
     if (valuesMs.length % TICKS_BETWEEN_PAUSES === 0)
