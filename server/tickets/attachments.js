@@ -54,7 +54,7 @@ export const receiveChunk = (db, reference, { kind, offset, size, bytes }) =>
 export const readAttachment = async (db, reference, kind) => {
   const chunks = await chunksOf(db, reference, kind).select("bytes").orderBy("start").execute();
   const content = Buffer.concat(chunks.map((chunk) => chunk.bytes));
-  const extension = { log: "csv", track: "json" }[kind] ?? pictureExtension(content);
+  const extension = kind === "log" ? "csv" : pictureExtension(content);
   return { filename: `${reference}-${kind}.${extension}`, content };
 };
 

@@ -9,7 +9,7 @@ export const TICKET_LIMITS = {
   chunkBytes: 256 * 1024,
 };
 
-export const ATTACHMENT_KINDS = ["track", "log", "picture"];
+export const ATTACHMENT_KINDS = ["log", "picture"];
 
 /** The request header in which a signed-out sender shows a ticket's secret. */
 export const SECRET_HEADER = "x-ticket-secret";

@@ -2,7 +2,7 @@ import { readAttachment } from "../attachments.js";
 import { findTicket } from "../tickets.js";
 import { OWN_MAIL_HEADER, openingLine, threadHeaders } from "./threading.js";
 
-const FILE_NAMES = { log: "a GPS log", track: "the log's track", picture: "a picture" };
+const FILE_NAMES = { log: "a GPS log", picture: "a picture" };
 
 const messageBody = async (db, { reference, about }) => {
   const { body } = await db
@@ -29,12 +29,8 @@ const ticketFacts = (ticket) => {
   ].join("\n");
 };
 
-const replayHint = ({ reference, promisedFiles }) => {
-  const track = JSON.parse(promisedFiles).includes("track")
-    ? ` --track ${reference}-track.json`
-    : "";
-  return `To time it as the app did: laptimer replay ${reference}-log.csv${track}`;
-};
+const replayHint = ({ reference }) =>
+  `To time it as the app did: laptimer replay ${reference}-log.csv`;
 
 // Anyone can type a stranger's address, so mail to the user holds none of the sender's text.
 const CONTENT = {

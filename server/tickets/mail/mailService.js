@@ -1,4 +1,4 @@
-import { startRepeatingJob } from "../repeatingJob.js";
+import { startRepeatingJob } from "../../../src/utils/repeatingJob.js";
 import { composeMail } from "./composeMail.js";
 import { cancelBackOff, createMailSender } from "./mailQueue.js";
 
@@ -23,7 +23,7 @@ export const startMailService = async ({ db, settings, log }) => {
   await cancelBackOff(db);
   const sender = startRepeatingJob({
     job: createMailSender({ db, deliver, retryMs, log }),
-    everyMs: Math.min(retryMs, LONGEST_IDLE_MS),
+    waitMs: () => Math.min(retryMs, LONGEST_IDLE_MS),
     onError: (error) => log.error(error),
   });
 
@@ -38,7 +38,7 @@ export const startMailService = async ({ db, settings, log }) => {
     imapUrl &&
     startRepeatingJob({
       job: readMailbox,
-      everyMs: pollMs,
+      waitMs: () => pollMs,
       onError: (error) =>
         log.warn(`The support mailbox was not read: ${error.responseText ?? error.message}`),
     });

@@ -1,0 +1,82 @@
+import { strToU8 } from "fflate";
+import { TICKET_LIMITS } from "../../constants/tickets.js";
+import { formatBytes, formatDateTime } from "../../utils/format.js";
+import { newId } from "../../utils/ids.js";
+import { readFixes } from "../logbook/samples.js";
+import { writeCsv } from "../logFormats/writeCsv.js";
+import { NOT_A_PICTURE, pictureExtension, SIGNATURE_BYTES } from "./pictureType.js";
+import { listTicketFiles } from "./ticketStore.js";
+
+const checkSize = (what, size) => {
+  if (size <= TICKET_LIMITS.attachmentBytes) return;
+  const limit = formatBytes(TICKET_LIMITS.attachmentBytes);
+  throw new Error(`This ${what} is ${formatBytes(size)}, and a ticket takes ${limit} at most.`);
+};
+
+/** Tickets being written. An attached file is a copy, so it outlives its session or picture. */
+export const createDrafts = ({ db, files }) => {
+  const detach = async (ticketId, kind) => {
+    const attached = await listTicketFiles(db, ticketId);
+    for (const { ref } of attached.filter((file) => !kind || file.kind === kind)) {
+      await db.deleteFrom("ticketFiles").where("ref", "=", ref).execute();
+      await files.deleteFile(ref);
+    }
+  };
+
+  const attach = async (ticketId, file, write) => {
+    const ref = `ticket-${newId()}`;
+    try {
+      await write(ref);
+      await detach(ticketId, file.kind);
+      await db
+        .insertInto("ticketFiles")
+        .values({ ...file, ticketId, ref, state: "waiting" })
+        .execute();
+    } catch (error) {
+      await files.deleteFile(ref);
+      throw error;
+    }
+  };
+
+  return {
+    /** A late save cannot change a ticket that has been submitted. */
+    save: (id, { topic, subject, body, email, diagnostics = null }) => {
+      const fields = { topic, subject, body, email, diagnostics };
+      return db
+        .insertInto("tickets")
+        .values({ ...fields, id, state: "draft", createdAt: Date.now() })
+        .onConflict((conflict) =>
+          conflict.column("id").doUpdateSet(fields).where("tickets.state", "=", "draft"),
+        )
+        .execute();
+    },
+
+    attachLog: async (ticketId, session) => {
+      const fixes = await readFixes(db, session.id);
+      if (fixes.length === 0) throw new Error("That session has no GPS log. Choose another.");
+      const bytes = strToU8(writeCsv({ ...session, fixes, channels: {} }));
+      checkSize("log", bytes.length);
+      const label = [session.track?.name, formatDateTime(session.startedAt)]
+        .filter(Boolean)
+        .join(", ");
+      const file = { kind: "log", label, size: bytes.length };
+      await attach(ticketId, file, (ref) => files.appendBytes(ref, bytes));
+    },
+
+    attachPicture: async (ticketId, picked) => {
+      checkSize("picture", picked.size);
+      const start = await files.readRange(picked, 0, SIGNATURE_BYTES);
+      if (!pictureExtension(start)) throw new Error(NOT_A_PICTURE);
+      const file = { kind: "picture", label: picked.name, size: picked.size };
+      await attach(ticketId, file, (ref) => files.storeFile(picked, ref));
+    },
+
+    detach,
+
+    /** Removes a ticket and its files from this phone. */
+    discard: async (id) => {
+      await detach(id);
+      await db.deleteFrom("tickets").where("id", "=", id).execute();
+    },
+  };
+};

@@ -1,0 +1,50 @@
+import { TICKET_LIMITS } from "../../constants/tickets.js";
+import { canRetry } from "./sendText.js";
+import { updateFile } from "./ticketStore.js";
+
+const sendFile = async ({ db, ticketApi, files, approvedRefs }, file, signal) => {
+  let offset = file.sentBytes;
+  while (offset < file.size) {
+    const bytes = await files.readRange(file.ref, offset, TICKET_LIMITS.chunkBytes);
+    const approved = approvedRefs.has(file.ref);
+    const { received } = await ticketApi.sendChunk(file, file, { offset, bytes, approved, signal });
+    if (!Number.isInteger(received) || received === offset) {
+      throw new Error("The server did not keep this file.");
+    }
+    offset = received;
+    await updateFile(db, file, { sentBytes: offset, problem: null });
+  }
+  await updateFile(db, file, { state: "sent" });
+  await files.deleteFile(file.ref);
+};
+
+/**
+ * Uploads the files of sent tickets from where each stopped. The API client asks the data policy
+ * before every chunk. Gives the failures.
+ */
+export const sendFiles = async (context, signal) => {
+  const { db, serverUrl, approvedRefs } = context;
+  const waiting = await db
+    .selectFrom("ticketFiles")
+    .innerJoin("tickets", "tickets.id", "ticketFiles.ticketId")
+    .selectAll("ticketFiles")
+    .select(["reference", "secret"])
+    .where("server", "=", serverUrl.get())
+    .where("ticketFiles.state", "=", "waiting")
+    .orderBy("size")
+    .execute();
+  const failures = [];
+  for (const file of waiting) {
+    try {
+      await sendFile(context, file, signal);
+    } catch (error) {
+      if (signal.aborted) break;
+      failures.push(error);
+      const state = canRetry(error) ? "waiting" : "failed";
+      await updateFile(db, file, { state, problem: error.message });
+      // "Send now" covers one try, so that a failing upload cannot go on spending past the cap.
+      approvedRefs.delete(file.ref);
+    }
+  }
+  return failures;
+};
