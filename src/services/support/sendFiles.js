@@ -4,11 +4,13 @@ import { updateFile } from "./ticketStore.js";
 
 const sendFile = async ({ db, ticketApi, files, approvedRefs }, file, signal) => {
   let offset = file.sentBytes;
+  let setbacks = 0;
   while (offset < file.size) {
     const bytes = await files.readRange(file.ref, offset, TICKET_LIMITS.chunkBytes);
     const approved = approvedRefs.has(file.ref);
     const { received } = await ticketApi.sendChunk(file, file, { offset, bytes, approved, signal });
-    if (!Number.isInteger(received) || received === offset) {
+    // The server may once send us back, after its copy was deleted. More would be an endless upload.
+    if (!Number.isInteger(received) || (received <= offset && ++setbacks > 1)) {
       throw new Error("The server did not keep this file.");
     }
     offset = received;
