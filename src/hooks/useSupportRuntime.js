@@ -1,1 +1,4 @@
-export const useSupportRuntime = () => {};
+import { useEffect } from "react";
+import { startSupport } from "../services/support/supportService.js";
+
+export const useSupportRuntime = () => useEffect(startSupport, []);

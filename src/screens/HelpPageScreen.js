@@ -1,3 +1,29 @@
-import { Screen } from "../components/common/index.js";
+import { useTranslation } from "react-i18next";
+import { Button, Screen, Section } from "../components/common/index.js";
+import { HelpPageRows } from "../components/support/HelpPageRows.js";
+import { HelpSection } from "../components/support/HelpSection.js";
+import { findHelpPage, topicOfPage } from "../constants/help/index.js";
 
-export const HelpPageScreen = () => <Screen title="HelpPage" />;
+export const HelpPageScreen = ({ navigation, route }) => {
+  const { t } = useTranslation("support");
+  const page = findHelpPage(route.params?.pageId ?? route.name) ?? findHelpPage(route.name);
+  return (
+    <Screen title={page.title} subtitle={page.summary}>
+      {page.sections.map((section) => (
+        <HelpSection key={section.heading} {...section} />
+      ))}
+      <Section title={t("help.seeAlso")}>
+        <HelpPageRows pages={page.related.map(findHelpPage)} />
+      </Section>
+      <Section title={t("help.stillStuck")}>
+        <Button
+          label={t("help.ask")}
+          icon="message-text"
+          variant="secondary"
+          onPress={() => navigation.navigate("TicketForm", { topic: topicOfPage(page) })}
+        />
+        <Button label={t("help.allPages")} variant="plain" onPress={() => navigation.push("Help")} />
+      </Section>
+    </Screen>
+  );
+};

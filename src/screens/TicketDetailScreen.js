@@ -1,3 +1,60 @@
-import { Screen } from "../components/common/index.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText, ConfirmModal, EmptyState, IconButton, QueryView, Row, Screen } from "../components/common/index.js";
+import { MessageBubble } from "../components/support/MessageBubble.js";
+import { ReplyBox } from "../components/support/ReplyBox.js";
+import { SentExtras } from "../components/support/SentExtras.js";
+import { StandingBadge } from "../components/support/StandingBadge.js";
+import { TicketNotice } from "../components/support/TicketNotice.js";
+import { useTicket, useTicketActions } from "../hooks/useTickets.js";
 
-export const TicketDetailScreen = () => <Screen title="TicketDetail" />;
+export const TicketDetailScreen = ({ navigation, route }) => {
+  const { t } = useTranslation("support");
+  const ticketId = route.params?.ticketId ?? "";
+  const { query, pollError, isOnOtherServer } = useTicket(ticketId);
+  const { resend, close, remove, sendFileNow } = useTicketActions(ticketId);
+  const [isDeleting, setDeleting] = useState(false);
+  const ticket = query.data;
+
+  if (!ticket) {
+    return (
+      <Screen>
+        <QueryView query={query}>{() => <EmptyState icon="ticket" title={t("ticket.missing")} />}</QueryView>
+      </Screen>
+    );
+  }
+
+  const onResend = () => resend.mutate();
+  const [first, ...later] = ticket.messages;
+  return (
+    <Screen
+      title={ticket.subject}
+      actions={<IconButton icon="trash-can-outline" label={t("ticket.delete")} onPress={() => setDeleting(true)} />}
+    >
+      <Row wrap>
+        <StandingBadge standing={ticket.standing} />
+        <AppText variant="secondary" selectable>
+          {[ticket.reference, t(`topics.${ticket.topic}`)].filter(Boolean).join(" · ")}
+        </AppText>
+      </Row>
+      <TicketNotice ticket={ticket} isOnOtherServer={isOnOtherServer} onResend={onResend} />
+      <MessageBubble message={first} />
+      <SentExtras ticket={ticket} onSendNow={sendFileNow.mutate} />
+      {later.map((message) => (
+        <MessageBubble key={message.id} message={message} onResend={onResend} />
+      ))}
+      {pollError && <AppText variant="secondary">{t("ticket.stale", { problem: pollError.message })}</AppText>}
+      {ticket.standing !== "gone" && <ReplyBox ticket={ticket} onClose={() => close.mutate()} />}
+      <ConfirmModal
+        visible={isDeleting}
+        destructive
+        title={t("ticket.deleteQuestion")}
+        message={t("ticket.deleteDetail")}
+        confirmLabel={t("delete")}
+        busy={remove.isPending}
+        onConfirm={() => remove.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+        onCancel={() => setDeleting(false)}
+      />
+    </Screen>
+  );
+};

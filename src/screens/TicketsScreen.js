@@ -1,3 +1,26 @@
-import { Screen } from "../components/common/index.js";
+import { useTranslation } from "react-i18next";
+import { Button, EmptyState, IconButton, QueryView, Screen } from "../components/common/index.js";
+import { TicketRow } from "../components/support/TicketRow.js";
+import { useTickets } from "../hooks/useTickets.js";
 
-export const TicketsScreen = () => <Screen title="Tickets" />;
+export const TicketsScreen = ({ navigation }) => {
+  const { t } = useTranslation("support");
+  const query = useTickets();
+  const ask = () => navigation.push("TicketForm", { fresh: true });
+  const empty = (
+    <QueryView query={query}>
+      {() => (
+        <EmptyState icon="ticket" title={t("tickets.empty")} message={t("tickets.emptyAdvice")}>
+          <Button label={t("help.ask")} onPress={ask} />
+        </EmptyState>
+      )}
+    </QueryView>
+  );
+  return (
+    <Screen
+      title={t("tickets.title")}
+      actions={<IconButton icon="plus" label={t("tickets.new")} onPress={ask} />}
+      list={{ data: query.data, renderItem: ({ item }) => <TicketRow ticket={item} />, ListEmptyComponent: empty }}
+    />
+  );
+};

@@ -11,15 +11,18 @@ import { supportPages } from "./support.js";
  * `screens` names the routes whose "?" opens the page.
  */
 export const HELP_GROUPS = [
-  { title: "Before you drive", icon: "flag-checkered", pages: startPages },
-  { title: "On track", icon: "timer-outline", pages: drivingPages },
-  { title: "Devices", icon: "bluetooth", pages: devicePages },
-  { title: "After the session", icon: "chart-line", pages: reviewPages },
-  { title: "Cloud and your data", icon: "cloud-outline", pages: cloudPages },
-  { title: "Support", icon: "lifebuoy", pages: supportPages },
+  { title: "Before you drive", topic: "other", pages: startPages },
+  { title: "On track", topic: "timing", pages: drivingPages },
+  { title: "Devices", topic: "devices", pages: devicePages },
+  { title: "After the session", topic: "analysis", pages: reviewPages },
+  { title: "Cloud and your data", topic: "cloud", pages: cloudPages },
+  { title: "Support", topic: "other", pages: supportPages },
 ];
 
 export const HELP_PAGES = HELP_GROUPS.flatMap((group) => group.pages);
+
+/** The topic of a ticket that is begun from this page. */
+export const topicOfPage = (page) => page.topic ?? HELP_GROUPS.find(({ pages }) => pages.includes(page)).topic;
 
 /** The page with this id, or the one for this route. */
 export const findHelpPage = (idOrRoute) =>

@@ -1,11 +1,15 @@
 import { strToU8 } from "fflate";
-import { TICKET_LIMITS } from "../../constants/tickets.js";
+import { TICKET_LIMITS, TICKET_TOPICS } from "../../constants/tickets.js";
 import { formatBytes, formatDateTime } from "../../utils/format.js";
 import { newId } from "../../utils/ids.js";
 import { readFixes } from "../logbook/samples.js";
 import { writeCsv } from "../logFormats/writeCsv.js";
 import { NOT_A_PICTURE, pictureExtension, SIGNATURE_BYTES } from "./pictureType.js";
-import { listTicketFiles } from "./ticketStore.js";
+import { findLastAddress, getTicket, listTicketFiles, listTickets } from "./ticketStore.js";
+
+const CONTEXT_CHARS = 2000;
+
+const subjectOf = (report) => report.split(/\.\s|[\r\n]/)[0].slice(0, TICKET_LIMITS.subjectChars);
 
 const checkSize = (what, size) => {
   if (size <= TICKET_LIMITS.attachmentBytes) return;
@@ -38,7 +42,32 @@ export const createDrafts = ({ db, files }) => {
     }
   };
 
+  /** Removes a ticket and its files from this phone. */
+  const discard = async (id) => {
+    await detach(id);
+    await db.deleteFrom("tickets").where("id", "=", id).execute();
+  };
+
   return {
+    /**
+     * What the form starts from: the draft that is named, or else the latest one. With `fresh`, or
+     * the `context` of an error, it is a new one, which is stored once something is typed.
+     */
+    open: async ({ draftId, fresh, topic, context } = {}) => {
+      const stored = (fresh || context ? [] : await listTickets(db)).find(
+        ({ id, state }) => state === "draft" && id === (draftId ?? id),
+      );
+      const report = String(context ?? "").trim().slice(0, CONTEXT_CHARS);
+      return {
+        id: stored?.id ?? newId(),
+        topic: stored?.topic ?? (TICKET_TOPICS.includes(topic) ? topic : "other"),
+        subject: stored?.subject ?? subjectOf(report),
+        body: stored?.body ?? (report && `${report}\n\n`),
+        email: stored?.email ?? (await findLastAddress(db)) ?? "",
+        diagnostics: stored?.diagnostics ?? null,
+      };
+    },
+
     /** A late save cannot change a ticket that has been submitted. */
     save: (id, { topic, subject, body, email, diagnostics = null }) => {
       const fields = { topic, subject, body, email, diagnostics };
@@ -72,11 +101,12 @@ export const createDrafts = ({ db, files }) => {
     },
 
     detach,
+    discard,
 
-    /** Removes a ticket and its files from this phone. */
-    discard: async (id) => {
-      await detach(id);
-      await db.deleteFrom("tickets").where("id", "=", id).execute();
+    discardIfBlank: async (id) => {
+      const draft = await getTicket(db, id);
+      if (draft?.state !== "draft" || draft.files.length > 0) return;
+      if (!draft.subject.trim() && !draft.body.trim()) await discard(id);
     },
   };
 };

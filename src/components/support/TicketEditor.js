@@ -1,0 +1,63 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useDraftFiles } from "../../hooks/useTicketExtras.js";
+import { useTicketForm } from "../../hooks/useTicketForms.js";
+import { Banner, Button, ConfirmModal, FormField, IconButton, Screen, Section } from "../common/index.js";
+import { AttachmentChoices } from "./AttachmentChoices.js";
+import { DiagnosticsChoice } from "./DiagnosticsChoice.js";
+import { SuggestedPages } from "./SuggestedPages.js";
+import { TopicPicker } from "./TopicPicker.js";
+
+export const TicketEditor = ({ draft }) => {
+  const { t } = useTranslation("support");
+  const navigation = useNavigation();
+  const { form, save, saveError, submit, discard } = useTicketForm(draft);
+  const attachments = useDraftFiles(draft.id, save);
+  const [isDiscarding, setDiscarding] = useState(false);
+  const { control } = form;
+
+  const send = form.handleSubmit((values) =>
+    submit.mutate(values, { onSuccess: () => navigation.replace("TicketDetail", { ticketId: draft.id }) }),
+  );
+  const isBusy = submit.isPending || attachments.attachLog.isPending;
+
+  return (
+    <Screen
+      title={t("form.title")}
+      subtitle={t("form.subtitle")}
+      actions={<IconButton icon="trash-can-outline" label={t("form.discard")} onPress={() => setDiscarding(true)} />}
+      footer={<Button label={t("form.send")} icon="send" busy={isBusy} onPress={send} />}
+    >
+      {saveError && <Banner tone="danger" title={t("form.notSaved")} message={saveError.message} />}
+      <TopicPicker control={control} />
+      <FormField control={control} name="subject" label={t("form.subject")} returnKeyType="next" onSubmitEditing={() => form.setFocus("body")} />
+      <FormField control={control} name="body" label={t("form.body")} placeholder={t("form.bodyPlaceholder")} multiline />
+      <FormField
+        control={control}
+        name="email"
+        label={t("form.email")}
+        hint={t("form.emailHint")}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <SuggestedPages control={control} />
+      <Section title={t("form.extras")}>
+        <DiagnosticsChoice control={control} />
+        <AttachmentChoices {...attachments} />
+      </Section>
+      <ConfirmModal
+        visible={isDiscarding}
+        destructive
+        title={t("form.discardQuestion")}
+        confirmLabel={t("form.discard")}
+        cancelLabel={t("form.keep")}
+        busy={discard.isPending}
+        onConfirm={() => discard.mutate(undefined, { onSuccess: () => navigation.goBack() })}
+        onCancel={() => setDiscarding(false)}
+      />
+    </Screen>
+  );
+};
