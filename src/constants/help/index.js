@@ -1,7 +1,3 @@
-import { cloudPages } from "./cloud.js";
-import { devicePages } from "./devices.js";
-import { drivingPages } from "./driving.js";
-import { reviewPages } from "./review.js";
 import { startPages } from "./start.js";
 import { supportPages } from "./support.js";
 
@@ -12,10 +8,6 @@ import { supportPages } from "./support.js";
  */
 export const HELP_GROUPS = [
   { title: "Before you drive", topic: "other", pages: startPages },
-  { title: "On track", topic: "timing", pages: drivingPages },
-  { title: "Devices", topic: "devices", pages: devicePages },
-  { title: "After the session", topic: "analysis", pages: reviewPages },
-  { title: "Cloud and your data", topic: "cloud", pages: cloudPages },
   { title: "Support", topic: "other", pages: supportPages },
 ];
 
