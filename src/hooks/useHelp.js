@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo } from "react";
 import { Linking } from "react-native";
 import { useSetting } from "../contexts/useSetting.js";
+import { serverUrl } from "../services/cloud/cloudService.js";
 import { showError } from "../services/noticeService.js";
 import { searchHelp, suggestHelp } from "../services/support/helpSearch.js";
-import { serverUrl } from "../services/support/supportService.js";
 
 /** The matching pages, or null while there is nothing to look for. */
 export const useHelpSearch = (query) => useMemo(() => (query.trim() ? searchHelp(query) : null), [query]);

@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 import { deleteFile, pickFile } from "../services/files/fileService";
 import { listSessions } from "../services/logbook/sessions.js";
-import { collectDiagnostics, drafts } from "../services/support/supportService.js";
+import { collectDiagnostics } from "../services/support/collectDiagnostics.js";
+import { drafts } from "../services/support/supportService.js";
 import { listTicketFiles } from "../services/support/ticketStore.js";
 import { useLogbookQuery } from "./useLogbook.js";
 

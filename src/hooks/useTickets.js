@@ -2,7 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useSetting } from "../contexts/useSetting.js";
-import { account, outbox, serverUrl } from "../services/support/supportService.js";
+import { account, serverUrl } from "../services/cloud/cloudService.js";
+import { outbox } from "../services/support/supportService.js";
 import { getTicket, listTickets, TICKET_TABLES, updateTicket } from "../services/support/ticketStore.js";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook.js";
 

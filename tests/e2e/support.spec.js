@@ -10,6 +10,7 @@ const EMAIL = "driver@example.com";
 const PNG = Buffer.from("89504e470d0a1a0a0000000d49484452", "hex");
 
 const withMail = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   mail: async ({}, use) => {
     const [smtp, dovecot] = await Promise.all([startSmtp(), startDovecot()]);
     await use({ smtp, dovecot });

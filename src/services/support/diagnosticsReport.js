@@ -46,8 +46,10 @@ export const writeDiagnostics = ({ sections, events, privateTexts }) => {
       .filter(([, value]) => value !== undefined && value !== null)
       .map(([key, value]) => `${filter(key)}=${isPrivateKey(key) ? WITHHELD : filter(value)}`)
       .join(" ");
+  // A source may be two codes, such as "device elm327".
+  const filterSource = (source) => source.replace(/^(device )?(.*)$/s, (_, kind = "", code) => kind + filter(code));
   const eventLine = ({ at, source, event, details }) =>
-    `${new Date(at).toISOString().slice(5, 19)} ${filter(source)} ${filter(event)} ${describe(details)}`.trim();
+    `${new Date(at).toISOString().slice(5, 19)} ${filterSource(source)} ${filter(event)} ${describe(details)}`.trim();
   const section = (heading, lines) =>
     [heading, ...(lines.length > 0 ? lines : ["none"])].join("\n");
 

@@ -1,0 +1,41 @@
+// The app's own drafts and outbox.
+import { AppState } from "react-native";
+import { account, api, serverUrl, sessionRunning, traffic } from "../cloud/cloudService.js";
+import { subscribeToAll } from "../cloud/observable.js";
+import { logDiagnostic } from "../diagnosticLog.js";
+import * as files from "../files/fileService";
+import { i18n } from "../i18n.js";
+import { db } from "../logbook/database.js";
+import { showNotice } from "../noticeService.js";
+import { createDrafts } from "./drafts.js";
+import { createOutbox } from "./outbox.js";
+
+export const drafts = createDrafts({ db, files });
+
+export const outbox = createOutbox({
+  db,
+  api,
+  files,
+  drafts,
+  serverUrl,
+  account,
+  log: (event, details) => logDiagnostic("support", event, details),
+  onAnswer: ({ subject }) => {
+    // Nothing may cover the timer. The answer still shows as new under Help.
+    if (!sessionRunning.get()) showNotice(i18n.t("support:tickets.answerNotice", { subject }), "success");
+  },
+});
+
+/** Runs the outbox until the returned function is called. */
+export const startSupport = () => {
+  outbox.start();
+  const unsubscribe = subscribeToAll([traffic, serverUrl], outbox.retry);
+  const foreground = AppState.addEventListener("change", (state) => {
+    if (state === "active") outbox.retry();
+  });
+  return () => {
+    unsubscribe();
+    foreground.remove();
+    outbox.stop();
+  };
+};
