@@ -11,4 +11,5 @@ const render = (value) => {
 };
 
 /** A template whose values are escaped, unless they are templates themselves. */
-export const html = (strings, ...values) => new Markup(String.raw({ raw: strings }, ...values.map(render)));
+export const html = (strings, ...values) =>
+  new Markup(String.raw({ raw: strings }, ...values.map(render)));

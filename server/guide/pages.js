@@ -31,7 +31,13 @@ const layout = ({ title, root, query, content }) =>
       <header>
         <a href="${root}">Lap Timer guide</a>
         <form action="${root}" role="search">
-          <input type="search" name="q" value="${query}" aria-label="Search the guide" placeholder="Search the guide" />
+          <input
+            type="search"
+            name="q"
+            value="${query}"
+            aria-label="Search the guide"
+            placeholder="Search the guide"
+          />
           <button>Search</button>
         </form>
       </header>
@@ -44,7 +50,9 @@ const layout = ({ title, root, query, content }) =>
 const links = (root, pages) =>
   pages.map(
     ({ id, title, summary }) =>
-      html`<a class="page" href="${root}/${id}">${title}<span class="summary">${summary}</span></a>`,
+      html`<a class="page" href="${root}/${id}"
+        >${title}<span class="summary">${summary}</span></a
+      >`,
   );
 
 const items = (texts) => texts.map((text) => html`<li>${text}</li>`);
@@ -52,15 +60,24 @@ const items = (texts) => texts.map((text) => html`<li>${text}</li>`);
 const section = ({ heading, text = [], steps, points }) => [
   html`<h2>${heading}</h2>`,
   [text].flat().map((paragraph) => html`<p>${paragraph}</p>`),
-  steps && html`<ol>${items(steps)}</ol>`,
-  points && html`<ul>${items(points)}</ul>`,
+  steps &&
+    html`<ol>
+      ${items(steps)}
+    </ol>`,
+  points &&
+    html`<ul>
+      ${items(points)}
+    </ul>`,
 ];
 
 export const contentsPage = () =>
   layout({
     title: "User guide",
     root: "guide",
-    content: HELP_GROUPS.map(({ title, pages }) => [html`<h2>${title}</h2>`, links("guide", pages)]),
+    content: HELP_GROUPS.map(({ title, pages }) => [
+      html`<h2>${title}</h2>`,
+      links("guide", pages),
+    ]),
   });
 
 export const resultsPage = (query, pages) =>

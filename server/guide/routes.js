@@ -12,7 +12,8 @@ const sendHtml = (reply, page) =>
 export const guideRoutes = async (app) => {
   app.get("/guide", {
     schema: { hide: true, querystring: z.object({ q: z.string().trim().max(200).optional() }) },
-    handler: ({ query: { q } }, reply) => sendHtml(reply, q ? resultsPage(q, searchHelp(q)) : contentsPage()),
+    handler: ({ query: { q } }, reply) =>
+      sendHtml(reply, q ? resultsPage(q, searchHelp(q)) : contentsPage()),
   });
 
   app.get("/guide/:pageId", {

@@ -6,7 +6,8 @@ import { showError } from "../services/noticeService.js";
 import { searchHelp, suggestHelp } from "../services/support/helpSearch.js";
 
 /** The matching pages, or null while there is nothing to look for. */
-export const useHelpSearch = (query) => useMemo(() => (query.trim() ? searchHelp(query) : null), [query]);
+export const useHelpSearch = (query) =>
+  useMemo(() => (query.trim() ? searchHelp(query) : null), [query]);
 
 export const useHelpSuggestions = (typedSubject, typedBody) => {
   const subject = useDeferredValue(typedSubject);

@@ -8,7 +8,8 @@ import { useLogbookQuery } from "./useLogbook.js";
 
 export const useDiagnostics = () => useMutation({ mutationFn: collectDiagnostics });
 
-export const useAttachableSessions = () => useLogbookQuery(["sessions"], "attachableSessions", listSessions);
+export const useAttachableSessions = () =>
+  useLogbookQuery(["sessions"], "attachableSessions", listSessions);
 
 export const useDraftFiles = (draftId, saveDraft) => {
   const { data: files } = useLogbookQuery(["ticketFiles"], ["ticketFiles", draftId], (db) =>

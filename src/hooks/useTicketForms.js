@@ -18,12 +18,18 @@ const useSaveAsTyped = ({ subscribe }, save) =>
 /** The draft that the form starts from, read once for each opening. */
 export const useOpenedDraft = (params) => {
   const [opening] = useState(newId);
-  return useLogbookQuery([], ["draft", opening, params], () => drafts.open(params), { gcTime: 0, staleTime: Infinity });
+  return useLogbookQuery([], ["draft", opening, params], () => drafts.open(params), {
+    gcTime: 0,
+    staleTime: Infinity,
+  });
 };
 
 export const useTicketForm = ({ id, ...defaultValues }) => {
   const form = useForm({ defaultValues, resolver: zodResolver(ticketFormSchema.loose()) });
-  const saving = useMutation({ mutationFn: (values) => drafts.save(id, values), meta: { showsOwnError: true } });
+  const saving = useMutation({
+    mutationFn: (values) => drafts.save(id, values),
+    meta: { showsOwnError: true },
+  });
   useSaveAsTyped(form, saving.mutate);
   useEffect(() => () => void drafts.discardIfBlank(id).catch(showError), [id]);
 
@@ -48,5 +54,9 @@ export const useReplyForm = ({ id, replyDraft }) => {
     mutationFn: (values) => outbox.reply(id, values),
     onSuccess: () => form.reset({ body: "" }),
   });
-  return { control: form.control, isSending: reply.isPending, send: form.handleSubmit((values) => reply.mutate(values)) };
+  return {
+    control: form.control,
+    isSending: reply.isPending,
+    send: form.handleSubmit((values) => reply.mutate(values)),
+  };
 };

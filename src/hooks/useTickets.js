@@ -4,7 +4,12 @@ import { useEffect } from "react";
 import { useSetting } from "../contexts/useSetting.js";
 import { account, serverUrl } from "../services/cloud/cloudService.js";
 import { outbox } from "../services/support/supportService.js";
-import { getTicket, listTickets, TICKET_TABLES, updateTicket } from "../services/support/ticketStore.js";
+import {
+  getTicket,
+  listTickets,
+  TICKET_TABLES,
+  updateTicket,
+} from "../services/support/ticketStore.js";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook.js";
 
 const OPEN_TICKET_POLL_MS = 5000;
@@ -31,14 +36,20 @@ export const useTicket = (id) => {
   const query = useLogbookQuery(TICKET_TABLES, ["ticket", id], (db) => getTicket(db, id));
   const { error: pollError } = useAnswerPolling(id, OPEN_TICKET_POLL_MS);
   const [server] = useSetting(serverUrl);
-  const { mutate: markRead } = useLogbookMutation((db, answersRead) => updateTicket(db, id, { answersRead }));
+  const { mutate: markRead } = useLogbookMutation((db, answersRead) =>
+    updateTicket(db, id, { answersRead }),
+  );
 
   const { hasUnread, answerCount } = query.data ?? {};
   useEffect(() => {
     if (hasUnread) markRead(answerCount);
   }, [hasUnread, answerCount, markRead]);
 
-  return { query, pollError, isOnOtherServer: Boolean(query.data?.server) && query.data.server !== server };
+  return {
+    query,
+    pollError,
+    isOnOtherServer: Boolean(query.data?.server) && query.data.server !== server,
+  };
 };
 
 export const useTicketActions = (id) => ({

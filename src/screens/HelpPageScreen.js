@@ -22,7 +22,11 @@ export const HelpPageScreen = ({ navigation, route }) => {
           variant="secondary"
           onPress={() => navigation.navigate("TicketForm", { topic: topicOfPage(page) })}
         />
-        <Button label={t("help.allPages")} variant="plain" onPress={() => navigation.push("Help")} />
+        <Button
+          label={t("help.allPages")}
+          variant="plain"
+          onPress={() => navigation.push("Help")}
+        />
       </Section>
     </Screen>
   );

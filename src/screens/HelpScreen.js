@@ -1,6 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, Icon, ListRow, Screen, Section, TextField } from "../components/common/index.js";
+import {
+  Button,
+  EmptyState,
+  Icon,
+  ListRow,
+  Screen,
+  Section,
+  TextField,
+} from "../components/common/index.js";
 import { HelpPageRows } from "../components/support/HelpPageRows.js";
 import { SupportTiles } from "../components/support/SupportTiles.js";
 import { HELP_GROUPS } from "../constants/help/index.js";
@@ -14,7 +22,14 @@ export const HelpScreen = ({ navigation }) => {
 
   return (
     <Screen title={t("help.title")}>
-      <TextField hideLabel label={t("help.search")} placeholder={t("help.search")} inputMode="search" value={query} onChangeText={setQuery} />
+      <TextField
+        hideLabel
+        label={t("help.search")}
+        placeholder={t("help.search")}
+        inputMode="search"
+        value={query}
+        onChangeText={setQuery}
+      />
       {matches && <HelpPageRows pages={matches} />}
       {matches?.length === 0 && (
         <EmptyState icon="magnify" title={t("help.noMatch")} message={t("help.noMatchAdvice")}>

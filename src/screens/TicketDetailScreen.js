@@ -1,6 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, ConfirmModal, EmptyState, IconButton, QueryView, Row, Screen } from "../components/common/index.js";
+import {
+  AppText,
+  ConfirmModal,
+  EmptyState,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+} from "../components/common/index.js";
 import { MessageBubble } from "../components/support/MessageBubble.js";
 import { ReplyBox } from "../components/support/ReplyBox.js";
 import { SentExtras } from "../components/support/SentExtras.js";
@@ -19,7 +27,9 @@ export const TicketDetailScreen = ({ navigation, route }) => {
   if (!ticket) {
     return (
       <Screen>
-        <QueryView query={query}>{() => <EmptyState icon="ticket" title={t("ticket.missing")} />}</QueryView>
+        <QueryView query={query}>
+          {() => <EmptyState icon="ticket" title={t("ticket.missing")} />}
+        </QueryView>
       </Screen>
     );
   }
@@ -29,7 +39,13 @@ export const TicketDetailScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={ticket.subject}
-      actions={<IconButton icon="trash-can-outline" label={t("ticket.delete")} onPress={() => setDeleting(true)} />}
+      actions={
+        <IconButton
+          icon="trash-can-outline"
+          label={t("ticket.delete")}
+          onPress={() => setDeleting(true)}
+        />
+      }
     >
       <Row wrap>
         <StandingBadge standing={ticket.standing} />
@@ -43,7 +59,9 @@ export const TicketDetailScreen = ({ navigation, route }) => {
       {later.map((message) => (
         <MessageBubble key={message.id} message={message} onResend={onResend} />
       ))}
-      {pollError && <AppText variant="secondary">{t("ticket.stale", { problem: pollError.message })}</AppText>}
+      {pollError && (
+        <AppText variant="secondary">{t("ticket.stale", { problem: pollError.message })}</AppText>
+      )}
       {ticket.standing !== "gone" && <ReplyBox ticket={ticket} onClose={() => close.mutate()} />}
       <ConfirmModal
         visible={isDeleting}

@@ -20,7 +20,11 @@ export const TicketsScreen = ({ navigation }) => {
     <Screen
       title={t("tickets.title")}
       actions={<IconButton icon="plus" label={t("tickets.new")} onPress={ask} />}
-      list={{ data: query.data, renderItem: ({ item }) => <TicketRow ticket={item} />, ListEmptyComponent: empty }}
+      list={{
+        data: query.data,
+        renderItem: ({ item }) => <TicketRow ticket={item} />,
+        ListEmptyComponent: empty,
+      }}
     />
   );
 };

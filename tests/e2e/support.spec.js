@@ -34,83 +34,97 @@ const fillTicket = async (page) => {
   await field(page, "Your email").fill(EMAIL);
 };
 
-withMail("a ticket written offline survives a reload, goes once, and gets its answer", async ({ app, context, mail }) => {
-  const { smtp, dovecot } = mail;
-  await context.setOffline(true);
-  await openHelp(app);
-  await button(app, "Ask support").click();
-  await fillTicket(app);
-  await button(app, "See what is sent").click();
-  const previewed = await app.getByTestId("diagnostics-text").textContent();
-  await button(app, "Include these").click();
-  const choosing = app.waitForEvent("filechooser");
-  await button(app, "Attach a picture").click();
-  await (await choosing).setFiles({ name: "dash.png", mimeType: "image/png", buffer: PNG });
-  await expect(text(app, "dash.png")).toBeVisible();
-  await button(app, "Send ticket").click();
-  await expect(text(app, "Sending failed, and nothing is lost")).toBeVisible();
+withMail(
+  "a ticket written offline survives a reload, goes once, and gets its answer",
+  async ({ app, context, mail }) => {
+    const { smtp, dovecot } = mail;
+    await context.setOffline(true);
+    await openHelp(app);
+    await button(app, "Ask support").click();
+    await fillTicket(app);
+    await button(app, "See what is sent").click();
+    const previewed = await app.getByTestId("diagnostics-text").textContent();
+    await button(app, "Include these").click();
+    const choosing = app.waitForEvent("filechooser");
+    await button(app, "Attach a picture").click();
+    await (await choosing).setFiles({ name: "dash.png", mimeType: "image/png", buffer: PNG });
+    await expect(text(app, "dash.png")).toBeVisible();
+    await button(app, "Send ticket").click();
+    await expect(text(app, "Sending failed, and nothing is lost")).toBeVisible();
 
-  // A phone has the app installed. A browser must fetch it, so for the reload only tickets are cut off.
-  await context.route("**/tickets", (route) => route.abort());
-  await context.setOffline(false);
-  await app.reload();
-  await openHelp(app);
-  await button(app, "My tickets").click();
-  await context.setOffline(true);
-  await context.unrouteAll();
-  await button(app, SUBJECT).click();
-  await expect(text(app, "Not sent yet")).toBeVisible();
-  expect(smtp.mails).toEqual([]);
+    // A phone has the app installed. A browser must fetch it, so for the reload only tickets are cut off.
+    await context.route("**/tickets", (route) => route.abort());
+    await context.setOffline(false);
+    await app.reload();
+    await openHelp(app);
+    await button(app, "My tickets").click();
+    await context.setOffline(true);
+    await context.unrouteAll();
+    await button(app, SUBJECT).click();
+    await expect(text(app, "Not sent yet")).toBeVisible();
+    expect(smtp.mails).toEqual([]);
 
-  await context.setOffline(false);
-  const sent = await eventually(() => smtp.mailsTo(SUPPORT_EMAIL).find((each) => each.text.includes(BODY)));
-  expect(sent.subject).toContain(SUBJECT);
-  expect(sent.attachments[0].content.toString().replaceAll("\r", "")).toBe(previewed);
-  await expect(text(app, sent.subject.match(/LT-[\w-]+/)[0])).toBeVisible();
-  await button(app, "Send now").click();
-  await eventually(() => smtp.mails.some(({ attachments }) => attachments[0]?.content.equals(PNG)));
+    await context.setOffline(false);
+    const sent = await eventually(() =>
+      smtp.mailsTo(SUPPORT_EMAIL).find((each) => each.text.includes(BODY)),
+    );
+    expect(sent.subject).toContain(SUBJECT);
+    expect(sent.attachments[0].content.toString().replaceAll("\r", "")).toBe(previewed);
+    await expect(text(app, sent.subject.match(/LT-[\w-]+/)[0])).toBeVisible();
+    await eventually(() =>
+      smtp.mails.some(({ attachments }) => attachments[0]?.content.equals(PNG)),
+    );
 
-  await dovecot.deliver(await writeReply(sent, { answer: "Set it to 10 Hz ✅" }));
-  await expect(text(app, "Set it to 10 Hz ✅")).toHaveText("Set it to 10 Hz ✅", { timeout: 30_000 });
-  await field(app, "Your reply").fill("That worked.");
-  await button(app, "Send reply").click();
-  await eventually(() => smtp.mails.some((each) => each.text.includes("That worked.")));
-  await button(app, "Close ticket").click();
-  await expect(text(app, /^Closed$/)).toBeVisible();
-  expect(smtp.mails.filter((each) => each.text.includes(BODY))).toHaveLength(1);
-});
+    await dovecot.deliver(await writeReply(sent, { answer: "Set it to 10 Hz ✅" }));
+    await expect(text(app, "Set it to 10 Hz ✅")).toHaveText("Set it to 10 Hz ✅", {
+      timeout: 30_000,
+    });
+    await field(app, "Your reply").fill("That worked.");
+    await button(app, "Send reply").click();
+    await eventually(() => smtp.mails.some((each) => each.text.includes("That worked.")));
+    await button(app, "Close ticket").click();
+    await expect(text(app, /^Closed$/)).toBeVisible();
+    expect(smtp.mails.filter((each) => each.text.includes(BODY))).toHaveLength(1);
+  },
+);
 
-base("a draft is kept as typed, is checked, and says when the server cannot email it", async ({ app }) => {
-  await openHelp(app);
-  await button(app, "Ask support").click();
-  await button(app, "Send ticket").click();
-  await expect(text(app, "Write a subject.")).toBeVisible();
-  await fillTicket(app);
-  await expect(text(app, "These may answer it now")).toBeVisible();
-  await button(app, "Back").click();
-  await expect(text(app, "1 ticket")).toBeVisible();
+base(
+  "a draft is kept as typed, is checked, and says when the server cannot email it",
+  async ({ app }) => {
+    await openHelp(app);
+    await button(app, "Ask support").click();
+    await button(app, "Send ticket").click();
+    await expect(text(app, "Write a subject.")).toBeVisible();
+    await fillTicket(app);
+    await expect(text(app, "These may answer it now")).toBeVisible();
+    await button(app, "Back").click();
+    await expect(text(app, "1 ticket")).toBeVisible();
 
-  await app.reload();
-  await openHelp(app);
-  await button(app, "Ask support").click();
-  await expect(field(app, "Message")).toHaveValue(BODY);
-  await button(app, "Send ticket").click();
-  await expect(text(app, "Stored, but not emailed")).toBeVisible();
+    await app.reload();
+    await openHelp(app);
+    await button(app, "Ask support").click();
+    await expect(field(app, "Message")).toHaveValue(BODY);
+    await button(app, "Send ticket").click();
+    await expect(text(app, "Stored, but not emailed")).toBeVisible();
 
-  await button(app, "Delete ticket").click();
-  await app.getByRole("button", { name: "Delete", exact: true }).click();
-  await expect(text(app, "None yet")).toBeVisible();
-});
+    await button(app, "Delete ticket").click();
+    await app.getByRole("button", { name: "Delete", exact: true }).click();
+    await expect(text(app, "None yet")).toBeVisible();
+  },
+);
 
-base("help is searched offline, and the guide has the same page", async ({ app, context, server }) => {
-  await context.setOffline(true);
-  await openHelp(app);
-  await app.getByLabel("Search help").fill("windscren");
-  await button(app, "Mounting the phone").click();
-  const advice = await text(app, "low and forward in your view").textContent();
+base(
+  "help is searched offline, and the guide has the same page",
+  async ({ app, context, server }) => {
+    await context.setOffline(true);
+    await openHelp(app);
+    await app.getByLabel("Search help").fill("windscren");
+    await button(app, "Mounting the phone").click();
+    const advice = await text(app, "low and forward in your view").textContent();
 
-  await context.setOffline(false);
-  await app.goto(`${server.url}/guide`);
-  await app.getByRole("link", { name: "Mounting the phone" }).click();
-  await expect(app.getByText(advice)).toBeVisible();
-});
+    await context.setOffline(false);
+    await app.goto(`${server.url}/guide`);
+    await app.getByRole("link", { name: "Mounting the phone" }).click();
+    await expect(app.getByText(advice)).toBeVisible();
+  },
+);

@@ -17,7 +17,8 @@ const memoryFiles = () => {
     stored,
     appendBytes: async (ref, bytes) => stored.set(ref, bytes),
     storeFile: async (picked, ref) => stored.set(ref, picked.bytes),
-    readRange: async (file, offset, length) => (file.bytes ?? stored.get(file)).subarray(offset, offset + length),
+    readRange: async (file, offset, length) =>
+      (file.bytes ?? stored.get(file)).subarray(offset, offset + length),
     deleteFile: async (ref) => stored.delete(ref),
   };
 };
@@ -32,9 +33,17 @@ export const startPhone = async (url) => {
   const serverUrl = createObservable(url);
   const account = createObservable(null);
   const network = createObservable(WIFI);
-  const policy = createObservable({ ...DEFAULT_POLICY, rules: { ...DEFAULT_POLICY.rules, attachment: "unmetered" } });
+  const policy = createObservable({
+    ...DEFAULT_POLICY,
+    rules: { ...DEFAULT_POLICY.rules, attachment: "unmetered" },
+  });
   const ledger = { mobileBytesUsed: () => 0, record: () => {} };
-  const traffic = createTrafficGate({ policy, network, ledger, sessionRunning: createObservable(false) });
+  const traffic = createTrafficGate({
+    policy,
+    network,
+    ledger,
+    sessionRunning: createObservable(false),
+  });
   const drafts = createDrafts({ db, files });
   const phone = { db, files, drafts, serverUrl, account, network, fetch, answered: [] };
   const api = createApiClient({

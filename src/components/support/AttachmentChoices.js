@@ -36,7 +36,9 @@ export const AttachmentChoices = ({ files, attachLog, attachPicture, detach }) =
     <>
       {choice("log", attachLog.isPending, () => setChoosingLog(true))}
       {choice("picture", attachPicture.isPending, () => attachPicture.mutate())}
-      {isChoosingLog && <SessionLogModal onChoose={chooseLog} onClose={() => setChoosingLog(false)} />}
+      {isChoosingLog && (
+        <SessionLogModal onChoose={chooseLog} onClose={() => setChoosingLog(false)} />
+      )}
     </>
   );
 };

@@ -31,7 +31,11 @@ export const DiagnosticsChoice = ({ control }) => {
         value={Boolean(included)}
         onChange={(isOn) => (isOn ? withReport(onChange) : onChange(null))}
       />
-      <Button variant="plain" label={t("diagnostics.preview")} onPress={() => withReport(setPreviewed)} />
+      <Button
+        variant="plain"
+        label={t("diagnostics.preview")}
+        onPress={() => withReport(setPreviewed)}
+      />
       <DiagnosticsModal
         text={previewed}
         onClose={() => setPreviewed(null)}

@@ -16,5 +16,9 @@ export const DiagnosticsModal = ({ text, ...props }) => {
 };
 
 const styles = StyleSheet.create({
-  report: { fontFamily: Platform.OS === "ios" ? "Menlo" : "monospace", fontSize: 13, lineHeight: 19 },
+  report: {
+    fontFamily: Platform.OS === "ios" ? "Menlo" : "monospace",
+    fontSize: 13,
+    lineHeight: 19,
+  },
 });

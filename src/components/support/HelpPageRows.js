@@ -4,6 +4,11 @@ import { ListRow } from "../common/index.js";
 export const HelpPageRows = ({ pages }) => {
   const navigation = useNavigation();
   return pages.map(({ id, title, summary }) => (
-    <ListRow key={id} title={title} subtitle={summary} onPress={() => navigation.push("HelpPage", { pageId: id })} />
+    <ListRow
+      key={id}
+      title={title}
+      subtitle={summary}
+      onPress={() => navigation.push("HelpPage", { pageId: id })}
+    />
   ));
 };

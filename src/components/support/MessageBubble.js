@@ -5,7 +5,10 @@ import { useTheme } from "../../contexts/PreferencesContext.js";
 import { formatDateTime } from "../../utils/format.js";
 import { AppText, Button } from "../common/index.js";
 
-export const MessageBubble = ({ message: { author, body, createdAt, isPending, refusal }, onResend }) => {
+export const MessageBubble = ({
+  message: { author, body, createdAt, isPending, refusal },
+  onResend,
+}) => {
   const { t } = useTranslation("support");
   const { field, tones } = useTheme();
   const isOwn = author === "user";
@@ -32,5 +35,10 @@ const styles = StyleSheet.create({
   message: { gap: 4 },
   own: { alignItems: "flex-end", marginLeft: 32 },
   theirs: { alignItems: "flex-start", marginRight: 32 },
-  bubble: { maxWidth: "100%", paddingVertical: 10, paddingHorizontal: 14, borderRadius: RADIUS.tile },
+  bubble: {
+    maxWidth: "100%",
+    paddingVertical: 10,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.tile,
+  },
 });

@@ -18,9 +18,19 @@ export const ReplyBox = ({ ticket, onClose }) => {
       />
       <Row wrap>
         {!isClosed && ticket.reference ? (
-          <Button variant="secondary" label={t("ticket.close")} onPress={onClose} style={styles.button} />
+          <Button
+            variant="secondary"
+            label={t("ticket.close")}
+            onPress={onClose}
+            style={styles.button}
+          />
         ) : null}
-        <Button label={t("ticket.sendReply")} busy={isSending} onPress={send} style={styles.button} />
+        <Button
+          label={t("ticket.sendReply")}
+          busy={isSending}
+          onPress={send}
+          style={styles.button}
+        />
       </Row>
     </>
   );

@@ -11,8 +11,13 @@ const SentFile = ({ file, onSendNow }) => {
   const { t } = useTranslation("support");
   const { kind, state, size, sentBytes, problem } = file;
   return (
-    <FileRow file={file} right={!problem && <Badge label={t(`files.state.${state}`)} tone={TONES[state]} />}>
-      {state === "waiting" && sentBytes > 0 && <ProgressBar value={sentBytes / size} label={t(`files.name.${kind}`)} />}
+    <FileRow
+      file={file}
+      right={!problem && <Badge label={t(`files.state.${state}`)} tone={TONES[state]} />}
+    >
+      {state === "waiting" && sentBytes > 0 && (
+        <ProgressBar value={sentBytes / size} label={t(`files.name.${kind}`)} />
+      )}
       {problem ? (
         <>
           <AppText variant="secondary" tone={TONES[state]}>
@@ -36,7 +41,12 @@ export const SentExtras = ({ ticket: { diagnostics, files }, onSendNow }) => {
   return (
     <>
       {diagnostics ? (
-        <ListRow icon="stethoscope" title={t("diagnostics.sent")} subtitle={t("diagnostics.sentDetail")} onPress={() => setReading(true)} />
+        <ListRow
+          icon="stethoscope"
+          title={t("diagnostics.sent")}
+          subtitle={t("diagnostics.sentDetail")}
+          onPress={() => setReading(true)}
+        />
       ) : null}
       {files.map((file) => (
         <SentFile key={file.kind} file={file} onSendNow={onSendNow} />

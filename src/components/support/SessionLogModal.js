@@ -13,12 +13,23 @@ export const SessionLogModal = ({ onChoose, onClose }) => {
       onPress={() => onChoose(item)}
     />
   );
-  const empty = <EmptyState icon="timer-outline" title={t("files.noSessions")} message={t("files.noSessionsAdvice")} />;
+  const empty = (
+    <EmptyState
+      icon="timer-outline"
+      title={t("files.noSessions")}
+      message={t("files.noSessionsAdvice")}
+    />
+  );
   return (
     <SheetModal visible scroll={false} title={t("files.chooseSession")} onClose={onClose}>
       <QueryView query={useAttachableSessions()}>
         {(sessions) => (
-          <FlatList data={sessions} renderItem={renderItem} ListEmptyComponent={empty} contentContainerStyle={styles.list} />
+          <FlatList
+            data={sessions}
+            renderItem={renderItem}
+            ListEmptyComponent={empty}
+            contentContainerStyle={styles.list}
+          />
         )}
       </QueryView>
     </SheetModal>

@@ -34,7 +34,11 @@ export const SupportTiles = () => {
         icon="ticket"
         tone="success"
         title={t("tickets.title")}
-        detail={unread ? t("tickets.unread", { count: unread }) : t("tickets.count", { count: tickets.length })}
+        detail={
+          unread
+            ? t("tickets.unread", { count: unread })
+            : t("tickets.count", { count: tickets.length })
+        }
         detailTone={unread ? "success" : undefined}
         onPress={() => navigation.navigate("Tickets")}
       />

@@ -3,7 +3,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDraftFiles } from "../../hooks/useTicketExtras.js";
 import { useTicketForm } from "../../hooks/useTicketForms.js";
-import { Banner, Button, ConfirmModal, FormField, IconButton, Screen, Section } from "../common/index.js";
+import {
+  Banner,
+  Button,
+  ConfirmModal,
+  FormField,
+  IconButton,
+  Screen,
+  Section,
+} from "../common/index.js";
 import { AttachmentChoices } from "./AttachmentChoices.js";
 import { DiagnosticsChoice } from "./DiagnosticsChoice.js";
 import { SuggestedPages } from "./SuggestedPages.js";
@@ -18,7 +26,9 @@ export const TicketEditor = ({ draft }) => {
   const { control } = form;
 
   const send = form.handleSubmit((values) =>
-    submit.mutate(values, { onSuccess: () => navigation.replace("TicketDetail", { ticketId: draft.id }) }),
+    submit.mutate(values, {
+      onSuccess: () => navigation.replace("TicketDetail", { ticketId: draft.id }),
+    }),
   );
   const isBusy = submit.isPending || attachments.attachLog.isPending;
 
@@ -26,13 +36,31 @@ export const TicketEditor = ({ draft }) => {
     <Screen
       title={t("form.title")}
       subtitle={t("form.subtitle")}
-      actions={<IconButton icon="trash-can-outline" label={t("form.discard")} onPress={() => setDiscarding(true)} />}
+      actions={
+        <IconButton
+          icon="trash-can-outline"
+          label={t("form.discard")}
+          onPress={() => setDiscarding(true)}
+        />
+      }
       footer={<Button label={t("form.send")} icon="send" busy={isBusy} onPress={send} />}
     >
       {saveError && <Banner tone="danger" title={t("form.notSaved")} message={saveError.message} />}
       <TopicPicker control={control} />
-      <FormField control={control} name="subject" label={t("form.subject")} returnKeyType="next" onSubmitEditing={() => form.setFocus("body")} />
-      <FormField control={control} name="body" label={t("form.body")} placeholder={t("form.bodyPlaceholder")} multiline />
+      <FormField
+        control={control}
+        name="subject"
+        label={t("form.subject")}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus("body")}
+      />
+      <FormField
+        control={control}
+        name="body"
+        label={t("form.body")}
+        placeholder={t("form.bodyPlaceholder")}
+        multiline
+      />
       <FormField
         control={control}
         name="email"

@@ -5,7 +5,9 @@ import { formatDateTime } from "../../utils/format.js";
 import { AppText, Badge, ListRow, Row } from "../common/index.js";
 import { StandingBadge } from "./StandingBadge.js";
 
-export const TicketRow = ({ ticket: { id, subject, standing, reference, activeAt, hasUnread, messages } }) => {
+export const TicketRow = ({
+  ticket: { id, subject, standing, reference, activeAt, hasUnread, messages },
+}) => {
   const { t } = useTranslation("support");
   const navigation = useNavigation();
   const open = () =>
@@ -18,8 +20,14 @@ export const TicketRow = ({ ticket: { id, subject, standing, reference, activeAt
         {messages.at(-1).body}
       </AppText>
       <Row wrap style={styles.facts}>
-        {hasUnread ? <Badge label={t("tickets.newAnswer")} tone="success" icon="circle" /> : <StandingBadge standing={standing} />}
-        <AppText variant="caption">{[reference, formatDateTime(activeAt)].filter(Boolean).join(" · ")}</AppText>
+        {hasUnread ? (
+          <Badge label={t("tickets.newAnswer")} tone="success" icon="circle" />
+        ) : (
+          <StandingBadge standing={standing} />
+        )}
+        <AppText variant="caption">
+          {[reference, formatDateTime(activeAt)].filter(Boolean).join(" · ")}
+        </AppText>
       </Row>
     </ListRow>
   );

@@ -20,7 +20,9 @@ export const TopicPicker = ({ control }) => {
           onPress={() => onChange(topic)}
           style={[styles.chip, { backgroundColor: topic === value ? theme.button : theme.field }]}
         >
-          <AppText style={topic === value && { color: theme.onButton }}>{t(`topics.${topic}`)}</AppText>
+          <AppText style={topic === value && { color: theme.onButton }}>
+            {t(`topics.${topic}`)}
+          </AppText>
         </Touchable>
       ))}
     </Row>

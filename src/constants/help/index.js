@@ -14,7 +14,8 @@ export const HELP_GROUPS = [
 export const HELP_PAGES = HELP_GROUPS.flatMap((group) => group.pages);
 
 /** The topic of a ticket that is begun from this page. */
-export const topicOfPage = (page) => page.topic ?? HELP_GROUPS.find(({ pages }) => pages.includes(page)).topic;
+export const topicOfPage = (page) =>
+  page.topic ?? HELP_GROUPS.find(({ pages }) => pages.includes(page)).topic;
 
 /** The page with this id, or the one for this route. */
 export const findHelpPage = (idOrRoute) =>

@@ -40,7 +40,10 @@ export const collectDiagnostics = async () => {
         },
       ],
       Permissions: [permissions],
-      "Network and data policy": [{ online, type, metered: traffic.isMetered(), mobileDataPaused }, rules],
+      "Network and data policy": [
+        { online, type, metered: traffic.isMetered(), mobileDataPaused },
+        rules,
+      ],
       ...logbook.sections,
     },
     events: readDiagnostics(),

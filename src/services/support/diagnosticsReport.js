@@ -47,7 +47,8 @@ export const writeDiagnostics = ({ sections, events, privateTexts }) => {
       .map(([key, value]) => `${filter(key)}=${isPrivateKey(key) ? WITHHELD : filter(value)}`)
       .join(" ");
   // A source may be two codes, such as "device elm327".
-  const filterSource = (source) => source.replace(/^(device )?(.*)$/s, (_, kind = "", code) => kind + filter(code));
+  const filterSource = (source) =>
+    source.replace(/^(device )?(.*)$/s, (_, kind = "", code) => kind + filter(code));
   const eventLine = ({ at, source, event, details }) =>
     `${new Date(at).toISOString().slice(5, 19)} ${filterSource(source)} ${filter(event)} ${describe(details)}`.trim();
   const section = (heading, lines) =>

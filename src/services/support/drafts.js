@@ -57,7 +57,9 @@ export const createDrafts = ({ db, files }) => {
       const stored = (fresh || context ? [] : await listTickets(db)).find(
         ({ id, state }) => state === "draft" && id === (draftId ?? id),
       );
-      const report = String(context ?? "").trim().slice(0, CONTEXT_CHARS);
+      const report = String(context ?? "")
+        .trim()
+        .slice(0, CONTEXT_CHARS);
       return {
         id: stored?.id ?? newId(),
         topic: stored?.topic ?? (TICKET_TOPICS.includes(topic) ? topic : "other"),

@@ -14,14 +14,19 @@ const STOP_WORDS = new Set(
 );
 
 // "Wi-Fi" and "wifi" are one word, and so are "lap" and "laps".
-const tokenize = (text) => text.replace(/wi-fi/gi, "wifi").split(/[^a-z0-9]+/i).filter(Boolean);
+const tokenize = (text) =>
+  text
+    .replace(/wi-fi/gi, "wifi")
+    .split(/[^a-z0-9]+/i)
+    .filter(Boolean);
 
 const processTerm = (term) => {
   const word = term.toLowerCase();
   return STOP_WORDS.has(word) ? null : word.replace(/([a-z]{2}[^s\d])s$/, "$1");
 };
 
-const sectionText = ({ text = [], steps = [], points = [] }) => [text, steps, points].flat().join(" ");
+const sectionText = ({ text = [], steps = [], points = [] }) =>
+  [text, steps, points].flat().join(" ");
 
 let index;
 const buildIndex = () => {
@@ -48,11 +53,14 @@ const buildIndex = () => {
 /** The pages that match, best first. It takes a half-typed word or a whole ticket. */
 export const searchHelp = (query) => {
   index ??= buildIndex();
-  const terms = tokenize(query.slice(0, MAX_QUERY_CHARS)).filter(processTerm).slice(0, MAX_QUERY_TERMS);
+  const terms = tokenize(query.slice(0, MAX_QUERY_CHARS))
+    .filter(processTerm)
+    .slice(0, MAX_QUERY_TERMS);
   const matches = index.search(terms.join(" "));
   return matches
     .filter(({ score }) => score >= matches[0].score * MIN_SHARE_OF_BEST)
     .map(({ id }) => HELP_PAGES.find((page) => page.id === id));
 };
 
-export const suggestHelp = ({ subject, body }) => searchHelp(`${subject} ${body}`).slice(0, SUGGESTIONS);
+export const suggestHelp = ({ subject, body }) =>
+  searchHelp(`${subject} ${body}`).slice(0, SUGGESTIONS);

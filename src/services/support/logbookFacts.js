@@ -33,9 +33,18 @@ export const readLogbookFacts = async (db) => {
   const sessions = await listSessions(db, { limit: RECENT_SESSIONS });
   return {
     sections: {
-      Devices: devices.map(({ type, protocol, transport, lastStatus, rateHz }) => ({ type, protocol, transport, lastStatus, rateHz })),
+      Devices: devices.map(({ type, protocol, transport, lastStatus, rateHz }) => ({
+        type,
+        protocol,
+        transport,
+        lastStatus,
+        rateHz,
+      })),
       "Recent sessions": await Promise.all(sessions.map((session) => sessionFacts(db, session))),
     },
-    privateTexts: devices.flatMap(({ address, optionsJson }) => [address, JSON.parse(optionsJson).ssid]),
+    privateTexts: devices.flatMap(({ address, optionsJson }) => [
+      address,
+      JSON.parse(optionsJson).ssid,
+    ]),
   };
 };

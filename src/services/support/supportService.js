@@ -22,7 +22,8 @@ export const outbox = createOutbox({
   log: (event, details) => logDiagnostic("support", event, details),
   onAnswer: ({ subject }) => {
     // Nothing may cover the timer. The answer still shows as new under Help.
-    if (!sessionRunning.get()) showNotice(i18n.t("support:tickets.answerNotice", { subject }), "success");
+    if (!sessionRunning.get())
+      showNotice(i18n.t("support:tickets.answerNotice", { subject }), "success");
   },
 });
 

@@ -18,7 +18,10 @@ test("200 tickets come through lost answers, mail outages and kills with none mi
   const db = await openDatabase({ dataDir: server.dataDir });
   const rowsOf = (table) => db.selectFrom(table).selectAll().execute();
   try {
-    const fates = fc.sample(fc.constantFrom(fetch, fetch, fetch, loseAnswer, noSignal), { seed: 6, numRuns: 97 });
+    const fates = fc.sample(fc.constantFrom(fetch, fetch, fetch, loseAnswer, noSignal), {
+      seed: 6,
+      numRuns: 97,
+    });
     let calls = 0;
     phone.fetch = (...args) => fates[calls++ % fates.length](...args);
 
@@ -38,7 +41,9 @@ test("200 tickets come through lost answers, mail outages and kills with none mi
     for (let index = 0; index < COUNT; index += 1) {
       await phone.send({ subject: `Ticket ${index}` });
       if (index % 10 > 0) continue;
-      await eventually(async () => (await phone.outbox.retry(), (await rowsOf("tickets")).length > index));
+      await eventually(
+        async () => (await phone.outbox.retry(), (await rowsOf("tickets")).length > index),
+      );
       if (index % 50 === 0) await phone.relaunch();
       await smtp[OUTAGES[index]]?.();
     }
@@ -47,7 +52,10 @@ test("200 tickets come through lost answers, mail outages and kills with none mi
       const tickets = await listTickets(phone.db);
       return tickets.every(({ state }) => state === "sent") && tickets;
     });
-    await eventually(async () => (await rowsOf("ticketMails")).every(({ state }) => state === "emailed"), 120_000);
+    await eventually(
+      async () => (await rowsOf("ticketMails")).every(({ state }) => state === "emailed"),
+      120_000,
+    );
 
     const references = (tickets) => tickets.map(({ reference }) => reference).sort();
     expect(onPhone).toHaveLength(COUNT);

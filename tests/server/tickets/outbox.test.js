@@ -12,7 +12,13 @@ import { signUp } from "../../support/api.js";
 import { CELLULAR, loseAnswer, noSignal, startPhone, WIFI } from "../../support/phoneOutbox.js";
 import { startServer } from "../../support/server.js";
 import { smtpError, startSmtp } from "../../support/smtp.js";
-import { eventually, mailAbout, mailsAbout, mailSettings, postTicket } from "../../support/tickets.js";
+import {
+  eventually,
+  mailAbout,
+  mailsAbout,
+  mailSettings,
+  postTicket,
+} from "../../support/tickets.js";
 
 let smtp;
 let server;
@@ -27,7 +33,8 @@ beforeEach(async () => {
 afterEach(() => phone.stop());
 afterAll(() => Promise.all([server.stop(), smtp.stop()]));
 
-const whenStanding = (id, standing) => phone.ticketWhen(id, (ticket) => ticket.standing === standing);
+const whenStanding = (id, standing) =>
+  phone.ticketWhen(id, (ticket) => ticket.standing === standing);
 const refreshUntil = (id, isSo) =>
   eventually(async () => {
     await phone.outbox.refresh(id);
@@ -49,11 +56,16 @@ test("a ticket, a reply and a close made with no signal outlive the app and go o
   let calls = 0;
   phone.fetch = (...args) => (calls++ % 2 === 0 ? loseAnswer(...args) : fetch(...args));
   await phone.relaunch();
-  await eventually(async () => (await phone.db.selectFrom("ticketActions").select("id").execute()).length === 0);
+  await eventually(
+    async () => (await phone.db.selectFrom("ticketActions").select("id").execute()).length === 0,
+  );
 
   const ticket = await getTicket(phone.db, id);
   expect(ticket).toMatchObject({ state: "sent", standing: "closed" });
-  expect(ticket.messages.map(({ body }) => body)).toEqual(["It counted no laps.", "One more thing"]);
+  expect(ticket.messages.map(({ body }) => body)).toEqual([
+    "It counted no laps.",
+    "One more thing",
+  ]);
   await mailAbout(smtp, ticket, undefined, 1);
   expect(mailsAbout(smtp, ticket)).toHaveLength(2);
 });
@@ -86,7 +98,8 @@ test("text goes on mobile data; a picture waits for Wi-Fi, stops with it and res
   const file = picture(TICKET_LIMITS.chunkBytes * 3);
   const chunkNetworks = [];
   phone.fetch = (url, init) => {
-    if (init.method === "PUT" && chunkNetworks.push(phone.network.get().type) === 1) phone.network.set(CELLULAR);
+    if (init.method === "PUT" && chunkNetworks.push(phone.network.get().type) === 1)
+      phone.network.set(CELLULAR);
     return fetch(url, init);
   };
   phone.network.set(CELLULAR);
@@ -137,11 +150,18 @@ test("support replays an attached log to the driver's laps, even after the sessi
   });
 
   const ticket = await whenStanding(id, "sent");
-  const { content, filename } = await eventually(() => mailsAbout(smtp, ticket).flatMap((mail) => mail.attachments)[0]);
+  const { content, filename } = await eventually(
+    () => mailsAbout(smtp, ticket).flatMap((mail) => mail.attachments)[0],
+  );
   const path = join(server.dataDir, filename);
   writeFileSync(path, content);
-  const table = execFileSync(process.execPath, ["bin/laptimer.js", "replay", path], { encoding: "utf8" });
-  const replayedMs = Array.from(table.matchAll(/^\s*\d+\s+(?:(\d+):)?(\d+\.\d{3})/gm), ([, minutes = 0, seconds]) => minutes * 60_000 + seconds * 1000);
+  const table = execFileSync(process.execPath, ["bin/laptimer.js", "replay", path], {
+    encoding: "utf8",
+  });
+  const replayedMs = Array.from(
+    table.matchAll(/^\s*\d+\s+(?:(\d+):)?(\d+\.\d{3})/gm),
+    ([, minutes = 0, seconds]) => minutes * 60_000 + seconds * 1000,
+  );
   const drivenMs = timeLaps(fixes, track).laps.map((lap) => expect.closeTo(lap.timeMs, -1));
   expect(drivenMs.length).toBeGreaterThanOrEqual(2);
   expect(replayedMs).toEqual(drivenMs);
@@ -163,7 +183,9 @@ test("an account's tickets follow it to another phone, and can be deleted there"
   const sent = await postTicket(server.url, {}, user.call);
   phone.account.set({ token: user.token, user });
   await phone.outbox.refresh("account");
-  expect(await listTickets(phone.db, user.id)).toMatchObject([{ reference: sent.reference, messages: [{ body: sent.body }] }]);
+  expect(await listTickets(phone.db, user.id)).toMatchObject([
+    { reference: sent.reference, messages: [{ body: sent.body }] },
+  ]);
   expect(await listTickets(phone.db)).toEqual([]);
 
   await phone.outbox.remove(sent.id);

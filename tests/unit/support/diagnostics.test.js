@@ -3,26 +3,56 @@ import { TICKET_LIMITS } from "../../../src/constants/tickets.js";
 import { writeDiagnostics } from "../../../src/services/support/diagnosticsReport.js";
 
 const eventWith = (details, source = "devices") => ({ at: 0, source, event: "rate", details });
-const reportOf = (events, privateTexts = []) => writeDiagnostics({ sections: {}, events, privateTexts });
+const reportOf = (events, privateTexts = []) =>
+  writeDiagnostics({ sections: {}, events, privateTexts });
 
 test("it keeps what support needs", () => {
   const report = writeDiagnostics({
     sections: { App: [{ version: "0.1.0", osVersion: "17.5" }], Devices: [] },
-    events: [eventWith({ protocol: "elm327", hz: 9.9876, drops: 3, problem: "noData", code: "rate_limited", ok: false })],
+    events: [
+      eventWith({
+        protocol: "elm327",
+        hz: 9.9876,
+        drops: 3,
+        problem: "noData",
+        code: "rate_limited",
+        ok: false,
+      }),
+    ],
     privateTexts: [],
   });
   expect(report).toContain("App\nversion=0.1.0 osVersion=17.5\n\nDevices\nnone");
-  expect(report).toContain("devices rate protocol=elm327 hz=10 drops=3 problem=noData code=rate_limited ok=false");
+  expect(report).toContain(
+    "devices rate protocol=elm327 hz=10 drops=3 problem=noData code=rate_limited ok=false",
+  );
 });
 
 test("a planted token, coordinates and network names are nowhere in it", () => {
   const token = "q8Zr1vXw-planted_TOKEN_5f1c9aB3kLmN0pQ";
   const report = reportOf(
     [
-      eventWith({ token, message: `401 for Bearer ${token}`, url: `https://example.com/?key=${token}`, [token]: 1 }),
-      eventWith({ lat: 52.078611, startLon: -1.016944, at: "52.078611", near: "52.078611,-1.016944" }),
-      eventWith({ fix: { lat: 52.078611 }, line: [52.078611], sentence: "$GPRMC,123519,A,5204.717,N" }),
-      eventWith({ ssid: "Garage", detail: "PaddockClub", message: "Could not join Smith Family 5G" }),
+      eventWith({
+        token,
+        message: `401 for Bearer ${token}`,
+        url: `https://example.com/?key=${token}`,
+        [token]: 1,
+      }),
+      eventWith({
+        lat: 52.078611,
+        startLon: -1.016944,
+        at: "52.078611",
+        near: "52.078611,-1.016944",
+      }),
+      eventWith({
+        fix: { lat: 52.078611 },
+        line: [52.078611],
+        sentence: "$GPRMC,123519,A,5204.717,N",
+      }),
+      eventWith({
+        ssid: "Garage",
+        detail: "PaddockClub",
+        message: "Could not join Smith Family 5G",
+      }),
       eventWith({}, "PaddockClub"),
     ],
     [token, "PaddockClub"],
@@ -31,10 +61,14 @@ test("a planted token, coordinates and network names are nowhere in it", () => {
 });
 
 test("no random token or precise number gets through under an innocent name", () => {
-  const tokens = fc.uint8Array({ minLength: 16, maxLength: 48 }).map((bytes) => Buffer.from(bytes).toString("hex"));
+  const tokens = fc
+    .uint8Array({ minLength: 16, maxLength: 48 })
+    .map((bytes) => Buffer.from(bytes).toString("hex"));
   fc.assert(
     fc.property(tokens, fc.double({ min: -180, max: 180, noNaN: true }), (token, degrees) => {
-      const report = reportOf([eventWith({ detail: token, value: degrees, text: degrees.toFixed(5) })]);
+      const report = reportOf([
+        eventWith({ detail: token, value: degrees, text: degrees.toFixed(5) }),
+      ]);
       expect(report).not.toContain(token);
       expect(report).not.toMatch(/\.\d\d/);
     }),
