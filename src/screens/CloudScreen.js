@@ -1,3 +1,78 @@
-import { Screen } from "../components/common/index.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { DeleteCloudDataRow } from "../components/cloud/AccountRows.js";
+import { DataUseRow } from "../components/cloud/DataUseRow.js";
+import { LogList } from "../components/cloud/LogList.js";
+import { TeamList } from "../components/cloud/TeamList.js";
+import { TransferList } from "../components/cloud/TransferList.js";
+import {
+  Button,
+  Card,
+  ChoiceRow,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Screen,
+  Section,
+} from "../components/common/index.js";
+import { useUser } from "../hooks/useAccount.js";
+import { refreshCloudData, useOwnLogs, useTeamLogs } from "../hooks/useCloudData.js";
+import { showNotice } from "../services/noticeService.js";
 
-export const CloudScreen = () => <Screen title="Cloud" />;
+// A log's download shows on the log's own card.
+const hasNoCard = (job) => job.type !== "logDownload";
+
+const Logs = () => {
+  const { t } = useTranslation("cloud");
+  const queries = { shared: useTeamLogs(), own: useOwnLogs() };
+  const [picked, pick] = useState(null);
+  const shown = picked ?? (queries.shared.data?.pages[0].length ? "shared" : "own");
+  return (
+    <Section title={t("logs.title")}>
+      <ChoiceRow
+        options={["own", "shared"].map((value) => ({ value, label: t(`logs.${value}`) }))}
+        value={shown}
+        onChange={pick}
+      />
+      <LogList query={queries[shown]} empty={t(`logs.empty.${shown}`, { returnObjects: true })} />
+    </Section>
+  );
+};
+
+export const CloudScreen = ({ navigation }) => {
+  const { t } = useTranslation("cloud");
+  const user = useUser();
+  const openAccount = () => navigation.navigate("Account");
+
+  return (
+    <Screen
+      title={t("title")}
+      actions={
+        user && <IconButton icon="refresh" label={t("refresh")} onPress={refreshCloudData} />
+      }
+    >
+      {user ? (
+        <ListRow
+          icon="account"
+          title={user.handle}
+          subtitle={t("account.title")}
+          onPress={openAccount}
+        />
+      ) : (
+        <Card size="hero">
+          <EmptyState icon="cloud-upload" title={t("pitch.title")} message={t("pitch.message")} />
+          <Button label={t("pitch.action")} onPress={openAccount} />
+        </Card>
+      )}
+      <DataUseRow onPress={() => navigation.navigate("DataUse")} />
+      <TransferList matches={hasNoCard} />
+      {user && (
+        <>
+          <TeamList onOpen={({ id }) => navigation.navigate("Team", { teamId: id })} />
+          <Logs />
+          <DeleteCloudDataRow onDone={() => showNotice(t("erase.done"), "success")} />
+        </>
+      )}
+    </Screen>
+  );
+};

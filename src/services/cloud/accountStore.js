@@ -1,3 +1,4 @@
+import { ApiError } from "./apiError.js";
 import { createObservable } from "./observable.js";
 
 const KEY = "account";
@@ -15,6 +16,10 @@ export const createAccountStore = ({ secretStore, serverUrl }) => {
     get,
     subscribe,
     forget,
+    required: () => {
+      if (get()) return get();
+      throw new ApiError("signed_out", "Sign in on the Cloud tab first.");
+    },
     load: async () => {
       const saved = JSON.parse(await secretStore.read(KEY));
       if (saved?.server === serverUrl.get()) set(saved);

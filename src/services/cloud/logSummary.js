@@ -17,10 +17,10 @@ export const logSummarySchema = z.object({
   bestLapMs: z.number().positive().nullable(),
 });
 
-export const summariseLog = ({ session, vehicleName, laps }) => ({
-  trackName: session.track?.name?.slice(0, MAX_NAME_LENGTH) ?? null,
+export const summariseSession = ({ track, vehicleName, startedAt, lapCount, bestLapMs }) => ({
+  trackName: track?.name?.slice(0, MAX_NAME_LENGTH) ?? null,
   vehicleName: vehicleName?.slice(0, MAX_NAME_LENGTH) ?? null,
-  startedAt: Math.round(session.startedAt),
-  lapCount: laps.length,
-  bestLapMs: laps.find((lap) => lap.isBest)?.timeMs ?? null,
+  startedAt: Math.round(startedAt),
+  lapCount,
+  bestLapMs,
 });

@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+import { useTransferIds } from "../../hooks/useTransfers.js";
+import { Card, Section } from "../common/index.js";
+import { TransferRow } from "./TransferRow.js";
+
+export const TransferList = ({ matches }) => {
+  const { t } = useTranslation("cloud");
+  const ids = useTransferIds(matches);
+  if (ids.length === 0) return null;
+  return (
+    <Section title={t("transfer.title")}>
+      {ids.map((id) => (
+        <Card key={id} size="row">
+          <TransferRow transferId={id} />
+        </Card>
+      ))}
+    </Section>
+  );
+};
