@@ -9,6 +9,8 @@ const PRIVATE_KEY_WORD =
 // coordinates have none of these shapes.
 const CODE = /^(?:[a-z]+(?:[A-Z_-][a-z]{2,})*|[A-Z][a-z]+(?:[A-Z][a-z]{2,})*|[A-Z_]+)\d{0,3}$/;
 const VERSION = /^\d{1,3}(\.\d{1,2}|\.\d{1,3}\.\d{1,3})?$/;
+// Such as "device elm327 3fa9", where the last part tells two devices of a kind apart.
+const DEVICE_SOURCE = /^device (\w+)( [0-9a-f]{4})?$/;
 
 const isPrivateKey = (key) =>
   key.split(/(?=[A-Z][a-z])|[_\W]/).some((word) => PRIVATE_KEY_WORD.test(word));
@@ -46,9 +48,10 @@ export const writeDiagnostics = ({ sections, events, privateTexts }) => {
       .filter(([, value]) => value !== undefined && value !== null)
       .map(([key, value]) => `${filter(key)}=${isPrivateKey(key) ? WITHHELD : filter(value)}`)
       .join(" ");
-  // A source may be two codes, such as "device elm327".
-  const filterSource = (source) =>
-    source.replace(/^(device )?(.*)$/s, (_, kind = "", code) => kind + filter(code));
+  const filterSource = (source) => {
+    const [, protocol, idStart = ""] = source.match(DEVICE_SOURCE) ?? [];
+    return protocol ? `device ${filter(protocol)}${idStart}` : filter(source);
+  };
   const eventLine = ({ at, source, event, details }) =>
     `${new Date(at).toISOString().slice(5, 19)} ${filterSource(source)} ${filter(event)} ${describe(details)}`.trim();
   const section = (heading, lines) =>

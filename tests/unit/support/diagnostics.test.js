@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { TICKET_LIMITS } from "../../../src/constants/tickets.js";
 import { writeDiagnostics } from "../../../src/services/support/diagnosticsReport.js";
 
-const eventWith = (details, source = "devices") => ({ at: 0, source, event: "rate", details });
+const eventWith = (details, source = "device elm327 3fa9") => ({ at: 0, source, event: "rate", details });
 const reportOf = (events, privateTexts = []) =>
   writeDiagnostics({ sections: {}, events, privateTexts });
 
@@ -23,7 +23,7 @@ test("it keeps what support needs", () => {
   });
   expect(report).toContain("App\nversion=0.1.0 osVersion=17.5\n\nDevices\nnone");
   expect(report).toContain(
-    "devices rate protocol=elm327 hz=10 drops=3 problem=noData code=rate_limited ok=false",
+    "device elm327 3fa9 rate protocol=elm327 hz=10 drops=3 problem=noData code=rate_limited ok=false",
   );
 });
 
