@@ -45,7 +45,7 @@ export const startPhone = async (url) => {
     sessionRunning: createObservable(false),
   });
   const drafts = createDrafts({ db, files });
-  const phone = { db, files, drafts, serverUrl, account, network, fetch, answered: [] };
+  const phone = { db, files, drafts, serverUrl, account, network, fetch };
   const api = createApiClient({
     ...{ serverUrl, account, network, traffic },
     fetch: (...args) => phone.fetch(...args),
@@ -59,7 +59,7 @@ export const startPhone = async (url) => {
       ...{ db, api, files, drafts, serverUrl, account },
       firstRetryMs: 20,
       log: () => {},
-      onAnswer: (ticket) => phone.answered.push(ticket.id),
+      onAnswer: () => {},
     });
     phone.outbox.start();
   };

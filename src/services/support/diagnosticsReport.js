@@ -7,7 +7,7 @@ const PRIVATE_KEY_WORD =
   /^(lat|latitude|lon|lng|longitude|coords?|coordinates?|position|token|secret|password|key|auth|authorization|ssid|bssid|name|address|host|url|uri|email|handle)$/i;
 // A code such as "noData", "ECONNRESET" or "elm327", or a version. Sentences, tokens, addresses and
 // coordinates have none of these shapes.
-const CODE = /^(?:[a-z]+(?:[A-Z_-][a-z]{2,})*|[A-Z][a-z]+(?:[A-Z][a-z]{2,})*|[A-Z_]+)\d{0,3}$/;
+const CODE = /^(?:[a-z]+(?:[A-Z_-][a-z]+)*|[A-Z][a-z]+(?:[A-Z][a-z]+)*|[A-Z_]+)\d{0,3}$/;
 const VERSION = /^\d{1,3}(\.\d{1,2}|\.\d{1,3}\.\d{1,3})?$/;
 // Such as "device elm327 3fa9", where the last part tells two devices of a kind apart.
 const DEVICE_SOURCE = /^device (\w+)( [0-9a-f]{4})?$/;

@@ -15,7 +15,7 @@ const adoptAccountTickets = async ({ db, ticketApi, serverUrl }, fetchedForUser)
   }
 };
 
-const refreshTicket = async ({ db, ticketApi, onAnswer }, ticket) => {
+const refreshTicket = async ({ db, ticketApi, onAnswer }, ticket, isOnScreen) => {
   const view = await ticketApi.readChanged(ticket).catch((error) => {
     if (error.code !== "not_found") throw error;
     return { gone: true, messages: ticket.messages.filter((message) => !message.isPending) };
@@ -28,7 +28,7 @@ const refreshTicket = async ({ db, ticketApi, onAnswer }, ticket) => {
     serverView: JSON.stringify(view),
     ...(isNewHere && view.email && { email: view.email, answersRead: answerCount }),
   });
-  if (!isNewHere && answerCount > ticket.answerCount) onAnswer(ticket);
+  if (!isNewHere && answerCount > ticket.answerCount) onAnswer(ticket, { isOnScreen });
 };
 
 /**
@@ -46,6 +46,6 @@ export const fetchAnswers = async (context, scope) => {
     : [await getTicket(db, scope)];
   for (const ticket of tickets) {
     if (ticket?.reference && ticket.server === serverUrl.get())
-      await refreshTicket(context, ticket);
+      await refreshTicket(context, ticket, ticket.id === scope);
   }
 };

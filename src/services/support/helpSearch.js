@@ -3,7 +3,7 @@ import { HELP_PAGES } from "../../constants/help/index.js";
 
 const MAX_QUERY_TERMS = 24;
 const MAX_QUERY_CHARS = 600;
-const SUGGESTIONS = 3;
+const SUGGESTIONS = 2;
 // A weaker match than this share of the best one is noise.
 const MIN_SHARE_OF_BEST = 0.25;
 

@@ -20,9 +20,9 @@ export const outbox = createOutbox({
   serverUrl,
   account,
   log: (event, details) => logDiagnostic("support", event, details),
-  onAnswer: ({ subject }) => {
+  onAnswer: ({ subject }, { isOnScreen }) => {
     // Nothing may cover the timer. The answer still shows as new under Help.
-    if (!sessionRunning.get())
+    if (!sessionRunning.get() && !isOnScreen)
       showNotice(i18n.t("support:tickets.answerNotice", { subject }), "success");
   },
 });

@@ -2,13 +2,18 @@ import fc from "fast-check";
 import { TICKET_LIMITS } from "../../../src/constants/tickets.js";
 import { writeDiagnostics } from "../../../src/services/support/diagnosticsReport.js";
 
-const eventWith = (details, source = "device elm327 3fa9") => ({ at: 0, source, event: "rate", details });
+const eventWith = (details, source = "device elm327 3fa9") => ({
+  at: 0,
+  source,
+  event: "rate",
+  details,
+});
 const reportOf = (events, privateTexts = []) =>
   writeDiagnostics({ sections: {}, events, privateTexts });
 
 test("it keeps what support needs", () => {
   const report = writeDiagnostics({
-    sections: { App: [{ version: "0.1.0", osVersion: "17.5" }], Devices: [] },
+    sections: { App: [{ version: "0.1.0", osVersion: "17.5", signedIn: true }], Devices: [] },
     events: [
       eventWith({
         protocol: "elm327",
@@ -21,7 +26,7 @@ test("it keeps what support needs", () => {
     ],
     privateTexts: [],
   });
-  expect(report).toContain("App\nversion=0.1.0 osVersion=17.5\n\nDevices\nnone");
+  expect(report).toContain("App\nversion=0.1.0 osVersion=17.5 signedIn=true\n\nDevices\nnone");
   expect(report).toContain(
     "device elm327 3fa9 rate protocol=elm327 hz=10 drops=3 problem=noData code=rate_limited ok=false",
   );
