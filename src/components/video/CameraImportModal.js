@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useCameraImport } from "../../hooks/useCameraImport.js";
+import { useScreenAwake } from "../../hooks/useScreenAwake.js";
 import { formatBytes, formatDateTime } from "../../utils/format.js";
 import {
   AppText,
@@ -33,6 +34,7 @@ const RecordingRow = ({ recording, quality, onPress }) => {
 
 export const CameraImportModal = ({ session, camera, onClose }) => {
   const { t } = useTranslation("video");
+  useScreenAwake();
   const [quality, setQuality] = useState("full");
   const { recordings, copy, fraction } = useCameraImport(session, camera.id);
   const error = recordings.isFetching ? null : (recordings.error ?? copy.error);

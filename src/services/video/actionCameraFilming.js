@@ -42,7 +42,9 @@ export const filmWithActionCameras = ({ db, deviceHub, sessionEvents, onProblem 
   // The next session's start must not overtake the last one's stop.
   let turn = Promise.resolve();
 
-  const begin = (session) => {
+  const begin = async (session) => {
+    // A session that resumes at start-up can come before the devices are known.
+    await deviceHub.load().catch(() => {});
     const cameras = deviceHub
       .records()
       .filter(({ id, type }) => type === "actioncam" && session.deviceIds.includes(id));

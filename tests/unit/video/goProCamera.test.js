@@ -52,7 +52,7 @@ const setUp = async (simulatorOptions) => {
     device.connect();
     return { device, release };
   };
-  const deviceHub = { records: () => [record], hold };
+  const deviceHub = { load: async () => {}, records: () => [record], hold };
 
   const sessionEvents = new EventEmitter();
   const onProblem = jest.fn();
