@@ -31,6 +31,7 @@ export const createLiveStream = ({ session, connect, traffic, now, onState }) =>
   let triedAt = -Infinity;
   let heardAt = 0;
   let stoppedAt = Infinity;
+  let lastLapNumber = 0;
   let isOver = false;
 
   const count = (bytes, packetBytes) => {
@@ -72,6 +73,8 @@ export const createLiveStream = ({ session, connect, traffic, now, onState }) =>
 
   const onClose = (code, wasOpen) => {
     if (wasOpen && !isReady) count(HANDSHAKE_BYTES, TLS_HANDSHAKE_BYTES);
+    // A try that never opened may still have cost its handshake.
+    if (!wasOpen) traffic.record({ kind: "live", bytes: HANDSHAKE_BYTES });
     const refusal = Object.keys(LIVE_REFUSALS).find((name) => LIVE_REFUSALS[name] === code);
     if (refusal) end(refusal);
     else drop("waiting");
@@ -119,6 +122,9 @@ export const createLiveStream = ({ session, connect, traffic, now, onState }) =>
   };
 
   const addLap = ({ number, startMs, timeMs }) => {
+    // The timer announces a lap again when it revises its validity; its time stands.
+    if (number <= lastLapNumber) return;
+    lastLapNumber = number;
     outbox.add({ type: "lap", sessionId, number, startMs, timeMs });
     turn();
   };

@@ -1,0 +1,60 @@
+import { Platform } from "react-native";
+import { logDiagnostic } from "../../diagnosticLog.js";
+import { sessionEvents } from "../../recording/sessionEvents.js";
+import { account, api, serverUrl, traffic } from "../cloudService.js";
+import { openLiveSocket } from "./liveSocket.js";
+import { createLiveStream } from "./liveStream.js";
+
+// Fixes drive the stream too, since Android stops timers in the background.
+const TURN_MS = 500;
+
+export const fetchStreamingSetup = () => api.request("GET", "/streaming");
+
+export const saveStreamingKey = (body) => api.request("PUT", "/me/streaming-key", { body });
+
+export const forgetStreamingKey = () => api.request("DELETE", "/me/streaming-key");
+
+const connect = (handlers) => {
+  const token = account.get()?.token;
+  if (!token) return null;
+  const canSetHeaders = Platform.OS !== "web";
+  return openLiveSocket({
+    WebSocket,
+    canSetHeaders,
+    serverUrl: serverUrl.get(),
+    token,
+    ...handlers,
+  });
+};
+
+/** Streams each session that asks for it. `onRefused` hears why a stream ended for good. */
+export const followSessions = (onRefused) => {
+  let stream = null;
+
+  const onState = (state) => {
+    logDiagnostic("streaming", state);
+    if (state !== "live" && state !== "waiting") onRefused(state);
+  };
+
+  const listeners = {
+    started: ({ session }) => {
+      stream?.abort();
+      stream = null;
+      if (!session.liveStream) return;
+      const own = createLiveStream({ session, connect, traffic, now: Date.now, onState });
+      const timer = setInterval(() => (own.isOver() ? clearInterval(timer) : own.turn()), TURN_MS);
+      stream = own;
+    },
+    fix: ({ fix, frame }) => stream?.addFix(fix, frame),
+    lap: ({ lap }) => stream?.addLap(lap),
+    stopped: () => stream?.stop(),
+  };
+
+  Object.entries(listeners).forEach((entry) => sessionEvents.on(...entry));
+  const stopWatchingAccount = account.subscribe((signedIn) => signedIn || stream?.abort());
+  return () => {
+    Object.entries(listeners).forEach((entry) => sessionEvents.off(...entry));
+    stopWatchingAccount();
+    stream?.abort();
+  };
+};
