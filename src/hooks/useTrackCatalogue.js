@@ -2,17 +2,16 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useSetting } from "../contexts/useSetting.js";
 import { blockedError } from "../services/cloud/apiError.js";
-import { api, cloudReady, network, serverUrl } from "../services/cloud/cloudService.js";
+import { api, cloudReady, network, serverUrl, sessionRunning } from "../services/cloud/cloudService.js";
 import { db } from "../services/logbook/database.js";
 import { showError, showNotice } from "../services/noticeService.js";
-import { runningSession } from "../services/recording/sessionEvents.js";
 import { refreshCatalogue } from "../services/tracks/catalogueCache.js";
 
 const FRESH_MS = 6 * 3_600_000;
 
 const fetchTracks = async (query) => {
   // Storing a page holds up the thread that times the laps.
-  if (runningSession()) throw blockedError("sessionRunning");
+  if (sessionRunning.get()) throw blockedError("sessionRunning");
   return api.request("GET", `/tracks?${new URLSearchParams(query)}`);
 };
 
@@ -26,9 +25,11 @@ export const useTrackCatalogue = () => {
   const { t } = useTranslation("tracks");
   const [address] = useSetting(serverUrl);
   const [{ online }] = useSetting(network);
+  const [isDriving] = useSetting(sessionRunning);
   const { isError, isFetching, error, refetch } = useQuery({
     queryKey: ["trackCatalogue", address, online],
     queryFn: refresh,
+    enabled: !isDriving,
     staleTime: FRESH_MS,
   });
 

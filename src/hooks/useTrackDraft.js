@@ -2,6 +2,7 @@ import { useState } from "react";
 import {
   lineOf,
   lineWidthM,
+  missesOutline,
   placeLine,
   removeLine,
   reshapeLine,
@@ -31,6 +32,7 @@ export const useTrackDraft = () => {
     isChanged,
     /** Null when no line is selected, or the selected one has no place yet. */
     widthM: line ? Math.round(lineWidthM(line)) : null,
+    isOffTrack: Boolean(line) && missesOutline(track, line),
     canAddSector: Boolean(track?.startLine) && track.sectorLines.length < MAX_SECTOR_LINES,
     begin: (saved) => setDraft(begun(saved)),
     beginNew: (details) =>

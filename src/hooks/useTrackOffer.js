@@ -7,18 +7,18 @@ import { detailsFormSchema } from "../services/tracks/trackForm.js";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook.js";
 
 export const useTrackOffer = (session) =>
-  useLogbookQuery(["tracks", "sessions"], ["trackOffer", session.id, session.trackId], (db) =>
+  useLogbookQuery(["tracks", "sessions"], ["trackOffer", session.id, session.trackId, session.lapCount], (db) =>
     findTrackOffer(db, session),
   ).data;
 
-export const useAcceptTrackOffer = (session, { driven, known }) => {
+export const useAcceptTrackOffer = (session, { known, ...offer }) => {
   const { t } = useTranslation("tracks");
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(detailsFormSchema.pick({ name: true })),
-    defaultValues: { name: session.options?.trackLearned ? "" : driven.name },
+    defaultValues: { name: session.options?.trackLearned ? "" : (offer.driven.name ?? "") },
   });
   const { mutate, isPending } = useLogbookMutation(
-    (db, choice) => acceptTrackOffer(db, session.id, { driven, ...choice }),
+    (db, choice) => acceptTrackOffer(db, session.id, { ...offer, ...choice }),
     { onSuccess: ({ name }) => showNotice(t("offer.saved", { name }), "success") },
   );
   return {

@@ -90,7 +90,7 @@ export const TrackMap = ({
         <MapSurface
           {...{ places, padding, outline, paths, lines, dots, interactive, numbered }}
           {...{ onPress, onLinePress, onLineDrag }}
-          pin={drawnPlaces.length === 0 && gates.length === 0 ? location : null}
+          pin={drawnPlaces.length === 0 && fittedGates.length === 0 ? location : null}
         />
       )}
     </View>

@@ -32,12 +32,11 @@ export const TrackThumbnail = ({ track, size = 52 }) => {
       style={[styles.tile, { width: size, height: size, backgroundColor: theme.tones.info.tint }]}
     >
       {track?.outline?.length > 2 ? (
-        <Shape outline={track.outline} size={size} color={theme.tones.info.fill} />
+        <Shape outline={track.outline} size={size} color={theme.tones.info.text} />
       ) : (
         <Icon
           name={track?.startLine ? "flag-checkered" : "map-marker-outline"}
           size={size / 2.2}
-          color={theme.tones.info.fill}
         />
       )}
     </View>

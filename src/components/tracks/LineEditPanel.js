@@ -9,7 +9,7 @@ const RESHAPES = [
   { key: "widen", icon: "arrow-expand-horizontal", how: { widenM: 5 } },
 ];
 
-const Prompt = ({ draft: { selected, widthM } }) => {
+const Prompt = ({ draft: { selected, widthM, isOffTrack } }) => {
   const { t } = useTranslation("tracks");
   const name = selected === 0 ? t("startLine") : t("sectorLine", { number: selected });
   const placing = selected === 0 ? "placeStart" : "placeSector";
@@ -17,7 +17,7 @@ const Prompt = ({ draft: { selected, widthM } }) => {
   return (
     <View aria-live="polite" style={styles.prompt}>
       <AppText variant="strong">{t(`edit.${step}.title`, { name, widthM })}</AppText>
-      <AppText variant="secondary">{t(`edit.${step}.hint`)}</AppText>
+      <AppText variant="secondary" tone={isOffTrack ? "warning" : "muted"}>{t(isOffTrack ? "edit.offTrack" : `edit.${step}.hint`)}</AppText>
     </View>
   );
 };

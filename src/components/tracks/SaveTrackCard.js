@@ -5,12 +5,18 @@ import { useAcceptTrackOffer, useTrackOffer } from "../../hooks/useTrackOffer.js
 import { AppText, Button, Card, FormField, Row } from "../common/index.js";
 import { TrackThumbnail } from "../map/TrackThumbnail.js";
 
+const kindOf = (known, wasLineMissed) => {
+  if (wasLineMissed) return known ? "misplaced" : "missed";
+  if (!known) return "new";
+  return known.startLine ? "join" : "venue";
+};
+
 const Offer = ({ session, offer }) => {
   const { t } = useTranslation("tracks");
   const { control, isSaving, saveAsKnown, saveAsNew } = useAcceptTrackOffer(session, offer);
   const [isRefused, setRefused] = useState(false);
   const known = isRefused ? null : offer.known;
-  const kind = known ? (known.startLine ? "join" : "venue") : "new";
+  const kind = kindOf(known, offer.wasLineMissed);
 
   return (
     <Card>

@@ -15,10 +15,11 @@ export const TrackInfoPanel = ({ track, actions, onEdit, onDrive }) => {
   const { progress, staleCount, retime } = actions;
   return (
     <>
+      {Boolean(facts || track.isOwn) && (
       <Row wrap>
         {facts ? <AppText variant="strong">{facts}</AppText> : null}
         {track.isOwn && <Badge tone="success" label={t(`own.${track.source}`)} />}
-      </Row>
+      </Row>)}
       <AppText variant="secondary">
         {t(linesNote(track), { count: track.sectorLines.length })}
         {!track.startLine && !track.isOwn ? ` ${t("info.approximate")}` : ""}

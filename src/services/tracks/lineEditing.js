@@ -7,13 +7,13 @@ import {
   planeAround,
   wrapDegrees,
 } from "../../utils/geo.js";
-import { nearestOnOutline, orderAlongOutline } from "./outline.js";
+import { nearestOnOutline, orderAlongOutline, outlineLengthM } from "./outline.js";
 
 // Edits to a track's lines, each returning a new track. Line 0 is the start line and sector lines
 // count from 1.
 
-// Further off than this, the driver means a place that the outline does not know, such as a new bend.
-const SNAP_M = 60;
+// About a thumb's width when the whole track is on screen.
+const SNAP = { leastM: 60, shareOfLap: 0.035 };
 const WIDTH_M = { min: 10, max: 100 };
 
 const endsOf = ({ aLat, aLon, bLat, bLon }) => [
@@ -75,7 +75,8 @@ export const placeLine = (track, number, place) => {
   const onOutline = nearestOnOutline(track.outline, place);
   const turn = turnFromOutline(track);
   let line;
-  if (onOutline?.awayM <= SNAP_M) {
+  const snapM = Math.max(SNAP.leastM, SNAP.shareOfLap * outlineLengthM(track.outline ?? []));
+  if (onOutline?.awayM <= snapM) {
     line = lineAcross(onOutline.point, onOutline.headingDeg, widthM);
     if (turn !== null) line.headingDeg = compass(onOutline.headingDeg + turn);
   } else {
@@ -95,6 +96,10 @@ export const reshapeLine = (track, number, { turnDeg = 0, widenM = 0 }) => {
   if (heading !== null) line.headingDeg = compass(heading + turnDeg);
   return withLine(track, number, line);
 };
+
+/** Whether the track's outline is known, and `line` does not reach it. */
+export const missesOutline = ({ outline }, line) =>
+  nearestOnOutline(outline, lineCentre(line))?.awayM > lineWidthM(line) / 2;
 
 export const removeLine = (track, number) => withLine(track, number, null);
 

@@ -1,18 +1,17 @@
-import { lineCentre } from "../../utils/geo.js";
+import { distanceM, lineCentre } from "../../utils/geo.js";
 import { newId } from "../../utils/ids.js";
 import { listLaps } from "../logbook/laps.js";
-import { readFixes } from "../logbook/samples.js";
+import { forEachFixBlock, readFixes } from "../logbook/samples.js";
 import { getSession, listSessions, updateSession } from "../logbook/sessions.js";
 import { learnCircuit } from "../timing/circuit/learnCircuit.js";
-import { hasSameLines } from "./lineEditing.js";
-import { nearestOnOutline } from "./outline.js";
+import { createLoopFinder } from "../timing/circuit/loopFinder.js";
+import { hasSameLines, missesOutline } from "./lineEditing.js";
 import { retimeSession } from "./retimeSession.js";
-import { getTrack, saveTrack, suggestTrack } from "./trackStore.js";
+import { AT_TRACK_M, getTrack, saveTrack, suggestTrack } from "./trackStore.js";
 
 // What a session teaches about its track, and how that reaches the saved track.
 
 const SAME_LENGTH = 0.06;
-const ON_COURSE_M = 25;
 const SHORTEST_LAP_MS = 10_000;
 
 /** The outline and length of a session's best lap, or nothing if it has none. */
@@ -52,18 +51,39 @@ export const keepSessionFindings = async (db, sessionId) => {
 
 const couldBeSameLayout = (known, driven) => {
   if (known.lengthM && Math.abs(driven.lengthM / known.lengthM - 1) > SAME_LENGTH) return false;
-  if (!known.startLine) return true;
-  return nearestOnOutline(driven.outline, lineCentre(known.startLine))?.awayM <= ON_COURSE_M;
+  return !known.startLine || Boolean(driven.outline && !missesOutline(driven, known.startLine));
+};
+
+const firstCircuitDriven = async (db, sessionId) => {
+  const finder = createLoopFinder();
+  let loop = null;
+  await forEachFixBlock(db, sessionId, (fixes) => {
+    for (const fix of fixes) loop ??= finder.addFix(fix);
+  });
+  return loop && { ...learnCircuit(loop), sectorLines: [] };
+};
+
+/** The car lapped, but not through the start line: it is misplaced, or this was another layout. */
+const offerAfterMissedLine = async (db, session, chosen) => {
+  const circuit = await firstCircuitDriven(db, session.id);
+  if (!circuit || !missesOutline(circuit, chosen.startLine)) return null;
+  // A line that was placed with no outline to go by is the likelier fault.
+  const isMisplaced =
+    !chosen.outline && distanceM(lineCentre(chosen.startLine), circuit.location) < AT_TRACK_M;
+  const known = isMisplaced ? { ...chosen, startLine: null } : null;
+  return { driven: circuit, known, wasLineMissed: true };
 };
 
 /**
- * For a session that is not on a saved line: `{driven, known}`, the track that it was timed on and
+ * For a session that is not on a saved line: `{driven, known}`, the track that it was driven on and
  * the saved track or venue, if any, that this seems to be. Otherwise null.
  */
 export const findTrackOffer = async (db, session) => {
   if (!session.track?.startLine || ["demo", "shared"].includes(session.kind)) return null;
   const chosen = session.trackId ? await getTrack(db, session.trackId) : null;
-  if (chosen?.startLine) return null;
+  if (chosen?.startLine) {
+    return session.lapCount === 0 ? offerAfterMissedLine(db, session, chosen) : null;
+  }
   const driven = await withShape(db, session.id, session.track);
   if (chosen) return { driven, known: chosen };
   const nearby = await suggestTrack(db, lineCentre(driven.startLine));
@@ -81,7 +101,7 @@ export const saveAndRename = async (db, input) => {
 };
 
 /** Files the session under `known`, or with no `known` under a new track called `name`. */
-export const acceptTrackOffer = async (db, sessionId, { driven, known, name }) => {
+export const acceptTrackOffer = async (db, sessionId, { driven, known, name, wasLineMissed }) => {
   if (known?.startLine) {
     if (await retimeSession(db, sessionId, known)) return known;
     throw new Error(`This session never crosses the start line of ${known.name}`);
@@ -90,6 +110,7 @@ export const acceptTrackOffer = async (db, sessionId, { driven, known, name }) =
   const identity = known ?? { id: newId(), name, country };
   const shape = { startLine, sectorLines, headingDeg, outline, lengthM };
   const track = await saveTrack(db, { ...identity, ...shape });
-  await updateSession(db, sessionId, { track });
+  if (wasLineMissed) await retimeSession(db, sessionId, track);
+  else await updateSession(db, sessionId, { track });
   return track;
 };

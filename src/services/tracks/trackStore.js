@@ -10,7 +10,7 @@ import {
 } from "./trackRows.js";
 
 // From a paddock to the track, and from an approximate catalogue position to the real one.
-const AT_TRACK_M = 2500;
+export const AT_TRACK_M = 2500;
 const LAYOUTS_OF_A_VENUE = 12;
 
 const ownIds = (db) => db.selectFrom("tracks").select("id").where("origin", "=", "own");

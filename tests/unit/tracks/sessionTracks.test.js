@@ -131,6 +131,16 @@ describe("what a session teaches", () => {
     });
   });
 
+  test("laps that missed a misplaced start line are timed on a learned one", async () => {
+    const astray = placeLine({ ...track, outline: null }, 0, { lat: 47.21, lon: 14.76 }).track;
+    const session = await drive(await saveTrack(db, astray));
+    expect(session.lapCount).toBe(0);
+    await acceptTrackOffer(db, session.id, await findTrackOffer(db, session));
+    const { trackId, lapCount } = await getSession(db, session.id);
+    expect(trackId).toBe(track.id);
+    expect(lapCount).toBeGreaterThanOrEqual(3);
+  });
+
   test("a demo offers nothing", async () => {
     expect(await findTrackOffer(db, await drive(track, "demo"))).toBeNull();
   });
