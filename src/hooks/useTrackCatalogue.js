@@ -2,7 +2,13 @@ import { useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useSetting } from "../contexts/useSetting.js";
 import { blockedError } from "../services/cloud/apiError.js";
-import { api, cloudReady, network, serverUrl, sessionRunning } from "../services/cloud/cloudService.js";
+import {
+  api,
+  cloudReady,
+  network,
+  serverUrl,
+  sessionRunning,
+} from "../services/cloud/cloudService.js";
 import { db } from "../services/logbook/database.js";
 import { showError, showNotice } from "../services/noticeService.js";
 import { refreshCatalogue } from "../services/tracks/catalogueCache.js";

@@ -7,8 +7,10 @@ import { detailsFormSchema } from "../services/tracks/trackForm.js";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook.js";
 
 export const useTrackOffer = (session) =>
-  useLogbookQuery(["tracks", "sessions"], ["trackOffer", session.id, session.trackId, session.lapCount], (db) =>
-    findTrackOffer(db, session),
+  useLogbookQuery(
+    ["tracks", "sessions"],
+    ["trackOffer", session.id, session.trackId, session.lapCount],
+    (db) => findTrackOffer(db, session),
   ).data;
 
 export const useAcceptTrackOffer = (session, { known, ...offer }) => {

@@ -1,10 +1,15 @@
+import "react-native-gesture-handler/jestSetup";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
+import Svg from "react-native-svg";
 import { TiledMap } from "../../src/components/map/TiledMap.js";
 import { DrawnMap } from "../../src/components/map/DrawnMap.js";
 import { TrackMap } from "../../src/components/map/TrackMap.js";
 import { generateDrive } from "../../src/services/timing/generatedDrive.js";
 import "../../src/services/i18n.js";
+
+jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
+jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 
 const mockFit = jest.fn();
 jest.mock("react-native-maps", () => {
@@ -52,4 +57,25 @@ test("the platform's map is fitted once it is ready, and reports taps and drags 
   expect(onPress.mock.calls).toEqual([[{ lat: 1, lon: 2 }]]);
   fireEvent(screen.UNSAFE_getByType("Marker"), "dragEnd", at(3, 4));
   expect(onLineDrag).toHaveBeenCalledWith(2, { lat: 3, lon: 4 });
+});
+
+test("the drawn map fits the track, and moves a dot without drawing the track again", () => {
+  const padding = { top: 10, bottom: 10, left: 10, right: 10 };
+  const scene = { places: track.outline, outline: track.outline, lines: [], paths: [], padding };
+  const withDot = (place) => <DrawnMap {...scene} dots={[{ id: "car", color: "red", ...place }]} />;
+  const { rerender } = render(withDot(track.outline[0]));
+  fireEvent(screen.root, "layout", { nativeEvent: { layout: { width: 300, height: 200 } } });
+  const drawing = () => screen.UNSAFE_getByType(Svg).props;
+  const before = drawing();
+
+  const north = track.outline.reduce((best, point) => (point.lat > best.lat ? point : best));
+  const south = track.outline.reduce((best, point) => (point.lat < best.lat ? point : best));
+  const [top, bottom] = [north, south].map((place) => {
+    rerender(withDot(place));
+    return screen.getByTestId("map-dot-car").props.style[1].transform[1].translateY;
+  });
+  expect(top).toBeGreaterThan(9.9);
+  expect(top).toBeLessThan(100);
+  expect(top + bottom).toBeCloseTo(200);
+  expect(drawing()).toBe(before);
 });

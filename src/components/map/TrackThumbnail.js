@@ -34,10 +34,7 @@ export const TrackThumbnail = ({ track, size = 52 }) => {
       {track?.outline?.length > 2 ? (
         <Shape outline={track.outline} size={size} color={theme.tones.info.text} />
       ) : (
-        <Icon
-          name={track?.startLine ? "flag-checkered" : "map-marker-outline"}
-          size={size / 2.2}
-        />
+        <Icon name={track?.startLine ? "flag-checkered" : "map-marker-outline"} size={size / 2.2} />
       )}
     </View>
   );

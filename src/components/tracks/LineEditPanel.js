@@ -17,7 +17,9 @@ const Prompt = ({ draft: { selected, widthM, isOffTrack } }) => {
   return (
     <View aria-live="polite" style={styles.prompt}>
       <AppText variant="strong">{t(`edit.${step}.title`, { name, widthM })}</AppText>
-      <AppText variant="secondary" tone={isOffTrack ? "warning" : "muted"}>{t(isOffTrack ? "edit.offTrack" : `edit.${step}.hint`)}</AppText>
+      <AppText variant="secondary" tone={isOffTrack ? "warning" : "muted"}>
+        {t(isOffTrack ? "edit.offTrack" : `edit.${step}.hint`)}
+      </AppText>
     </View>
   );
 };

@@ -16,10 +16,11 @@ export const TrackInfoPanel = ({ track, actions, onEdit, onDrive }) => {
   return (
     <>
       {Boolean(facts || track.isOwn) && (
-      <Row wrap>
-        {facts ? <AppText variant="strong">{facts}</AppText> : null}
-        {track.isOwn && <Badge tone="success" label={t(`own.${track.source}`)} />}
-      </Row>)}
+        <Row wrap>
+          {facts ? <AppText variant="strong">{facts}</AppText> : null}
+          {track.isOwn && <Badge tone="success" label={t(`own.${track.source}`)} />}
+        </Row>
+      )}
       <AppText variant="secondary">
         {t(linesNote(track), { count: track.sectorLines.length })}
         {!track.startLine && !track.isOwn ? ` ${t("info.approximate")}` : ""}

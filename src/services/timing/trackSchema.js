@@ -85,7 +85,7 @@ export const parseTrackJson = (fileText) => {
   if (!json) throw new Error("The track file is empty");
   const value = parseJson(json);
   const isObject = value !== null && typeof value === "object" && !Array.isArray(value);
-  const track = parseTrack(isObject ? { name: "Unnamed track", ...value } : value);
+  const track = parseTrack(isObject ? { ...value, name: value.name || "Unnamed track" } : value);
   if (!track.startLine && !track.location && !track.outline?.length) {
     throw new Error("The track has no startLine and no location");
   }
