@@ -5,6 +5,7 @@ import { readFixes } from "../services/logbook/samples.js";
 import { getSession } from "../services/logbook/sessions.js";
 import { listClips, shiftTake } from "../services/video/clips.js";
 import { takesOf } from "../services/video/clipTimeline.js";
+import { deleteTake } from "../services/video/sessionMedia.js";
 import { clipLibrary } from "../services/video/videoService.js";
 import { useLogbookMutation, useLogbookQuery } from "./useLogbook.js";
 
@@ -33,7 +34,7 @@ export const useShiftTake = (take) =>
     shiftTake(db, { sessionId: take.clips[0].sessionId, takeId: take.id, byMs }),
   );
 
-export const useRemoveTake = () => useMutation({ mutationFn: clipLibrary.removeTake });
+export const useRemoveTake = () => useMutation({ mutationFn: deleteTake });
 
 /** The logged speed at session time `tMs`, or null. */
 export const useSpeedAt = (sessionId, tMs) => {

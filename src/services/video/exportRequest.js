@@ -8,7 +8,6 @@ export const TICK_MS = 100;
 export const RESULT_HOLD_MS = 2000;
 export const MAX_EXPORT_MS = 30 * 60_000;
 export const MAX_PARTS = 8;
-export const RESULT_CHUNK_BYTES = 1024 * 1024;
 /** Map points lie on a square of this side, y down. No coordinates leave the phone. */
 export const MAP_SIDE = 1000;
 export const MAX_OUTLINE_POINTS = 400;

@@ -1,43 +1,31 @@
 // Takes one export at a time through upload, rendering, download and the gallery.
 import { isTemporary } from "../cloud/apiError.js";
 import { createObservable } from "../cloud/observable.js";
-import { RESULT_CHUNK_BYTES } from "./exportRequest.js";
+import { cancelled, pause, rejectOnAbort } from "./abortable.js";
 import { addExport, listUnfinishedExports, updateExport } from "./exports.js";
 import { ensureRoom, mediaRef } from "./mediaFiles.js";
 
 const POLL_MS = 700;
 const RETRY_PAUSES_MS = [1000, 2000, 4000, 8000, 15_000, 30_000];
-const CHUNK_TIMEOUT_MS = 60_000;
-
-const pause = (ms, signal) =>
-  new Promise((resolve, reject) => {
-    const abort = () => {
-      clearTimeout(timer);
-      reject(new Error("Cancelled."));
-    };
-    const timer = setTimeout(() => {
-      signal.removeEventListener("abort", abort);
-      resolve();
-    }, ms);
-    if (signal.aborted) abort();
-    else signal.addEventListener("abort", abort);
-  });
+const DOWNLOAD_PREFIX = "export:";
 
 const resultRef = (sessionId, id) => mediaRef(sessionId, `export-${id}.mp4`);
 
 /**
- * `uploadClip(clip, {approved, signal, onProgress, onWaiting})` resolves once the server has it.
- * `progress` holds `{id, sessionId, step, fraction, waiting}` during an export, and otherwise null.
+ * `cloud` is `{transfers, uploadClip, downloadFile}`. During an export `progress` holds
+ * `{id, sessionId, step, fraction, waiting, stuckTransferId}`, and otherwise null.
  */
 export const createExporter = ({
   db,
   files,
   api,
-  uploadClip,
+  cloud,
   saveToGallery,
   newId,
+  onFailure,
   wait = pause,
 }) => {
+  const { transfers } = cloud;
   const progress = createObservable(null);
   let running = null;
   const report = (changes) => progress.set({ ...progress.get(), ...changes });
@@ -59,6 +47,30 @@ export const createExporter = ({
     }
   };
 
+  /** Follows a job of the transfer queue to its end. One that was queued before outlives a cancel. */
+  const transfer = async (enqueue, signal) => {
+    if (signal.aborted) throw cancelled();
+    const queuedBefore = transfers.get().map(({ id }) => id);
+    const id = await enqueue();
+    const show = () => {
+      const job = transfers.get().find((each) => each.id === id);
+      if (!job) return;
+      const isMoving = ["queued", "running"].includes(job.status);
+      report({ fraction: job.offset / job.totalBytes, stuckTransferId: isMoving ? null : id });
+    };
+    const unsubscribe = transfers.subscribe(show);
+    show();
+    try {
+      await Promise.race([transfers.whenDone(id), rejectOnAbort(signal)]);
+    } catch (error) {
+      if (!queuedBefore.includes(id)) await transfers.cancel(id);
+      throw error;
+    } finally {
+      unsubscribe();
+      report({ stuckTransferId: null });
+    }
+  };
+
   const upload = async ({ footage, approved }, signal) => {
     const { available } = await api.request("GET", "/exports/support", { signal });
     if (!available) {
@@ -66,13 +78,12 @@ export const createExporter = ({
         "This server cannot render video because ffmpeg is not installed on it. Ask whoever runs it.",
       );
     }
-    for (const [index, { clip }] of footage.parts.entries()) {
-      await uploadClip(clip, {
-        approved,
+    for (const { clip } of footage.parts) {
+      // The user agreed to a size that left out the clips thought to be on the server.
+      await transfer(
+        () => cloud.uploadClip(clip.id, { approved: approved && !clip.cloudUrl }),
         signal,
-        onProgress: (fraction) => report({ fraction: (index + fraction) / footage.parts.length }),
-        onWaiting: (waiting) => report({ waiting }),
-      });
+      );
     }
   };
 
@@ -89,35 +100,27 @@ export const createExporter = ({
       await wait(POLL_MS, signal);
       job = await persist(() => api.request("GET", `/exports/${id}`, { signal }), signal);
     }
-    return job.sizeBytes;
+    return job;
   };
 
-  const download = async (id, { ref, sizeBytes, approved }, signal) => {
-    for (let offset = 0; offset < sizeBytes;) {
-      report({ step: "download", fraction: offset / sizeBytes });
-      const expectedBytes = Math.min(RESULT_CHUNK_BYTES, sizeBytes - offset);
-      const options = {
-        kind: "export",
-        approved,
-        expectedBytes,
-        signal,
-        timeoutMs: CHUNK_TIMEOUT_MS,
-      };
-      const { bytes } = await persist(
-        () => api.send("GET", `/exports/${id}/video?offset=${offset}`, options),
-        signal,
-      );
-      if (bytes.length !== expectedBytes) throw new Error("The video arrived damaged. Try again.");
-      await files.appendBytes(ref, bytes);
-      offset += bytes.length;
-    }
+  const download = ({ id, sizeBytes, checksum }, { sessionId, title, approved }, signal) => {
+    report({ step: "download", fraction: 0 });
+    const source = { path: `/exports/${id}/video`, sizeBytes, checksum };
+    const job = {
+      id: DOWNLOAD_PREFIX + id,
+      ref: resultRef(sessionId, id),
+      sessionId,
+      title,
+      approved,
+    };
+    return transfer(() => cloud.downloadFile({ ...source, ...job }), signal);
   };
 
   // If the server cannot be reached now, it removes the export by itself within the hour.
   const removeFromServer = (id) => api.request("DELETE", `/exports/${id}`).catch(() => {});
 
   const run = async (id, plan, signal) => {
-    const { sessionId, footage, lapId, title, overlay, approved } = plan;
+    const { sessionId, footage, lapId, title, overlay } = plan;
     const ref = resultRef(sessionId, id);
     await ensureRoom(files);
     const template = Object.keys(overlay).join(",");
@@ -126,10 +129,11 @@ export const createExporter = ({
     let outcome = { state: "done", outputUri: ref };
     try {
       await upload(plan, signal);
-      const sizeBytes = await render(id, plan, signal);
-      await download(id, { ref, sizeBytes, approved }, signal);
+      await download(await render(id, plan, signal), plan, signal);
     } catch (error) {
-      outcome = { state: "failed", error: error.message };
+      const wasCancelled = signal.aborted || error.code === "cancelled";
+      if (!wasCancelled) onFailure(error, progress.get().step);
+      outcome = wasCancelled ? { state: "cancelled" } : { state: "failed", error: error.message };
     }
     if (progress.get().step !== "upload") await removeFromServer(id);
     if (signal.aborted) outcome = { state: "cancelled" };
@@ -139,6 +143,15 @@ export const createExporter = ({
     await updateExport(db, id, outcome);
     return outcome;
   };
+
+  // The queue outlives the app, and an export does not: a download that none waits for is dropped.
+  transfers.subscribe((jobs) => {
+    const wantedId = DOWNLOAD_PREFIX + progress.get()?.id;
+    for (const { id } of jobs) {
+      if (id.startsWith(DOWNLOAD_PREFIX) && id !== wantedId)
+        transfers.cancel(id).catch((error) => onFailure(error, "download"));
+    }
+  });
 
   return {
     progress,

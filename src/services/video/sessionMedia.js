@@ -1,8 +1,21 @@
+import { transfers } from "../cloud/transferService.js";
 import * as files from "../files/fileService";
 import { deleteSessionFiles } from "./mediaFiles.js";
+import { clipLibrary, exporter } from "./videoService.js";
 
 /** Removes a session's clips and exports, and their files. Call it before deleting the session. */
 export const deleteSessionMedia = async (db, sessionId) => {
+  await exporter.cancel(sessionId);
+  await transfers.cancelWhere((job) => job.kind === "video" && job.sessionId === sessionId);
   await deleteSessionFiles(files, sessionId);
   await db.deleteFrom("clips").where("sessionId", "=", sessionId).execute();
+};
+
+/** Removes one recording, after ending any export or upload that may be reading it. */
+export const deleteTake = async (take) => {
+  await exporter.cancel(take.clips[0].sessionId);
+  await transfers.cancelWhere(({ payload }) =>
+    take.clips.some(({ fileUri }) => fileUri === payload.ref),
+  );
+  await clipLibrary.removeTake(take);
 };

@@ -1,8 +1,24 @@
-// The app's own clip library.
+// The app's own clip library and exporter.
 import { newId } from "../../utils/ids.js";
+import { api } from "../cloud/cloudService.js";
+import { cloudSync } from "../cloud/transferService.js";
+import { logDiagnostic } from "../diagnosticLog.js";
 import * as files from "../files/fileService";
 import { db } from "../logbook/database.js";
 import { createClipLibrary } from "./clipLibrary.js";
+import { createExporter } from "./exporter.js";
+import { saveToGallery } from "./gallery";
 import { measureClip } from "./measureClip";
 
 export const clipLibrary = createClipLibrary({ db, files, measureClip, newId });
+
+export const exporter = createExporter({
+  db,
+  files,
+  api,
+  cloud: cloudSync,
+  saveToGallery,
+  newId,
+  onFailure: ({ code, status }, step) =>
+    logDiagnostic("video", "exportFailed", { step, code, status }),
+});

@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+import { useExportHistory } from "../../hooks/useExport.js";
+import { formatDateTime } from "../../utils/format.js";
+import { Badge, IconButton, ListRow, Row, Section } from "../common/index.js";
+
+const TONES = { done: "success", failed: "danger", cancelled: "neutral" };
+
+export const ExportHistory = ({ sessionId }) => {
+  const { t } = useTranslation("video");
+  const { exports, share, remove } = useExportHistory(sessionId);
+  const ended = exports.filter(({ state }) => state in TONES);
+  if (!ended.length) return null;
+  return (
+    <Section title={t("export.history")}>
+      {ended.map((each) => (
+        <ListRow
+          key={each.id}
+          title={each.title}
+          subtitle={each.error ?? formatDateTime(each.createdAt)}
+          right={
+            <Row>
+              {each.outputUri && (
+                <IconButton
+                  icon="share-variant"
+                  label={t("export.share", { title: each.title })}
+                  onPress={() => share(each)}
+                />
+              )}
+              <IconButton
+                icon="delete-outline"
+                label={t("export.remove", { title: each.title })}
+                onPress={() => remove(each)}
+              />
+            </Row>
+          }
+        >
+          <Badge tone={TONES[each.state]} label={t(`export.states.${each.state}`)} />
+        </ListRow>
+      ))}
+    </Section>
+  );
+};

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useExportGate } from "../../hooks/useExport.js";
+import { formatBytes } from "../../utils/format.js";
+import { AppText, Banner, Button } from "../common/index.js";
+
+/** What the export would transfer, and the button that agrees to it. */
+export const ExportStart = ({ plan, busy, onStart }) => {
+  const { t } = useTranslation("video");
+  const navigation = useNavigation();
+  const { isSignedIn, heldBecause } = useExportGate(plan);
+
+  if (!isSignedIn) {
+    return (
+      <>
+        <AppText variant="secondary">{t("export.signInHint")}</AppText>
+        <Button label={t("export.signIn")} onPress={() => navigation.navigate("Account")} />
+      </>
+    );
+  }
+  const sizes = {
+    upload: formatBytes(plan.uploadBytes),
+    download: formatBytes(plan.mostDownloadBytes),
+  };
+  return (
+    <>
+      {heldBecause && <Banner tone="warning" message={t(`export.held.${heldBecause}`)} />}
+      <AppText variant="secondary">
+        {t(plan.uploadBytes ? "export.transfer" : "export.transferDownOnly", sizes)}
+      </AppText>
+      <Button
+        label={t("export.start")}
+        disabled={plan.isTooLong}
+        busy={busy}
+        onPress={() => onStart({ approved: false })}
+      />
+      {heldBecause && (
+        <Button
+          label={t("export.startAnyway")}
+          variant="secondary"
+          disabled={plan.isTooLong || busy}
+          onPress={() => onStart({ approved: true })}
+        />
+      )}
+    </>
+  );
+};
