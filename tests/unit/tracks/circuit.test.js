@@ -4,6 +4,7 @@ import { learnCircuit } from "../../../src/services/timing/circuit/learnCircuit.
 import { createLoopFinder } from "../../../src/services/timing/circuit/loopFinder.js";
 import { createTrail } from "../../../src/services/timing/circuit/trail.js";
 import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
+import { timeLaps } from "../../../src/services/timing/lapTimer.js";
 import { nearestOnOutline, orderAlongOutline } from "../../../src/services/tracks/outline.js";
 import { distanceM, lineCentre, planeAround, wrapDegrees } from "../../../src/utils/geo.js";
 import { recordingFixes, recordingJson } from "../../support/recordings.js";
@@ -152,6 +153,33 @@ describe("corner exits", () => {
     });
     expect(matches.length).toBeGreaterThan(10);
     expect(matches.filter(Boolean).length / matches.length).toBeGreaterThan(0.8);
+  });
+
+  sharedDataTest("real laps agree on their exits, also at one fix a second", () => {
+    const toleranceM = {
+      "orlando-kart-dovex": 12,
+      "sskc-kart-mychron": 12,
+      "rustavi-car-dragy": 30,
+      "sonoma-car-racecapture": 30,
+    };
+    for (const [name, withinM] of Object.entries(toleranceM)) {
+      const all = recordingFixes(name);
+      const fixes = all.filter(
+        (fix, index) => Math.floor(fix.tMs / 1000) > Math.floor(all[index - 1]?.tMs / 1000),
+      );
+      const laps = timeLaps(fixes, recordingJson(name, "track.json")).laps.filter(
+        ({ valid }) => valid,
+      );
+      const exitsOf = (from, index) =>
+        findCornerGates(lapFixes({ fixes: from, truth: { laps } }, index + 1)).map(lineCentre);
+      const first = exitsOf(all, 0);
+      const matches = laps.slice(1).flatMap((_, index) => {
+        const later = exitsOf(fixes, index + 1);
+        return first.map((exit) => later.some((other) => distanceM(exit, other) < withinM));
+      });
+      expect(first.length).toBeGreaterThan(5);
+      expect(matches.filter(Boolean).length / matches.length).toBeGreaterThan(0.85);
+    }
   });
 
   test("a lap with no corners, or next to no fixes, has no lines", () => {
