@@ -81,9 +81,9 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
   }
   if (reference) jobs.add(adoptOutside());
 
-  const beginLap = (crossing, sample, tag) => {
+  const beginLap = (crossing, tag) => {
     run.begin(crossing, tag, skippedM());
-    live.beginLap(Math.round(crossing.tMs), sample, !crossing.isMissed && crossing.tMs >= last.tMs);
+    live.beginLap(Math.round(crossing.tMs), run.samples, !crossing.isMissed);
     splits.beginLap();
   };
 
@@ -95,8 +95,8 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
     record.sectorMs = sectors.close(run.start.tMs, crossing.tMs);
     for (const revised of book.add(record)) emitLap(revised, true);
     emitLap(record, false);
-    jobs.add(keeper.update(record));
-    beginLap(crossing, sample, isInPit ? "out" : null);
+    jobs.add(keeper.update(record, live.trail()));
+    beginLap(crossing, isInPit ? "out" : null);
   };
 
   /** A stop has shown that the car is in the pits. It may have crossed the line in the lane. */
@@ -125,7 +125,7 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
       crossing.gapMs ??= sample.gapMs;
       crossing.sinceStopM ??= crossing.odometerM - pits.state.stoppedAtM;
     }
-    if (restart) beginLap(restart, sample, pits.state.inPit ? "out" : null);
+    if (restart) beginLap({ ...restart, isFirst: true }, pits.state.inPit ? "out" : null);
     for (const crossing of passes) endLap(crossing, sample);
   };
 

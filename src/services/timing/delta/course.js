@@ -30,6 +30,15 @@ export const risingValueAt = (course, column, courseS) =>
   valueAtKnot(column, knotAt(course, courseS)) +
   Math.floor(courseS / course.lapS) * (column[course.count] - column[0]);
 
+/** The time of the usual lap at which it has come `metres`, which may be more than a lap. */
+export const courseSecondsAt = ({ distM, timeS, lengthM, lapS, count }, metres) => {
+  const laps = Math.floor(metres / lengthM);
+  const inLapM = metres - laps * lengthM;
+  const index = floorIndex(count, (i) => distM[i], inLapM);
+  const share = (inLapM - distM[index]) / (distM[index + 1] - distM[index] || 1);
+  return laps * lapS + mix(timeS[index], timeS[index + 1], share);
+};
+
 export const placeAt = (course, courseS) => {
   const knot = knotAt(course, courseS);
   const index = Math.min(course.count - 1, Math.floor(knot));
@@ -37,7 +46,7 @@ export const placeAt = (course, courseS) => {
   const { x, y, angle, speed, bearing, yawRate, acceleration } = course;
   const heading = angle[index] + share * wrapRadians(angle[index + 1] - angle[index]);
   return {
-    knot,
+    courseS,
     x: x[index] + share * (x[index + 1] - x[index]),
     y: y[index] + share * (y[index + 1] - y[index]),
     east: Math.cos(heading),

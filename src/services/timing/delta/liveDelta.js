@@ -1,6 +1,6 @@
 import { pastGateM } from "../laps/gate.js";
 import { clamp, mix } from "../numbers.js";
-import { placeAt, risingValueAt, valueAtKnot } from "./course.js";
+import { knotAt, placeAt, risingValueAt, valueAtKnot } from "./course.js";
 import { coastS, createTracker } from "./tracker.js";
 
 // The display is redrawn ten times a second, so faster fixes are only cleaned, not tracked.
@@ -19,7 +19,10 @@ export const createLiveDelta = (gate) => {
   // All that the display needs until the next fix.
   let basis = null;
   let lossRate = 0;
+  // The lap so far as `{sample, knot, pace}`: its first draft as a reference, should it be the best.
+  let trail = [];
 
+  const metresAt = (courseS) => risingValueAt(course, course.distM, courseS);
   const referenceMsAt = (courseS) => 1000 * risingValueAt(course, reference.timeS, courseS);
 
   const rawDeltaAt = ({ tMs: fromMs, courseS, pace, form, startMs, homeMs }, tMs) => {
@@ -55,7 +58,7 @@ export const createLiveDelta = (gate) => {
       return;
     }
     const startMs =
-      hasStart && lap.markMs !== null ? lap.markMs - (1000 * startS) / lap.pace : lap.startMs;
+      hasStart && lap.mark ? lap.mark.tMs - (1000 * metresAt(startS)) / lap.mark.speed : lap.startMs;
     basis = {
       tMs,
       soundMs,
@@ -69,9 +72,13 @@ export const createLiveDelta = (gate) => {
     if (shownMs !== null) basis.stepMs = shownMs - rawDeltaAt(basis, tMs);
   };
 
-  const markStart = () => {
-    const { tMs, pace, hasStart } = tracker.view;
-    [lap.markMs, lap.pace] = [hasStart ? tMs : null, Math.max(0.3, pace)];
+  const leaveTrail = (sample) => {
+    const { isLocked, courseS, pace } = tracker.view;
+    const previous = trail[trail.length - 1];
+    if (!isLocked || !lap || courseS < 0 || courseS >= course.lapS) return;
+    const knot = knotAt(course, courseS);
+    if (previous && knot < previous.knot + 1) return;
+    trail.push({ sample: { tMs: sample.tMs }, knot, pace });
   };
 
   /** Takes the next sample; `isNeeded` when it must not be passed over. True if it was tracked. */
@@ -84,6 +91,7 @@ export const createLiveDelta = (gate) => {
     const [shownMs, before] = [deltaAt(sample.tMs), basis];
     tracker.follow(sample, lap && (sample.tMs - lap.startMs) / 1000);
     rebase(sample, shownMs);
+    leaveTrail(sample);
     if (basis && before) {
       const rate =
         1 -
@@ -95,13 +103,18 @@ export const createLiveDelta = (gate) => {
     return true;
   };
 
-  /** `sample` is the first after the line, and has been added. */
-  const beginLap = (startMs, sample, isOnTime) => {
-    lap = { startMs, markMs: null, pace: 1 };
+  /** `samples` are the lap's own: the one before the line, and those since, all of them added. */
+  const beginLap = (startMs, samples, isOnTime) => {
+    const [before, first] = samples;
+    lap = { startMs, mark: null };
+    trail = [];
     if (!tracker) return;
-    tracker.beginLap(isOnTime);
-    markStart();
-    rebase(sample, null);
+    tracker.beginLap(isOnTime && tracker.view.tMs === first?.tMs);
+    if (tracker.view.hasStart) {
+      const halfway = (first.tMs - startMs) / (first.tMs - before.tMs) / 2;
+      lap.mark = { tMs: first.tMs, speed: Math.max(2, mix(first.speed, before.speed, halfway)) };
+    }
+    rebase(samples.at(-1), null);
   };
 
   /** `samples` are those of the lap so far, for a tracker that has to catch up with the car. */
@@ -110,11 +123,11 @@ export const createLiveDelta = (gate) => {
     const shownMs = nextReference?.lap === reference?.lap && basis ? deltaAt(basis.tMs) : null;
     [course, reference] = [next, nextReference];
     if (isNewCourse) {
-      [tracker, basis] = [course && createTracker(course), null];
+      [tracker, basis, trail] = [course && createTracker(course), null, []];
       const recent = lap && tracker ? samples.slice(-20) : [];
       for (const sample of recent) {
         tracker.follow(sample, (sample.tMs - lap.startMs) / 1000);
-        if (sample.tMs >= lap.startMs && sample === samples[1]) beginLap(lap.startMs, sample, true);
+        if (sample === samples[1]) beginLap(lap.startMs, samples, true);
       }
     } else {
       tracker.adopt(course);
@@ -136,13 +149,14 @@ export const createLiveDelta = (gate) => {
       const passedMs = basis.tMs - (1000 * (basis.courseS - courseS)) / Math.max(0.3, basis.pace);
       return passedMs - basis.startMs - referenceMsAt(courseS);
     },
+    trail: () => ({ marks: trail, count: course?.count }),
     reference: () => reference,
     view: () => tracker && tracker.view,
     trend: () =>
       Math.abs(lossRate) < TREND.steadyShare ? "steady" : lossRate < 0 ? "gaining" : "losing",
     distM: () =>
       isLocked()
-        ? clamp(risingValueAt(course, course.distM, tracker.view.courseS), 0, course.lengthM)
+        ? clamp(metresAt(tracker.view.courseS), 0, course.lengthM)
         : null,
     /** Seconds of the course since the car passed `knot`, or null if the car is lost. */
     secondsPast: (knot) =>

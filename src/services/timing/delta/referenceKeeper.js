@@ -1,3 +1,5 @@
+import { repeat } from "../jobs.js";
+import { valueAtKnot } from "./course.js";
 import { markLap, timesAtKnots } from "./alignment.js";
 import { courseFromLap, refineCourse } from "./courseBuilder.js";
 import { FEWEST_SAMPLES, recutLap } from "./outsideLap.js";
@@ -5,8 +7,8 @@ import { FEWEST_SAMPLES, recutLap } from "./outsideLap.js";
 const REPRESENTATIVE_PACE = 1.08;
 const LEAST_MARKED_SHARE = 0.9;
 const OTHER_LAYOUT_SHARE = 0.06;
-// The reference is placed again while each new lap still changes the course much.
-export const KEEP = { youngCourseLaps: 8, refine: 1 };
+// A warm-up lap, or one with a spin in it, is a poor guide to laps this much faster.
+const OUTGROWN_PACE = 0.95;
 // Another day's receiver may sit this far off, whatever accuracy it claimed.
 const OTHER_DAY_VARIANCE = 2 ** 2;
 const KEPT_LAPS = 3;
@@ -57,6 +59,15 @@ export const createReferenceKeeper = (book, onChange) => {
     return { marks, isWhole, timeS: yield* timesAtKnots(course, marks) };
   }
 
+  // Placing a lap with hindsight can take seconds of fixes, so the live track of it stands in.
+  function* draftReference(lap, trail) {
+    if (trail.count !== course.count || trail.marks.length < FEWEST_SAMPLES) return;
+    const { marks } = trail;
+    yield* repeat(marks.length, 0.5, (i) => (marks[i].courseS = valueAtKnot(course.timeS, marks[i].knot)));
+    reference = referenceOf(lap, yield* timesAtKnots(course, marks));
+    yield* onChange({ course, reference, isNewCourse: false });
+  }
+
   const hold = (lap) => {
     const candidates = [...kept, lap].filter(({ samples, tag }) => samples && !tag);
     const rank = (one) => (one.invalidReason === null ? 0 : 1e9) + one.timeMs;
@@ -68,7 +79,7 @@ export const createReferenceKeeper = (book, onChange) => {
   };
 
   /** Brings the reference up to date, after `lap` has ended or, with none, after a changed verdict. */
-  function* update(lap) {
+  function* update(lap, trail) {
     const samples = lap?.samples;
     if (lap) hold(lap);
     const { expectedM, isMeasured } = book.state;
@@ -83,16 +94,19 @@ export const createReferenceKeeper = (book, onChange) => {
     }
     if (!course) return yield* startCourse(wanted);
 
+    if (wanted === lap) yield* draftReference(lap, trail);
+    if (wanted === lap && lap.timeMs < 1000 * OUTGROWN_PACE * course.lapS) return yield* startCourse(lap);
+
     const isUsual =
       samples &&
       lap.invalidReason === null &&
       lap.timeMs < 1000 * REPRESENTATIVE_PACE * course.lapS;
     const placed = isUsual ? yield* place({ ...lap, samples }) : null;
+    if (wanted === lap && placed && !placed.isWhole && course.lapCount === 1) return yield* startCourse(lap);
     if (placed && wanted === lap) reference = referenceOf(lap, placed.timeS);
-    if (placed?.isWhole && KEEP.refine)
+    if (placed?.isWhole)
       course = yield* refineCourse(course, samples, placed.marks, placed.timeS);
-    const isStale = placed?.isWhole && wanted !== lap && course.lapCount <= KEEP.youngCourseLaps;
-    if (reference?.lap !== wanted || isStale) {
+    if (reference?.lap !== wanted) {
       const again = yield* place(wanted);
       if (!again) return yield* startCourse(wanted);
       reference = referenceOf(wanted, again.timeS);

@@ -1,6 +1,6 @@
 import { clamp, lengthOf, mix, wrapRadians } from "../numbers.js";
-import { driftGrowth, driftVariance } from "../signal/receiverWatch.js";
-import { locate, placeAt, risingValueAt } from "./course.js";
+import { DRIFT_MEMORY_S, driftGrowth, driftVariance } from "../signal/receiverWatch.js";
+import { courseSecondsAt, locate, placeAt, risingValueAt } from "./course.js";
 import { createKalman } from "./kalman.js";
 
 /**
@@ -12,23 +12,26 @@ export const [PLACE, PACE, SIDE, SIDE_RATE, DRIFT_X, DRIFT_Y, START] = [0, 1, 2,
 
 /** How laps differ from the usual one: standard deviations, and how long each difference lasts. */
 export const DRIVING = {
-  paceSigma: 0.04,
+  paceSigma: 0.07,
   paceMemoryS: 2,
-  formMemoryS: 4,
-  sideRateSigma: 0.6,
-  sideRateMemoryS: 1,
-  sideMemoryS: 2.5,
-  speedNoise: 0.25,
-  bearingNoise: 0.025,
-  shapeNoise: 0.01,
-  sigmas: 2.5,
-  drift: 1,
-  profile: 1,
+  formMemoryS: 6,
+  unrestMemoryS: 8,
+  sideRateSigma: 0.8,
+  sideRateMemoryS: 0.45,
+  sideMemoryS: 1,
 };
-const LOST = { floorM: 9, patienceMs: 2500, longestGapMs: 8000, searchEveryMs: 900 };
+// What the receiver and the course's own roughness add to each measurement.
+export const NOISE = { speedMps: 0.25, bearingRad: 0.025, shapeM: 0.2, timingS: 0.1, sigmas: 2 };
+const LOST = { floorM: 9, patienceMs: 300, longestGapS: 8, searchEveryMs: 900 };
 const SLOWEST_MPS = 2;
 const BACKTRACK_S = 5;
+const LEAD_EVERY_MS = 3000;
 const UNKNOWN = 25;
+const SHORT_STEP_S = 0.3;
+const GUESS_SLACK_M = 6;
+
+const isSourceChange = (last, sample) =>
+  sample.hasJumped || sample.accuracyM > 2 * last.accuracyM || last.accuracyM > 2 * sample.accuracyM;
 
 const ALONG = [PLACE, DRIFT_X, DRIFT_Y];
 const ACROSS = [SIDE, DRIFT_X, DRIFT_Y];
@@ -50,6 +53,11 @@ export const createTracker = (firstCourse, journal) => {
   let filter = null;
   let last = null;
   let searchedMs = -Infinity;
+  let strayedMs = null;
+  let unrest = 0;
+  let hadGap = false;
+  // How far the course ran ahead of the odometer a few seconds ago, before any straying began.
+  let leads = [];
   const view = {
     isLocked: false,
     hasStart: false,
@@ -67,8 +75,10 @@ export const createTracker = (firstCourse, journal) => {
   };
 
   const driftOf = (sample) =>
-    DRIVING.drift * (driftVariance(sample.accuracyM) + course.driftVariance);
+    (driftVariance(sample.accuracyM) + course.driftVariance);
   const reachOf = (sample) => LOST.floorM + 2 * Math.sqrt(driftOf(sample) + course.offsetVariance);
+
+  const leadOf = (sample, courseS) => risingValueAt(course, course.distM, courseS) - sample.odometerM;
 
   const lockOn = (sample, likelyS) => {
     searchedMs = sample.tMs;
@@ -76,12 +86,7 @@ export const createTracker = (firstCourse, journal) => {
     if (courseS === null) return false;
     if (last) {
       courseS -= course.lapS * Math.floor((courseS - view.courseS + BACKTRACK_S) / course.lapS);
-      const gainedM =
-        risingValueAt(course, course.distM, courseS) -
-        risingValueAt(course, course.distM, view.courseS);
-      const wasSeen =
-        sample.tMs - last.tMs < LOST.longestGapMs || sample.odometerM > last.odometerM;
-      if (wasSeen) view.skippedM += Math.max(0, gainedM - (sample.odometerM - last.odometerM));
+      if (!hadGap) view.skippedM += Math.max(0, leadOf(sample, courseS) - leads[0].metres);
     } else if (likelyS !== null) {
       courseS -= course.lapS * Math.round((courseS - likelyS) / course.lapS);
     }
@@ -93,7 +98,7 @@ export const createTracker = (firstCourse, journal) => {
       [UNKNOWN, 0.01, 1, 1, drift, drift, 0],
       journal?.at(-1),
     );
-    view.hasStart = false;
+    [view.hasStart, hadGap, leads] = [false, false, []];
     return true;
   };
 
@@ -110,11 +115,28 @@ export const createTracker = (firstCourse, journal) => {
     covariance[rate][rate] += variance * (1 - kept * kept);
   };
 
-  const predict = (sample) => {
-    const seconds = (sample.tMs - view.tMs) / 1000;
+  /** A first guess at the place, from the distance driven and then the position. */
+  const guessPlace = (sample, seconds) => {
+    let courseS = view.courseS + coastS(view.pace, view.form, seconds);
+    if (seconds < SHORT_STEP_S) return courseS;
+    const drivenM = ((last.speed + sample.speed) / 2) * seconds;
+    courseS = courseSecondsAt(course, risingValueAt(course, course.distM, view.courseS) + drivenM);
+    for (let round = 0; round < 2 && !sample.isWild; round++) {
+      const { x, y, east, north } = placeAt(course, courseS);
+      const aheadM =
+        (sample.rawX - x - filter.state[DRIFT_X]) * east + (sample.rawY - y - filter.state[DRIFT_Y]) * north;
+      const stepM = clamp(aheadM, -GUESS_SLACK_M * seconds, GUESS_SLACK_M * seconds);
+      courseS = courseSecondsAt(course, risingValueAt(course, course.distM, courseS) + stepM);
+    }
+    return courseS;
+  };
+
+  const predict = (sample, seconds, place, isOtherSource) => {
     const { state, covariance } = filter;
-    // A lap that is off the usual pace is also less like the usual lap from moment to moment.
-    const paceSigma = DRIVING.paceSigma + 0.5 * Math.max(0, Math.abs(state[PACE] - 1) - 0.05);
+    // Against a warm-up lap, in traffic or in a spin, the usual lap foretells much less.
+    const surprise = Math.abs(sample.speed / place.speed - view.form);
+    unrest = mix(unrest, surprise * surprise, 1 - Math.exp(-seconds / DRIVING.unrestMemoryS));
+    const paceSigma = Math.max(DRIVING.paceSigma, Math.sqrt(unrest), surprise);
     state[PACE] -= view.form;
     wander(PLACE, PACE, seconds, paceSigma, DRIVING.paceMemoryS);
     state[PACE] += view.form;
@@ -123,69 +145,57 @@ export const createTracker = (firstCourse, journal) => {
     wander(SIDE, SIDE_RATE, seconds, DRIVING.sideRateSigma, DRIVING.sideRateMemoryS);
 
     // Another receiver, or the same one after a jump, has a drift of its own.
-    const isOtherSource =
-      sample.hasJumped ||
-      sample.accuracyM > 2 * last.accuracyM ||
-      last.accuracyM > 2 * sample.accuracyM;
     const growth = isOtherSource
       ? UNKNOWN + driftOf(sample) + driftOf(last)
       : driftGrowth(driftOf(sample), seconds);
+    const kept = Math.exp(-seconds / DRIFT_MEMORY_S);
+    filter.combine(DRIFT_X, kept, DRIFT_Y, 0);
+    filter.combine(DRIFT_Y, kept, DRIFT_X, 0);
     covariance[DRIFT_X][DRIFT_X] += growth;
     covariance[DRIFT_Y][DRIFT_Y] += growth;
-    view.form = mix(view.form, state[PACE], 1 - Math.exp(-seconds / DRIVING.formMemoryS));
-    return isOtherSource;
   };
 
-  // Until a place is measured the course is taken as straight, so the speed is measured first.
-  const observeSpeed = (sample, place, fromS) => {
+  // Each measurement takes the course as straight and even around `place`, the first guess.
+  const observeSpeed = (sample, place) => {
     const { state } = filter;
-    const speed =
-      place.speed + place.acceleration * (state[PLACE] - fromS) - place.yawRate * state[SIDE];
-    const slopes = [
-      Math.max(1, speed),
-      DRIVING.profile * state[PACE] * place.acceleration,
-      -state[PACE] * place.yawRate,
-    ];
-    const noise = DRIVING.speedNoise ** 2 + course.roughness * (0.05 * place.acceleration) ** 2;
-    filter.observe(SPEED, slopes, sample.dopplerSpeed - state[PACE] * speed, noise, DRIVING.sigmas);
+    const pace = sample.dopplerSpeed / place.speed;
+    const slopes = [place.speed, pace * place.acceleration, -pace * place.yawRate];
+    const foretold = slopes[0] * state[PACE] + slopes[1] * (state[PLACE] - place.courseS) + slopes[2] * state[SIDE];
+    const noise = NOISE.speedMps ** 2 + course.roughness * (NOISE.timingS * place.acceleration) ** 2;
+    filter.observe(SPEED, slopes, sample.dopplerSpeed - foretold, noise, NOISE.sigmas);
   };
 
-  const observeBearing = (sample, place, fromS) => {
+  const observeBearing = (sample, place) => {
     const { state } = filter;
     const slopes = [1 / sample.speed, place.yawRate, -1 / (DRIVING.sideMemoryS * sample.speed)];
     const foretold =
-      place.bearing +
-      slopes[0] * state[SIDE_RATE] +
-      slopes[1] * (state[PLACE] - fromS) +
-      slopes[2] * state[SIDE];
-    const noise = DRIVING.bearingNoise ** 2 + course.roughness * (0.1 * place.yawRate) ** 2;
-    filter.observe(BEARING, slopes, wrapRadians(sample.bearing - foretold), noise, DRIVING.sigmas);
+      place.bearing + slopes[0] * state[SIDE_RATE] + slopes[1] * (state[PLACE] - place.courseS) + slopes[2] * state[SIDE];
+    const noise = NOISE.bearingRad ** 2;
+    filter.observe(BEARING, slopes, wrapRadians(sample.bearing - foretold), noise, NOISE.sigmas);
   };
 
   /** False if the position is too far from the course to be on it. */
-  const observePosition = (sample, isOtherSource) => {
-    const { state, covariance } = filter;
-    const fromS = state[PLACE];
-    const { x, y, east, north, speed, yawRate } = placeAt(course, fromS);
-    const missX = () => sample.rawX - x - state[DRIFT_X];
-    const missY = () => sample.rawY - y - state[DRIFT_Y];
-    const aheadM = missX() * east + missY() * north;
-    const leftM = missY() * east - missX() * north;
-    const reachM = reachOf(sample) * (isOtherSource ? 3 : 1);
-    const slackM = reachM + 3 * speed * Math.sqrt(Math.min(1, covariance[PLACE][PLACE]));
-    if (Math.abs(leftM) > reachM || Math.abs(aheadM) > slackM) return false;
+  const observePosition = (sample, place, isOtherSource) => {
+    const { state } = filter;
+    const { east, north } = place;
+    const missX = () => sample.rawX - place.x - state[DRIFT_X];
+    const missY = () => sample.rawY - place.y - state[DRIFT_Y];
+    if (lengthOf(missX(), missY()) > reachOf(sample) * (isOtherSource ? 3 : 1)) return false;
 
-    const noise = sample.scatter + course.scatter + DRIVING.shapeNoise;
-    const stride = Math.max(1, speed - yawRate * state[SIDE]);
-    filter.observe(ALONG, [stride, east, north], aheadM, noise, DRIVING.sigmas + 1);
-    const bendM = (speed * yawRate * (state[PLACE] - fromS) ** 2) / 2;
-    const sideMiss = missY() * east - missX() * north - state[SIDE] - bendM;
-    filter.observe(ACROSS, [1, -north, east], sideMiss, noise, DRIVING.sigmas);
+    const noise = sample.scatter + course.scatter + NOISE.shapeM ** 2;
+    const stride = Math.max(place.speed / 2, place.speed - place.yawRate * state[SIDE]);
+    const aheadM = missX() * east + missY() * north - stride * (state[PLACE] - place.courseS);
+    filter.observe(ALONG, [stride, east, north], aheadM, noise, NOISE.sigmas + 1);
+    const leftM = missY() * east - missX() * north - state[SIDE];
+    filter.observe(ACROSS, [1, -north, east], leftM, noise, NOISE.sigmas);
     return true;
   };
 
   const publish = (sample) => {
     const { state, covariance } = filter;
+    if (sample.tMs - (leads.at(-1)?.tMs ?? -Infinity) > LEAD_EVERY_MS) {
+      leads = [...leads.slice(-1), { tMs: sample.tMs, metres: leadOf(sample, state[PLACE]) }];
+    }
     view.tMs = sample.tMs;
     view.courseS = state[PLACE];
     view.pace = state[PACE];
@@ -194,32 +204,37 @@ export const createTracker = (firstCourse, journal) => {
     view.doubtS = Math.sqrt(covariance[PLACE][PLACE]);
   };
 
+  const search = (sample, likelyS) => {
+    const isMoving = lengthOf(sample.vx, sample.vy) > SLOWEST_MPS && sample.speed > SLOWEST_MPS;
+    if (sample.isWild || !isMoving || sample.tMs - searchedMs < LOST.searchEveryMs) return false;
+    const drivenS = last && ((sample.odometerM - last.odometerM) * course.lapS) / course.lengthM;
+    return lockOn(sample, last ? view.courseS + drivenS : likelyS);
+  };
+
   /** `likelyS` is where the car is thought to be, for when it has yet to be found. */
   const follow = (sample, likelyS = null) => {
-    if (sample.tMs - view.tMs > LOST.longestGapMs) view.isLocked = false;
-    let isOtherSource = false;
-    if (view.isLocked) {
-      isOtherSource = predict(sample);
-    } else {
-      const isMoving = lengthOf(sample.vx, sample.vy) > SLOWEST_MPS && sample.speed > SLOWEST_MPS;
-      if (sample.isWild || !isMoving || sample.tMs - searchedMs < LOST.searchEveryMs) return;
-      const drivenS = last && ((sample.odometerM - last.odometerM) * course.lapS) / course.lengthM;
-      if (!lockOn(sample, last ? view.courseS + drivenS : likelyS)) return;
-    }
-    const isSound = !sample.isWild && observePosition(sample, isOtherSource);
-    if (isSound) view.soundMs = sample.tMs;
-    view.isLocked =
-      isSound ||
-      sample.tMs - view.soundMs <
-        (sample.isWild ? 2 : sample.gapMs > 300 ? 0.6 : 0.1) * LOST.patienceMs +
-          (view.tMs === view.soundMs ? sample.gapMs : 0);
+    const seconds = (sample.tMs - view.tMs) / 1000;
+    const wasLocked = view.isLocked && seconds < LOST.longestGapS;
+    hadGap ||= sample.gapMs >= 1000 * LOST.longestGapS;
+    view.isLocked = wasLocked || search(sample, likelyS);
     if (!view.isLocked) return;
+    const place = placeAt(course, wasLocked ? guessPlace(sample, seconds) : filter.state[PLACE]);
+    const isOtherSource = wasLocked && isSourceChange(last, sample);
+    if (wasLocked) predict(sample, seconds, place, isOtherSource);
 
-    const fromS = filter.state[PLACE];
-    const place = placeAt(course, fromS);
-    if (sample.dopplerSpeed !== null) observeSpeed(sample, place, fromS);
-    if (sample.bearing !== null && sample.speed > 2 * SLOWEST_MPS)
-      observeBearing(sample, place, fromS);
+    if (!sample.isWild && observePosition(sample, place, isOtherSource)) {
+      [view.soundMs, strayedMs] = [sample.tMs, null];
+    } else if (!sample.isWild) {
+      // One stray fix may be the receiver's fault. More of them are the car's doing.
+      strayedMs ??= sample.tMs;
+      view.isLocked = sample.tMs - strayedMs < LOST.patienceMs;
+      if (!view.isLocked) return;
+    }
+    if (sample.dopplerSpeed !== null) observeSpeed(sample, place);
+    if (sample.bearing !== null && sample.speed > 2 * SLOWEST_MPS) observeBearing(sample, place);
+    if (wasLocked) {
+      view.form = mix(view.form, filter.state[PACE], 1 - Math.exp(-seconds / DRIVING.formMemoryS));
+    }
     view.usualSpeed = place.speed;
     last = sample;
     publish(sample);
@@ -233,6 +248,7 @@ export const createTracker = (firstCourse, journal) => {
       ? Math.round(view.courseS / course.lapS - (isOnTime ? 0 : 0.45))
       : Math.ceil(view.courseS / course.lapS - 0.1);
     view.courseS -= laps * course.lapS;
+    for (const lead of leads) lead.metres -= laps * course.lengthM;
     view.hasStart = view.isLocked && isOnTime && Math.abs(view.courseS) < BACKTRACK_S;
     if (!view.isLocked) return;
     filter.state[PLACE] = view.startS = view.courseS;

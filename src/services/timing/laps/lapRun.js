@@ -37,6 +37,7 @@ export const createLapRun = () => {
 
   // With no earlier lap to compare with, a start from the pit lane shows only at the lap's end.
   const beganInLane = ({ start }, end) =>
+    start.isFirst &&
     start.speed < OUT_LAP.speedShare * end.speed &&
     (Math.abs(start.offsetM - end.offsetM) > OUT_LAP.offsetM ||
       start.sinceStopM < OUT_LAP.afterStopM);

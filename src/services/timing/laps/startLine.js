@@ -112,6 +112,7 @@ export const createStartLine = (gate, headingDeg) => {
     const isDriven = approachedFrom === -crossing.way || (sample.reading.speed ?? 0) > 2;
     if (!isDriven) return NOTHING;
     approachedFrom = 0;
+    crossing.speed = sample.dopplerSpeed ?? (sample.hasJumped ? sample.speed : crossing.speed);
     crossing.odometerM = sample.odometerM - (crossing.speed * (sample.tMs - crossing.tMs)) / 1000;
     return judge(crossing, outlook());
   };

@@ -5,8 +5,11 @@ import { createReceiverWatch, driftGrowth, driftVariance } from "./receiverWatch
 
 /** Over a longer silence, the way that the car went is unknown. */
 export const LONGEST_BRIDGE_MS = 8000;
-const WILD = { floorM: 5, sigmas: 4, mostInARow: 2, longestMs: 1000 };
+const WILD = { floorM: 5, sigmas: 4, longestMs: 1000, giveUpMs: 6000 };
+// No car turns or brakes this hard, in m/s², so a speed or heading that says so is a glitch.
+const IMPOSSIBLE_ACCELERATION = 45;
 const HARDEST_ACCELERATION = 15;
+const FASTEST_MPS = 120;
 const STILL_MPS = 1;
 const STRIDE_M = 6;
 const VELOCITY_BASELINE_MS = 400;
@@ -22,6 +25,28 @@ const reckon = (from, to, seconds) => {
   const chordM = pathM * chordShare(turn);
   const bearing = from.bearing + turn / 2;
   return { pathM, x: chordM * Math.cos(bearing), y: chordM * Math.sin(bearing), hasBearing: true };
+};
+
+const followsOn = (from, to) => {
+  const seconds = (to.tMs - from.tMs) / 1000;
+  const step = reckon(from, to, seconds);
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  if (!step) return lengthOf(dx, dy) < FASTEST_MPS * seconds;
+  const missM = step.hasBearing ? lengthOf(dx - step.x, dy - step.y) : lengthOf(dx, dy) - step.pathM;
+  return Math.abs(missM) < WILD.floorM;
+};
+
+const readingOf = (fix, plane, previous) => {
+  const { x, y } = plane.toXY(fix.lat, fix.lon);
+  let speed = fix.speedKph === null ? null : fix.speedKph / 3.6;
+  let bearing = fix.heading === null ? null : (90 - fix.heading) * RADIANS_PER_DEGREE;
+  if (previous && previous.speed !== null && speed !== null) {
+    const mostChange = 2 + (IMPOSSIBLE_ACCELERATION * (fix.tMs - previous.tMs)) / 1000;
+    const isTurning = previous.bearing !== null && bearing !== null;
+    if (isTurning && speed * Math.abs(wrapRadians(bearing - previous.bearing)) > mostChange) bearing = null;
+    if (Math.abs(speed - previous.speed) > mostChange / 2 + 1) speed = null;
+  }
+  return { tMs: fix.tMs, x, y, speed, bearing };
 };
 
 /** What goes on between two fixes is unseen, so the doubt grows much faster than the interval. */
@@ -41,7 +66,7 @@ export const createMotionFilter = (plane) => {
   let lastReading = null;
   let last = null;
   let variance = 0;
-  let wildCount = 0;
+  let stray = null;
   let soundMs = 0;
   let strideFrom = null;
   let velocityFrom = null;
@@ -69,6 +94,15 @@ export const createMotionFilter = (plane) => {
     return { x: last.vx * seconds, y: last.vy * seconds, growth: (reachM / WILD.sigmas) ** 2 };
   };
 
+  // The fix is as far on as the speed says, at the end of a turn that a car could have made.
+  const isBearingAtFault = (sample, step, seconds) => {
+    const [dx, dy] = [sample.x - last.x, sample.y - last.y];
+    const turn = 2 * wrapRadians(Math.atan2(dy, dx) - last.reading.bearing);
+    const slackM = 1 + 2 * Math.sqrt(variance + sample.scatter);
+    const isAsFar = Math.abs(lengthOf(dx, dy) - step.pathM * chordShare(turn)) < slackM;
+    return isAsFar && !last.isWild && Math.abs(turn) * step.pathM < HARDEST_ACCELERATION * seconds ** 2;
+  };
+
   /** Moves `sample` from the reported place to the fused one. False if it cannot be placed. */
   const fuse = (sample, step, seconds) => {
     const { reading } = sample;
@@ -82,10 +116,17 @@ export const createMotionFilter = (plane) => {
     const [missX, missY] = [reading.x - last.x - move.x, reading.y - last.y - move.y];
     const spread = variance + move.growth;
     const limitM = WILD.floorM + WILD.sigmas * Math.sqrt(spread + sample.scatter);
+    if (hasBearing && lengthOf(missX, missY) > limitM && isBearingAtFault(sample, step, seconds)) {
+      reading.bearing = null;
+      return fuse(sample, reckon(last.reading, reading, seconds), seconds);
+    }
     if (lengthOf(missX, missY) > limitM) {
       receiver.addMiss(null);
-      // A jump that lasts is the receiver's new truth.
-      if (++wildCount > WILD.mostInARow && sample.tMs - soundMs > WILD.longestMs) {
+      // Stray fixes that agree with each other are the receiver's new truth.
+      const lostMs = sample.tMs - soundMs;
+      const isSettled = stray !== null && lostMs > WILD.longestMs && followsOn(stray, reading);
+      stray = reading;
+      if (isSettled || lostMs > WILD.giveUpMs) {
         [sample.hasJumped, variance] = [true, sample.scatter];
         return true;
       }
@@ -152,10 +193,8 @@ export const createMotionFilter = (plane) => {
   const add = (fix) => {
     receiver.add(fix);
     const { accuracyM, scatter, isNewSource } = receiver.state;
-    const { x, y } = plane.toXY(fix.lat, fix.lon);
-    const speed = fix.speedKph === null ? null : fix.speedKph / 3.6;
-    const bearing = fix.heading === null ? null : (90 - fix.heading) * RADIANS_PER_DEGREE;
-    const reading = { tMs: fix.tMs, x, y, speed, bearing };
+    const reading = readingOf(fix, plane, lastReading);
+    const { x, y } = reading;
     const gapMs = last ? fix.tMs - last.tMs : Infinity;
     const step = last && reckon(last.reading, reading, gapMs / 1000);
     doppler.add(reading, lastReading === last?.reading ? step : null);
@@ -183,7 +222,7 @@ export const createMotionFilter = (plane) => {
     };
     if (gapMs > LONGEST_BRIDGE_MS || isNewSource) variance = scatter;
     else if (!fuse(sample, step, gapMs / 1000)) return null;
-    if (!sample.isWild) [wildCount, soundMs] = [0, sample.tMs];
+    if (!sample.isWild) [stray, soundMs] = [null, sample.tMs];
     if (gapMs > LONGEST_BRIDGE_MS) velocityFrom = sample;
     strideFrom ??= sample;
     setVelocity(sample);

@@ -3,17 +3,18 @@ import { clamp, mix } from "../numbers.js";
 const RATE_WINDOW = 5;
 const FAST_INTERVAL_MS = 250;
 // What a receiver that states no accuracy is taken to have: the fast ones are dedicated devices.
-const ASSUMED_ACCURACY_M = { fast: 1, slow: 4 };
+const ASSUMED_ACCURACY_M = { fast: 1.5, slow: 4 };
 const SOURCE_CHANGE_RATIO = 2.5;
-// A stated accuracy is a radius that holds most fixes; the slow wander on one axis is about half.
-const DRIFT_SHARE = 0.5;
-const DRIFT_MEMORY_S = 60;
+// A stated accuracy is a radius that holds most fixes. Some of it is an offset that outlasts a
+// session and costs no time; the wander on one axis is under half of the rest.
+const DRIFT = { steadyM: 0.4, share: 0.45, leastM: 0.1 };
+export const DRIFT_MEMORY_S = 60;
 // Fix-to-fix scatter is measured, starting from the first share of the accuracy, up to the second.
 const SCATTER_SHARE = { first: 0.15, most: 0.35 };
 const LEAST_SCATTER_M = 0.03;
 const SCATTER_MEMORY = 60;
 
-export const driftVariance = (accuracyM) => (DRIFT_SHARE * accuracyM) ** 2;
+export const driftVariance = (accuracyM) => Math.max(DRIFT.leastM, DRIFT.share * (accuracyM - DRIFT.steadyM)) ** 2;
 
 /** How much a drift of this variance changes in `seconds`, as a variance. */
 export const driftGrowth = (variance, seconds) => (2 * variance * seconds) / DRIFT_MEMORY_S;
