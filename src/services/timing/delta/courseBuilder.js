@@ -9,7 +9,8 @@ const KNOT_MS = 200;
 const MOST_KNOTS = 2400;
 const CLOSEST_KNOTS_M = 0.5;
 const SEAM_KNOTS = 15;
-export const BLEND = { leastShare: 0.12, scatter: 0.5 };
+// The course goes on following the driver, as the track and the line change.
+const LEAST_SHARE = 0.12;
 
 /** Brings the two ends of a column together, a few seconds either side of the line. */
 const closeSeam = (column, apart = column.at(-1) - column[0]) => {
@@ -80,13 +81,8 @@ function* blendDoppler(course, marks, share) {
 
 const noiseOf = (samples) => {
   const { accuracyM, scatter } = samples[samples.length >> 1];
-  const intervalS = (samples.at(-1).tMs - samples[0].tMs) / 1000 / samples.length;
-  return {
-    driftVariance: driftVariance(accuracyM),
-    scatter: BLEND.scatter * scatter,
-    // How much of the lap's detail fell between its samples.
-    roughness: Math.min(1, intervalS),
-  };
+  // Curves through the samples smooth away about half of their scatter.
+  return { driftVariance: driftVariance(accuracyM), scatter: scatter / 2 };
 };
 
 /** A job that makes a course of one lap: curves through its samples, from line to line. */
@@ -125,13 +121,13 @@ export function* refineCourse(course, samples, marks, lapTimeS) {
   // A better receiver's lap counts for more.
   const line = clamp(
     course.driftVariance / (course.driftVariance + noise.driftVariance),
-    BLEND.leastShare,
+    LEAST_SHARE,
     0.9,
   );
   // The usual pace leaves a warm-up lap behind at once.
   const pace = clamp(
     15 * (1 - lapTimeS.at(-1) / course.lapS),
-    Math.max(BLEND.leastShare, 1 / (course.lapCount + 1)),
+    Math.max(LEAST_SHARE, 1 / (course.lapCount + 1)),
     1,
   );
   const doppler = yield* blendDoppler(course, marks, { line, pace });
@@ -155,6 +151,5 @@ export function* refineCourse(course, samples, marks, lapTimeS) {
     offsetVariance: (1 - line) ** 2 * course.offsetVariance,
     driftVariance: averaged("driftVariance"),
     scatter: averaged("scatter"),
-    roughness: mix(course.roughness, noise.roughness, line),
   });
 }

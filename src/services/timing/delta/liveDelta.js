@@ -58,7 +58,9 @@ export const createLiveDelta = (gate) => {
       return;
     }
     const startMs =
-      hasStart && lap.mark ? lap.mark.tMs - (1000 * metresAt(startS)) / lap.mark.speed : lap.startMs;
+      hasStart && lap.mark
+        ? lap.mark.tMs - (1000 * metresAt(startS)) / lap.mark.speed
+        : lap.startMs;
     basis = {
       tMs,
       soundMs,
@@ -154,10 +156,7 @@ export const createLiveDelta = (gate) => {
     view: () => tracker && tracker.view,
     trend: () =>
       Math.abs(lossRate) < TREND.steadyShare ? "steady" : lossRate < 0 ? "gaining" : "losing",
-    distM: () =>
-      isLocked()
-        ? clamp(metresAt(tracker.view.courseS), 0, course.lengthM)
-        : null,
+    distM: () => (isLocked() ? clamp(metresAt(tracker.view.courseS), 0, course.lengthM) : null),
     /** Seconds of the course since the car passed `knot`, or null if the car is lost. */
     secondsPast: (knot) =>
       isLocked() ? tracker.view.courseS - valueAtKnot(course.timeS, knot) : null,

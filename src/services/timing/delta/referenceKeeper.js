@@ -63,7 +63,11 @@ export const createReferenceKeeper = (book, onChange) => {
   function* draftReference(lap, trail) {
     if (trail.count !== course.count || trail.marks.length < FEWEST_SAMPLES) return;
     const { marks } = trail;
-    yield* repeat(marks.length, 0.5, (i) => (marks[i].courseS = valueAtKnot(course.timeS, marks[i].knot)));
+    yield* repeat(
+      marks.length,
+      0.5,
+      (i) => (marks[i].courseS = valueAtKnot(course.timeS, marks[i].knot)),
+    );
     reference = referenceOf(lap, yield* timesAtKnots(course, marks));
     yield* onChange({ course, reference, isNewCourse: false });
   }
@@ -95,17 +99,18 @@ export const createReferenceKeeper = (book, onChange) => {
     if (!course) return yield* startCourse(wanted);
 
     if (wanted === lap) yield* draftReference(lap, trail);
-    if (wanted === lap && lap.timeMs < 1000 * OUTGROWN_PACE * course.lapS) return yield* startCourse(lap);
+    if (wanted === lap && lap.timeMs < 1000 * OUTGROWN_PACE * course.lapS)
+      return yield* startCourse(lap);
 
     const isUsual =
       samples &&
       lap.invalidReason === null &&
       lap.timeMs < 1000 * REPRESENTATIVE_PACE * course.lapS;
     const placed = isUsual ? yield* place({ ...lap, samples }) : null;
-    if (wanted === lap && placed && !placed.isWhole && course.lapCount === 1) return yield* startCourse(lap);
+    if (wanted === lap && placed && !placed.isWhole && course.lapCount === 1)
+      return yield* startCourse(lap);
     if (placed && wanted === lap) reference = referenceOf(lap, placed.timeS);
-    if (placed?.isWhole)
-      course = yield* refineCourse(course, samples, placed.marks, placed.timeS);
+    if (placed?.isWhole) course = yield* refineCourse(course, samples, placed.marks, placed.timeS);
     if (reference?.lap !== wanted) {
       const again = yield* place(wanted);
       if (!again) return yield* startCourse(wanted);

@@ -21,7 +21,7 @@ export const DRIVING = {
   sideMemoryS: 1,
 };
 // What the receiver and the course's own roughness add to each measurement.
-export const NOISE = { speedMps: 0.25, bearingRad: 0.025, shapeM: 0.2, timingS: 0.1, sigmas: 2 };
+export const NOISE = { speedMps: 0.25, bearingRad: 0.025, shapeM: 0.2, sigmas: 2 };
 const LOST = { floorM: 9, patienceMs: 300, longestGapS: 8, searchEveryMs: 900 };
 const SLOWEST_MPS = 2;
 const BACKTRACK_S = 5;
@@ -31,7 +31,9 @@ const SHORT_STEP_S = 0.3;
 const GUESS_SLACK_M = 6;
 
 const isSourceChange = (last, sample) =>
-  sample.hasJumped || sample.accuracyM > 2 * last.accuracyM || last.accuracyM > 2 * sample.accuracyM;
+  sample.hasJumped ||
+  sample.accuracyM > 2 * last.accuracyM ||
+  last.accuracyM > 2 * sample.accuracyM;
 
 const ALONG = [PLACE, DRIFT_X, DRIFT_Y];
 const ACROSS = [SIDE, DRIFT_X, DRIFT_Y];
@@ -74,11 +76,11 @@ export const createTracker = (firstCourse, journal) => {
     skippedM: 0,
   };
 
-  const driftOf = (sample) =>
-    (driftVariance(sample.accuracyM) + course.driftVariance);
+  const driftOf = (sample) => driftVariance(sample.accuracyM) + course.driftVariance;
   const reachOf = (sample) => LOST.floorM + 2 * Math.sqrt(driftOf(sample) + course.offsetVariance);
 
-  const leadOf = (sample, courseS) => risingValueAt(course, course.distM, courseS) - sample.odometerM;
+  const leadOf = (sample, courseS) =>
+    risingValueAt(course, course.distM, courseS) - sample.odometerM;
 
   const lockOn = (sample, likelyS) => {
     searchedMs = sample.tMs;
@@ -124,7 +126,8 @@ export const createTracker = (firstCourse, journal) => {
     for (let round = 0; round < 2 && !sample.isWild; round++) {
       const { x, y, east, north } = placeAt(course, courseS);
       const aheadM =
-        (sample.rawX - x - filter.state[DRIFT_X]) * east + (sample.rawY - y - filter.state[DRIFT_Y]) * north;
+        (sample.rawX - x - filter.state[DRIFT_X]) * east +
+        (sample.rawY - y - filter.state[DRIFT_Y]) * north;
       const stepM = clamp(aheadM, -GUESS_SLACK_M * seconds, GUESS_SLACK_M * seconds);
       courseS = courseSecondsAt(course, risingValueAt(course, course.distM, courseS) + stepM);
     }
@@ -160,8 +163,11 @@ export const createTracker = (firstCourse, journal) => {
     const { state } = filter;
     const pace = sample.dopplerSpeed / place.speed;
     const slopes = [place.speed, pace * place.acceleration, -pace * place.yawRate];
-    const foretold = slopes[0] * state[PACE] + slopes[1] * (state[PLACE] - place.courseS) + slopes[2] * state[SIDE];
-    const noise = NOISE.speedMps ** 2 + course.roughness * (NOISE.timingS * place.acceleration) ** 2;
+    const foretold =
+      slopes[0] * state[PACE] +
+      slopes[1] * (state[PLACE] - place.courseS) +
+      slopes[2] * state[SIDE];
+    const noise = NOISE.speedMps ** 2;
     filter.observe(SPEED, slopes, sample.dopplerSpeed - foretold, noise, NOISE.sigmas);
   };
 
@@ -169,7 +175,10 @@ export const createTracker = (firstCourse, journal) => {
     const { state } = filter;
     const slopes = [1 / sample.speed, place.yawRate, -1 / (DRIVING.sideMemoryS * sample.speed)];
     const foretold =
-      place.bearing + slopes[0] * state[SIDE_RATE] + slopes[1] * (state[PLACE] - place.courseS) + slopes[2] * state[SIDE];
+      place.bearing +
+      slopes[0] * state[SIDE_RATE] +
+      slopes[1] * (state[PLACE] - place.courseS) +
+      slopes[2] * state[SIDE];
     const noise = NOISE.bearingRad ** 2;
     filter.observe(BEARING, slopes, wrapRadians(sample.bearing - foretold), noise, NOISE.sigmas);
   };

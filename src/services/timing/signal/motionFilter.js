@@ -32,7 +32,9 @@ const followsOn = (from, to) => {
   const step = reckon(from, to, seconds);
   const [dx, dy] = [to.x - from.x, to.y - from.y];
   if (!step) return lengthOf(dx, dy) < FASTEST_MPS * seconds;
-  const missM = step.hasBearing ? lengthOf(dx - step.x, dy - step.y) : lengthOf(dx, dy) - step.pathM;
+  const missM = step.hasBearing
+    ? lengthOf(dx - step.x, dy - step.y)
+    : lengthOf(dx, dy) - step.pathM;
   return Math.abs(missM) < WILD.floorM;
 };
 
@@ -43,7 +45,8 @@ const readingOf = (fix, plane, previous) => {
   if (previous && previous.speed !== null && speed !== null) {
     const mostChange = 2 + (IMPOSSIBLE_ACCELERATION * (fix.tMs - previous.tMs)) / 1000;
     const isTurning = previous.bearing !== null && bearing !== null;
-    if (isTurning && speed * Math.abs(wrapRadians(bearing - previous.bearing)) > mostChange) bearing = null;
+    if (isTurning && speed * Math.abs(wrapRadians(bearing - previous.bearing)) > mostChange)
+      bearing = null;
     if (Math.abs(speed - previous.speed) > mostChange / 2 + 1) speed = null;
   }
   return { tMs: fix.tMs, x, y, speed, bearing };
@@ -100,7 +103,9 @@ export const createMotionFilter = (plane) => {
     const turn = 2 * wrapRadians(Math.atan2(dy, dx) - last.reading.bearing);
     const slackM = 1 + 2 * Math.sqrt(variance + sample.scatter);
     const isAsFar = Math.abs(lengthOf(dx, dy) - step.pathM * chordShare(turn)) < slackM;
-    return isAsFar && !last.isWild && Math.abs(turn) * step.pathM < HARDEST_ACCELERATION * seconds ** 2;
+    return (
+      isAsFar && !last.isWild && Math.abs(turn) * step.pathM < HARDEST_ACCELERATION * seconds ** 2
+    );
   };
 
   /** Moves `sample` from the reported place to the fused one. False if it cannot be placed. */

@@ -14,7 +14,8 @@ const SCATTER_SHARE = { first: 0.15, most: 0.35 };
 const LEAST_SCATTER_M = 0.03;
 const SCATTER_MEMORY = 60;
 
-export const driftVariance = (accuracyM) => Math.max(DRIFT.leastM, DRIFT.share * (accuracyM - DRIFT.steadyM)) ** 2;
+export const driftVariance = (accuracyM) =>
+  Math.max(DRIFT.leastM, DRIFT.share * (accuracyM - DRIFT.steadyM)) ** 2;
 
 /** How much a drift of this variance changes in `seconds`, as a variance. */
 export const driftGrowth = (variance, seconds) => (2 * variance * seconds) / DRIFT_MEMORY_S;
