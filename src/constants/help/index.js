@@ -1,13 +1,22 @@
+import { cloudPages } from "./cloud.js";
+import { devicePages } from "./devices.js";
+import { drivingPages } from "./driving.js";
+import { reviewPages } from "./review.js";
 import { startPages } from "./start.js";
 import { supportPages } from "./support.js";
 
 /**
  * The one source of the app's help and the server's guide. A page is `{id, title, summary, keywords,
  * screens, related, sections}`, and a section is `{heading, text, steps, points}`, all plain text.
- * `screens` names the routes whose "?" opens the page.
+ * `screens` names the routes whose "?" opens the page. Words in “curly quotes” are the app's own
+ * labels, and a test checks that it still has them.
  */
 export const HELP_GROUPS = [
   { title: "Before you drive", topic: "other", pages: startPages },
+  { title: "On track", topic: "timing", pages: drivingPages },
+  { title: "Devices", topic: "devices", pages: devicePages },
+  { title: "After the session", topic: "analysis", pages: reviewPages },
+  { title: "Cloud and your data", topic: "cloud", pages: cloudPages },
   { title: "Support", topic: "other", pages: supportPages },
 ];
 

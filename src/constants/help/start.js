@@ -5,15 +5,15 @@ export const startPages = [
     summary: "From the paddock to a live delta.",
     keywords: "start begin home demo new",
     screens: ["Home"],
-    related: ["mounting", "hardware"],
+    related: ["mounting", "replay", "live-timer", "hardware"],
     sections: [
       {
         heading: "Time your laps",
         steps: [
           "Mount the phone low and forward, and plug it in.",
-          "On Home, tap New session. Check the track and tap Go.",
+          "On Home, tap “New session”. Check the track and tap “Go”.",
           "Drive. Timing starts at the start line, and the delta appears once you have set a valid lap.",
-          "Back in the paddock, hold Stop to end the session and see your laps.",
+          "Back in the paddock, hold “Stop” to end the session and see your laps.",
         ],
       },
       {
@@ -56,7 +56,7 @@ export const startPages = [
     summary: "What the phone does alone, and what each device adds.",
     keywords: "buy equipment need compatible supported accuracy",
     topic: "devices",
-    related: ["mounting"],
+    related: ["gnss-receiver", "obd-adapter", "action-camera"],
     sections: [
       {
         heading: "With the phone alone",
@@ -69,6 +69,94 @@ export const startPages = [
           "Engine speed, throttle and temperatures: an OBD adapter, a data logger or a car's Wi-Fi module.",
           "Video from outside the cabin: an action camera.",
         ],
+      },
+    ],
+  },
+  {
+    id: "tracks",
+    title: "Finding a track",
+    summary: "Search the list, or let the app learn the circuit.",
+    keywords: "circuit venue catalogue missing listed nearby",
+    topic: "tracks",
+    screens: ["Tracks"],
+    related: ["track-lines", "session-setup"],
+    sections: [
+      {
+        heading: "In the list",
+        text: "Search by name or country, or tap “Nearby” to sort by distance. The list is loaded once and then works offline. A track with no start line gets one on your first lap.",
+      },
+      {
+        heading: "Not in the list",
+        text: "Just drive. Choose “Learn the track as I drive” in Session setup, and tap “Save track” in the summary afterwards. To place the lines yourself first, tap + in Tracks.",
+      },
+    ],
+  },
+  {
+    id: "track-lines",
+    title: "Start and sector lines",
+    summary: "Place, move and widen the lines that time you.",
+    keywords: "finish gate custom track edit corner split",
+    topic: "tracks",
+    screens: ["TrackDetail"],
+    related: ["tracks", "missing-laps"],
+    sections: [
+      {
+        heading: "Edit the lines",
+        steps: [
+          "Open the track and tap “Edit”.",
+          "Tap a line, then move, turn or widen it until it lies across the whole track.",
+          "Tap “Add sector” and then a corner's exit. Your gain or loss is called there.",
+          "Save. Your sessions at this track are timed again on the new lines.",
+        ],
+      },
+      {
+        heading: "Good places",
+        text: "Put the start line on a fast straight with open sky, away from other parts of the circuit. With no sector lines, corner exits are found on your first clean lap.",
+      },
+      {
+        heading: "Tracks from the list",
+        text: "Editing one makes your own version, which is kept when the list is refreshed. Deleting a track never deletes its sessions.",
+      },
+    ],
+  },
+  {
+    id: "permissions",
+    title: "Permissions",
+    summary: "What each is for, and what happens without it.",
+    keywords: "allow denied access",
+    related: ["adding-a-device", "session-setup"],
+    sections: [
+      {
+        heading: "What the app asks for",
+        points: [
+          "Location, set to precise: a session cannot start without it.",
+          "Bluetooth, called Nearby devices on Android: for Bluetooth devices.",
+          "Local Network, on an iPhone: for Wi-Fi devices.",
+          "Camera and microphone: without both, the session is timed with no video.",
+          "Photos: to save an exported video.",
+        ],
+      },
+      {
+        heading: "If you said no",
+        text: "Open the phone's settings, find Lap Timer and allow it there.",
+      },
+    ],
+  },
+  {
+    id: "settings",
+    title: "Settings",
+    summary: "Units, appearance and vehicles.",
+    keywords: "mph miles metric imperial dark light theme car",
+    screens: ["Settings"],
+    related: ["mobile-data", "account"],
+    sections: [
+      {
+        heading: "Units and appearance",
+        text: "Choose km/h or mph at any time. It changes only what is shown, never what was logged. The app can be light, dark or follow the phone. The live timer is always black.",
+      },
+      {
+        heading: "Vehicles",
+        text: "A vehicle appears here once you name it in Session setup. Tap it to rename it or keep notes, such as tyre pressures.",
       },
     ],
   },

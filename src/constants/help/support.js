@@ -13,11 +13,11 @@ export const supportPages = [
       },
       {
         heading: "Search",
-        text: "Open Help from Home and type a word or two. The best match comes first, and small typing mistakes are allowed for.",
+        text: "Tap “Help & support” on Home and type a word or two. The best match comes first, and small typing mistakes are allowed for.",
       },
       {
         heading: "On a bigger screen",
-        text: "Online guide, in Help, opens the same pages in your browser. That needs a connection to your server.",
+        text: "“Online guide”, in Help, opens the same pages in your browser. That needs a connection to your server.",
       },
     ],
   },
@@ -32,9 +32,9 @@ export const supportPages = [
       {
         heading: "Send a ticket",
         steps: [
-          "Open Help and tap Ask support, or tap Report this under an error.",
+          "Open Help and tap “Ask support”, or tap “Report this” under an error.",
           "Choose a topic. Say what you did and what happened.",
-          "Enter the address that the answer should go to, and tap Send ticket.",
+          "Enter the address that the answer should go to, and tap “Send ticket”.",
         ],
       },
       {
@@ -44,7 +44,7 @@ export const supportPages = [
       {
         heading: "Diagnostics",
         text: [
-          "They are left out unless you switch them on. See what is sent shows the exact text: versions, permissions, device rates and dropouts, rejected line crossings and failed transfers. It holds no coordinates, password, key or network name.",
+          "They are left out unless you switch them on. “See what is sent” shows the exact text: versions, permissions, device rates and dropouts, rejected line crossings and failed transfers. It holds no coordinates, password, key or network name.",
           "The list of events starts afresh with the app, so include diagnostics before you close it.",
         ],
       },
@@ -72,12 +72,12 @@ export const supportPages = [
       {
         heading: "What the badges mean",
         points: [
-          "Draft: you have not sent it. Tap it to go on writing.",
-          "Not sent yet: the ticket or your reply is safe on the phone, and the app keeps trying.",
-          "Sent: the server has it and has given it a reference, which starts with LT.",
-          "Failed: the server or its mail service refused it. Open it and tap Resend.",
-          "Answered: support wrote last.",
-          "Closed: you closed it.",
+          "“Draft”: you have not sent it. Tap it to go on writing.",
+          "“Not sent yet”: the ticket or your reply is safe on the phone, and the app keeps trying.",
+          "“Sent”: the server has it and has given it a reference, which starts with LT.",
+          "“Failed”: the server or its mail service refused it. Open it and tap “Resend”.",
+          "“Answered”: support wrote last.",
+          "“Closed”: you closed it.",
         ],
       },
       {

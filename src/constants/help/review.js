@@ -1,0 +1,139 @@
+export const reviewPages = [
+  {
+    id: "session-summary",
+    title: "The session summary",
+    summary: "Your laps, and the corners that cost the most.",
+    keywords: "results sectors theoretical stint",
+    screens: ["SessionSummary"],
+    related: ["analysis", "missing-laps", "cloud"],
+    sections: [
+      {
+        heading: "The figures",
+        points: [
+          "“Best lap” and “Average” come from valid laps only.",
+          "“Optimal” adds up your best run through each sector.",
+          "“Where the time goes” shows what a typical lap loses at each corner. Work on the first one.",
+        ],
+      },
+      {
+        heading: "The laps",
+        text: "Tap a lap to see its sectors, to analyse it, or to change whether it counts as valid.",
+      },
+      {
+        heading: "What next",
+        text: "“Analyse” compares laps. “Export video” draws your data over a clip. “Upload” archives the session in your account. The bin deletes it from this phone.",
+      },
+    ],
+  },
+  {
+    id: "analysis",
+    title: "Comparing laps",
+    summary: "Graphs, racing lines and video under one cursor.",
+    keywords: "analysis analyse analyze compare overlay trace scrub layout",
+    screens: ["Analysis"],
+    related: ["maths-channels", "video", "teams"],
+    sections: [
+      {
+        heading: "Choose laps",
+        text: "The list button at the top chooses up to 4 laps, from your sessions or from team logs that you have added. Tap a lap's chip to make it the reference.",
+      },
+      {
+        heading: "Find the time",
+        text: "Drag along a graph. The cursor, the dots on the map and the video move together. Where a lap's delta rises, it is losing time to the reference. Look at the speed just before that point to see why.",
+      },
+      {
+        heading: "Arrange the view",
+        text: "The sliders button opens “Layout”. Choose the panes and channels, graph over distance or time, and tap “Save layout” to keep it.",
+      },
+    ],
+  },
+  {
+    id: "maths-channels",
+    title: "Maths channels",
+    summary: "Work out a channel from the recorded ones.",
+    keywords: "math formula expression computed calculated",
+    screens: ["MathChannels"],
+    related: ["analysis"],
+    sections: [
+      {
+        heading: "Write an expression",
+        text: "Use channel names, numbers, brackets, + − × ÷, abs(), min(), max() and derivative(), which is the change per second. After saving, choose the channel under “Layout”.",
+        points: [
+          "derivative(speedKph) / 35.3 is acceleration in g.",
+          "rpm / speedKph steps with each gear.",
+        ],
+      },
+      {
+        heading: "Errors and blanks",
+        text: "An unknown channel name is refused when you save. Division by zero leaves a blank in the graph.",
+      },
+    ],
+  },
+  {
+    id: "log-files",
+    title: "Importing and exporting logs",
+    summary: "Bring in another logger's file, or take yours out.",
+    keywords: "csv vbo nmea ubx racechrono spreadsheet backup",
+    related: ["analysis", "replay"],
+    sections: [
+      {
+        heading: "Import",
+        text: "On Home, tap “Import a log” and choose a CSV, VBO or NMEA file. It is timed and saved as a session.",
+      },
+      {
+        heading: "Export",
+        text: "In a session's summary, tap “Export log”. CSV holds every sample, for a spreadsheet or to import again. VBO suits other lap analysis programs.",
+      },
+    ],
+  },
+  {
+    id: "video",
+    title: "Video",
+    summary: "Film a session, and line a clip up with the log.",
+    keywords: "camera record clip sync synchronise offset",
+    topic: "video",
+    screens: ["SessionVideo"],
+    related: ["exporting-video", "action-camera", "permissions"],
+    sections: [
+      {
+        heading: "Get video",
+        text: "In Session setup, set “Phone camera” to Back or Front. For a clip from any other camera, open the session, tap “Video” and then “Add a video file”.",
+      },
+      {
+        heading: "Line it up",
+        steps: [
+          "Find the frame where you cross the start line.",
+          "Tap “A lap starts here” and say which lap it is.",
+          "If the picture runs ahead of the figures, raise the offset a little.",
+        ],
+      },
+    ],
+  },
+  {
+    id: "exporting-video",
+    title: "Exporting video",
+    summary: "Save laps with speed, delta, lap time and map on top.",
+    keywords: "overlay render gauges gallery",
+    topic: "video",
+    screens: ["ExportVideo"],
+    related: ["video", "mobile-data"],
+    sections: [
+      {
+        heading: "Export",
+        steps: [
+          "Choose a lap or a range of laps, up to 30 minutes, and what the overlay shows.",
+          "Tap “Export”, and keep the app open until it ends.",
+          "The video is saved to your gallery. “Cancel export” stops it and leaves no file.",
+        ],
+      },
+      {
+        heading: "What it needs",
+        points: [
+          "An account and a connection. The server draws the overlay, so the clip is uploaded and the result is downloaded.",
+          "Wi-Fi, unless you tap “Export now on this network” or change Data use. The screen shows the sizes first.",
+          "At least 500 MB of free storage.",
+        ],
+      },
+    ],
+  },
+];

@@ -1,0 +1,30 @@
+import Fastify from "fastify";
+import { validatorCompiler } from "fastify-type-provider-zod";
+import { guideRoutes } from "../../server/guide/routes.js";
+import { HELP_PAGES } from "../../src/constants/help/index.js";
+
+const app = Fastify().setValidatorCompiler(validatorCompiler).register(guideRoutes);
+afterAll(() => app.close());
+
+const unescaped = (body) => body.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
+
+test("the guide lists every help page and holds all of its text", async () => {
+  const contents = (await app.inject("/guide")).body;
+  for (const { id, sections } of HELP_PAGES) {
+    expect(contents).toContain(`href="guide/${id}"`);
+    const page = unescaped((await app.inject(`/guide/${id}`)).body);
+    for (const text of sections.flatMap(Object.values).flat()) expect(page).toContain(text);
+  }
+});
+
+test("a search stays text", async () => {
+  const { body } = await app.inject({ url: "/guide", query: { q: '"><b>mounting' } });
+  expect(body).not.toContain("<b>");
+  expect(body).toContain('href="guide/mounting"');
+});
+
+test("an unknown page says what to do", async () => {
+  const { statusCode, body } = await app.inject("/guide/nothing");
+  expect(statusCode).toBe(404);
+  expect(body).toContain("the contents");
+});
