@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { showError } from "../services/noticeService.js";
 
 /** A mutation that runs `start` and then opens the Live timer. */
 export const useSessionStart = (start) => {
@@ -8,6 +7,5 @@ export const useSessionStart = (start) => {
   return useMutation({
     mutationFn: start,
     onSuccess: () => navigation.navigate("LiveTimer"),
-    onError: showError,
   });
 };

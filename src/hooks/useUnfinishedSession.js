@@ -1,18 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
-import { requestLocationPermission } from "../services/devices/phone/phoneLocation.js";
 import { findUnfinishedSession } from "../services/logbook/sessions.js";
-import { showError } from "../services/noticeService.js";
-import { sessionControl } from "../services/recording/recordingService.js";
+import { requirePreciseLocation, sessionControl } from "../services/recording/recordingService.js";
 import { canResume } from "../services/recording/sessionControl.js";
 import { useLogbookQuery } from "./useLogbook.js";
 import { useSessionStart } from "./useSessionStart.js";
 
 /** The session that a kill or a reload cut off, if any, and the two ways to deal with it. */
 export const useUnfinishedSession = () => {
-  const { t } = useTranslation("recording");
   const navigation = useNavigation();
   const status = useSelector((state) => state.session.status);
   const savedId = useSelector((state) => state.session.savedId);
@@ -23,14 +19,12 @@ export const useUnfinishedSession = () => {
   );
 
   const resume = useSessionStart(async () => {
-    const { state } = data.kind === "live" ? await requestLocationPermission() : {};
-    if (state && state !== "granted") throw new Error(t(`location.${state}.message`));
+    if (data.kind === "live") await requirePreciseLocation();
     await sessionControl.resume(data);
   });
   const close = useMutation({
     mutationFn: sessionControl.closeUnfinished,
     onSuccess: (_, { id }) => navigation.navigate("SessionSummary", { sessionId: id }),
-    onError: showError,
   });
 
   // A session that is starting, or has just been saved, is unfinished only for a moment.

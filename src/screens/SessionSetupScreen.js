@@ -1,3 +1,71 @@
-import { Screen } from "../components/common/index.js";
+import { useTranslation } from "react-i18next";
+import { AppText, Button, Screen, Section, SwitchRow } from "../components/common/index.js";
+import { SessionDevicePicker } from "../components/devices/SessionDevicePicker.js";
+import { LocationBanner } from "../components/recording/LocationBanner.js";
+import { ReferenceOptions } from "../components/recording/ReferenceOptions.js";
+import { VehicleField } from "../components/recording/VehicleField.js";
+import { VoiceOptions } from "../components/recording/VoiceOptions.js";
+import { TrackPicker } from "../components/tracks/TrackPicker.js";
+import { CameraOption } from "../components/video/CameraOption.js";
+import { useLocationAccess } from "../hooks/useLocationAccess.js";
+import { useSessionSetup } from "../hooks/useSessionSetup.js";
 
-export const SessionSetupScreen = () => <Screen title="SessionSetup" />;
+export const SessionSetupScreen = ({ route }) => {
+  const { t } = useTranslation("recording");
+  const setup = useSessionSetup();
+  const { values, bind, track } = setup;
+  const access = useLocationAccess();
+  const isBlocked = !["granted", "undetermined", undefined].includes(access.state);
+
+  const footer = (
+    <>
+      {isBlocked && (
+        <AppText variant="secondary" tone="danger" centered>
+          {t("setup.blocked")}
+        </AppText>
+      )}
+      <Button
+        icon="flag-checkered"
+        label={t("setup.go")}
+        disabled={isBlocked}
+        busy={setup.isStarting}
+        onPress={setup.go}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t("setup.title")} footer={footer}>
+      <LocationBanner access={access} />
+      <TrackPicker
+        value={track}
+        onChange={setup.chooseTrack}
+        initialTrackId={route.params?.trackId}
+      />
+      <VehicleField control={setup.control} {...bind("vehicleName")} />
+      <SessionDevicePicker {...bind("deviceIds")} />
+      <Section title={t("setup.timing")}>
+        <SwitchRow
+          icon="timer-off-outline"
+          tone="warning"
+          title={t("setup.logOnly")}
+          subtitle={t("setup.logOnlyDetail")}
+          {...bind("logOnly")}
+        />
+        {!values.logOnly && <VoiceOptions voice={bind("voice")} splitMode={bind("splitMode")} />}
+      </Section>
+      {!values.logOnly && (
+        <ReferenceOptions
+          {...bind("reference")}
+          track={track}
+          vehicleName={values.vehicleName}
+          lap={setup.referenceLap}
+          onChooseLap={setup.chooseReferenceLap}
+        />
+      )}
+      <Section title={t("setup.extras")}>
+        <CameraOption {...bind("camera")} />
+      </Section>
+    </Screen>
+  );
+};

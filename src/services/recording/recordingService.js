@@ -1,4 +1,5 @@
 import { openSessionFeed } from "../devices/deviceService.js";
+import { requestLocationPermission } from "../devices/phone/phoneLocation.js";
 import { i18n } from "../i18n.js";
 import { db } from "../logbook/database.js";
 import { defineSetting } from "../settingsService.js";
@@ -16,6 +17,7 @@ export const lastSetup = defineSetting("lastSetup", {
   reference: "sessionBest",
   logOnly: false,
   camera: "off",
+  liveStream: false,
 });
 
 const t = i18n.t.bind(i18n);
@@ -29,6 +31,12 @@ export const sessionControl = createSessionControl({
   t,
   wallClock: Date.now,
 });
+
+/** Asks if need be, and rejects with the explanation unless the position is precise. */
+export const requirePreciseLocation = async () => {
+  const { state } = await requestLocationPermission();
+  if (state !== "granted") throw new Error(t(`recording:location.${state}.message`));
+};
 
 /** A sample call, through the same audio path as on track. */
 export const playSoundCheck = async () => {

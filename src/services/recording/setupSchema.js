@@ -1,0 +1,12 @@
+import { z } from "zod";
+
+export const setupSchema = z.object({
+  vehicleName: z.string().trim().max(60, { error: "recording:setup.vehicleTooLong" }),
+  deviceIds: z.array(z.string()),
+  voice: z.boolean(),
+  splitMode: z.enum(["corner", "total"]),
+  reference: z.enum(["sessionBest", "allTimeBest", "lap"]),
+  logOnly: z.boolean(),
+  camera: z.string(),
+  liveStream: z.boolean(),
+});
