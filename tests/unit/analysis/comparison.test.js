@@ -1,0 +1,114 @@
+import { plotPath } from "../../../src/components/analysis/plotPath.js";
+import { compareLaps, placeAt } from "../../../src/services/analysis/comparison.js";
+import { channelGraphs } from "../../../src/services/analysis/graphs.js";
+import { valueAt } from "../../../src/services/analysis/series.js";
+import { findChosenLaps } from "../../../src/services/analysisStore/chosenLaps.js";
+import {
+  deleteMathChannel,
+  saveMathChannel,
+} from "../../../src/services/analysisStore/mathChannelStore.js";
+import { updateSession } from "../../../src/services/logbook/sessions.js";
+import { importLog } from "../../../src/services/logTransfer/importLog.js";
+import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
+import { timeLaps } from "../../../src/services/timing/lapTimer.js";
+import { saveTrack } from "../../../src/services/tracks/trackStore.js";
+import { distanceM } from "../../../src/utils/geo.js";
+import { csvOfDrive, sessionOfDrive } from "../../support/driveLog.js";
+import { openTestLogbook } from "../../support/logbook.js";
+
+// Lap 2 loses all its time in the second quarter.
+const pace = (lap, share) => (lap === 2 && share > 0.25 && share < 0.5 ? 0.85 : 1);
+const drive = generateDrive({ laps: 3, lengthM: 1200, sectors: 3, pace });
+
+const recorded = (source, index, { track = source.track, kind = "live" } = {}) => {
+  const lap = timeLaps(source.fixes, track).laps[index];
+  const fixes = source.fixes.filter(
+    ({ tMs }) => tMs > lap.startMs - 3000 && tMs < lap.startMs + lap.timeMs + 3000,
+  );
+  return { lap, session: { kind, track }, fixes, channels: sessionOfDrive(source).channels };
+};
+const [first, second] = [recorded(drive, 0), recorded(drive, 1)];
+
+test("the delta follows the truth all round the lap, and ends at the difference in lap time", () => {
+  const [reference, trace] = compareLaps([first, second]).traces;
+  const errors = trace.tMs
+    .slice(1, -1)
+    .map((tMs, i) => trace.deltaMs[i + 1] - drive.truth.deltaAt(second.lap.startMs + tMs, 1));
+  expect(Math.max(...errors.map(Math.abs))).toBeLessThan(100);
+  expect(trace.deltaMs.at(-1)).toBeCloseTo(second.lap.timeMs - first.lap.timeMs);
+  expect(reference.deltaMs.every((value) => value === 0)).toBe(true);
+});
+
+test("the dots are together over distance, and apart over time", () => {
+  const { traces } = compareLaps([first, second]);
+  const gapM = (axis, x) => distanceM(...traces.map((trace) => placeAt(trace, axis, x)));
+  expect(gapM("distance", 800)).toBeLessThan(4);
+  expect(gapM("time", 0.7 * first.lap.timeMs)).toBeGreaterThan(15);
+});
+
+test("a teammate's lap, timed at another line, is cut again at the viewer's", () => {
+  const track = { startLine: drive.track.sectorLines[1], sectorLines: [] };
+  const theirs = recorded(drive, 0, { track, kind: "shared" });
+  const { traces, leftOut } = compareLaps([theirs, first]);
+  expect(leftOut).toEqual([]);
+  for (const metres of [0, 300, 700, 1100]) {
+    const [a, b] = traces.map((trace) => placeAt(trace, "distance", metres));
+    expect(distanceM(a, b)).toBeLessThan(5);
+    const fix = drive.fixes.find(({ tMs }) => tMs >= a.sessionMs);
+    expect(distanceM(a, fix)).toBeLessThan(6);
+  }
+  expect(traces[0].tMs.at(-1)).toBe(theirs.lap.timeMs);
+});
+
+test("a lap of another circuit is left out with the reason", () => {
+  const elsewhere = generateDrive({ seed: 2, laps: 1, lengthM: 900, place: { lat: 40, lon: 3 } });
+  const { traces, leftOut } = compareLaps([first, recorded(elsewhere, 0), second]);
+  expect(traces).toHaveLength(2);
+  expect(leftOut).toMatchObject([{ reason: expect.stringContaining("start line") }]);
+});
+
+test("graphs convert speed, work out maths channels, and leave gaps empty", () => {
+  const { startMs } = second.lap;
+  const fixes = second.fixes.filter(({ tMs }) => tMs < startMs + 10_000 || tMs > startMs + 14_000);
+  const { traces } = compareLaps([first, { ...second, fixes }]);
+  const maths = [{ id: "a-1", name: "road", expression: "(rpm − 2000) ÷ 25", unit: "km/h" }];
+  const layout = { axis: "time", channelIds: ["speedKph", "a-1", "gone-1", "brakeBar"] };
+  const [speed, road, brake] = channelGraphs(traces, layout, maths, "imperial");
+  const at = ({ lines }, lap, tMs) => valueAt(lines[lap].xs, lines[lap].ys, tMs);
+  expect(speed.unit).toBe("mph");
+  expect(at(speed, 0, 12_000) * 1.609344).toBeCloseTo(at(road, 0, 12_000), 0);
+  expect(at(speed, 1, 12_000)).toBeNaN();
+  expect(brake).toMatchObject({ id: "brakeBar", isEmpty: true });
+});
+
+test("a drawn line keeps a narrow peak and breaks at a gap", () => {
+  const line = { xs: [0, 0.2, 0.4, 0.6, 1, 2, 3], ys: [1, 9, 2, 3, NaN, 4, 5] };
+  expect(plotPath(line, Number, Number)).toBe("M0.0 1.0L0.2 9.0M2.0 4.0L3.0 5.0");
+});
+
+describe("in the logbook", () => {
+  let db;
+  beforeEach(async () => {
+    db = await openTestLogbook();
+  });
+  afterEach(() => db.destroy());
+
+  test("a teammate's log opens against the driver's own best", async () => {
+    expect(await findChosenLaps(db, { lapIds: ["deleted"] })).toEqual([]);
+    await saveTrack(db, drive.track);
+    const [own, shared] = [
+      await importLog(db, csvOfDrive(drive)),
+      await importLog(db, csvOfDrive(drive)),
+    ];
+    await updateSession(db, shared.id, { kind: "shared" });
+    const chosen = await findChosenLaps(db, { sessionId: shared.id });
+    expect(chosen.map(({ session }) => session.id)).toEqual([own.id, shared.id]);
+  });
+
+  test("a maths channel that another uses cannot be deleted", async () => {
+    const base = { id: "1", name: "base", expression: "rpm", unit: "" };
+    await saveMathChannel(db, base);
+    await saveMathChannel(db, { id: "2", name: "twice", expression: "base * 2", unit: "" });
+    await expect(deleteMathChannel(db, base)).rejects.toThrow("used by twice");
+  });
+});
