@@ -3,6 +3,7 @@ import { useDeviceRuntime } from "./useDeviceRuntime.js";
 import { useRecordingRuntime } from "./useRecordingRuntime.js";
 import { useStreamingRuntime } from "./useStreamingRuntime.js";
 import { useSupportRuntime } from "./useSupportRuntime.js";
+import { useTrackRuntime } from "./useTrackRuntime.js";
 import { useVideoRuntime } from "./useVideoRuntime.js";
 
 /** Starts the work that outlives any one screen. */
@@ -12,5 +13,6 @@ export const useRuntimes = () => {
   useCloudRuntime();
   useStreamingRuntime();
   useSupportRuntime();
+  useTrackRuntime();
   useVideoRuntime();
 };

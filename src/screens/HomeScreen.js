@@ -5,6 +5,7 @@ import { HomeTiles } from "../components/home/HomeTiles.js";
 import { SessionRow } from "../components/home/SessionRow.js";
 import { StartCard } from "../components/home/StartCard.js";
 import { WelcomeModal } from "../components/home/WelcomeModal.js";
+import { UnfinishedSessionCard } from "../components/recording/UnfinishedSessionCard.js";
 import { useRecentSessions } from "../hooks/useRecentSessions.js";
 
 export const HomeScreen = ({ navigation }) => {
@@ -34,6 +35,7 @@ export const HomeScreen = ({ navigation }) => {
         ),
       }}
     >
+      <UnfinishedSessionCard />
       <StartCard
         lastSession={query.data?.[0]}
         onStart={() => navigation.navigate("SessionSetup")}

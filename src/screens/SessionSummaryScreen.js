@@ -11,6 +11,7 @@ import { LapTimesCard } from "../components/summary/LapTimesCard.js";
 import { PaceCard } from "../components/summary/PaceCard.js";
 import { SessionActions } from "../components/summary/SessionActions.js";
 import { StintList } from "../components/summary/StintList.js";
+import { SaveTrackCard } from "../components/tracks/SaveTrackCard.js";
 import { useSessionSummary } from "../hooks/useSessionSummary.js";
 import { formatDateTime } from "../utils/format.js";
 
@@ -51,6 +52,7 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
         <EmptyState icon="flag-checkered" title={t("noLaps")} message={t("noLapsWhy")} />
       )}
       {hasTimes && <PaceCard figures={figures} lapCount={laps.length} />}
+      <SaveTrackCard session={session} />
       <GapsBanner gaps={gaps} />
       <SessionActions session={session} onAnalyse={() => analyse({ sessionId: session.id })} />
       {hasTimes && (

@@ -9,6 +9,7 @@ import {
   Screen,
   Section,
 } from "../components/common/index.js";
+import { DataUseRow } from "../components/cloud/DataUseRow.js";
 import { VehicleModal } from "../components/settings/VehicleModal.js";
 import { usePreferences } from "../hooks/usePreferences.js";
 import { useVehicles } from "../hooks/useVehicles.js";
@@ -34,13 +35,7 @@ export const SettingsScreen = ({ navigation }) => {
         value={appearance}
         onChange={setAppearance}
       />
-      <ListRow
-        icon="signal-cellular-3"
-        tone="success"
-        title={t("dataUse")}
-        subtitle={t("dataUseWhy")}
-        onPress={() => navigation.navigate("DataUse")}
-      />
+      <DataUseRow onPress={() => navigation.navigate("DataUse")} />
       <ListRow icon="account" title={t("account")} onPress={() => navigation.navigate("Account")} />
       <Section title={t("vehicles")}>
         <QueryView query={vehicles}>

@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { RADIUS } from "../../constants/theme.js";
 import { formatDelta, formatLapTime } from "../../utils/format.js";
 import { AppText, ListRow, Section } from "../common/index.js";
+import { TrackMap } from "../map/TrackMap.js";
 import { sectorName } from "./sectorName.js";
 
-export const CostliestCorners = ({ figures: { costliest, bestSectorMs } }) => {
+export const CostliestCorners = ({ figures: { costliest, bestSectorMs }, track }) => {
   const { t } = useTranslation("summary");
   if (costliest.length === 0) return null;
   return (
     <Section title={t("costliest")}>
       <AppText variant="secondary">{t("costliestWhy")}</AppText>
+      {track?.outline && <TrackMap track={track} numbered style={styles.map} />}
       {costliest.map(({ sector, bestMs, lossMs }) => (
         <ListRow
           key={sector}
@@ -27,3 +31,5 @@ export const CostliestCorners = ({ figures: { costliest, bestSectorMs } }) => {
     </Section>
   );
 };
+
+const styles = StyleSheet.create({ map: { height: 220, borderRadius: RADIUS.tile } });

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { UploadCard } from "../cloud/UploadCard.js";
 import { Button, TileGrid } from "../common/index.js";
+import { ShareLogButton } from "../logs/ShareLogButton.js";
 
 export const SessionActions = ({ session, onAnalyse }) => {
   const { t } = useTranslation("summary");
@@ -25,6 +27,8 @@ export const SessionActions = ({ session, onAnalyse }) => {
           },
         ]}
       />
+      <ShareLogButton sessionId={session.id} />
+      <UploadCard sessionId={session.id} />
     </>
   );
 };
