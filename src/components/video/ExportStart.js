@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useExportGate } from "../../hooks/useExport.js";
 import { formatBytes } from "../../utils/format.js";
+import { NetworkQuestion } from "../cloud/NetworkQuestion.js";
 import { AppText, Banner, Button } from "../common/index.js";
 
 /** What the export would transfer, and the button that agrees to it. */
@@ -18,13 +19,16 @@ export const ExportStart = ({ plan, busy, onStart }) => {
       </>
     );
   }
+  const mustAsk = heldBecause === "askNetwork";
+  const isHeld = Boolean(heldBecause) && !mustAsk;
   const sizes = {
     upload: formatBytes(plan.uploadBytes),
     download: formatBytes(plan.mostDownloadBytes),
   };
   return (
     <>
-      {heldBecause && <Banner tone="warning" message={t(`export.held.${heldBecause}`)} />}
+      {mustAsk && <NetworkQuestion />}
+      {isHeld && <Banner tone="warning" message={t(`export.held.${heldBecause}`)} />}
       <AppText variant="secondary">
         {t(plan.uploadBytes ? "export.transfer" : "export.transferDownOnly", sizes)}
       </AppText>
@@ -34,7 +38,7 @@ export const ExportStart = ({ plan, busy, onStart }) => {
         busy={busy}
         onPress={() => onStart({ approved: false })}
       />
-      {heldBecause && (
+      {isHeld && (
         <Button
           label={t("export.startAnyway")}
           variant="secondary"
