@@ -23,7 +23,7 @@ const fixLabel = (t, { fixType = "any", satellites, accuracyM }) =>
 /** Status, measured rate, fix quality and battery. */
 export const DeviceBadges = ({ device: { type, status, problem, rateHz, info } }) => {
   const { t } = useTranslation("devices");
-  const isFailing = status === "disconnected" && problem;
+  const isFailing = status === "disconnected" && problem && problem !== "locationNotAsked";
   return (
     <Row wrap style={styles.badges}>
       <Badge

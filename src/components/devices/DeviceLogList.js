@@ -3,11 +3,17 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { useDeviceLog } from "../../hooks/useDeviceDetail.js";
 import { AppText } from "../common/index.js";
 
+// The details that hold a code, and where the locale explains it.
+const CODE_TEXTS = { problem: "problems", status: "status" };
 const timeFormat = new Intl.DateTimeFormat(undefined, { timeStyle: "medium" });
 
 export const DeviceLogList = ({ device }) => {
   const { t } = useTranslation("devices");
-  const describe = ([name, value]) => t(`log.${name}`, { value, defaultValue: `${name} ${value}` });
+  const describe = ([name, value]) =>
+    t(CODE_TEXTS[name] ? `${CODE_TEXTS[name]}.${value}` : `log.${name}`, {
+      value,
+      defaultValue: `${name} ${value}`,
+    });
   return (
     <FlatList
       data={useDeviceLog(device)}

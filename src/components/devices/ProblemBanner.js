@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Linking, Platform } from "react-native";
+import { Linking, Platform, StyleSheet, View } from "react-native";
 import { Banner, Button } from "../common/index.js";
 import { ReportThisButton } from "../support/ReportThisButton.js";
 
@@ -17,17 +17,21 @@ export const ProblemBanner = ({ problem, subject, onRetry }) => {
   const message = t(`problems.${problem}`);
   return (
     <Banner tone={askLocation ? "info" : "warning"} message={message}>
-      {FIXED_IN_SETTINGS.includes(problem) && Platform.OS !== "web" && (
-        <Button label={t("openSettings")} onPress={() => Linking.openSettings()} />
-      )}
-      {onRetry && (
-        <Button
-          label={t(askLocation ? "allowLocation" : "retry")}
-          variant={askLocation ? "primary" : "secondary"}
-          onPress={() => onRetry({ askLocation })}
-        />
-      )}
-      {!askLocation && <ReportThisButton topic="devices" context={`${subject}: ${message}`} />}
+      <View style={styles.actions}>
+        {FIXED_IN_SETTINGS.includes(problem) && Platform.OS !== "web" && (
+          <Button label={t("openSettings")} onPress={() => Linking.openSettings()} />
+        )}
+        {onRetry && (
+          <Button
+            label={t(askLocation ? "allowLocation" : "retry")}
+
+            onPress={() => onRetry({ askLocation })}
+          />
+        )}
+        {!askLocation && <ReportThisButton topic="devices" context={`${subject}: ${message}`} />}
+      </View>
     </Banner>
   );
 };
+
+const styles = StyleSheet.create({ actions: { gap: 8, marginTop: 8 } });

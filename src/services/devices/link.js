@@ -1,5 +1,5 @@
 import { deviceError } from "./deviceError.js";
-import { httpGet } from "./transports/httpGet.js";
+import { createHttpClient } from "./transports/httpClient.js";
 
 /**
  * One attempt at talking to a device: what an adapter is given to work with. Whatever is opened,
@@ -58,6 +58,7 @@ export const createLink = ({ record, transports, clock, onEnd, onBytes, ...super
       } catch (error) {
         fail(error);
       }
+      clock.catchUp();
     });
 
   const openGatt = async () => {
@@ -71,6 +72,7 @@ export const createLink = ({ record, transports, clock, onEnd, onBytes, ...super
   };
 
   const openTcp = async (address, onData, onDrop = fail) => {
+    if (endedBy) throw endedBy;
     const socket = await transports.tcp.connect(address, receiving(onData), onDrop);
     const withdraw = onClose(socket.close);
     if (endedBy) throw endedBy;
@@ -92,7 +94,6 @@ export const createLink = ({ record, transports, clock, onEnd, onBytes, ...super
     run: (task) => void task().catch(fail),
     openGatt,
     openTcp,
-    httpGet: (address, path, options) => httpGet(link, address, path, options),
   };
-  return link;
+  return { ...link, httpGet: createHttpClient(link) };
 };

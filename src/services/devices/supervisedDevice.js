@@ -36,6 +36,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
 
   const review = () => {
     if (!controls) return;
+    if (clock.now() < excusedUntilMs) readings.start();
     const isDead = clock.now() > Math.max(heardAtMs + DEAD_AFTER_MS, excusedUntilMs);
     if (isDead && !protocol.mayBeSilent) {
       link.fail(deviceError("silent"));

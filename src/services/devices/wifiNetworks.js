@@ -30,13 +30,17 @@ export const createWifiNetworks = (wifi, onChange) => {
       if ([...joined, ...claims].some((other) => other !== ssid)) throw deviceError("wifiClash");
       const isNewUser = !users.has(id);
       users.set(id, ssid);
-      if ((await wifi.currentSsid()) === ssid) return;
+      const currentSsid = await wifi.currentSsid();
+      if (currentSsid === ssid) {
+        refusals.delete(id);
+        return;
+      }
       // Joining shows a system prompt, which a retry may repeat only for a network once accepted.
       if (isFirst || isNewUser || (joined.has(ssid) && !wifi.rejoinsByItself)) {
         refusals.delete(id);
         await join({ ssid, password: wifiPassword }).catch((error) => refusals.set(id, error));
-      }
-      if (refusals.has(id) && !joined.has(ssid)) throw refusals.get(id);
+      } else if (currentSsid && !refusals.has(id)) throw deviceError("wrongNetwork");
+      if (refusals.has(id)) throw refusals.get(id);
       if (!users.has(id)) await leave(ssid);
     },
     /** Gives the phone its own network back once no device needs this one. */

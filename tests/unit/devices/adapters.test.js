@@ -161,3 +161,16 @@ test("an unknown serial service is used, and a standard service is not", () => {
     write: "ef01",
   });
 });
+
+test("a WiCAN is polled over one connection, and again after the adapter closes it", async () => {
+  const connects = jest.fn();
+  const transports = ({ transports: { tcp } }) => ({
+    tcp: { connect: connects.mockImplementation(tcp.connect) },
+  });
+  const { device, simulation } = connectSimulated("wican", { transports });
+  await pass(5100);
+  [true, false].forEach((isOn) => simulation.setFault("powerOff", isOn));
+  await pass(5000);
+  expect(connects).toHaveBeenCalledTimes(2);
+  expect(device.snapshot()).toMatchObject({ status: "connected", counts: { drops: 0 } });
+});

@@ -4,6 +4,7 @@ import { createSessionClock, createSourceClock } from "./sourceClock.js";
 // Who is believed when two devices give a position, or the same channel.
 const PREFERENCE = ["gnss", "logger", "carwifi", "obd", "phone"];
 const CHANNEL_HELD_MS = 3000;
+const MAX_CHANNELS = 256;
 
 /** Merges the samples of the devices given to `add` onto one clock, and marks their dropouts. */
 export const createSessionFeed = ({ clock, onFix, onChannels, onGap, onStatus }) => {
@@ -40,6 +41,7 @@ export const createSessionFeed = ({ clock, onFix, onChannels, onGap, onStatus })
     for (const name in channels) {
       const owner = channelOwners.get(name);
       if (owner && owner.rank < rank && tMs - owner.tMs < CHANNEL_HELD_MS) continue;
+      if (!owner && channelOwners.size >= MAX_CHANNELS) continue;
       channelOwners.set(name, { rank, tMs });
       (kept ??= {})[name] = channels[name];
     }
@@ -76,7 +78,7 @@ export const createSessionFeed = ({ clock, onFix, onChannels, onGap, onStatus })
         device.subscribe((sample) => receive(member, sample)),
         device.onStatus((status) => {
           // The recorder marks lost positions itself, and a silent phone is no more than that.
-          const isLost = status === "disconnected" || status === "nodata";
+          const isLost = status !== "connected";
           if (isLost && member.heardAtMs !== null && device.type !== "phone") member.isDown = true;
           announce();
         }),

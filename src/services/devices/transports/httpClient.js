@@ -1,0 +1,92 @@
+import { Buffer } from "buffer";
+import { deviceError } from "../deviceError.js";
+import { toBytes } from "../protocols/bytes.js";
+import { createResponseParser } from "../protocols/httpResponse.js";
+
+const MAX_BODY_BYTES = 16 * 1024 * 1024;
+const SILENCE_MS = 6000;
+
+const encodeRequest = (address, path, headers) => {
+  const fields = Object.entries({ Host: address, ...headers });
+  const lines = [`GET ${path} HTTP/1.1`, ...fields.map(([name, value]) => `${name}: ${value}`)];
+  if (/\s/.test(path) || lines.some((line) => /[\r\n]/.test(line))) {
+    throw new Error("A request's path or headers hold white space that must be encoded");
+  }
+  return toBytes(`${lines.join("\r\n")}\r\n\r\n`);
+};
+
+/** Sends one request on `connection`. Resolves to `{head, chunks, error}`. */
+const exchange = async (link, connection, request, onBody) => {
+  const reply = { head: null, chunks: [] };
+  let bodyBytes = 0;
+  let heardAtMs = link.clock.now();
+  let finish;
+  const outcome = new Promise((resolve) => (finish = resolve));
+  const parser = createResponseParser({
+    onHead: (head) => (reply.head = head),
+    onBody: (bytes) => {
+      if (onBody) return onBody(bytes, reply.head);
+      if ((bodyBytes += bytes.length) > MAX_BODY_BYTES) throw new Error("The reply is too large");
+      return reply.chunks.push(Buffer.from(bytes));
+    },
+    onEnd: (error) => finish(error && deviceError("wrongDevice", error)),
+  });
+  connection.onData = (bytes) => {
+    heardAtMs = link.clock.now();
+    try {
+      parser.push(bytes);
+    } catch (error) {
+      finish(error);
+    }
+  };
+  connection.onDrop = (error) => (reply.head ? parser.closed() : finish(error));
+
+  const withdraw = link.onClose(() => finish(deviceError("dropped")));
+  const stopWatching = link.clock.every(1000, () => {
+    if (link.clock.now() - heardAtMs >= SILENCE_MS) finish(deviceError("noAnswer"));
+  });
+  connection.socket.write(request);
+  reply.error = await outcome;
+  connection.onData = connection.onDrop = null;
+  stopWatching();
+  withdraw();
+  return reply;
+};
+
+/**
+ * Returns `get(address, path, {headers, onBody})` → `{status, headers, body}`, over the link's own
+ * sockets: `fetch` would leave by mobile data on Android, where a network with no internet is never
+ * the default route. With `onBody(bytes, head)` the body is streamed; a throw in it ends the request.
+ */
+export const createHttpClient = (link) => {
+  // A connection is used again, since each new one costs Android's socket library a thread.
+  const idle = new Map();
+
+  const open = async (address) => {
+    const connection = { isOpen: true };
+    const onDrop = (error) => {
+      connection.isOpen = false;
+      connection.socket?.close();
+      connection.onDrop?.(error);
+    };
+    connection.socket = await link.openTcp(address, (bytes) => connection.onData?.(bytes), onDrop);
+    return connection;
+  };
+
+  const get = async (address, path, { headers, onBody } = {}) => {
+    const request = encodeRequest(address, path, headers);
+    const reused = idle.get(address)?.isOpen ? idle.get(address) : null;
+    idle.delete(address);
+    const connection = reused ?? (await open(address));
+    const { head, chunks, error } = await exchange(link, connection, request, onBody);
+    const isReusable = !error && !/close/i.test(head.headers.connection) && !idle.has(address);
+    if (isReusable) idle.set(address, connection);
+    else connection.socket.close();
+    // The device may have closed an idle connection just as the request went out.
+    if (reused && !head && error.problem === "dropped")
+      return get(address, path, { headers, onBody });
+    if (error) throw error;
+    return { ...head, body: Buffer.concat(chunks) };
+  };
+  return get;
+};
