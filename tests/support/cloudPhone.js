@@ -1,0 +1,100 @@
+import { sha256 } from "../../server/media/mediaFiles.js";
+import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
+import { createAccountStore } from "../../src/services/cloud/accountStore.js";
+import { createApiClient } from "../../src/services/cloud/apiClient.js";
+import { createCloudSync } from "../../src/services/cloud/cloudSync.js";
+import { createObservable } from "../../src/services/cloud/observable.js";
+import { createTrafficGate } from "../../src/services/cloud/trafficGate.js";
+import { createUsageLedger, listUsage } from "../../src/services/cloud/usageLedger.js";
+import { FIXES, toBlocks } from "../../src/services/logbook/blocks.js";
+import { replaceLaps } from "../../src/services/logbook/laps.js";
+import { insertBlocks } from "../../src/services/logbook/samples.js";
+import { createSession } from "../../src/services/logbook/sessions.js";
+import { generateDrive } from "../../src/services/timing/generatedDrive.js";
+import { openTestLogbook } from "./logbook.js";
+import { createMemoryFiles } from "./memoryFiles.js";
+
+export const WIFI = { online: true, type: "wifi", id: "wifi:home", costKnown: true };
+export const CELLULAR = { online: true, type: "cellular", id: null, expensive: true };
+export const OFFLINE = { online: false, type: "none", id: null };
+
+/**
+ * The app's cloud services on Node, signed in as `user`. Giving it an earlier phone's `db` and
+ * `files` is a restart. `retryDelay` and `fetch` may be replaced.
+ */
+export const startPhone = async (url, user, { connection = WIFI, ...options } = {}) => {
+  const { db = await openTestLogbook(), files = createMemoryFiles() } = options;
+  const network = createObservable(connection);
+  const policy = createObservable(DEFAULT_POLICY);
+  const sessionRunning = createObservable(false);
+  const serverUrl = createObservable(url);
+  const secretStore = { write: async () => {}, remove: async () => {} };
+  const account = createAccountStore({ secretStore, serverUrl });
+  await account.keep({ token: user.token, user });
+
+  const failures = [];
+  const onFailure = (error) => failures.push(error);
+  const ledger = createUsageLedger({ db, onError: onFailure });
+  await ledger.load();
+  const traffic = createTrafficGate({ policy, network, ledger, sessionRunning });
+  const parts = { db, network, serverUrl, account, traffic, fetch, ...options };
+  const api = createApiClient({ ...parts, ready: () => {}, onSignedOut: account.forgetToken });
+  const sync = createCloudSync({ ...parts, api, onFailure, storage: { files, sha256 } });
+  const { transfers } = sync;
+  await transfers.start();
+
+  return {
+    ...parts,
+    ...sync,
+    api,
+    files,
+    policy,
+    ledger,
+    sessionRunning,
+    failures,
+    /** Resolves to the job once `isReached` says so. */
+    until: (id, isReached) =>
+      new Promise((resolve) => {
+        const look = () => {
+          const job = transfers.get().find((candidate) => candidate.id === id);
+          if (!job || !isReached(job)) return;
+          stop();
+          resolve(job);
+        };
+        const stop = transfers.subscribe(look);
+        look();
+      }),
+    ledgerTotal: async () => {
+      await ledger.save();
+      const rows = await listUsage(db);
+      return rows.reduce((sum, row) => sum + row.mobileBytes + row.unmeteredBytes, 0);
+    },
+    stop: async () => {
+      await transfers.stop();
+      await ledger.save();
+    },
+  };
+};
+
+/** Saves a generated drive as a session, and resolves to its id. */
+export const saveDrive = async (db, drive = { laps: 2, rateHz: 5, lengthM: 1000 }) => {
+  const { track, fixes, truth } = generateDrive(drive);
+  const { id } = await createSession(db, { track, startedAt: 1_700_000_000_000, state: "saved" });
+  await insertBlocks(db, id, toBlocks(FIXES, fixes));
+  const laps = truth.laps.map(({ startMs, timeMs }, index) => ({ number: index + 1, startMs, timeMs, valid: true }));
+  await replaceLaps(db, id, laps);
+  return id;
+};
+
+/** Adds the stored file `ref` to a session as its clip, whose id is `ref` without ".mp4". */
+export const addClipRow = async ({ db, files }, sessionId, ref) => {
+  const id = ref.replace(".mp4", "");
+  const sizeBytes = await files.fileSize(ref);
+  const timing = { durationMs: 60_000, offsetMs: -500 };
+  const clip = { id, takeId: id, source: "phone", name: ref, fileUri: ref, sizeBytes, ...timing };
+  await db
+    .insertInto("clips")
+    .values({ ...clip, sessionId })
+    .execute();
+  return id;
+};

@@ -1,0 +1,99 @@
+import fc from "fast-check";
+import { strToU8, unzipSync, zipSync } from "fflate";
+import { DEFAULT_POLICY } from "../../../src/constants/dataUse.js";
+import { createAccountStore } from "../../../src/services/cloud/accountStore.js";
+import { packLog, unpackLog } from "../../../src/services/cloud/logArchive.js";
+import { readSessionLog } from "../../../src/services/cloud/logbookLogs.js";
+import { serverAddressSchema } from "../../../src/services/cloud/serverAddress.js";
+import { CHANNELS, toBlocks } from "../../../src/services/logbook/blocks.js";
+import { markGap } from "../../../src/services/logbook/gaps.js";
+import { insertBlocks } from "../../../src/services/logbook/samples.js";
+import { getSession } from "../../../src/services/logbook/sessions.js";
+import { CELLULAR, saveDrive, startPhone } from "../../support/cloudPhone.js";
+import { openTestLogbook } from "../../support/logbook.js";
+
+describe("the API client", () => {
+  const failureWith = async (fetch, { url = "http://127.0.0.1", policy = {}, ...options } = {}) => {
+    const phone = await startPhone(url, { token: "t", id: "u" }, { fetch, connection: CELLULAR });
+    phone.policy.set({ ...DEFAULT_POLICY, ...policy });
+    const error = await phone.api.request("GET", "/teams", options).catch((thrown) => thrown);
+    await phone.stop();
+    return { ...error, isSignedIn: phone.account.get() !== null };
+  };
+
+  test("gives up on a server that never answers", async () => {
+    const silent = (_url, { signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject));
+    expect((await failureWith(silent, { timeoutMs: 1 })).code).toBe("timeout");
+  });
+
+  test("takes a Wi-Fi's sign-in page for neither data nor a sign-out", async () => {
+    const portal = (status) => async () => new Response("<html>Accept the terms</html>", { status });
+    expect((await failureWith(portal(200))).code).toBe("bad_reply");
+    expect(await failureWith(portal(401))).toMatchObject({ status: 401, isSignedIn: true });
+  });
+
+  test("sends nothing when paused, or over plain HTTP beyond loopback", async () => {
+    const fetch = jest.fn();
+    expect((await failureWith(fetch, { policy: { mobileDataPaused: true } })).reason).toBe("mobileDataPaused");
+    expect((await failureWith(fetch, { url: "http://laps.invalid" })).code).toBe("noServer");
+    expect(fetch).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  [" laps.invalid/ ", "https://laps.invalid"],
+  ["https://laps.invalid:8443/timer/", "https://laps.invalid:8443/timer"],
+  ["http://localhost:8080", "http://localhost:8080"],
+  ["http://[::1]:8080", "http://[::1]:8080"],
+  ["http://laps.invalid", undefined],
+  ["http://127.0.0.1.laps.invalid", undefined],
+  ["http://localhost@laps.invalid", undefined],
+  ["ftp://laps.invalid", undefined],
+])("a release build reads the address %j as %j", (address, expected) => {
+  const { data } = serverAddressSchema({ allowPlainHttp: false }).safeParse({ address });
+  expect(data?.address).toBe(expected);
+});
+
+test("a stored token is used only with the server that gave it", async () => {
+  let stored = null;
+  const secretStore = { read: async () => stored, write: async (_key, text) => (stored = text) };
+  const open = async (server) => {
+    const account = createAccountStore({ secretStore, serverUrl: { get: () => server } });
+    await account.load();
+    return account;
+  };
+  await (await open("first")).keep({ token: "t", user: { id: "u" } });
+  expect([(await open("first")).get().token, (await open("second")).get()]).toEqual(["t", null]);
+});
+
+describe("a log archive", () => {
+  let log, archive;
+  beforeAll(async () => {
+    const db = await openTestLogbook();
+    const id = await saveDrive(db);
+    await insertBlocks(db, id, toBlocks(CHANNELS, [{ tMs: 5, channels: { rpm: 6100 } }]));
+    await markGap(db, id, { deviceId: "gps", startMs: 10 });
+    log = await readSessionLog(db, { ...(await getSession(db, id)), options: { private: true } });
+    archive = packLog(log);
+  });
+
+  test("keeps laps, gaps and blocks, and nothing of the phone's own", () => {
+    const copy = unpackLog(archive);
+    expect(log.laps).toMatchObject(copy.laps);
+    expect(copy.gaps).toEqual([{ deviceId: "gps", startMs: 10, endMs: null }]);
+    expect(copy.blocks.map(({ bytes }) => [...bytes])).toEqual(log.blocks.map(({ bytes }) => [...bytes]));
+    expect(Object.keys(copy.session)).not.toContain("options");
+  });
+
+  test("that is cut short, or from a newer version, says so", () => {
+    fc.assert(
+      fc.property(fc.nat(archive.length - 30), (length) => {
+        expect(() => unpackLog(archive.subarray(0, length))).toThrow("damaged");
+      }),
+      { seed: 5 },
+    );
+    const changed = (entries) => () => unpackLog(zipSync({ ...unzipSync(archive), ...entries }));
+    expect(changed({ "blocks.bin": new Uint8Array(9) })).toThrow("damaged");
+    expect(changed({ "log.json": strToU8('{"version":2}') })).toThrow("newer version");
+  });
+});
