@@ -12,13 +12,20 @@ export const notFound = (what) => new HttpError(404, "not_found", `${what} was n
 
 const codeOf = (status) => STATUS_CODES[status].toLowerCase().replaceAll(" ", "_");
 
+// Of the shapes that a body may have, the one with the fewest faults is the one that was meant.
+const firstFault = ({ instancePath, message, params }) => {
+  const [nearest] = params.errors?.toSorted((a, b) => a.length - b.length)[0] ?? [];
+  const path = [...instancePath.split("/").filter(Boolean), ...(nearest?.path ?? [])];
+  return { path: path.join("."), message: nearest?.message ?? message };
+};
+
 const describe = (error, request) => {
   if (error instanceof HttpError) {
     return [error.statusCode, { code: error.code, message: error.message, ...error.details }];
   }
   if (error.validation) {
-    const [{ instancePath, message }] = error.validation;
-    const field = instancePath.slice(1).replaceAll("/", ".") || error.validationContext;
+    const { path, message } = firstFault(error.validation[0]);
+    const field = path || error.validationContext;
     return [400, { code: "invalid", message: `${field}: ${message}`, field }];
   }
   if (error.statusCode === 413) {

@@ -15,8 +15,15 @@ import {
   transferRate,
 } from "../media/routes.js";
 import { sendFileRange } from "../media/sendFileRange.js";
-import { deleteUploads, findUpload, openUpload, progressOf } from "../media/uploads.js";
+import {
+  deleteUploads,
+  findUpload,
+  openUpload,
+  progressOf,
+  receiveChunk,
+} from "../media/uploads.js";
 import { changeTeam } from "../teams/queries.js";
+import { MAX_PLAIN_BYTES, packPlainSession, plainSessionSchema } from "./plainSession.js";
 import {
   deleteLogs,
   findOwnLog,
@@ -47,15 +54,24 @@ export const sessionsRoutes = async (app) => {
 
   app.post("/sessions", {
     onRequest,
+    bodyLimit: MAX_PLAIN_BYTES,
     schema: {
-      summary: "Begin the upload of a session's laps and samples, or learn where it stands",
-      body: contentSchema(MAX_LOG_BYTES).extend({ id: idSchema, summary: logSummarySchema }),
+      summary: "Upload a session's laps and samples as JSON, or begin or resume its archive",
+      body: z.union([
+        plainSessionSchema,
+        contentSchema(MAX_LOG_BYTES).extend({ id: idSchema, summary: logSummarySchema }),
+      ]),
       response: { 200: progressSchema },
     },
-    handler: async ({ user, body: { id: sessionId, summary, ...content } }) => {
-      const upload = await openUpload(app, logItem(user.id, sessionId), { ...content, sessionId });
+    handler: async ({ user, body }) => {
+      const described = body.samples ? await packPlainSession(body) : body;
+      const { id: sessionId, summary, bytes, ...content } = described;
+      const item = logItem(user.id, sessionId);
+      const upload = await openUpload(app, item, { ...content, sessionId });
       await saveLog(db, { ownerId: user.id, sessionId, summary });
-      return progressOf(upload);
+      if (!bytes || upload.completedAt) return progressOf(upload);
+      const offset = upload.receivedBytes;
+      return progressOf(await receiveChunk(app, item, { offset, bytes: bytes.subarray(offset) }));
     },
   });
 

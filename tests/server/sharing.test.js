@@ -2,6 +2,8 @@ import { randomBytes } from "node:crypto";
 import { existsSync, readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { deleteAbandonedUploads } from "../../server/media/uploads.js";
+import { unpackLog } from "../../src/services/cloud/logArchive.js";
+import { channelsOf, fixesOf } from "../../src/services/logbook/blocks.js";
 import { PASSWORD, caller, seedUser, signUp } from "../support/api.js";
 import { describeOnBothDatabases } from "../support/databases.js";
 import { startServer } from "../support/server.js";
@@ -53,7 +55,8 @@ const suite = (server) => {
     for (const user of others.slice(1)) {
       await uploadLog(user, "drive", { bytes: Buffer.from("other") });
       await uploadBytes(user, "/clips/film", Buffer.from("other"));
-      for (const path of ["/sessions/drive", "/clips/film", "/me/data"]) await user.call("DELETE", path);
+      for (const path of ["/sessions/drive", "/clips/film", "/me/data"])
+        await user.call("DELETE", path);
     }
     expect(String((await member.call("GET", `/shared/${log.id}/log`)).body)).toBe("laps");
     expect(String((await owner.call("GET", "/clips/film")).body)).toBe("film");
@@ -62,7 +65,9 @@ const suite = (server) => {
   test("every route of accounts, teams, logs and clips refuses a caller who is signed out", async () => {
     const anyone = caller(server.url);
     const { paths } = (await anyone("GET", "/openapi.json")).body;
-    const guarded = Object.keys(paths).filter((path) => /^\/(me|teams|sessions|shared|clips)/.test(path));
+    const guarded = Object.keys(paths).filter((path) =>
+      /^\/(me|teams|sessions|shared|clips)/.test(path),
+    );
     expect(guarded.length).toBeGreaterThan(12);
     for (const path of guarded) {
       for (const method of Object.keys(paths[path])) {
@@ -95,18 +100,30 @@ const suite = (server) => {
     const second = server.database === "PostgreSQL" ? await startServer(server.settings) : null;
     const calls = [owner.call, caller((second ?? server).url, owner.token)];
     const replies = await Promise.all(
-      invited.map(({ handle }, index) => calls[index % 2]("POST", `/teams/${team.id}/invites`, { handle })),
+      invited.map(({ handle }, index) =>
+        calls[index % 2]("POST", `/teams/${team.id}/invites`, { handle }),
+      ),
     ).finally(() => second?.stop());
     const refused = replies.filter(({ status }) => status !== 201);
-    expect(refused.map(({ status, body }) => [status, body.code])).toEqual(Array(11).fill([409, "team_full"]));
-    expect((await owner.call("GET", "/teams")).body).toMatchObject([{ memberCount: 50, role: "owner" }]);
+    expect(refused.map(({ status, body }) => [status, body.code])).toEqual(
+      Array(11).fill([409, "team_full"]),
+    );
+    expect((await owner.call("GET", "/teams")).body).toMatchObject([
+      { memberCount: 50, role: "owner" },
+    ]);
   });
 
   test("an upload resumes, refuses bad parts, and is listed only when whole", async () => {
     const [user] = await users(1);
     const bytes = randomBytes(3000);
     const begin = async () =>
-      (await user.call("POST", "/sessions", { id: "s", summary: SUMMARY, ...(await contentOf(bytes)) })).body;
+      (
+        await user.call("POST", "/sessions", {
+          id: "s",
+          summary: SUMMARY,
+          ...(await contentOf(bytes)),
+        })
+      ).body;
     const put = (query, part) => user.call("PUT", `/sessions/s/log?offset=${query}`, part);
 
     await begin();
@@ -115,18 +132,40 @@ const suite = (server) => {
     expect(await put(0, bytes)).toMatchObject({ status: 409, body: { offset: 1000 } });
     expect((await put(1000, bytes)).status).toBe(400);
     expect((await put(1000, { not: "bytes" })).status).toBe(400);
-    expect((await put(`1000&sha256=${"0".repeat(64)}`, bytes.subarray(1000))).body.code).toBe("bad_chunk");
+    expect((await put(`1000&sha256=${"0".repeat(64)}`, bytes.subarray(1000))).body.code).toBe(
+      "bad_chunk",
+    );
     expect(await begin()).toEqual({ offset: 1000, sizeBytes: 3000, complete: false });
 
     await Promise.all([put(1000, bytes.subarray(1000)), put(1000, bytes.subarray(1000))]);
     expect(await begin()).toMatchObject({ complete: true });
     const [id, ...copies] = await listed(user, "/sessions");
     expect(copies).toEqual([]);
-    const part = await user.call("GET", `/shared/${id}/log`, undefined, { range: "bytes=2990-9999" });
+    const part = await user.call("GET", `/shared/${id}/log`, undefined, {
+      range: "bytes=2990-9999",
+    });
     expect([part.status, part.body]).toEqual([206, bytes.subarray(2990)]);
 
     await uploadLog(user, "s");
     expect([await listed(user, "/sessions"), filesOf(user).length]).toEqual([[id], 1]);
+  });
+
+  test("a session posted as plain JSON is stored as the app's archive", async () => {
+    const [user] = await users(1);
+    const samples = [{ tMs: 40, lat: 52.0001, lon: -1, speedKph: 88.5, channels: { rpm: 6100 } }];
+    const laps = [{ number: 1, startMs: 0, timeMs: 61_234 }];
+    const session = { id: "plain", startedAt: "2024-01-01T00:00:00Z", laps, samples };
+    expect((await user.call("POST", "/sessions", session)).body.complete).toBe(true);
+    const [{ id, summary }] = (await user.call("GET", "/sessions")).body;
+    expect(summary).toMatchObject({ startedAt: Date.UTC(2024, 0, 1), bestLapMs: 61_234 });
+    const { blocks } = unpackLog(
+      new Uint8Array((await user.call("GET", `/shared/${id}/log`)).body),
+    );
+    expect(fixesOf([blocks[0]])).toMatchObject([{ tMs: 40, lat: 52.0001, speedKph: 88.5 }]);
+    expect(channelsOf([blocks[1]])).toEqual({ rpm: { tMs: [40], values: [6100] } });
+
+    const offEarth = { ...session, samples: [{ ...samples[0], lat: 91 }] };
+    expect((await user.call("POST", "/sessions", offEarth)).body.field).toBe("samples.0.lat");
   });
 
   test("a file that was damaged on the disk fails its checksum and starts again", async () => {
@@ -135,7 +174,9 @@ const suite = (server) => {
     await user.call("POST", "/clips/c", await contentOf(bytes));
     await user.call("PUT", "/clips/c?offset=0", bytes.subarray(0, 5));
     writeFileSync(join(folderOf(user), filesOf(user)[0]), "WHOLE");
-    expect((await user.call("PUT", "/clips/c?offset=5", bytes.subarray(5))).body.code).toBe("bad_checksum");
+    expect((await user.call("PUT", "/clips/c?offset=5", bytes.subarray(5))).body.code).toBe(
+      "bad_checksum",
+    );
     expect((await user.call("GET", "/clips/c")).status).toBe(404);
     await uploadBytes(user, "/clips/c", bytes);
     expect((await user.call("GET", "/clips/c")).body).toEqual(bytes);
@@ -143,13 +184,21 @@ const suite = (server) => {
 
   test("the quota counts uploads under way, and abandoned ones free it", async () => {
     const [user] = await users(1);
-    const begin = (id) => user.call("POST", `/clips/${id}`, { sizeBytes: 6e6, checksum: "0".repeat(64) });
+    const begin = (id) =>
+      user.call("POST", `/clips/${id}`, { sizeBytes: 6e6, checksum: "0".repeat(64) });
     await uploadLog(user, "kept");
     const replies = await Promise.all([begin("a"), begin("b")]);
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 413]);
 
-    await server.db.updateTable("uploads").set({ touchedAt: 0 }).where("ownerId", "=", user.id).execute();
-    await deleteAbandonedUploads({ db: server.db, settings: { mediaDir: join(server.dataDir, "media") } });
+    await server.db
+      .updateTable("uploads")
+      .set({ touchedAt: 0 })
+      .where("ownerId", "=", user.id)
+      .execute();
+    await deleteAbandonedUploads({
+      db: server.db,
+      settings: { mediaDir: join(server.dataDir, "media") },
+    });
     expect((await begin("c")).status).toBe(200);
     expect(await listed(user, "/sessions")).toHaveLength(1);
   });
@@ -164,7 +213,11 @@ const suite = (server) => {
 
     expect((await user.call("DELETE", "/me/data")).status).toBe(204);
     expect((await user.call("PUT", "/clips/part?offset=2", Buffer.from("lm"))).status).toBe(404);
-    expect([filesOf(user), await listed(mate, "/shared"), await listed(user, "/clips")]).toEqual([[], [], []]);
+    expect([filesOf(user), await listed(mate, "/shared"), await listed(user, "/clips")]).toEqual([
+      [],
+      [],
+      [],
+    ]);
     expect(await listed(user, "/teams")).toHaveLength(1);
   });
 
@@ -173,11 +226,15 @@ const suite = (server) => {
     const team = await teamOf(owner, heir);
     await uploadLog(owner, "drive", { teamId: team.id });
     await owner.call("DELETE", "/me", { password: PASSWORD });
-    expect((await heir.call("GET", "/teams")).body).toMatchObject([{ role: "owner", memberCount: 1 }]);
+    expect((await heir.call("GET", "/teams")).body).toMatchObject([
+      { role: "owner", memberCount: 1 },
+    ]);
     expect([filesOf(owner), await listed(heir, "/shared")]).toEqual([[], []]);
 
     await heir.call("POST", `/teams/${team.id}/leave`);
-    expect(await server.db.selectFrom("teams").selectAll().where("id", "=", team.id).execute()).toEqual([]);
+    expect(
+      await server.db.selectFrom("teams").selectAll().where("id", "=", team.id).execute(),
+    ).toEqual([]);
   });
 
   test("a team's name stays text, and a control code is refused", async () => {

@@ -9,7 +9,14 @@ import { readFixes, sampleExtent } from "../../src/services/logbook/samples.js";
 import { deleteSession, getSession, listSessions } from "../../src/services/logbook/sessions.js";
 import { listClips } from "../../src/services/video/clips.js";
 import { seedUser } from "../support/api.js";
-import { CELLULAR, OFFLINE, WIFI, addClipRow, saveDrive, startPhone } from "../support/cloudPhone.js";
+import {
+  CELLULAR,
+  OFFLINE,
+  WIFI,
+  addClipRow,
+  saveDrive,
+  startPhone,
+} from "../support/cloudPhone.js";
 import { startCountingProxy } from "../support/countingProxy.js";
 import { startServer } from "../support/server.js";
 import { teamOf } from "../support/uploads.js";
@@ -61,7 +68,8 @@ const uploaded = async (phone, sessionId) => {
 const has = (status) => (job) => job.status === status;
 const isUnderWay = (job) => job.offset > 1_000_000;
 const uploadState = async ({ db }, id) => (await getSession(db, id)).uploadState;
-const serverHasFilm = async (film = FILM) => (await user.call("GET", "/clips/film")).body.equals(film);
+const serverHasFilm = async (film = FILM) =>
+  (await user.call("GET", "/clips/film")).body.equals(film);
 const withoutWaiting = (...failure) => retryDelayMs(...failure) && 0;
 
 /** A fetch that calls `before` as each chunk sets out, and may throw from it. */
@@ -96,7 +104,13 @@ test("a 20-minute session at 25 Hz costs under 200 KB, and a teammate gets all o
   const mate = await seedUser(server);
   const phone = await newPhone({ connection: CELLULAR });
   const lapTimesMs = Array(13).fill(93_000);
-  const sessionId = await saveDrive(phone.db, { laps: 13, lapTimesMs, lengthM: 3500, rateHz: 25, receiver: "external" });
+  const sessionId = await saveDrive(phone.db, {
+    laps: 13,
+    lapTimesMs,
+    lengthM: 3500,
+    rateHz: 25,
+    receiver: "external",
+  });
   expect((await sampleExtent(phone.db, sessionId)).count).toBeGreaterThanOrEqual(30_000);
   await uploaded(phone, sessionId);
   const wireBytes = proxy.up + proxy.down;
@@ -110,7 +124,10 @@ test("a 20-minute session at 25 Hz costs under 200 KB, and a teammate gets all o
   const other = await newPhone({}, mate);
   const [log] = await other.api.request("GET", "/shared");
   const copyId = await other.fetchLog(log);
-  expect(await getSession(other.db, copyId)).toMatchObject({ kind: "shared", options: { ownerHandle: user.handle } });
+  expect(await getSession(other.db, copyId)).toMatchObject({
+    kind: "shared",
+    options: { ownerHandle: user.handle },
+  });
   const contents = async ({ db }, id) =>
     JSON.stringify([(await listLaps(db, id)).map((lap) => lap.timeMs), await readFixes(db, id)]);
   expect((await contents(other, copyId)) === (await contents(phone, sessionId))).toBe(true);
@@ -155,11 +172,17 @@ test.each([
 });
 
 describe("an upload whose every chunk fails", () => {
-  const broken = { fetch: onEachChunk(() => Promise.reject(new Error("reset"))), retryDelay: withoutWaiting };
+  const broken = {
+    fetch: onEachChunk(() => Promise.reject(new Error("reset"))),
+    retryDelay: withoutWaiting,
+  };
 
   test("stops by itself, having spent little", async () => {
     const { phone, id } = await sendFilm(broken);
-    const job = await phone.until(id, ({ state, retryAt }) => state === "failed" && retryAt === null);
+    const job = await phone.until(
+      id,
+      ({ state, retryAt }) => state === "failed" && retryAt === null,
+    );
     expect(job.failures).toBe(MAX_TIMED_RETRIES + 1);
     expect(await phone.ledgerTotal()).toBeLessThan(400_000);
   });
@@ -168,7 +191,10 @@ describe("an upload whose every chunk fails", () => {
     const phone = await newPhone({ ...broken, connection: CELLULAR });
     phone.policy.set({ ...DEFAULT_POLICY, rules: { video: "capped" }, monthlyCapBytes: 200_000 });
     await withFilm(phone, FILM.subarray(0, 100_000));
-    const job = await phone.until(await phone.uploadClip("film"), ({ reason }) => reason === "overCap");
+    const job = await phone.until(
+      await phone.uploadClip("film"),
+      ({ reason }) => reason === "overCap",
+    );
     expect(job.offset).toBe(0);
     expect(phone.ledger.mobileBytesUsed()).toBeGreaterThan(90_000);
     expect(phone.ledger.mobileBytesUsed()).toBeLessThan(200_000);
@@ -177,7 +203,9 @@ describe("an upload whose every chunk fails", () => {
 
 test("Send now sends the file over mobile data, but spends little more than it said", async () => {
   let isFlaky = true;
-  const fetch = onEachChunk(({ body }) => isFlaky && body.length > 100_000 && Promise.reject(new Error("reset")));
+  const fetch = onEachChunk(
+    ({ body }) => isFlaky && body.length > 100_000 && Promise.reject(new Error("reset")),
+  );
   const { phone, id } = await sendFilm({ fetch, connection: CELLULAR, retryDelay: withoutWaiting });
   expect(await phone.until(id, has("waiting"))).toMatchObject({ remainingBytes: FILM.length });
   expect(proxy.up).toBe(0);
@@ -207,7 +235,9 @@ test("a clip arrives intact through cut connections, a killed server and a resta
   await restarted.transfers.whenDone(id);
   expect([await serverHasFilm(film), proxy.cuts]).toEqual([true, 3]);
   expect(proxy.up).toBeLessThan(film.length * 1.05);
-  expect(Math.abs((await restarted.ledgerTotal()) / (proxy.up + proxy.down) - 1)).toBeLessThan(0.05);
+  expect(Math.abs((await restarted.ledgerTotal()) / (proxy.up + proxy.down) - 1)).toBeLessThan(
+    0.05,
+  );
   expect((await listClips(phone.db, sessionId))[0].cloudUrl).toBe("/clips/film");
 });
 
@@ -247,7 +277,9 @@ test("deleting cloud data stops what is on its way, so nothing comes back", asyn
   await phone.until("clip:film", isUnderWay);
   await phone.deleteCloudData();
   expect([phone.transfers.get(), await uploadState(phone, sessionId)]).toEqual([[], "local"]);
-  expect(await server.db.selectFrom("uploads").selectAll().where("ownerId", "=", user.id).execute()).toEqual([]);
+  expect(
+    await server.db.selectFrom("uploads").selectAll().where("ownerId", "=", user.id).execute(),
+  ).toEqual([]);
 });
 
 test("deleting a session cancels its transfers and their files", async () => {

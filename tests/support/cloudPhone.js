@@ -81,7 +81,12 @@ export const saveDrive = async (db, drive = { laps: 2, rateHz: 5, lengthM: 1000 
   const { track, fixes, truth } = generateDrive(drive);
   const { id } = await createSession(db, { track, startedAt: 1_700_000_000_000, state: "saved" });
   await insertBlocks(db, id, toBlocks(FIXES, fixes));
-  const laps = truth.laps.map(({ startMs, timeMs }, index) => ({ number: index + 1, startMs, timeMs, valid: true }));
+  const laps = truth.laps.map(({ startMs, timeMs }, index) => ({
+    number: index + 1,
+    startMs,
+    timeMs,
+    valid: true,
+  }));
   await replaceLaps(db, id, laps);
   return id;
 };

@@ -40,6 +40,7 @@ export const uploadLog = async (user, id, { bytes = Buffer.from("laps"), teamId 
 
 export const teamOf = async (owner, ...members) => {
   const { body: team } = await owner.call("POST", "/teams", { name: "Pit wall" });
-  for (const { handle } of members) await owner.call("POST", `/teams/${team.id}/invites`, { handle });
+  for (const { handle } of members)
+    await owner.call("POST", `/teams/${team.id}/invites`, { handle });
   return team;
 };

@@ -22,19 +22,23 @@ describe("the API client", () => {
   };
 
   test("gives up on a server that never answers", async () => {
-    const silent = (_url, { signal }) => new Promise((_, reject) => signal.addEventListener("abort", reject));
+    const silent = (_url, { signal }) =>
+      new Promise((_, reject) => signal.addEventListener("abort", reject));
     expect((await failureWith(silent, { timeoutMs: 1 })).code).toBe("timeout");
   });
 
   test("takes a Wi-Fi's sign-in page for neither data nor a sign-out", async () => {
-    const portal = (status) => async () => new Response("<html>Accept the terms</html>", { status });
+    const portal = (status) => async () =>
+      new Response("<html>Accept the terms</html>", { status });
     expect((await failureWith(portal(200))).code).toBe("bad_reply");
     expect(await failureWith(portal(401))).toMatchObject({ status: 401, isSignedIn: true });
   });
 
   test("sends nothing when paused, or over plain HTTP beyond loopback", async () => {
     const fetch = jest.fn();
-    expect((await failureWith(fetch, { policy: { mobileDataPaused: true } })).reason).toBe("mobileDataPaused");
+    expect((await failureWith(fetch, { policy: { mobileDataPaused: true } })).reason).toBe(
+      "mobileDataPaused",
+    );
     expect((await failureWith(fetch, { url: "http://laps.invalid" })).code).toBe("noServer");
     expect(fetch).not.toHaveBeenCalled();
   });
@@ -81,7 +85,9 @@ describe("a log archive", () => {
     const copy = unpackLog(archive);
     expect(log.laps).toMatchObject(copy.laps);
     expect(copy.gaps).toEqual([{ deviceId: "gps", startMs: 10, endMs: null }]);
-    expect(copy.blocks.map(({ bytes }) => [...bytes])).toEqual(log.blocks.map(({ bytes }) => [...bytes]));
+    expect(copy.blocks.map(({ bytes }) => [...bytes])).toEqual(
+      log.blocks.map(({ bytes }) => [...bytes]),
+    );
     expect(Object.keys(copy.session)).not.toContain("options");
   });
 

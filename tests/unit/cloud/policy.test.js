@@ -34,7 +34,11 @@ test.each([
   ["an unknown network", seen("web", "other"), "metered"],
   ["new iOS Wi-Fi", seen("ios", "wifi", { ssid: "Paddock" }), "unasked"],
   ["iOS Wi-Fi with no name", seen("ios", "wifi"), "unasked"],
-  ["answered iOS Wi-Fi", seen("ios", "wifi", { ssid: "Home", isInternetReachable: false }), "unmetered"],
+  [
+    "answered iOS Wi-Fi",
+    seen("ios", "wifi", { ssid: "Home", isInternetReachable: false }),
+    "unmetered",
+  ],
   ["an iPhone's hotspot", seen("ios", "wifi", { ipAddress: "172.20.10.2" }), "metered"],
   ["Wi-Fi marked as metered", seen("android", "wifi", { ssid: "Van" }), "metered"],
 ])("the cost of %s", (_name, network, cost) => {
@@ -74,7 +78,11 @@ test("with mobile data paused, nothing unapproved is ever allowed on a metered n
 test("retries back off to an hour, obey Retry-After, and never repeat a refusal", () => {
   const after = (error, failures) => retryDelayMs(error, { failures, madeProgress: false });
   expect([1, 2, 3, 10, 11].map((failures) => after({ code: "timeout" }, failures))).toEqual([
-    15_000, 30_000, 60_000, 3_600_000, null,
+    15_000,
+    30_000,
+    60_000,
+    3_600_000,
+    null,
   ]);
   expect(after({ status: 429, retryAfterMs: 50_000 }, 1)).toBe(50_000);
   expect(after({ status: 422, code: "bad_checksum" }, 1)).toBeNull();
@@ -97,5 +105,7 @@ test("the ledger survives a restart and starts each month at nothing", async () 
   expect(ledger.mobileBytesUsed()).toBe(200);
   time += 60_000;
   expect(ledger.mobileBytesUsed()).toBe(0);
-  expect(await listUsage(db)).toEqual([{ month: "2027-01", kind: "log", mobileBytes: 200, unmeteredBytes: 14 }]);
+  expect(await listUsage(db)).toEqual([
+    { month: "2027-01", kind: "log", mobileBytes: 200, unmeteredBytes: 14 },
+  ]);
 });

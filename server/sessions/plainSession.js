@@ -1,0 +1,85 @@
+// A session as plain JSON, for clients that do not write the app's compact archive.
+import { z } from "zod";
+import { blockChecksum } from "../../src/services/cloud/checksum.js";
+import { packLog } from "../../src/services/cloud/logArchive.js";
+import { summariseSession } from "../../src/services/cloud/logSummary.js";
+import { CHANNELS, FIXES, toBlocks } from "../../src/services/logbook/blocks.js";
+import { pointSchema, trackSchema } from "../../src/services/timing/trackSchema.js";
+import { HttpError } from "../http/errors.js";
+import { sha256 } from "../media/mediaFiles.js";
+import { idSchema } from "../media/routes.js";
+
+export const MAX_PLAIN_BYTES = 8 * 1024 * 1024;
+
+const sessionMs = z.number().min(0).max(1e13).transform(Math.round);
+const moment = z.union([sessionMs, z.iso.datetime({ offset: true }).transform(Date.parse)]);
+
+const lapSchema = z.object({
+  number: z.int().min(0),
+  startMs: sessionMs,
+  timeMs: z.number().min(1).max(1e10).transform(Math.round),
+  sectorMs: z.array(z.number().nullable()).default([]),
+  valid: z.boolean().default(true),
+});
+
+const sampleSchema = pointSchema.extend({
+  tMs: sessionMs,
+  speedKph: z.number().nullish(),
+  heading: z.number().nullish(),
+  channels: z.record(z.string().max(64), z.number().nullable()).nullish(),
+});
+
+export const plainSessionSchema = z.object({
+  id: idSchema,
+  track: trackSchema.nullable().default(null),
+  vehicleName: z.string().max(200).nullable().default(null),
+  startedAt: moment.optional(),
+  endedAt: moment.nullable().default(null),
+  laps: z
+    .array(lapSchema)
+    .refine(
+      (laps) => new Set(laps.map((lap) => lap.number)).size === laps.length,
+      "Two laps have one number.",
+    ),
+  samples: z.array(sampleSchema),
+});
+
+const archiveOf = ({ laps, samples, ...session }) => {
+  const inOrder = samples.toSorted((a, b) => a.tMs - b.tMs);
+  try {
+    return packLog({
+      session: { ...session, kind: "imported" },
+      laps: laps.map((lap) => ({ ...lap, overruled: false, invalidReason: null, tag: null })),
+      gaps: [],
+      clips: [],
+      blocks: [
+        ...toBlocks(FIXES, inOrder),
+        ...toBlocks(
+          CHANNELS,
+          inOrder.filter(({ channels }) => channels),
+        ),
+      ],
+    });
+  } catch (error) {
+    throw new HttpError(400, "invalid", error.message);
+  }
+};
+
+/** What the app would have sent for `body`: `{id, summary, sizeBytes, checksum, bytes}`. */
+export const packPlainSession = async (body) => {
+  const session = { startedAt: Date.now(), ...body };
+  const bytes = archiveOf(session);
+  const [best] = body.laps.filter(({ valid }) => valid).sort((a, b) => a.timeMs - b.timeMs);
+  const read = (offset, length) => bytes.subarray(offset, offset + length);
+  return {
+    id: body.id,
+    summary: summariseSession({
+      ...session,
+      lapCount: body.laps.length,
+      bestLapMs: best?.timeMs ?? null,
+    }),
+    sizeBytes: bytes.length,
+    checksum: await blockChecksum({ sizeBytes: bytes.length, read, sha256 }),
+    bytes,
+  };
+};
