@@ -21,21 +21,18 @@ export const useExport = (session) => {
   const units = useUnits();
   const running = useSyncExternalStore(exporter.progress.subscribe, exporter.progress.get);
 
-  const job = useLogbookMutation(
-    async (db, { plan, gauges, approved }) => {
-      const { state, error } = await exporter.start({
-        sessionId: session.id,
-        lapId: plan.laps[0].id,
-        title: titleOf(t, session, plan.laps),
-        footage: plan.footage,
-        overlay: await buildOverlay(db, { session, plan, gauges, units }),
-        approved,
-      });
-      if (error) throw new Error(error);
-      if (state === "done") showNotice(t("export.saved"), "success");
-    },
-    { meta: { showsOwnError: true } },
-  );
+  const job = useLogbookMutation(async (db, { plan, gauges, approved }) => {
+    const { state, error } = await exporter.start({
+      sessionId: session.id,
+      lapId: plan.laps[0].id,
+      title: titleOf(t, session, plan.laps),
+      footage: plan.footage,
+      overlay: await buildOverlay(db, { session, plan, gauges, units }),
+      approved,
+    });
+    if (error) throw new Error(error);
+    if (state === "done") showNotice(t("export.saved"), "success");
+  });
 
   return {
     progress: running && running.sessionId === session?.id ? running : null,

@@ -16,7 +16,7 @@ export const ExportVideoScreen = ({ navigation, route }) => {
   const draft = useExportDraft(query.data);
   const { progress, problem, isStarting, start, cancel } = useExport(query.data?.session);
 
-  const action = progress ? (
+  const footer = progress ? (
     <ExportProgress progress={progress} onCancel={cancel} />
   ) : (
     draft && (
@@ -27,19 +27,14 @@ export const ExportVideoScreen = ({ navigation, route }) => {
       />
     )
   );
-  const footer = action && (
-    <>
+
+  return (
+    <Screen title={t("export.title")} footer={footer}>
       {problem && (
         <Banner tone="danger" message={problem}>
           <ReportThisButton topic="video" context={`Export failed: ${problem}`} />
         </Banner>
       )}
-      {action}
-    </>
-  );
-
-  return (
-    <Screen title={t("export.title")} footer={footer}>
       <QueryView query={query}>
         {() =>
           draft ? (

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -35,7 +36,8 @@ const LogReading = ({ sessionId, laps, tMs }) => {
 export const TakeEditor = ({ sessionId, take, laps }) => {
   const { t } = useTranslation("video");
   const [atMs, setAtMs] = useState(0);
-  const [isPlaying, setPlaying] = useState(false);
+  const [wantsPlaying, setPlaying] = useState(false);
+  const isPlaying = useIsFocused() && wantsPlaying;
   const [isChoosingLap, setChoosingLap] = useState(false);
   const shift = useShiftTake(take);
 

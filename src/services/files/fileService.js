@@ -53,7 +53,8 @@ export const readBytes = async (file) => existing(file).bytes();
 export const appendBytes = async (ref, bytes) => {
   const found = locate(ref);
   if (!found.exists) found.create({ intermediates: true });
-  withHandle(found, FileMode.Append, (handle) => handle.writeBytes(bytes));
+  // Native modules tell typed arrays by their constructor's name, so a Buffer is made plain.
+  withHandle(found, FileMode.Append, (handle) => handle.writeBytes(new Uint8Array(bytes)));
 };
 
 /** Does nothing when the file is already gone. */

@@ -6,9 +6,10 @@ import { ensureRoom, mediaRef } from "./mediaFiles.js";
 // The system's players go by a file's ending. A GoPro's LRV is an MP4.
 const extensionOf = (name) => name.match(/\.(mov|webm|mkv|avi|ts)$/i)?.[1].toLowerCase() ?? "mp4";
 
+const chapterOf = (fileName) => readChapterName(fileName).chapter;
+
 /** Where a chapter goes, given the take's other chapters: after the one before it, or before the first. */
 const chapterOffsetMs = (siblings, name, durationMs) => {
-  const chapterOf = (fileName) => readChapterName(fileName).chapter;
   const earlier = siblings.filter((clip) => chapterOf(clip.name) < chapterOf(name)).at(-1);
   return earlier ? earlier.offsetMs + earlier.durationMs : siblings[0].offsetMs - durationMs;
 };
@@ -47,6 +48,12 @@ export const createClipLibrary = ({ db, files, measureClip, newId }) => {
       offsetMs: Math.round(offsetMs),
     };
     await db.insertInto("clips").values(clip).execute();
+    // A chapter that was missing from the middle makes room for itself.
+    let endMs = clip.offsetMs + durationMs;
+    for (const later of siblings.filter((each) => chapterOf(each.name) > chapterOf(name))) {
+      await db.updateTable("clips").set({ offsetMs: endMs }).where("id", "=", later.id).execute();
+      endMs += later.durationMs;
+    }
     return clip;
   };
 

@@ -103,8 +103,10 @@ export const createExporter = ({
     return job;
   };
 
-  const download = ({ id, sizeBytes, checksum }, { sessionId, title, approved }, signal) => {
+  const download = async ({ id, sizeBytes, checksum }, { sessionId, title, approved }, signal) => {
     report({ step: "download", fraction: 0 });
+    // One copy stays in the app, and one goes to the gallery.
+    await ensureRoom(files, 2 * sizeBytes, 0);
     const source = { path: `/exports/${id}/video`, sizeBytes, checksum };
     const job = {
       id: DOWNLOAD_PREFIX + id,

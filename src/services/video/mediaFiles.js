@@ -8,12 +8,12 @@ export const sessionFilePrefix = (sessionId) => `${PREFIX}${sessionId}-`;
 export const mediaRef = (sessionId, name) => `${sessionFilePrefix(sessionId)}${name}`;
 
 /** Video never takes the last of the storage, which the lap log needs. */
-export const ensureRoom = async (files, neededBytes = 0) => {
+export const ensureRoom = async (files, neededBytes = 0, reserveBytes = MIN_FREE_BYTES) => {
   const freeBytes = await files.freeBytes();
-  if (freeBytes - neededBytes >= MIN_FREE_BYTES) return;
+  if (freeBytes - neededBytes >= reserveBytes) return;
   const megabytes = (bytes) => `${Math.round(bytes / 1e6)} MB`;
   throw new Error(
-    `Not enough storage: ${megabytes(freeBytes)} is free and ${megabytes(MIN_FREE_BYTES + neededBytes)} is needed. Free some space and try again.`,
+    `Not enough storage: ${megabytes(freeBytes)} is free and ${megabytes(reserveBytes + neededBytes)} is needed. Free some space and try again.`,
   );
 };
 

@@ -32,9 +32,9 @@ const setUp = async (fileOptions) => {
 describe("a session's clips", () => {
   test("a GoPro's chapters join up in whatever order they are added, and move together", async () => {
     const { db, library, session, placed } = await setUp();
-    await library.addPicked(session.id, video("GX020078.MP4", 20));
+    await library.addPicked(session.id, video("GX030078.MP4", 5));
     await library.addPicked(session.id, video("gx010078.mp4", 30));
-    const { takeId } = await library.addPicked(session.id, video("GX030078.MP4", 5));
+    const { takeId } = await library.addPicked(session.id, video("GX020078.MP4", 20));
     await library.addPicked(session.id, video("helmet.mov", 9));
     await shiftTake(db, { sessionId: session.id, takeId, byMs: 31_500 });
     expect(await placed()).toEqual([
