@@ -36,11 +36,7 @@ export const useStreamingSetup = () => {
   return {
     state: stateOf(setup, userId, isFetching),
     checkAgain: () => refetch(),
-    keySaving: useMutation({
-      mutationFn: saveStreamingKey,
-      onSuccess: setHasKey(true),
-      meta: { showsOwnError: true },
-    }),
+    saveKey: (values) => saveStreamingKey(values).then(setHasKey(true)),
     keyRemoval: useMutation({ mutationFn: forgetStreamingKey, onSuccess: setHasKey(false) }),
   };
 };

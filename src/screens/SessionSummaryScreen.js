@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, QueryView, Screen, Section } from "../components/common/index.js";
+import { Button, ChoiceRow, EmptyState, QueryView, Screen } from "../components/common/index.js";
 import { SessionKindBadge } from "../components/home/SessionRow.js";
 import { CostliestCorners } from "../components/summary/CostliestCorners.js";
 import { DeleteSessionButton } from "../components/summary/DeleteSessionButton.js";
@@ -15,9 +15,12 @@ import { SaveTrackCard } from "../components/tracks/SaveTrackCard.js";
 import { useSessionSummary } from "../hooks/useSessionSummary.js";
 import { formatDateTime } from "../utils/format.js";
 
+const VIEWS = ["laps", "debrief"];
+
 const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
   const { t } = useTranslation("summary");
   const [isHidden, setHidden] = useState(Boolean(session.options.logOnly));
+  const [view, setView] = useState("laps");
   const [openLapId, setOpenLapId] = useState(null);
   const openLap = laps.find((lap) => lap.id === openLapId);
   const hasTimes = !isHidden && laps.length > 0;
@@ -37,7 +40,7 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
         <DeleteSessionButton sessionId={session.id} onDeleted={() => navigation.popToTop()} />
       }
       list={{
-        data: hasTimes ? laps : [],
+        data: hasTimes && view === "laps" ? laps : [],
         initialNumToRender: 20,
         renderItem: ({ item }) => <LapRow lap={item} figures={figures} onOpen={setOpenLapId} />,
       }}
@@ -55,12 +58,13 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
       <SaveTrackCard session={session} />
       <GapsBanner gaps={gaps} />
       <SessionActions session={session} onAnalyse={() => analyse({ sessionId: session.id })} />
-      {hasTimes && (
+      {hasTimes && <ChoiceRow options={VIEWS.map((value) => ({ value, label: t(value) }))} value={view} onChange={setView} />}
+      {hasTimes && view === "debrief" && (
         <>
+          {laps.filter((lap) => lap.valid).length < 2 && <EmptyState title={t("noDebrief")} />}
           <LapTimesCard laps={laps} />
           <CostliestCorners figures={figures} track={session.track} />
           <StintList stints={figures.stints} />
-          <Section title={t("laps")} />
         </>
       )}
       {openLap && (

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { UploadCard } from "../cloud/UploadCard.js";
-import { Button, TileGrid } from "../common/index.js";
+import { Button, Row, TileGrid } from "../common/index.js";
 import { ShareLogButton } from "../logs/ShareLogButton.js";
 
 export const SessionActions = ({ session, onAnalyse }) => {
@@ -10,12 +11,12 @@ export const SessionActions = ({ session, onAnalyse }) => {
   const opens = (route) => () => navigation.navigate(route, { sessionId: session.id });
   return (
     <>
-      <Button
+      <Row wrap><Button
         label={t("analyse")}
         icon="chart-line"
         disabled={session.lapCount === 0}
         onPress={onAnalyse}
-      />
+       style={styles.half} /><ShareLogButton sessionId={session.id} style={styles.half} /></Row>
       <TileGrid
         tiles={[
           { label: t("video"), icon: "video", tone: "warning", onPress: opens("SessionVideo") },
@@ -27,8 +28,9 @@ export const SessionActions = ({ session, onAnalyse }) => {
           },
         ]}
       />
-      <ShareLogButton sessionId={session.id} />
       <UploadCard sessionId={session.id} />
     </>
   );
 };
+
+const styles = StyleSheet.create({ half: { flexBasis: "40%", flexGrow: 1 } });

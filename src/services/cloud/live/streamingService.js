@@ -1,7 +1,8 @@
 import { Platform } from "react-native";
 import { logDiagnostic } from "../../diagnosticLog.js";
 import { sessionEvents } from "../../recording/sessionEvents.js";
-import { account, api, serverUrl, traffic } from "../cloudService.js";
+import { account, addressOptions, api, serverUrl, traffic } from "../cloudService.js";
+import { addressProblem } from "../serverAddress.js";
 import { openLiveSocket } from "./liveSocket.js";
 import { createLiveStream } from "./liveStream.js";
 
@@ -16,7 +17,7 @@ export const forgetStreamingKey = () => api.request("DELETE", "/me/streaming-key
 
 const connect = (handlers) => {
   const token = account.get()?.token;
-  if (!token) return null;
+  if (!token || addressProblem(serverUrl.get(), addressOptions)) return null;
   const canSetHeaders = Platform.OS !== "web";
   return openLiveSocket({
     WebSocket,

@@ -1,0 +1,43 @@
+import "./support/deviceRadios.js";
+import { act, render, screen } from "@testing-library/react-native";
+import { App } from "../../src/App.js";
+import { STACK_ROUTES, TAB_ROUTES } from "../../src/screens/routes.js";
+import { i18n } from "../../src/services/i18n.js";
+import { upgradeLogbook } from "../../src/services/logbook/createLogbook.js";
+import { db } from "../../src/services/logbook/database.js";
+import { welcomeSeenSetting } from "../../src/services/preferences.js";
+import { seedSession } from "../support/seedSession.js";
+
+jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker", Polyline: "Polyline" }));
+jest.useFakeTimers();
+
+const missingKeys = [];
+let params;
+
+beforeAll(async () => {
+  i18n.options.saveMissing = true;
+  i18n.on("missingKey", (_languages, namespace, key) => missingKeys.push(`${namespace}:${key}`));
+  await upgradeLogbook(db);
+  await welcomeSeenSetting.set(true);
+  const { session } = await seedSession(db, { laps: 3, rateHz: 5 });
+  params = { sessionId: session.id, deviceId: "phone", pageId: "Home", teamId: "t", ticketId: "t" };
+});
+
+const routesTo = (name) =>
+  name in TAB_ROUTES
+    ? [{ name: "Tabs", state: { routes: [{ name, params }] } }]
+    : [{ name: "Tabs" }, { name, params }];
+
+test.each(Object.keys({ ...TAB_ROUTES, ...STACK_ROUTES }))("%s renders, with its help button", async (name) => {
+  const errors = jest.spyOn(console, "error");
+  render(<App initialRoutes={routesTo(name)} />);
+  for (let turn = 0; turn < 6; turn++) await act(() => jest.advanceTimersByTimeAsync(50));
+
+  const { component } = TAB_ROUTES[name] ?? STACK_ROUTES[name];
+  expect(screen.UNSAFE_getByType(component)).toBeTruthy();
+  expect(screen.getByRole("button", { name: "Help" })).toBeOnTheScreen();
+  expect(screen.queryByText("This could not be loaded")).toBeNull();
+  expect(missingKeys.splice(0)).toEqual([]);
+  expect(errors).not.toHaveBeenCalled();
+  errors.mockRestore();
+});
