@@ -9,6 +9,9 @@ import { welcomeSeenSetting } from "../../src/services/preferences.js";
 import { seedSession } from "../support/seedSession.js";
 
 jest.mock("react-native-maps", () => ({ __esModule: true, default: "MapView", Marker: "Marker", Polyline: "Polyline" }));
+jest.mock("expo-audio", () => ({}));
+jest.mock("expo-video", () => ({ VideoView: "VideoView" }));
+jest.mock("expo-media-library/legacy", () => ({}));
 jest.useFakeTimers();
 
 const missingKeys = [];
