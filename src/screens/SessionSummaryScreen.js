@@ -58,7 +58,13 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
       <SaveTrackCard session={session} />
       <GapsBanner gaps={gaps} />
       <SessionActions session={session} onAnalyse={() => analyse({ sessionId: session.id })} />
-      {hasTimes && <ChoiceRow options={VIEWS.map((value) => ({ value, label: t(value) }))} value={view} onChange={setView} />}
+      {hasTimes && (
+        <ChoiceRow
+          options={VIEWS.map((value) => ({ value, label: t(value) }))}
+          value={view}
+          onChange={setView}
+        />
+      )}
       {hasTimes && view === "debrief" && (
         <>
           {laps.filter((lap) => lap.valid).length < 2 && <EmptyState title={t("noDebrief")} />}

@@ -19,7 +19,16 @@ export const StreamingOption = ({ value, onChange }) => {
   const row = { icon: "broadcast", title: t("title"), subtitle: t(`states.${state}`) };
   if (state === "noKey") {
     const fields = [{ name: "key", label: t("key"), hint: t("keyHint"), input: "otherHandle" }];
-    return <FormRow {...row} fields={fields} schema={streamingKeySchema} submitLabel={t("signIn")} send={saveKey} onDone={() => onChange(true)} />;
+    return (
+      <FormRow
+        {...row}
+        fields={fields}
+        schema={streamingKeySchema}
+        submitLabel={t("signIn")}
+        send={saveKey}
+        onDone={() => onChange(true)}
+      />
+    );
   }
   if (!isReady) {
     const remedies = { signedOut: () => navigation.navigate("Account"), unreachable: checkAgain };
@@ -28,7 +37,14 @@ export const StreamingOption = ({ value, onChange }) => {
   return (
     <>
       <SwitchRow {...row} value={value} onChange={onChange} />
-      {value && <Button label={t("signOut")} variant="plain" busy={keyRemoval.isPending} onPress={() => keyRemoval.mutate()} />}
+      {value && (
+        <Button
+          label={t("signOut")}
+          variant="plain"
+          busy={keyRemoval.isPending}
+          onPress={() => keyRemoval.mutate()}
+        />
+      )}
     </>
   );
 };

@@ -11,12 +11,16 @@ export const SessionActions = ({ session, onAnalyse }) => {
   const opens = (route) => () => navigation.navigate(route, { sessionId: session.id });
   return (
     <>
-      <Row wrap><Button
-        label={t("analyse")}
-        icon="chart-line"
-        disabled={session.lapCount === 0}
-        onPress={onAnalyse}
-       style={styles.half} /><ShareLogButton sessionId={session.id} style={styles.half} /></Row>
+      <Row wrap>
+        <Button
+          label={t("analyse")}
+          icon="chart-line"
+          disabled={session.lapCount === 0}
+          onPress={onAnalyse}
+          style={styles.half}
+        />
+        <ShareLogButton sessionId={session.id} style={styles.half} />
+      </Row>
       <TileGrid
         tiles={[
           { label: t("video"), icon: "video", tone: "warning", onPress: opens("SessionVideo") },

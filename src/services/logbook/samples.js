@@ -1,3 +1,4 @@
+import { hexToBytes } from "@noble/hashes/utils.js";
 import { decodeFixes } from "./blockCodec.js";
 import { CHANNELS, channelsOf, FIXES, fixesOf } from "./blocks.js";
 import { insertRows } from "./writes.js";
@@ -12,12 +13,19 @@ const blocksIn = (db, sessionId, { stream, fromMs, toMs }) =>
     .$if(Number.isFinite(fromMs), (query) => query.where("lastMs", ">=", fromMs))
     .$if(Number.isFinite(toMs), (query) => query.where("firstMs", "<=", toMs));
 
-/** A session's blocks in the order written. `filter` is `{stream, fromMs, toMs}`, all optional. */
-export const readBlocks = (db, sessionId, filter = {}) =>
-  blocksIn(db, sessionId, filter)
-    .select(["stream", "firstMs", "lastMs", "count", "bytes"])
+// In a browser expo-sqlite returns a blob as a view that the next row overwrites, so read it as text.
+const fetchBlocks = async (query) => {
+  const rows = await query
+    .select(["stream", "firstMs", "lastMs", "count"])
+    .select(({ fn }) => fn("hex", ["bytes"]).as("hex"))
     .orderBy("id")
     .execute();
+  return rows.map(({ hex, ...block }) => ({ ...block, bytes: hexToBytes(hex) }));
+};
+
+/** A session's blocks in the order written. `filter` is `{stream, fromMs, toMs}`, all optional. */
+export const readBlocks = (db, sessionId, filter = {}) =>
+  fetchBlocks(blocksIn(db, sessionId, filter));
 
 export const insertBlocks = (db, sessionId, blocks) =>
   insertRows(
@@ -47,12 +55,7 @@ export const forEachFixBlock = async (db, sessionId, visit, range = {}) => {
     .execute();
   for (let start = 0; start < ids.length; start += BLOCKS_PER_PAGE) {
     const wanted = ids.slice(start, start + BLOCKS_PER_PAGE).map(({ id }) => id);
-    const page = await db
-      .selectFrom("sampleBlocks")
-      .select("bytes")
-      .where("id", "in", wanted)
-      .orderBy("id")
-      .execute();
+    const page = await fetchBlocks(db.selectFrom("sampleBlocks").where("id", "in", wanted));
     for (const { bytes } of page) await visit(decodeFixes(bytes));
   }
 };

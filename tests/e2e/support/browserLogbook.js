@@ -13,7 +13,8 @@ const exchange = async (replacement) => {
     const file = await handle.getFile();
     const header = file.slice(0, HEADER_BYTES);
     if (!(await header.text()).includes("logbook.sqlite\0")) continue;
-    if (!replacement) return new Uint8Array(await file.slice(HEADER_BYTES).arrayBuffer()).toBase64();
+    if (!replacement)
+      return new Uint8Array(await file.slice(HEADER_BYTES).arrayBuffer()).toBase64();
     const content = new Blob([await header.arrayBuffer(), Uint8Array.fromBase64(replacement)]);
     return content.stream().pipeTo(await handle.createWritable());
   }

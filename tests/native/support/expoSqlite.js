@@ -2,13 +2,15 @@
 import Database from "better-sqlite3";
 
 // better-sqlite3's errors come from outside Jest's sandbox, where they fail `instanceof Error`.
-const asAsync = (call) => async (...args) => {
-  try {
-    return call(...args);
-  } catch (error) {
-    throw new Error(error.message);
-  }
-};
+const asAsync =
+  (call) =>
+  async (...args) => {
+    try {
+      return call(...args);
+    } catch (error) {
+      throw new Error(error.message);
+    }
+  };
 
 export const openDatabaseAsync = async () => {
   const database = new Database(":memory:");
