@@ -51,7 +51,13 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
     clock.catchUp();
   };
 
-  const logRate = () => log("rate", { hz: readings.rateHz(), ...counts });
+  // Only changes are noted, so that hours of steady running do not push a dropout out of the log.
+  let loggedRate = null;
+  const logRate = () => {
+    const details = { hz: Math.round(readings.rateHz()), ...counts };
+    if (JSON.stringify(details) !== loggedRate) log("rate", details);
+    loggedRate = JSON.stringify(details);
+  };
 
   const attempt = async (isFirst) => {
     const startedAtMs = clock.now();
