@@ -89,7 +89,8 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
 
   const endLap = (crossing, sample) => {
     if (crossing.isInLane && !pits.state.inPit) pits.enter(sample);
-    const isInPit = pits.state.inPit;
+    // A missed line is only counted later, when the car may have left the pits again.
+    const isInPit = pits.state.inPit || (crossing.isSlow && run.tag === "in");
     if (isInPit) run.tag = "in";
     const record = run.close(crossing, skippedM());
     record.sectorMs = sectors.close(run.start.tMs, crossing.tMs);
@@ -133,7 +134,10 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
   const catchMissedLine = (sample) => {
     const overrunS = run.start && live.overrunS();
     if (!overrunS) return;
-    const tMs = Math.max(run.start.tMs + 1, sample.tMs - 1000 * overrunS);
+    const tMs = sample.tMs - 1000 * overrunS;
+    // No lap is over this soon: the car was placed on the wrong stretch for a while.
+    if (tMs - run.start.tMs < live.usualLapMs() / 2)
+      return live.beginLap(Math.round(run.start.tMs), run.samples, false);
     const guess = { tMs, odometerM: sample.odometerM - overrunS * sample.speed };
     endLap(startLine.passUnseen(guess), sample);
   };

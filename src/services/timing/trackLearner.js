@@ -2,6 +2,8 @@ import { planeAround } from "../../utils/geo.js";
 import { createLoopFinder } from "./circuit/loopFinder.js";
 import { createMotionFilter } from "./signal/motionFilter.js";
 
+// A quicker loop is the work of a jumping fix.
+const SHORTEST_LAP_MS = 8000;
 const HELD_INTERVAL_MS = 90;
 // Forty minutes of driving at ten fixes a second, in blocks that are dropped whole.
 const BLOCK_FIXES = 2000;
@@ -23,7 +25,8 @@ export const createTrackLearner = (firstFix) => {
     if (blocks.length > MOST_BLOCKS) blocks.shift();
     blocks.at(-1).push(fix);
     heldMs = fix.tMs;
-    return loopFinder.addFix({ tMs: fix.tMs, ...plane.toLatLon(sample.x, sample.y) });
+    const loop = loopFinder.addFix({ tMs: fix.tMs, ...plane.toLatLon(sample.x, sample.y) });
+    return loop && loop.at(-1).tMs - loop[0].tMs > SHORTEST_LAP_MS ? loop : null;
   };
 
   return { addFix, heldFixes: () => [].concat(...blocks), receiver: motion.receiver };

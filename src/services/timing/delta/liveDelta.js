@@ -6,7 +6,8 @@ import { coastS, createTracker } from "./tracker.js";
 // The display is redrawn ten times a second, so faster fixes are only cleaned, not tracked.
 const TRACKED_INTERVAL_MS = 90;
 const STALE_MS = 5500;
-export const EASE = { leastMs: 150, msPerMs: 1, homeS: 3, settledS: 0.3 };
+const EASE_MS = 150;
+const HOME = { watchS: 3, fromMs: 1200, overMs: 1000 };
 const TREND = { memoryMs: 700, steadyShare: 0.012 };
 const NEAR_END = { seconds: 3, metres: 60 };
 const MISSED_LINE_S = 3;
@@ -14,7 +15,7 @@ const MISSED_LINE_S = 3;
 /** The running delta: the car's place on the course, held against the reference's time there. */
 export const createLiveDelta = (gate) => {
   let [course, reference, tracker] = [null, null, null];
-  let trackedMs = -Infinity;
+  let [trackedMs, trackedSpeed, acceleration] = [-Infinity, 0, 0];
   let lap = null;
   // All that the display needs until the next fix.
   let basis = null;
@@ -25,32 +26,39 @@ export const createLiveDelta = (gate) => {
   const metresAt = (courseS) => risingValueAt(course, course.distM, courseS);
   const referenceMsAt = (courseS) => 1000 * risingValueAt(course, reference.timeS, courseS);
 
-  const rawDeltaAt = ({ tMs: fromMs, courseS, pace, form, startMs, homeMs }, tMs) => {
-    const nowS = courseS + coastS(pace, form, Math.max(0, tMs - fromMs) / 1000);
-    const homing = clamp((nowS - course.lapS + EASE.homeS + EASE.settledS) / EASE.homeS, 0, 1);
-    return Math.max(tMs, fromMs) - startMs - referenceMsAt(nowS) + homing * homeMs;
+  const trackedDeltaAt = (tMs) => {
+    const sinceMs = Math.max(0, tMs - basis.tMs);
+    const nowS = basis.courseS + coastS(basis.pace, basis.form, sinceMs / 1000);
+    return basis.tMs + sinceMs - basis.startMs - referenceMsAt(nowS);
   };
 
-  const deltaAt = (tMs) => {
+  const easedDeltaAt = (tMs) => {
     if (!basis || tMs - basis.soundMs > STALE_MS) return null;
-    const easeMs = EASE.leastMs + Math.abs(basis.stepMs) / EASE.msPerMs;
-    return rawDeltaAt(basis, tMs) + basis.stepMs * clamp(1 - (tMs - basis.tMs) / easeMs, 0, 1);
+    const easing = clamp(1 - (tMs - basis.tMs) / (EASE_MS + Math.abs(basis.stepMs)), 0, 1);
+    return trackedDeltaAt(tMs) + easing * basis.stepMs;
   };
 
-  /**
-   * The lap's time is taken where the cleaned fixes cross the line, drift and all. This is what
-   * the delta must take on by then, so that the last prediction is the lap time.
-   */
-  const homeMsOf = (sample, startMs) => {
+  // The lap is timed where the cleaned fixes cross the line, drift and all. Over the last second
+  // the delta hands over to that crossing, so that the last prediction is the lap time.
+  const deltaAt = (tMs) => {
+    const easedMs = easedDeltaAt(tMs);
+    if (easedMs === null || basis.finishMs === null) return easedMs;
+    const share = clamp((tMs - basis.finishMs + HOME.fromMs) / HOME.overMs, 0, 1);
+    return mix(easedMs, basis.finishMs - lap.startMs - reference.timeMs, share);
+  };
+
+  /** When the cleaned fixes will reach the line, if that is about to happen. */
+  const foreseeFinish = (sample) => {
     const { courseS, pace } = tracker.view;
-    if (courseS < course.lapS - 2 * EASE.homeS) return 0;
-    const [here, end] = [placeAt(course, courseS), placeAt(course, 0)];
-    const atLine = { x: end.x + sample.x - here.x, y: end.y + sample.y - here.y };
-    const closing = pace * end.speed * (end.east * gate.normalX + end.north * gate.normalY);
-    const earlyMs = Math.abs(closing) > 2 ? (1000 * pastGateM(gate, atLine)) / closing : 0;
-    return startMs - lap.startMs - earlyMs + referenceMsAt(course.lapS) - reference.timeMs;
+    if (course.lapS - courseS > HOME.watchS * pace) return null;
+    const { east, north } = placeAt(course, (courseS + course.lapS) / 2);
+    const aheadM = -pastGateM(gate, sample) / (east * gate.normalX + north * gate.normalY);
+    const finalSpeed = Math.sqrt(sample.speed ** 2 + 2 * acceleration * aheadM);
+    const seconds = (2 * aheadM) / (sample.speed + finalSpeed);
+    return seconds > 0 && seconds < HOME.watchS ? sample.tMs + 1000 * seconds : null;
   };
 
+  /** The display glides from `shownMs`, if there was one, to what the tracker now says. */
   const rebase = (sample, shownMs) => {
     const { isLocked, hasStart, tMs, soundMs, courseS, pace, form, startS } = tracker.view;
     if (!isLocked || !lap || !reference) {
@@ -68,16 +76,16 @@ export const createLiveDelta = (gate) => {
       pace,
       form,
       startMs,
-      homeMs: homeMsOf(sample, startMs),
+      finishMs: foreseeFinish(sample),
       stepMs: 0,
     };
-    if (shownMs !== null) basis.stepMs = shownMs - rawDeltaAt(basis, tMs);
+    if (shownMs !== null) basis.stepMs = shownMs - trackedDeltaAt(tMs);
   };
 
   const leaveTrail = (sample) => {
     const { isLocked, courseS, pace } = tracker.view;
     const previous = trail[trail.length - 1];
-    if (!isLocked || !lap || courseS < 0 || courseS >= course.lapS) return;
+    if (!isLocked || !lap || courseS <= 0 || courseS >= course.lapS) return;
     const knot = knotAt(course, courseS);
     if (previous && knot < previous.knot + 1) return;
     trail.push({ sample: { tMs: sample.tMs }, knot, pace });
@@ -90,7 +98,13 @@ export const createLiveDelta = (gate) => {
       (sample.tMs - trackedMs < TRACKED_INTERVAL_MS && !isNeeded && !sample.hasJumped)
     )
       return false;
-    const [shownMs, before] = [deltaAt(sample.tMs), basis];
+    const [shownMs, before] = [easedDeltaAt(sample.tMs), basis];
+    const share = 1 - Math.exp((trackedMs - sample.tMs) / TREND.memoryMs);
+    acceleration = mix(
+      acceleration,
+      (1000 * (sample.speed - trackedSpeed)) / (sample.tMs - trackedMs),
+      share,
+    );
     tracker.follow(sample, lap && (sample.tMs - lap.startMs) / 1000);
     rebase(sample, shownMs);
     leaveTrail(sample);
@@ -99,9 +113,9 @@ export const createLiveDelta = (gate) => {
         1 -
         (basis.pace * (referenceMsAt(basis.courseS + 0.5) - referenceMsAt(basis.courseS - 0.5))) /
           1000;
-      lossRate = mix(lossRate, rate, 1 - Math.exp((trackedMs - sample.tMs) / TREND.memoryMs));
+      lossRate = mix(lossRate, rate, share);
     }
-    trackedMs = sample.tMs;
+    [trackedMs, trackedSpeed] = [sample.tMs, sample.speed];
     return true;
   };
 
@@ -122,7 +136,7 @@ export const createLiveDelta = (gate) => {
   /** `samples` are those of the lap so far, for a tracker that has to catch up with the car. */
   const use = ({ course: next, reference: nextReference, isNewCourse }, samples) => {
     const latest = samples.at(-1);
-    const shownMs = nextReference?.lap === reference?.lap && basis ? deltaAt(basis.tMs) : null;
+    const shownMs = nextReference?.lap === reference?.lap && basis ? easedDeltaAt(basis.tMs) : null;
     [course, reference] = [next, nextReference];
     if (isNewCourse) {
       [tracker, basis, trail] = [course && createTracker(course), null, []];
@@ -152,6 +166,7 @@ export const createLiveDelta = (gate) => {
       return passedMs - basis.startMs - referenceMsAt(courseS);
     },
     trail: () => ({ marks: trail, count: course?.count }),
+    usualLapMs: () => 1000 * course.lapS,
     reference: () => reference,
     view: () => tracker && tracker.view,
     trend: () =>

@@ -62,7 +62,16 @@ export const createReferenceKeeper = (book, onChange) => {
   // Placing a lap with hindsight can take seconds of fixes, so the live track of it stands in.
   function* draftReference(lap, trail) {
     if (trail.count !== course.count || trail.marks.length < FEWEST_SAMPLES) return;
-    const { marks } = trail;
+    const atLine = (tMs, knot, { pace }) => ({ sample: { tMs }, knot, pace });
+    const endMs = lap.startMs + lap.timeMs;
+    const inside = trail.marks.filter(
+      ({ sample }) => sample.tMs > lap.startMs && sample.tMs < endMs,
+    );
+    const marks = [
+      atLine(lap.startMs, 0, trail.marks[0]),
+      ...inside,
+      atLine(endMs, course.count, trail.marks.at(-1)),
+    ];
     yield* repeat(
       marks.length,
       0.5,

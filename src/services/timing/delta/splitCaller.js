@@ -1,5 +1,6 @@
 // A difference that would be spoken as no tenths is even on any receiver.
 const LEAST_CALLED_MS = 50;
+const NOISE_SIGMAS = 1.25;
 const LATE_S = 3;
 
 /** Calls each gate as the car passes it: what was gained or lost since the gate before. */
@@ -8,7 +9,7 @@ export const createSplitCaller = (live) => {
   let last = null;
 
   const beginLap = () => {
-    [next, last] = [0, { totalMs: 0, doubtS: null, lap: null }];
+    [next, last] = [0, { totalMs: 0, doubtS: null }];
   };
 
   const check = (gates, events) => {
@@ -22,7 +23,7 @@ export const createSplitCaller = (live) => {
       if (totalMs === null) continue;
       const gainMs = Math.round(totalMs - last.totalMs);
       // Both ends of the stretch are in doubt, on this lap and on the reference alike.
-      const noiseMs = 1000 * Math.hypot(doubtS, last.doubtS ?? doubtS);
+      const noiseMs = 1000 * NOISE_SIGMAS * Math.hypot(doubtS, last.doubtS ?? doubtS);
       last = { totalMs, doubtS };
       if (pastS > LATE_S) continue;
       events.push({

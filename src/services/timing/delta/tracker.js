@@ -25,6 +25,9 @@ export const NOISE = { speedMps: 0.25, bearingRad: 0.025, shapeM: 0.2, sigmas: 2
 const LOST = { floorM: 9, patienceMs: 300, longestGapS: 8, searchEveryMs: 900 };
 const SLOWEST_MPS = 2;
 const BACKTRACK_S = 5;
+const LINE_VARIANCE = 1.5 ** 2;
+const ASIDE_MEMORY_S = 60;
+const ODOMETER_SLACK = 0.04;
 const LEAD_EVERY_MS = 3000;
 const UNKNOWN = 25;
 const SHORT_STEP_S = 0.3;
@@ -57,6 +60,8 @@ export const createTracker = (firstCourse, journal) => {
   let searchedMs = -Infinity;
   let strayedMs = null;
   let unrest = 0;
+  // The mean square of how far the fixes lie beside the course.
+  let seenAside = 0;
   let hadGap = false;
   // How far the course ran ahead of the odometer a few seconds ago, before any straying began.
   let leads = [];
@@ -76,7 +81,9 @@ export const createTracker = (firstCourse, journal) => {
     skippedM: 0,
   };
 
-  const driftOf = (sample) => driftVariance(sample.accuracyM) + course.driftVariance;
+  // Some receivers wander much further than they claim, or claim nothing.
+  const driftOf = (sample) =>
+    Math.max(driftVariance(sample.accuracyM) + course.driftVariance, seenAside - LINE_VARIANCE);
   const reachOf = (sample) => LOST.floorM + 2 * Math.sqrt(driftOf(sample) + course.offsetVariance);
 
   const leadOf = (sample, courseS) =>
@@ -88,7 +95,8 @@ export const createTracker = (firstCourse, journal) => {
     if (courseS === null) return false;
     if (last) {
       courseS -= course.lapS * Math.floor((courseS - view.courseS + BACKTRACK_S) / course.lapS);
-      if (!hadGap) view.skippedM += Math.max(0, leadOf(sample, courseS) - leads[0].metres);
+      const slackM = reachOf(sample) + ODOMETER_SLACK * (sample.odometerM - last.odometerM);
+      if (!hadGap) view.skippedM += Math.max(0, leadOf(sample, courseS) - leads[0].metres - slackM);
     } else if (likelyS !== null) {
       courseS -= course.lapS * Math.round((courseS - likelyS) / course.lapS);
     }
@@ -190,6 +198,10 @@ export const createTracker = (firstCourse, journal) => {
     const missX = () => sample.rawX - place.x - state[DRIFT_X];
     const missY = () => sample.rawY - place.y - state[DRIFT_Y];
     if (lengthOf(missX(), missY()) > reachOf(sample) * (isOtherSource ? 3 : 1)) return false;
+
+    const asideM = (sample.rawY - place.y) * east - (sample.rawX - place.x) * north;
+    const share = clamp((sample.tMs - view.tMs) / 1000, 0, 1) / ASIDE_MEMORY_S;
+    seenAside = mix(seenAside, asideM * asideM - sample.scatter, share);
 
     const noise = sample.scatter + course.scatter + NOISE.shapeM ** 2;
     const stride = Math.max(place.speed / 2, place.speed - place.yawRate * state[SIDE]);

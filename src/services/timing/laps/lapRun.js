@@ -1,5 +1,6 @@
 import { FEWEST_SAMPLES, KEPT_INTERVAL_MS } from "../delta/outsideLap.js";
 import { LONGEST_BRIDGE_MS } from "../signal/motionFilter.js";
+import { FASTEST_LANE_MPS } from "./pitWatch.js";
 
 // Half an hour of driving. A longer lap is timed, but cannot become the reference.
 const MOST_SAMPLES = 9000;
@@ -38,7 +39,7 @@ export const createLapRun = () => {
   // With no earlier lap to compare with, a start from the pit lane shows only at the lap's end.
   const beganInLane = ({ start }, end) =>
     start.isFirst &&
-    start.speed < OUT_LAP.speedShare * end.speed &&
+    start.speed < Math.min(FASTEST_LANE_MPS, OUT_LAP.speedShare * end.speed) &&
     (Math.abs(start.offsetM - end.offsetM) > OUT_LAP.offsetM ||
       start.sinceStopM < OUT_LAP.afterStopM);
 

@@ -1,12 +1,18 @@
+import { lengthOf } from "../numbers.js";
+
 const STOPPED_MPS = 1.5;
 // A spin stops a car for a few seconds, on or beside the track.
 const PIT_STOP_MS = { offLine: 10_000, anywhere: 20_000 };
 const OFF_LINE_M = 7;
 const RACING_SHARE = 0.65;
 const SLOWEST_RACING_MPS = 10;
-const FASTEST_LANE_MPS = 25;
-const DRIVE_THROUGH = { ms: 5000, metres: 70 };
+export const FASTEST_LANE_MPS = 25;
+const DRIVE_THROUGH = { ms: 5000, metres: 50, changeShare: 0.3 };
 const REJOIN = { racingMs: 1500, onLineMs: 8000, unseenM: 400 };
+
+// A pit lane is driven straight and at a steady limit, which a slow corner is not.
+const holdsCourse = (from, to) =>
+  lengthOf(to.vx - from.vx, to.vy - from.vy) < DRIVE_THROUGH.changeShare * from.speed;
 
 /**
  * Tells the pit lane from the track with no map of it: a long stop, or a long slow run away from
@@ -52,11 +58,10 @@ export const createPitWatch = () => {
       return false;
     }
     if (!isStopped) state.stintStartMs ??= tMs;
-    // A lane holds a steady limit, so a corner that is merely off the line speeds up and ends this.
-    laneFrom = isOffLine && !isRacing && speed < FASTEST_LANE_MPS ? (laneFrom ?? sample) : null;
+    const isLaneLike = isOffLine && !isRacing && speed < Math.min(FASTEST_LANE_MPS, topSpeed / 2);
+    laneFrom = !isLaneLike ? null : laneFrom && holdsCourse(laneFrom, sample) ? laneFrom : sample;
     const isDriveThrough =
       laneFrom !== null &&
-      speed < 0.5 * topSpeed &&
       tMs - laneFrom.tMs > DRIVE_THROUGH.ms &&
       odometerM - laneFrom.odometerM > DRIVE_THROUGH.metres;
     const isPitStop = tMs - movedAtMs > PIT_STOP_MS[isOffLine ? "offLine" : "anywhere"];

@@ -37,6 +37,8 @@ export const createStartLine = (gate, headingDeg) => {
 
   const isRacing = (crossing, like) => crossing.speed > RACING_SHARE * like.speed;
 
+  const asMissed = (miss, like) => ({ ...miss, isMissed: true, isSlow: !isRacing(miss, like) });
+
   const begin = (crossing) => {
     [start, rival, nearestMiss, farthestM] = [crossing, null, null, 0];
     return crossing;
@@ -52,7 +54,7 @@ export const createStartLine = (gate, headingDeg) => {
     const holdsTwoLaps = crossing.odometerM - start.odometerM > TWO_LAPS_SHARE * expectedM;
     const missed =
       nearestMiss && holdsTwoLaps && crossing.odometerM - nearestMiss.odometerM > expectedM / 2;
-    const passes = missed ? [{ ...nearestMiss, isMissed: true }, crossing] : [crossing];
+    const passes = missed ? [asMissed(nearestMiss, like), crossing] : [crossing];
     begin(crossing);
     return { passes };
   };
@@ -60,7 +62,9 @@ export const createStartLine = (gate, headingDeg) => {
   /** Before the first lap is done, the lap in hand may have begun on a stretch that clips the gate. */
   const weighRival = (crossing, expectedM) => {
     const drivenM = rival ? crossing.odometerM - rival.odometerM : 0;
-    const isRepeat = rival && isSameStretch(crossing, rival) && isRacing(rival, crossing);
+    const isRepeat =
+      rival?.way === crossing.way &&
+      (rival.beyondM <= 0 || (isSameStretch(crossing, rival) && isRacing(rival, crossing)));
     if (isRepeat && crossing.beyondM <= 0 && drivenM > DUE_SHARE * (expectedM ?? 200)) {
       const restart = begin(rival);
       return { ...pass(crossing, expectedM), restart };
@@ -68,12 +72,9 @@ export const createStartLine = (gate, headingDeg) => {
     const isNearer =
       !start || Math.abs(crossing.offsetM) < Math.abs(start.offsetM) - CLEARLY_NEARER_M;
     if (crossing.beyondM <= 0 && isNearer) {
-      const displaced = start;
-      const restart = begin(crossing);
-      rival = displaced;
-      return { passes: [], restart };
+      return { passes: [], restart: begin(crossing) };
     }
-    if (crossing.beyondM <= GRACE_M) rival = crossing;
+    if (crossing.beyondM <= (rival?.beyondM <= 0 ? 0 : GRACE_M)) rival = crossing;
     return null;
   };
 
@@ -119,7 +120,12 @@ export const createStartLine = (gate, headingDeg) => {
 
   /** The car is in a new lap without having been seen to cross; `guess` stands in for no miss. */
   const passUnseen = (guess) =>
-    begin({ ...start, ...(nearestMiss ?? guess), isMissed: true, isInLane: false });
+    begin(
+      asMissed(
+        nearestMiss ?? { ...guess, way: start.way, offsetM: start.offsetM, speed: 0, gapMs: 0 },
+        usual ?? start,
+      ),
+    );
 
   return { check, passUnseen };
 };

@@ -50,7 +50,7 @@ export const createReceiverWatch = () => {
       intervals = [];
     }
     state.accuracyM = accuracyM;
-    const most = (SCATTER_SHARE.most * accuracyM) ** 2;
+    const most = ((fix.accuracyM === null ? 1 : SCATTER_SHARE.most) * accuracyM) ** 2;
     state.scatter = Math.max(LEAST_SCATTER_M ** 2, Math.min(measuredScatter, most));
     last = fix;
   };
