@@ -17,7 +17,10 @@ export const GraphCard = ({ graph, cursor, cursorText }) => {
   return (
     <Card testID={`graph-${name}`} style={styles.card}>
       <AppText variant="strong">
-        {name} <AppText variant="secondary">{graph.unit}</AppText>
+        {name}{" "}
+        <AppText variant="secondary">
+          {graph.isDelta ? t("graph.deltaTo", graph.reference) : graph.unit}
+        </AppText>
       </AppText>
       {!absence && (
         <Row wrap style={styles.values}>

@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 import { formatLapTime } from "../../utils/format.js";
-import { AppText, Card, Icon, Row } from "../common/index.js";
+import { AppText, Card, Row } from "../common/index.js";
 import { originOf } from "./labels.js";
 import { LapMark } from "./LapMark.js";
 
 /** The key to the laps' colours. The first lap is the reference; a tap puts another first. */
 export const LapChips = ({ traces, onMakeReference }) => {
   const { t } = useTranslation("analysis");
+  const showsOrigin = traces.some(
+    ({ session }) => session.kind === "shared" || session.id !== traces[0].session.id,
+  );
   return (
     <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.chips}>
       {traces.map(({ lap, session }, index) => (
@@ -22,17 +25,16 @@ export const LapChips = ({ traces, onMakeReference }) => {
           <Row style={styles.heading}>
             <LapMark index={index} />
             <AppText variant="secondary">{t("lap", lap)}</AppText>
-            <AppText variant="strong">{formatLapTime(lap.timeMs)}</AppText>
           </Row>
-          <Row style={styles.heading}>
-            {!lap.valid && <Icon name="alert" tone="warning" size={14} />}
-            <AppText variant="caption">
-              {[!lap.valid && t("laps.invalid"), index === 0 && t("laps.reference")]
-                .concat(index > 0 || session.kind === "shared" ? originOf(session, t) : [])
-                .filter(Boolean)
-                .join(" · ")}
+          <AppText variant="strong" style={styles.time}>
+            {formatLapTime(lap.timeMs)}
+          </AppText>
+          {!lap.valid && (
+            <AppText variant="caption" tone="warning">
+              {t("laps.invalid")}
             </AppText>
-          </Row>
+          )}
+          {showsOrigin && <AppText variant="caption">{originOf(session, t)}</AppText>}
         </Card>
       ))}
     </ScrollView>
@@ -41,7 +43,8 @@ export const LapChips = ({ traces, onMakeReference }) => {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 8 },
-  chip: { paddingVertical: 6, paddingHorizontal: 10, gap: 0 },
-  heading: { gap: 6 },
+  chips: { flexGrow: 1, gap: 6 },
+  chip: { flexGrow: 1, paddingVertical: 6, paddingHorizontal: 7, gap: 0 },
+  time: { fontSize: 14 },
+  heading: { gap: 4 },
 });

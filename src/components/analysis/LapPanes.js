@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS } from "../../constants/theme.js";
@@ -9,7 +10,9 @@ import { SyncedVideo } from "../video/SyncedVideo.js";
 import { GraphCard } from "./GraphCard.js";
 import { formatAxisValue, trackNameOf } from "./labels.js";
 
-const PICTURE_SHARE = 0.19;
+// Alone, the map has the room to be zoomed into the racing lines.
+const HEIGHT_SHARE = { withVideo: 0.19, mapAlone: 0.3 };
+const TIGHT = { top: -12, bottom: -12, left: -12, right: -12 };
 
 /** The map and the video stay in view above the graphs, which scroll. One cursor moves them all. */
 export const LapPanes = ({ comparison: { track, traces }, layout, mathChannels }) => {
@@ -18,7 +21,9 @@ export const LapPanes = ({ comparison: { track, traces }, layout, mathChannels }
   const cursor = useLapCursor(traces, layout, mathChannels);
   const { video, graphs } = cursor;
   const [hasMap, hasVideo] = ["map", "video"].map((pane) => layout.panes.includes(pane));
-  const height = Math.round(PICTURE_SHARE * useWindowDimensions().height);
+  const screenHeight = useWindowDimensions().height;
+  const height = Math.round(screenHeight * HEIGHT_SHARE[hasVideo ? "withVideo" : "mapAlone"]);
+  const startLineOnly = useMemo(() => track && { ...track, sectorLines: [] }, [track]);
   const cursorText = t("graph.position", {
     x: formatAxisValue(layout.axis, cursor.x, units),
     length: formatAxisValue(layout.axis, cursor.length, units),
@@ -30,7 +35,9 @@ export const LapPanes = ({ comparison: { track, traces }, layout, mathChannels }
         <View style={[styles.pictures, { height }]}>
           {hasMap && (
             <TrackMap
-              track={track}
+              track={startLineOnly}
+              interactive={!hasVideo}
+              insets={hasVideo ? TIGHT : undefined}
               paths={cursor.paths}
               dots={cursor.dots}
               style={styles.picture}

@@ -36,7 +36,12 @@ const graphOf = (description, traces, axis, columnOf) => {
 };
 
 export const deltaGraph = (traces, axis) =>
-  graphOf({ id: "delta", isDelta: true, unit: "s" }, traces, axis, (i) => traces[i].deltaMs);
+  graphOf(
+    { id: "delta", isDelta: true, reference: traces[0].lap },
+    traces,
+    axis,
+    (i) => traces[i].deltaMs,
+  );
 
 /** One graph for each of `channelIds`, with a line for each lap, in the viewer's units. */
 export const channelGraphs = (traces, { channelIds, axis }, mathChannels, units) => {

@@ -39,16 +39,14 @@ const timeLog = async (db, { fixes, track, venue }) => {
     const timed = timeLaps(fixes, known);
     if (fitsTrack(timed, known, fixes)) return { ...timed, isNewTrack: false };
   }
-  const name = (known?.name ?? track?.name ?? venue)?.slice(0, MAX_TRACK_NAME_LENGTH);
-  const timed = timeLaps(fixes, {
-    country: "",
-    source: "user",
-    ...(known && !known.startLine && known),
-    ...track,
-    ...(name && { name }),
-  });
-  const isNewTrack = Boolean(timed.track.startLine);
-  return { ...timed, track: isNewTrack || name ? timed.track : null, isNewTrack };
+  const name = track?.name ?? venue?.slice(0, MAX_TRACK_NAME_LENGTH);
+  const timed = timeLaps(fixes, { country: "", source: "user", ...track, ...(name && { name }) });
+  if (!timed.track.startLine) return { laps: [], track: known, isNewTrack: false };
+  // A catalogue venue may have a place and no line. The log then supplies the line.
+  const isAtVenue = known && !known.startLine && fitsTrack(timed, known, fixes);
+  const { id, country, source } = known ?? {};
+  const identity = isAtVenue ? { id, name: known.name, country, source } : {};
+  return { laps: timed.laps, track: { ...timed.track, ...identity }, isNewTrack: true };
 };
 
 /** Saves a logger's file as a session of kind "imported": all of it, or on any failure none. */

@@ -44,6 +44,15 @@ test("a log at a new place, or on another layout of a venue, learns its track", 
   expect(session.track.lengthM).toBeCloseTo(drive.track.lengthM, -2);
 });
 
+test.each([
+  [1000, drive.track.id],
+  [4000, null],
+])("a log at a %i m venue with no line joins it only if it fits", async (lengthM, trackId) => {
+  await saveTrack(db, { ...drive.track, startLine: null, sectorLines: [], lengthM });
+  const { id } = await importLog(db, csvOfDrive(drive));
+  expect(await getSession(db, id)).toMatchObject({ trackId, lapCount: 3 });
+});
+
 test.each(["csv", "vbo"])("export as %s, then import, gives the same laps", async (format) => {
   const overMidnight = Date.UTC(2025, 11, 31, 23, 59, 0, 250);
   const track = { ...drive.track, name: '=1+1, "east"' };
