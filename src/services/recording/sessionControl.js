@@ -120,7 +120,7 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
     /** `options` holds the `driverSeed` and the playback `speed`. */
     startDemo: exclusively((options) => {
       const drive = demoDrive(options.driverSeed);
-      const fields = { kind: "demo", track: drive.track, trackId: null, options };
+      const fields = { kind: "demo", track: drive.track, options };
       return launchNew(fields, (session) => playbackSource(session, drive));
     }),
 
