@@ -5,6 +5,7 @@ import { LocationBanner } from "../components/recording/LocationBanner.js";
 import { ReferenceOptions } from "../components/recording/ReferenceOptions.js";
 import { VehicleField } from "../components/recording/VehicleField.js";
 import { VoiceOptions } from "../components/recording/VoiceOptions.js";
+import { StreamingOption } from "../components/streaming/StreamingOption.js";
 import { TrackPicker } from "../components/tracks/TrackPicker.js";
 import { CameraOption } from "../components/video/CameraOption.js";
 import { useLocationAccess } from "../hooks/useLocationAccess.js";
@@ -65,6 +66,7 @@ export const SessionSetupScreen = ({ route }) => {
       )}
       <Section title={t("setup.extras")}>
         <CameraOption {...bind("camera")} />
+        <StreamingOption {...bind("liveStream")} />
       </Section>
     </Screen>
   );

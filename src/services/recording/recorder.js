@@ -3,7 +3,6 @@ import { listLaps } from "../logbook/laps.js";
 import { forEachFixBlock } from "../logbook/samples.js";
 import { updateSession } from "../logbook/sessions.js";
 import { createLapTimer, NO_GPS_MS } from "../timing/lapTimer.js";
-import { keepCornerGates } from "./cornerGates.js";
 import { lapFlash, splitFlash } from "./flashes.js";
 import { loadReference } from "./references.js";
 import { createScoreboard } from "./scoreboard.js";
@@ -15,7 +14,7 @@ const RUN_UP_MS = 10_000;
 /**
  * Takes a session's samples (tMs from its start) to the timer and the logbook. It carries on from
  * whatever the logbook holds, so a new session and a resumed one start alike.
- * Calls `onLap(lap)`, `onFlash(flash)` and `onReferenceRejected()`.
+ * Calls `onLap(lap)`, `onFlash(flash)`, `onReferenceRejected()` and `saveCorners(track)`.
  */
 export const openRecorder = async ({ db, session, fallbackReference, wallClock, ...listeners }) => {
   const storedLaps = await listLaps(db, session.id);
@@ -51,7 +50,7 @@ export const openRecorder = async ({ db, session, fallbackReference, wallClock, 
     },
     cornersFound: ({ sectorLines }) => {
       changeTrack({ ...track, sectorLines });
-      if (session.kind === "live") saver.add("corners", () => keepCornerGates(db, track));
+      if (listeners.saveCorners) saver.add("corners", () => listeners.saveCorners(track));
     },
     rejectedCrossing: ({ reason }) => logDiagnostic("timing", "rejectedCrossing", { reason }),
     referenceRejected: () => {

@@ -3,6 +3,7 @@ import { logDiagnostic } from "../diagnosticLog.js";
 import { sampleExtent } from "../logbook/samples.js";
 import { createSession, deleteSession, updateSession } from "../logbook/sessions.js";
 import { vehicleNamed } from "../logbook/vehicles.js";
+import { keepCornerGates } from "./cornerGates.js";
 import { demoDrive } from "./demoDrive.js";
 import { openPlaybackFeed } from "./playbackFeed.js";
 import { openRecorder } from "./recorder.js";
@@ -51,7 +52,7 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
     end(state.current.id);
   };
 
-  /** `source` is `{openFeed, fallbackReference}`. */
+  /** `source` is `{openFeed}`, with `fallbackReference` or `saveCorners` for the recorder. */
   const launch = async (session, source) => {
     const { id, kind, options } = session;
     if (options.voice) await voice.prepare().catch(noteVoiceFailure);
@@ -99,6 +100,7 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
 
   const liveSource = ({ deviceIds }) => ({
     openFeed: (listeners) => openLiveFeed({ deviceIds, ...listeners }),
+    saveCorners: (track) => keepCornerGates(db, track),
   });
 
   const playbackSource = ({ startedAt, options }, log, afterMs) => ({

@@ -26,9 +26,9 @@ const displayOf = (frame) => ({
  * Runs one session: samples from `openFeed` go to the recorder, and what comes of them goes to
  * `events`, to the voice (`say`) and, ten times a second, to `onDisplay`.
  */
-export const startSessionRun = async ({ session, openFeed, fallbackReference }, app) => {
+export const startSessionRun = async ({ openFeed, ...setup }, app) => {
   const { db, events, say, t, wallClock, onDisplay, onEnd, onReferenceRejected } = app;
-  const { id: sessionId, startedAt, options } = session;
+  const { id: sessionId, startedAt, options } = setup.session;
   const announce = createAnnouncer({ say, t, wallClock });
   let feed = null;
   let shown = null;
@@ -58,8 +58,7 @@ export const startSessionRun = async ({ session, openFeed, fallbackReference }, 
 
   const recorder = await openRecorder({
     db,
-    session,
-    fallbackReference,
+    ...setup,
     wallClock,
     onFlash,
     onLap: (lap) => emit("lap", { sessionId, lap }),
@@ -83,7 +82,7 @@ export const startSessionRun = async ({ session, openFeed, fallbackReference }, 
     },
     onEnd,
   });
-  emit("started", { session, resumed });
+  emit("started", { session: setup.session, resumed });
 
   const display = () => {
     recorder.saveIfDue();

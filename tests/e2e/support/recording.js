@@ -28,3 +28,33 @@ export const recordDemoSession = async (page) => {
   await speedUp(page);
   await waitForPlaybackToEnd(page);
 };
+
+const chooseFile = async (page, rowName, file) => {
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: rowName }).click();
+  await (await chooser).setFiles(file);
+};
+
+/** From Home, opens Replay and picks the files, each a path or `{name, mimeType, buffer}`. */
+export const pickReplayFiles = async (page, { log, track }) => {
+  await page.getByRole("button", { name: /Replay a log/ }).click();
+  await chooseFile(page, /Log file/, log);
+  if (track) await chooseFile(page, /Track file/, track);
+};
+
+export const textFile = (name, text) => ({
+  name,
+  mimeType: "text/plain",
+  buffer: Buffer.from(text),
+});
+
+export const fixesFile = (fixes) => {
+  const rows = fixes.map((fix) => [fix.tMs, fix.lat, fix.lon, fix.speedKph, fix.heading].join());
+  return textFile("fixes.csv", ["tMs,lat,lon,speedKph,heading", ...rows].join("\n"));
+};
+
+export const startReplay = async (page, speed = 64) => {
+  await page.getByRole("radio", { name: `${speed}×`, exact: true }).click();
+  await page.getByRole("button", { name: "Start replay" }).click();
+  await expect(page.getByRole("button", { name: "Start replay" })).toBeHidden();
+};

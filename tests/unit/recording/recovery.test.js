@@ -2,15 +2,26 @@ import { sql } from "kysely";
 import { listGaps } from "../../../src/services/logbook/gaps.js";
 import { listLaps } from "../../../src/services/logbook/laps.js";
 import { readFixes, sampleExtent } from "../../../src/services/logbook/samples.js";
-import { createSession, findUnfinishedSession, getSession } from "../../../src/services/logbook/sessions.js";
-import { createSessionSaver, MAX_UNSAVED_SAMPLES } from "../../../src/services/recording/sessionSaver.js";
+import {
+  createSession,
+  findUnfinishedSession,
+  getSession,
+} from "../../../src/services/logbook/sessions.js";
+import {
+  createSessionSaver,
+  MAX_UNSAVED_SAMPLES,
+} from "../../../src/services/recording/sessionSaver.js";
 import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
 import { between, openRig, settle, useFakeClock } from "./support/rig.js";
 
 useFakeClock();
 
 const KART = { seed: 3, lengthM: 700, vehicle: "kart", rateHz: 5 };
-const { track, fixes, truth } = generateDrive({ ...KART, laps: 5, lapTimesMs: [45_000, 43_000, 44_000, 44_500, 44_200] });
+const { track, fixes, truth } = generateDrive({
+  ...KART,
+  laps: 5,
+  lapTimesMs: [45_000, 43_000, 44_000, 44_500, 44_200],
+});
 
 /** SQLite's own "disk is full", reached by forbidding the file to grow. */
 const fillDisk = async (db) => {
@@ -18,14 +29,17 @@ const fillDisk = async (db) => {
 };
 const freeDisk = (db) => sql`pragma max_page_count = 1000000`.execute(db);
 
-test.each([1, 2.5, 25])("with timers stopped, under 1 s is ever unsaved at %d Hz", async (rateHz) => {
-  const rig = await openRig();
-  await rig.start(track);
-  for (const fix of between(generateDrive({ ...KART, rateHz, laps: 1 }).fixes, 0, 8000)) {
-    await rig.drive([fix], { timers: false });
-    expect(fix.tMs - (await sampleExtent(rig.db, rig.sessionId)).lastMs).toBeLessThan(500);
-  }
-});
+test.each([1, 2.5, 25])(
+  "with timers stopped, under 1 s is ever unsaved at %d Hz",
+  async (rateHz) => {
+    const rig = await openRig();
+    await rig.start(track);
+    for (const fix of between(generateDrive({ ...KART, rateHz, laps: 1 }).fixes, 0, 8000)) {
+      await rig.drive([fix], { timers: false });
+      expect(fix.tMs - (await sampleExtent(rig.db, rig.sessionId)).lastMs).toBeLessThan(500);
+    }
+  },
+);
 
 test("the last samples are saved when the feed goes quiet", async () => {
   const rig = await openRig();
@@ -70,7 +84,11 @@ test("closing a killed session finds a lap whose row was never written", async (
 
   await rig.control.closeUnfinished(await findUnfinishedSession(rig.db));
   const { lastMs } = await sampleExtent(rig.db, rig.sessionId);
-  expect(await getSession(rig.db, rig.sessionId)).toMatchObject({ state: "saved", lapCount: 2, endedAt: rig.startedAt + lastMs });
+  expect(await getSession(rig.db, rig.sessionId)).toMatchObject({
+    state: "saved",
+    lapCount: 2,
+    endedAt: rig.startedAt + lastMs,
+  });
 });
 
 describe("on a full disk", () => {
@@ -117,7 +135,8 @@ describe("on a full disk", () => {
     const { db } = await openRig();
     const { id } = await createSession(db, { startedAt: 0 });
     const saver = createSessionSaver({ db, sessionId: id, wallClock: Date.now });
-    for (let tMs = 0; tMs < MAX_UNSAVED_SAMPLES + 100; tMs++) saver.addChannels({ tMs, channels: {} });
+    for (let tMs = 0; tMs < MAX_UNSAVED_SAMPLES + 100; tMs++)
+      saver.addChannels({ tMs, channels: {} });
     await saver.close(0);
     expect((await sampleExtent(db, id)).count).toBe(MAX_UNSAVED_SAMPLES);
     expect(await listGaps(db, id)).toEqual([

@@ -27,11 +27,15 @@ const expectTrueLaps = (laps, truth) => {
 test("a session stores every fix and lap, and tells its listeners in order", async () => {
   const rig = await openRig();
   const heard = new Set();
-  for (const name of ["started", "fix", "lap", "stopped"]) rig.events.on(name, () => heard.add(name));
+  for (const name of ["started", "fix", "lap", "stopped"])
+    rig.events.on(name, () => heard.add(name));
   expectTrueLaps(await record(rig, drive), drive.truth);
   expect([...heard]).toEqual(["started", "fix", "lap", "stopped"]);
   expect(await readFixes(rig.db, rig.sessionId)).toHaveLength(drive.fixes.length);
-  expect(await getSession(rig.db, rig.sessionId)).toMatchObject({ state: "saved", endedAt: Date.now() });
+  expect(await getSession(rig.db, rig.sessionId)).toMatchObject({
+    state: "saved",
+    endedAt: Date.now(),
+  });
   expect(rig.control.state()).toMatchObject({ status: "idle", savedId: rig.sessionId });
   expect(rig.displays.length).toBeLessThanOrEqual(1 + drive.fixes.at(-1).tMs / 100);
   expect(jest.getTimerCount()).toBe(0);
@@ -64,8 +68,13 @@ test("lost GPS is shown and marked, and other channels are logged through it", a
   await rig.drive(between(drive.fixes, 24_000, 30_000));
   expect(rig.display().hasFix).toBe(true);
   await rig.control.stop();
-  expect(await listGaps(rig.db, rig.sessionId)).toEqual([{ deviceId: "gps", startMs: 20_000, endMs: 24_000 }]);
-  expect((await readChannels(rig.db, rig.sessionId)).rpm).toEqual({ tMs: [23_200], values: [9000] });
+  expect(await listGaps(rig.db, rig.sessionId)).toEqual([
+    { deviceId: "gps", startMs: 20_000, endMs: 24_000 },
+  ]);
+  expect((await readChannels(rig.db, rig.sessionId)).rpm).toEqual({
+    tMs: [23_200],
+    values: [9000],
+  });
 });
 
 test("corner gates go to the saved track, and the next session uses the same ones", async () => {
@@ -96,7 +105,9 @@ test("the demo has a delta on its first lap, stops by itself and sets no record"
   }
   const session = await getSession(rig.db, rig.control.state().savedId);
   expect(session).toMatchObject({ kind: "demo", lapCount: 4 });
-  expect(rig.displays.some(({ lapCount, deltaMs }) => lapCount === 0 && deltaMs !== null)).toBe(true);
+  expect(rig.displays.some(({ lapCount, deltaMs }) => lapCount === 0 && deltaMs !== null)).toBe(
+    true,
+  );
   expect(await findAllTimeBest(rig.db, { trackId: session.track.id })).toBeNull();
 });
 

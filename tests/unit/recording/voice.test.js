@@ -41,21 +41,42 @@ describe("the announcer", () => {
   };
 
   test("leads with a tone that rises for a gain and falls for a loss", () => {
-    const calls = callsFor([[0, split(-200)], [5000, split(300)], [10_000, split(20, true)]]);
-    expect(calls).toEqual(["rising: minus two tenths", "falling: plus three tenths", "level: even"]);
+    const calls = callsFor([
+      [0, split(-200)],
+      [5000, split(300)],
+      [10_000, split(20, true)],
+    ]);
+    expect(calls).toEqual([
+      "rising: minus two tenths",
+      "falling: plus three tenths",
+      "level: even",
+    ]);
   });
 
   test("speaks a split at most once in 5 s", () => {
-    const calls = callsFor([[0, split(100)], [4999, split(200)], [5000, split(300)]]);
+    const calls = callsFor([
+      [0, split(100)],
+      [4999, split(200)],
+      [5000, split(300)],
+    ]);
     expect(calls).toEqual(["falling: plus one tenth", "falling: plus three tenths"]);
   });
 
   test("drops a late call, which then holds no other back", () => {
-    expect(callsFor([[0, split(100), 2600], [1000, split(200)]])).toEqual(["falling: plus two tenths"]);
+    expect(
+      callsFor([
+        [0, split(100), 2600],
+        [1000, split(200)],
+      ]),
+    ).toEqual(["falling: plus two tenths"]);
   });
 
   test("speaks a lap time right after a split, and lets no split cut it off", () => {
-    const calls = callsFor([[0, split(100)], [2000, lap], [6000, split(200)]]);
+    const calls = callsFor([
+      [0, split(100)],
+      [2000, lap],
+      [6000, split(200)],
+    ]);
     expect(calls).toEqual(["falling: plus one tenth", "falling: 50.0"]);
   });
 
