@@ -12,9 +12,9 @@ import {
   MAX_UNSAVED_SAMPLES,
 } from "../../../src/services/recording/sessionSaver.js";
 import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { between, openRig, settle, useFakeClock } from "./support/rig.js";
+import { between, openRig, settle, withFakeClock } from "./support/rig.js";
 
-useFakeClock();
+withFakeClock();
 
 const KART = { seed: 3, lengthM: 700, vehicle: "kart", rateHz: 5 };
 const { track, fixes, truth } = generateDrive({

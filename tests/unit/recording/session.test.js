@@ -5,9 +5,9 @@ import { getSession, updateSession } from "../../../src/services/logbook/session
 import { listReferenceSessions } from "../../../src/services/recording/references.js";
 import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
 import { getTrack, saveTrack } from "../../../src/services/tracks/trackStore.js";
-import { between, openRig, settle, useFakeClock } from "./support/rig.js";
+import { between, openRig, settle, withFakeClock } from "./support/rig.js";
 
-useFakeClock();
+withFakeClock();
 
 const KART = { seed: 3, lengthM: 700, vehicle: "kart", rateHz: 5 };
 const drive = generateDrive({ ...KART, laps: 3 });

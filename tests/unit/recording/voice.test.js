@@ -2,9 +2,9 @@ import { createAnnouncer } from "../../../src/services/recording/announcer.js";
 import { splitFlash } from "../../../src/services/recording/flashes.js";
 import { differencePhrase, lapPhrase } from "../../../src/services/recording/phrases.js";
 import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { openRig, t, useFakeClock } from "./support/rig.js";
+import { openRig, t, withFakeClock } from "./support/rig.js";
 
-useFakeClock();
+withFakeClock();
 
 test.each([
   [{ differenceMs: -210 }, "minus two tenths"],

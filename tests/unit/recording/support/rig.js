@@ -9,7 +9,7 @@ export const START = Date.UTC(2026, 4, 1, 10);
 /** Lets writes that are under way finish. Timers are faked; `setImmediate` is not. */
 export const settle = () => new Promise((resolve) => setImmediate(resolve));
 
-export const useFakeClock = () => {
+export const withFakeClock = () => {
   beforeEach(() => jest.useFakeTimers({ now: START, doNotFake: ["setImmediate", "nextTick"] }));
   afterEach(() => jest.useRealTimers());
 };
