@@ -6,13 +6,17 @@ import { DeltaReadout } from "./DeltaReadout.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { LIVE_COLORS } from "./liveLook.js";
 
+/** A generous average for Inter, as a share of the font size. */
+const LETTER_WIDTH = 0.68;
+
 const Headline = ({ name, color, width, height }) => {
   const { t } = useTranslation("recording");
-  const size = Math.min(height * 0.5, width * 0.2);
+  const title = t(`live.${name}.title`);
+  const size = Math.min(height * 0.45, width / (LETTER_WIDTH * title.length));
   return (
     <>
       <LiveLabel role="alert" size={size} color={color} maxFontSizeMultiplier={1}>
-        {t(`live.${name}.title`)}
+        {title}
       </LiveLabel>
       <LiveLabel size={18} numberOfLines={2} style={styles.caption}>
         {t(`live.${name}.detail`)}

@@ -43,6 +43,8 @@ export const installPhoneGps = async (page, fixes) => {
 
   const driveTo = async (tMs) => {
     const part = fixes.filter((fix) => fix.tMs > drivenMs && fix.tMs <= tMs);
+    // Session setup watches the position too, before any session listens.
+    await page.getByRole("button", { name: "Stop", exact: true }).waitFor();
     await page.waitForFunction(() => window.phoneGps.watchers.size > 0);
     drivenMs = await page.evaluate(
       ([toSend, fromMs]) =>
