@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useLive } from "../../hooks/useLive.js";
 import { formatClock, formatDelta, NO_VALUE } from "../../utils/format.js";
 import { Icon } from "../common/index.js";
-import { DIGIT_HEIGHT, Digits, fitDigits } from "./Digits.js";
+import { Digits, DIGITS_BOX, fitDigits } from "./Digits.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { differenceColor, LIVE_COLORS } from "./liveLook.js";
 
@@ -48,7 +48,7 @@ const NoDelta = ({ size }) => {
 /** The delta, as large as `width` by `height` allows, or the reason why there is none. */
 export const DeltaReadout = ({ width, height }) => {
   const deltaMs = useLive((live) => live.deltaMs);
-  const largest = height / (DIGIT_HEIGHT + 0.1);
+  const largest = height / DIGITS_BOX;
   if (deltaMs === null) return <NoDelta size={Math.min(largest, width / 2)} />;
   const text = formatDelta(deltaMs);
   const isWide = width > height * 1.5;

@@ -1,11 +1,13 @@
-import { StyleSheet, Text } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 import { FONTS } from "../../constants/theme.js";
 import { LIVE_COLORS } from "./liveLook.js";
 
-// Measures of JetBrains Mono, as shares of the font size.
+// Measures of JetBrains Mono, as shares of the font size. Its digits are 0.73 high.
 const ADVANCE = 0.6;
-export const DIGIT_HEIGHT = 0.73;
-/** Points and colons are set smaller, which leaves more of the screen to the digits. */
+const LINE_HEIGHT = 1.32;
+/** The height that figures take up. The rest of their line is empty, and is cut off. */
+export const DIGITS_BOX = 0.9;
+/** Points and colons get half a cell, which leaves more of the screen to the digits. */
 const PUNCTUATION = 0.5;
 
 const isPunctuation = (part) => part === "." || part === ":";
@@ -17,25 +19,21 @@ export const fitDigits = (text, width, largest) => {
 };
 
 /** Fixed-width figures. They are sized to the window, so the system's font size is not applied. */
-export const Digits = ({ text, size, color = LIVE_COLORS.text, ...props }) => (
-  <Text
-    allowFontScaling={false}
-    numberOfLines={1}
-    style={[styles.digits, { color, fontSize: size, lineHeight: size * 1.1 }]}
-    {...props}
-  >
-    {text.split(/([.:])/).map((part, index) =>
-      isPunctuation(part) ? (
-        <Text key={index} style={{ fontSize: size * PUNCTUATION }}>
+export const Digits = ({ text, size, color = LIVE_COLORS.text, testID }) => {
+  const look = { color, fontSize: size, marginVertical: (size * (DIGITS_BOX - LINE_HEIGHT)) / 2 };
+  const narrow = { marginHorizontal: (size * ADVANCE * (PUNCTUATION - 1)) / 2 };
+  return (
+    <View accessible testID={testID} style={styles.row}>
+      {text.split(/([.:])/).map((part, index) => (
+        <Text key={index} allowFontScaling={false} style={[styles.digits, look, isPunctuation(part) && narrow]}>
           {part}
         </Text>
-      ) : (
-        part
-      ),
-    )}
-  </Text>
-);
+      ))}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  digits: { fontFamily: FONTS.digits, includeFontPadding: false, textAlign: "center" },
+  row: { flexDirection: "row", pointerEvents: "none" },
+  digits: { fontFamily: FONTS.digits, includeFontPadding: false, flexShrink: 0 },
 });

@@ -6,7 +6,7 @@ import { Digits, fitDigits } from "./Digits.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { LIVE_COLORS } from "./liveLook.js";
 
-const GAP = 12;
+const GAP = 22;
 const time = (ms) => formatLapTime(ms, 2);
 
 // `room` is the text that a figure keeps space for, so that nothing moves when it first appears.
@@ -19,14 +19,14 @@ const FIGURES = {
     share: 1,
     color: LIVE_COLORS.best,
   },
-  laps: { select: (live) => String(live.lapCount), room: "00", share: 0.4 },
+  laps: { select: (live) => String(live.lapCount), room: "00", share: 0.32 },
 };
 
 const Figure = ({ name, width, largest }) => {
   const { t } = useTranslation("recording");
   const { select, room, color } = FIGURES[name];
   const text = useLive(select);
-  const size = fitDigits(text.length > room.length ? text : room, width - 4, largest);
+  const size = fitDigits(text.length > room.length ? text : room, width, largest);
   return (
     <View style={[styles.figure, { width }]}>
       <Digits
@@ -55,5 +55,5 @@ export const LapFigures = ({ names, width, largest }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
-  figure: { alignItems: "center" },
+  figure: { alignItems: "center", gap: 2 },
 });

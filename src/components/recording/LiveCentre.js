@@ -39,24 +39,12 @@ export const LiveCentre = ({ logOnly }) => {
   const [box, setBox] = useState(null);
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
-      {/* Taller than the room, because a line of text is taller than its digits. */}
-      {box && (
-        <View style={[styles.content, { top: -box.height / 2, bottom: -box.height / 2 }]}>
-          <Content logOnly={logOnly} width={box.width} height={box.height} />
-        </View>
-      )}
+      {box && <Content logOnly={logOnly} width={box.width} height={box.height} />}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  room: { flex: 1, pointerEvents: "none" },
-  content: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  room: { flex: 1, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
   caption: { textAlign: "center" },
 });

@@ -28,21 +28,22 @@ export const SplitFlash = () => {
   if (!flash) return null;
   const [label, figure] = wordsOf(t, flash);
   return (
-    <View
+    <View style={styles.cover}><View
       testID={`${flash.kind}-flash`}
       style={[styles.flash, { backgroundColor: groundOf(flash) }]}
     >
       <LiveLabel size={22} color={LIVE_COLORS.page} maxFontSizeMultiplier={1}>
         {label}
       </LiveLabel>
-      <Digits text={figure} size={50} color={LIVE_COLORS.page} />
-    </View>
+      <Digits text={figure} size={54} color={LIVE_COLORS.page} />
+    </View></View>
   );
 };
 
 const styles = StyleSheet.create({
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: LIVE_COLORS.page },
   flash: {
-    ...StyleSheet.absoluteFill,
+    flex: 1,
     borderRadius: 16,
     paddingHorizontal: 12,
     flexDirection: "row",

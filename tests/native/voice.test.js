@@ -1,0 +1,71 @@
+import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import * as Speech from "expo-speech";
+import { prepareVoice, say } from "../../src/services/recording/voice.js";
+
+jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+jest.mock("expo-audio", () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => {
+    const listeners = new Set();
+    const player = {
+      playing: false,
+      play: () => (player.playing = true),
+      pause: () => (player.playing = false),
+      seekTo: async () => {},
+      addListener: (_, listener) => {
+        listeners.add(listener);
+        return { remove: () => listeners.delete(listener) };
+      },
+      reach: (currentTime) => listeners.forEach((listener) => listener({ currentTime })),
+    };
+    return player;
+  }),
+}));
+
+let rising;
+let falling;
+beforeEach(async () => {
+  jest.useFakeTimers();
+  await prepareVoice();
+  [rising, falling] = createAudioPlayer.mock.results.map(({ value }) => value);
+  Speech.speak.mockClear();
+});
+
+test("calls sound on silent and in the background, over ducked music", () => {
+  expect(setAudioModeAsync).toHaveBeenCalledWith({
+    playsInSilentMode: true,
+    interruptionMode: "duckOthers",
+    allowsRecording: false,
+    shouldPlayInBackground: true,
+  });
+});
+
+test("the words wait for the tone, with no timer, and the clip ends with them", async () => {
+  await say({ tone: "rising", text: "minus two tenths" });
+  rising.reach(0.1);
+  expect(Speech.speak).not.toHaveBeenCalled();
+  rising.reach(0.3);
+  rising.reach(0.4);
+  expect(Speech.speak.mock.calls).toEqual([["minus two tenths", expect.anything()]]);
+  expect(rising.playing).toBe(true);
+  Speech.speak.mock.calls[0][1].onDone();
+  expect(rising.playing).toBe(false);
+});
+
+test("a new call replaces the one before instead of queueing behind it", async () => {
+  await say({ tone: "rising", text: "old" });
+  Speech.stop.mockClear();
+  await say({ tone: "falling", text: "new" });
+  rising.reach(0.3);
+  falling.reach(0.3);
+  expect(Speech.stop).toHaveBeenCalled();
+  expect(Speech.speak.mock.calls.map(([text]) => text)).toEqual(["new"]);
+});
+
+test("words that a phone call held up are dropped", async () => {
+  await say({ tone: "falling", text: "plus one tenth" });
+  jest.advanceTimersByTime(30_000);
+  falling.reach(0.3);
+  expect(Speech.speak).not.toHaveBeenCalled();
+  expect(falling.playing).toBe(false);
+});
