@@ -53,8 +53,8 @@ export const DeltaReadout = ({ width, height }) => {
   const text = formatDelta(deltaMs);
   const isWide = width > height * 1.5;
   // Sized for a sign even when the delta has none, so the digits hold still around zero.
-  const signed = text.padStart(5, "\u00a0");
-  const size = fitDigits(signed, isWide ? width - 2 * TREND_WIDTH : width, largest);
+  const signed = text.padStart(5, "\u2007");
+  const size = fitDigits(signed, isWide ? width - 1.6 * TREND_WIDTH : width, largest);
   return (
     <>
       <Digits testID="delta" text={signed} size={size} color={differenceColor(deltaMs)} />

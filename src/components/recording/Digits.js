@@ -1,39 +1,47 @@
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text } from "react-native";
 import { FONTS } from "../../constants/theme.js";
 import { LIVE_COLORS } from "./liveLook.js";
 
-// Measures of JetBrains Mono, as shares of the font size. Its digits are 0.73 high.
-const ADVANCE = 0.6;
-const LINE_HEIGHT = 1.32;
+// Measures of Inter's tabular figures, as shares of the font size. Digits are 0.73 high.
+const [DIGIT_WIDTH, POINT_WIDTH, LINE_HEIGHT] = [0.66, 0.3, 1.21];
+const TRACKING = -0.03;
 /** The height that figures take up. The rest of their line is empty, and is cut off. */
-export const DIGITS_BOX = 0.9;
-/** Points and colons get half a cell, which leaves more of the screen to the digits. */
-const PUNCTUATION = 0.5;
+export const DIGITS_BOX = 0.92;
 
-const isPunctuation = (part) => part === "." || part === ":";
+const widthOf = (text) =>
+  [...text].reduce(
+    (sum, part) => sum + TRACKING + (".:".includes(part) ? POINT_WIDTH : DIGIT_WIDTH),
+    0,
+  );
 
 /** The largest font size, up to `largest`, at which `text` fits into `width`. */
-export const fitDigits = (text, width, largest) => {
-  const cells = [...text].reduce((sum, part) => sum + (isPunctuation(part) ? PUNCTUATION : 1), 0);
-  return Math.floor(Math.min(largest, width / (cells * ADVANCE)));
-};
+export const fitDigits = (text, width, largest) =>
+  Math.floor(Math.min(largest, width / widthOf(text)));
 
 /** Fixed-width figures. They are sized to the window, so the system's font size is not applied. */
 export const Digits = ({ text, size, color = LIVE_COLORS.text, testID }) => {
-  const look = { color, fontSize: size, marginVertical: (size * (DIGITS_BOX - LINE_HEIGHT)) / 2 };
-  const narrow = { marginHorizontal: (size * ADVANCE * (PUNCTUATION - 1)) / 2 };
+  const look = {
+    color,
+    fontSize: size,
+    letterSpacing: size * TRACKING,
+    marginVertical: (size * (DIGITS_BOX - LINE_HEIGHT)) / 2,
+    // Room to spare on both sides, so that a rounding never wraps a figure or cuts it short.
+    width: size * (widthOf(text) + 2),
+    marginHorizontal: -size,
+  };
   return (
-    <View accessible testID={testID} style={styles.row}>
-      {text.split(/([.:])/).map((part, index) => (
-        <Text key={index} allowFontScaling={false} style={[styles.digits, look, isPunctuation(part) && narrow]}>
-          {part}
-        </Text>
-      ))}
-    </View>
+    <Text testID={testID} allowFontScaling={false} style={[styles.digits, look]}>
+      {text}
+    </Text>
   );
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", pointerEvents: "none" },
-  digits: { fontFamily: FONTS.digits, includeFontPadding: false, flexShrink: 0 },
+  digits: {
+    fontFamily: FONTS.bold,
+    fontVariant: ["tabular-nums"],
+    includeFontPadding: false,
+    textAlign: "center",
+    pointerEvents: "none",
+  },
 });

@@ -28,15 +28,17 @@ export const SplitFlash = () => {
   if (!flash) return null;
   const [label, figure] = wordsOf(t, flash);
   return (
-    <View style={styles.cover}><View
-      testID={`${flash.kind}-flash`}
-      style={[styles.flash, { backgroundColor: groundOf(flash) }]}
-    >
-      <LiveLabel size={22} color={LIVE_COLORS.page} maxFontSizeMultiplier={1}>
-        {label}
-      </LiveLabel>
-      <Digits text={figure} size={54} color={LIVE_COLORS.page} />
-    </View></View>
+    <View style={styles.cover}>
+      <View
+        testID={`${flash.kind}-flash`}
+        style={[styles.flash, { backgroundColor: groundOf(flash) }]}
+      >
+        <LiveLabel size={22} color={LIVE_COLORS.page} maxFontSizeMultiplier={1}>
+          {label}
+        </LiveLabel>
+        <Digits text={figure} size={54} color={LIVE_COLORS.page} />
+      </View>
+    </View>
   );
 };
 
