@@ -18,6 +18,7 @@ jest.mock("expo-audio", () => ({
   setAudioModeAsync: async () => {},
   createAudioPlayer: () => ({ seekTo: async () => {}, play: () => {}, pause: () => {} }),
 }));
+jest.mock("expo-sensors", () => ({}));
 jest.mock("expo-video", () => ({ VideoView: "VideoView" }));
 jest.mock("expo-media-library/legacy", () => ({}));
 jest.useFakeTimers();
