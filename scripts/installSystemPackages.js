@@ -25,5 +25,5 @@ if (missing && !existsSync("/etc/debian_version")) {
 }
 if (missing) {
   const apt = `${process.getuid() === 0 ? "" : "sudo "}env DEBIAN_FRONTEND=noninteractive apt-get`;
-  run(`${apt} update && ${apt} install -y ${missing}`);
+  run(`${apt} update && ${apt} install -y --no-install-recommends ${missing}`);
 }

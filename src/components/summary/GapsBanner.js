@@ -7,14 +7,12 @@ const MOST_LISTED = 4;
 export const GapsBanner = ({ gaps }) => {
   const { t } = useTranslation("summary");
   if (gaps.length === 0) return null;
-  const listed = gaps
-    .slice(0, MOST_LISTED)
-    .map(({ startMs, endMs }) =>
-      t(endMs === null ? "openGap" : "gap", {
-        at: formatClock(startMs),
-        seconds: Math.round((endMs - startMs) / 1000),
-      }),
-    );
+  const listed = gaps.slice(0, MOST_LISTED).map(({ startMs, endMs }) =>
+    t(endMs === null ? "openGap" : "gap", {
+      at: formatClock(startMs),
+      seconds: Math.round((endMs - startMs) / 1000),
+    }),
+  );
   if (gaps.length > MOST_LISTED) listed.push(t("moreGaps", { count: gaps.length - MOST_LISTED }));
   return (
     <Banner tone="warning" title={t("gaps", { count: gaps.length })} message={listed.join(", ")} />
