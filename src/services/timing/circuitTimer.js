@@ -11,10 +11,9 @@ import { createLapRun } from "./laps/lapRun.js";
 import { createPitWatch } from "./laps/pitWatch.js";
 import { createSectorClock, sectorsBetween } from "./laps/sectorClock.js";
 import { createStartLine, GRACE_M } from "./laps/startLine.js";
-import { pointOnCurve } from "./signal/curve.js";
-import { createMotionFilter, LONGEST_BRIDGE_MS } from "./signal/motionFilter.js";
+import { createTimedPath } from "./laps/timedPath.js";
+import { createMotionFilter } from "./signal/motionFilter.js";
 
-const LONGEST_CHORD_MS = 1500;
 // A pit box lies no further than this beyond the line, in metres and as a share of the lap.
 const LONGEST_LANE = { metres: 600, share: 0.4 };
 
@@ -26,7 +25,7 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
   const startLine = createStartLine(gate, track.headingDeg ?? track.startLine.headingDeg);
   const book = createLapBook(track.lengthM > 0 ? track.lengthM : null);
   const [run, pits, live] = [createLapRun(), createPitWatch(), createLiveDelta(gate)];
-  const splits = createSplitCaller(live);
+  const [splits, pathTo] = [createSplitCaller(live), createTimedPath(live)];
   let sectors = createSectorClock(plane, track.sectorLines ?? []);
   let last = null;
 
@@ -93,6 +92,7 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
     const isInPit = pits.state.inPit || (crossing.isSlow && run.tag === "in");
     if (isInPit) run.tag = "in";
     const record = run.close(crossing, skippedM());
+    record.isCourseUnproven = live.courseLapCount() === 1;
     record.sectorMs = sectors.close(run.start.tMs, crossing.tMs);
     for (const revised of book.add(record)) emitLap(revised, true);
     emitLap(record, false);
@@ -115,7 +115,7 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
 
   const outlook = () => ({ expectedM: book.state.expectedM, isNearEnd: live.isNearEnd() });
   const isNear = (knot, seconds) =>
-    Math.abs(live.secondsPast(knot) ?? 0) < seconds + last.gapMs / 1000 + LONGEST_BRIDGE_MS / 8000;
+    Math.abs(live.secondsPast(knot) ?? 0) < seconds + last.gapMs / 1000 + 1;
 
   const crossGates = (from, to, sample) => {
     sectors.add(from, to, sample.odometerM, isNear);
@@ -123,7 +123,6 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
     if (rejected) events.push({ type: "rejectedCrossing", reason: rejected });
     if (!restart && passes.length === 0) return;
     for (const crossing of restart ? [restart, ...passes] : passes) {
-      crossing.gapMs ??= sample.gapMs;
       crossing.sinceStopM ??= crossing.odometerM - pits.state.stoppedAtM;
     }
     if (restart) beginLap({ ...restart, isFirst: true }, pits.state.inPit ? "out" : null);
@@ -142,24 +141,14 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
     endLap(startLine.passUnseen(guess), sample);
   };
 
-  const addFix = (fix) => {
-    const sample = motion.add(fix);
-    if (!sample) return;
-    const isAtLine = last !== null && pastGateM(gate, last) < 0 !== pastGateM(gate, sample) < 0;
-    const isTracked = live.add(sample, isAtLine);
-    run.add(sample, isAtLine);
-    if (last && sample.gapMs <= LONGEST_BRIDGE_MS) {
-      // Over a short outage the chord would cut the corner, so the path is filled in along a curve.
-      const steps = Math.ceil(sample.gapMs / LONGEST_CHORD_MS);
-      for (let step = 1, from = last; step <= steps; step++) {
-        const to =
-          step === steps
-            ? sample
-            : pointOnCurve(last, sample, last.tMs + (sample.gapMs * step) / steps);
-        crossGates(from, to, sample);
-        from = to;
-      }
-    }
+  const isAcrossLine = (from, to) =>
+    Boolean(from) && pastGateM(gate, from) < 0 !== pastGateM(gate, to) < 0;
+
+  const addSample = (sample) => {
+    const isTracked = live.add(sample, isAcrossLine(last, sample));
+    const points = pathTo(sample, isTracked);
+    run.add(sample, isAcrossLine(points[0], points[points.length - 1]));
+    for (let i = 1; i < points.length; i++) crossGates(points[i - 1], points[i], sample);
     if (isTracked) {
       catchMissedLine(sample);
       if (!pits.state.inPit) splits.check(sectors.gates, events);
@@ -192,5 +181,9 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
     };
   };
 
-  return { addFix, frameAt, receiver: motion.receiver };
+  return {
+    addFix: (fix) => motion.add(fix).forEach(addSample),
+    frameAt,
+    receiver: motion.receiver,
+  };
 };

@@ -2,12 +2,13 @@ import { learnCircuit } from "./circuit/learnCircuit.js";
 import { createCircuitTimer } from "./circuitTimer.js";
 import { createJobs, WHOLE_BUDGET_US } from "./jobs.js";
 import { createFixGuard } from "./signal/fixGuard.js";
+import { isPrecise } from "./signal/receiverWatch.js";
 import { createTrackLearner } from "./trackLearner.js";
 
 /** With no fix for longer than this, the timer shows "No GPS". */
 export const NO_GPS_MS = 3000;
 const CATCH_UP_US = 60;
-const QUALITY_LIMITS_M = { good: 2.5, fair: 8 };
+const FAIR_ACCURACY_M = 8;
 const UNNAMED_TRACK = { name: "New track", country: "", source: "user", sectorLines: [] };
 
 const BEFORE_TRACK_IS_KNOWN = {
@@ -26,12 +27,10 @@ const BEFORE_TRACK_IS_KNOWN = {
   distM: null,
 };
 
-const qualityOf = (accuracyM) =>
-  accuracyM <= QUALITY_LIMITS_M.good
-    ? "good"
-    : accuracyM <= QUALITY_LIMITS_M.fair
-      ? "fair"
-      : "poor";
+const qualityOf = (receiver) => {
+  if (isPrecise(receiver)) return "good";
+  return receiver.accuracyM <= FAIR_ACCURACY_M ? "fair" : "poor";
+};
 
 /**
  * The timing engine: fixes in, events and display frames out. With no start line it learns the
@@ -85,7 +84,7 @@ export const createLapTimer = ({ track = null, reference = null } = {}) => {
     frame.hasFix = hasFix;
     frame.rateHz =
       hasFix && receiver.intervalMs ? Math.round(10_000 / receiver.intervalMs) / 10 : null;
-    frame.quality = hasFix ? qualityOf(receiver.accuracyM) : "none";
+    frame.quality = hasFix ? qualityOf(receiver) : "none";
     return frame;
   };
 

@@ -19,7 +19,7 @@ export const createTrackLearner = (firstFix) => {
 
   /** Returns the loop once there is one. */
   const addFix = (fix) => {
-    const sample = motion.add(fix);
+    const sample = motion.add(fix).at(-1);
     if (!sample || fix.tMs - heldMs < (sample.speed < 1 ? 900 : HELD_INTERVAL_MS)) return null;
     if (blocks.at(-1).length === BLOCK_FIXES) blocks.push([]);
     if (blocks.length > MOST_BLOCKS) blocks.shift();

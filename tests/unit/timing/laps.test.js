@@ -10,6 +10,7 @@ import {
   largest,
   layout,
   ofType,
+  rms,
   runTimer,
   shifted,
   verdicts,
@@ -38,6 +39,17 @@ describe("crossing the line", () => {
       expect(verdicts(laps)).toEqual(VALID(2));
       expect(largest(lapErrors(laps, drive.truth))).toBeLessThan(15);
     }
+  });
+
+  test("the track's shape takes a phone's drift out of its lap times", () => {
+    const errors = [1, 2, 3, 4, 5, 6].map((seed) => {
+      const drive = generateDrive({ ...kart, seed, laps: 8, rateHz: 1, receiver: "phone" });
+      const errorsOf = (fixes) => lapErrors(timeLaps(fixes, drive.track).laps, drive.truth);
+      const claimingPrecision = drive.fixes.map((fix) => ({ ...fix, accuracyM: 2.5 }));
+      return { corrected: errorsOf(drive.fixes), plain: errorsOf(claimingPrecision) };
+    });
+    const pooled = (name) => rms(errors.flatMap((each) => each[name]));
+    expect(pooled("corrected")).toBeLessThan(0.8 * pooled("plain"));
   });
 
   test("the order of the gate's ends means nothing", () => {
@@ -211,12 +223,17 @@ describe("validity", () => {
     },
   );
 
+  const long = (corners) =>
+    corners.map((corner) => ({ ...corner, x: corner.x * (Math.abs(corner.x) > 100 ? 5 : 1) }));
+
+  test("a detour on the first lap does not make every later lap a cut", () => {
+    const fixes = joined([full, short, short, short].map(long));
+    const { laps, frames } = runTimer(fixes, { track: trackOf(long(short)) });
+    expect(verdicts(laps)).toEqual(VALID(4));
+    expect(framesOf(frames, laps[3], 5000).every((frame) => frame.deltaMs !== null)).toBe(true);
+  });
+
   test("a small cut on a long circuit is caught by place, where the length hides it", () => {
-    const long = (corners) =>
-      corners.map((corner) => ({
-        ...corner,
-        x: Math.abs(corner.x) > 100 ? 5 * corner.x : corner.x,
-      }));
     const { laps } = timeLaps(joined([full, short, full].map(long)), trackOf(long(full)));
     expect(verdicts(laps)).toEqual(["valid", "cut", "valid"]);
   });

@@ -76,6 +76,17 @@ describe("bad fixes", () => {
   });
 });
 
+test.each([40, 90, 145, 180])("one heading %i° out, at the line, costs no time", (degrees) => {
+  const phone = generateDrive({ ...options, rateHz: 1, receiver: "phone" });
+  const glitchMs = Math.floor(phone.truth.timeAt(2, 0) / 1000) * 1000;
+  const glitched = phone.fixes.map((fix) =>
+    fix.tMs === glitchMs ? { ...fix, heading: (fix.heading + degrees) % 360 } : fix,
+  );
+  const { laps } = timeLaps(glitched, track);
+  expect(verdicts(laps)).toEqual(Array(3).fill("valid"));
+  expect(largest(lapErrors(laps, timeLaps(phone.fixes, track)))).toBeLessThan(100);
+});
+
 describe.each([1, 10])("speed and heading at %i Hz", (rateHz) => {
   const drive = generateDrive({ ...options, rateHz, receiver: "perfect" });
   test.each([
@@ -130,6 +141,27 @@ describe("losing the signal", () => {
     const { laps } = timeLaps(without(fixes, atMs - 2000, atMs + 2000), track);
     expect(verdicts(laps)).toEqual(["valid", "valid", "valid"]);
     expect(largest(lapErrors(laps, truth))).toBeLessThan(120);
+  });
+
+  test("a 6 s outage anywhere in the first lap leaves later laps and their delta whole", () => {
+    const phone = generateDrive({ ...options, rateHz: 1, receiver: "phone", laps: 4 });
+    for (let share = 0.05; share < 0.85; share += 0.05) {
+      const lostMs = phone.truth.timeAt(1, share);
+      const { laps, frames } = runTimer(without(phone.fixes, lostMs, lostMs + 5000), { track });
+      expect(verdicts(laps).slice(1)).toEqual(Array(3).fill("valid"));
+      const errors = deltaErrors(framesOf(frames, phone.truth.laps[3]), phone.truth);
+      expect(rms(errors)).toBeLessThan(200);
+    }
+  });
+
+  test("a tunnel of 11 s on every lap costs no lap", () => {
+    const car = generateDrive({ seed: 5, lengthM: 3300, receiver: "external" });
+    const entries = [1, 2, 3].map((lap) => car.truth.timeAt(lap, 0.45));
+    const input = entries.reduce((kept, tMs) => without(kept, tMs, tMs + 11_000), car.fixes);
+    const { laps, frames } = runTimer(input, { track: car.track });
+    expect(verdicts(laps)).toEqual(Array(3).fill("valid"));
+    const after = frames.filter(({ tMs }) => Math.abs(tMs - entries[2] - 20_000) < 5000);
+    expect(largest(deltaErrors(after, car.truth))).toBeLessThan(150);
   });
 
   test.each([

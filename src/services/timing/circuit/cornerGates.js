@@ -5,7 +5,7 @@ import { corneringLevel, gateAt, measureLap } from "./lapShape.js";
 const TURNING_SHARE = 0.25;
 const UNWOUND_SHARE = 0.5;
 const LEAST_TURN_DEG = 35;
-// Calls are spoken 5 s apart, and the lap's own call is made at the line.
+// A call waits 5 s after any other. The lap's own, at the line, waits for none.
 const LEAST_GAP_S = 5;
 const LEAST_GAP_TO_LINE_S = 2.5;
 const LONGEST_RUN_OUT_S = 4;
@@ -48,7 +48,7 @@ export const findCornerGates = (lapFixes) => {
       const runOutS = seconds(exit, corners[index + 1]?.entry ?? shape.count);
       return { exit, weight: Math.sqrt(turnDeg) * (1 + Math.min(runOutS, LONGEST_RUN_OUT_S)) };
     })
-    .filter(({ exit }) => seconds(0, exit) > LEAST_GAP_TO_LINE_S)
+    .filter(({ exit }) => seconds(0, exit) >= LEAST_GAP_S)
     .filter(({ exit }) => seconds(exit, shape.count) > LEAST_GAP_TO_LINE_S)
     .sort((a, b) => b.weight - a.weight);
 

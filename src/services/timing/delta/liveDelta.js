@@ -1,5 +1,6 @@
 import { pastGateM } from "../laps/gate.js";
 import { clamp, mix } from "../numbers.js";
+import { isPrecise } from "../signal/receiverWatch.js";
 import { knotAt, placeAt, risingValueAt, valueAtKnot } from "./course.js";
 import { coastS, createTracker } from "./tracker.js";
 
@@ -38,8 +39,8 @@ export const createLiveDelta = (gate) => {
     return trackedDeltaAt(tMs) + easing * basis.stepMs;
   };
 
-  // The lap is timed where the cleaned fixes cross the line, drift and all. Over the last second
-  // the delta hands over to that crossing, so that the last prediction is the lap time.
+  // The lap is timed where the cleaned fixes cross the line. Over the last second the delta
+  // hands over to that crossing, so that the last prediction is the lap time.
   const deltaAt = (tMs) => {
     const easedMs = easedDeltaAt(tMs);
     if (easedMs === null || basis.finishMs === null) return easedMs;
@@ -52,7 +53,8 @@ export const createLiveDelta = (gate) => {
     const { courseS, pace } = tracker.view;
     if (course.lapS - courseS > HOME.watchS * pace) return null;
     const { east, north } = placeAt(course, (courseS + course.lapS) / 2);
-    const aheadM = -pastGateM(gate, sample) / (east * gate.normalX + north * gate.normalY);
+    const here = isPrecise(sample) ? sample : placeAt(course, courseS);
+    const aheadM = -pastGateM(gate, here) / (east * gate.normalX + north * gate.normalY);
     const finalSpeed = Math.sqrt(sample.speed ** 2 + 2 * acceleration * aheadM);
     const seconds = (2 * aheadM) / (sample.speed + finalSpeed);
     return seconds > 0 && seconds < HOME.watchS ? sample.tMs + 1000 * seconds : null;
@@ -165,7 +167,12 @@ export const createLiveDelta = (gate) => {
       const passedMs = basis.tMs - (1000 * (basis.courseS - courseS)) / Math.max(0.3, basis.pace);
       return passedMs - basis.startMs - referenceMsAt(courseS);
     },
+    place: () => {
+      if (!isLocked() || tracker.view.isStraying) return null;
+      return { course, courseS: tracker.view.courseS, sideM: tracker.view.sideM };
+    },
     trail: () => ({ marks: trail, count: course?.count }),
+    courseLapCount: () => course?.lapCount ?? 0,
     usualLapMs: () => 1000 * course.lapS,
     reference: () => reference,
     view: () => tracker && tracker.view,

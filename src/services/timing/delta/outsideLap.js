@@ -13,11 +13,12 @@ export function* samplesOf(fixes, plane) {
   const [guard, motion] = [createFixGuard(), createMotionFilter(plane)];
   const samples = [];
   let latest = null;
+  const keep = (sample) => {
+    latest = sample;
+    if (sample.tMs - (samples.at(-1)?.tMs ?? -Infinity) >= KEPT_INTERVAL_MS) samples.push(sample);
+  };
   yield* repeat(fixes.length, 15, (i) => {
-    for (const fix of guard.admit(fixes[i])) {
-      latest = motion.add(fix) ?? latest;
-      if (latest.tMs - (samples.at(-1)?.tMs ?? -Infinity) >= KEPT_INTERVAL_MS) samples.push(latest);
-    }
+    for (const fix of guard.admit(fixes[i])) motion.add(fix).forEach(keep);
   });
   if (latest && latest !== samples.at(-1)) samples.push(latest);
   return samples;

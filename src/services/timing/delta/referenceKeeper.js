@@ -5,13 +5,26 @@ import { courseFromLap, refineCourse } from "./courseBuilder.js";
 import { FEWEST_SAMPLES, recutLap } from "./outsideLap.js";
 
 const REPRESENTATIVE_PACE = 1.08;
+// A course is only a guess across a longer outage in the lap that it was made of.
+const FLAWED_GAP_MS = 2500;
 const LEAST_MARKED_SHARE = 0.9;
+const SAME_PLACE_S = 3;
 const OTHER_LAYOUT_SHARE = 0.06;
 // A warm-up lap, or one with a spin in it, is a poor guide to laps this much faster.
 const OUTGROWN_PACE = 0.95;
 // Another day's receiver may sit this far off, whatever accuracy it claimed.
 const OTHER_DAY_VARIANCE = 2 ** 2;
 const KEPT_LAPS = 3;
+
+const longestGapMs = (samples) => samples.reduce((most, { gapMs }) => Math.max(most, gapMs), 0);
+
+/** The places on the course where a lap left it. */
+const departuresOf = (samples, marks) => {
+  const after = new Map(samples.map((sample, i) => [sample, samples[i + 1]]));
+  return marks
+    .filter(({ sample }, i) => i + 1 < marks.length && after.get(sample) !== marks[i + 1].sample)
+    .map(({ courseS }) => courseS);
+};
 
 /**
  * Keeps the course and the reference lap: the outside lap until a session lap beats it (never, if
@@ -24,6 +37,8 @@ export const createReferenceKeeper = (book, onChange) => {
   let outside = null;
   // Laps whose samples are held, in case the best is struck out.
   let kept = [];
+  // What speaks against the course: an outage in its first lap, and where the last lap left it.
+  let [flawMs, departures] = [0, []];
 
   const referenceOf = (lap, timeS) => ({
     lap,
@@ -37,10 +52,13 @@ export const createReferenceKeeper = (book, onChange) => {
     return outside && (outside.pinned || !best || outside.timeMs <= best.timeMs) ? outside : best;
   };
 
-  function* startCourse(lap) {
+  function* startCourse(lap, wanted = lap) {
     course = yield* courseFromLap(lap);
-    if (lap === outside) course.offsetVariance = OTHER_DAY_VARIANCE;
-    reference = referenceOf(lap, course.timeS);
+    [flawMs, departures] = [longestGapMs(lap.samples.slice(1)), []];
+    if (wanted === outside) course.offsetVariance = OTHER_DAY_VARIANCE;
+    const placed = wanted.startMs === lap.startMs ? course : yield* place(wanted);
+    if (!placed) return yield* startCourse(wanted);
+    reference = referenceOf(wanted, placed.timeS);
     yield* onChange({ course, reference, isNewCourse: true });
   }
 
@@ -81,6 +99,16 @@ export const createReferenceKeeper = (book, onChange) => {
     yield* onChange({ course, reference, isNewCourse: false });
   }
 
+  const showsCourseWrong = (samples, { marks, isWhole }, isBest) => {
+    const before = departures;
+    departures = marks.length < samples.length ? departuresOf(samples, marks) : [];
+    return (
+      departures.some((courseS) => before.some((s) => Math.abs(s - courseS) < SAME_PLACE_S)) ||
+      flawMs > Math.max(FLAWED_GAP_MS, 1.2 * longestGapMs(samples)) ||
+      (isBest && !isWhole && course.lapCount === 1)
+    );
+  };
+
   const hold = (lap) => {
     const candidates = [...kept, lap].filter(({ samples, tag }) => samples && !tag);
     const rank = (one) => (one.invalidReason === null ? 0 : 1e9) + one.timeMs;
@@ -116,8 +144,8 @@ export const createReferenceKeeper = (book, onChange) => {
       lap.invalidReason === null &&
       lap.timeMs < 1000 * REPRESENTATIVE_PACE * course.lapS;
     const placed = isUsual ? yield* place({ ...lap, samples }) : null;
-    if (wanted === lap && placed && !placed.isWhole && course.lapCount === 1)
-      return yield* startCourse(lap);
+    if (placed && showsCourseWrong(samples, placed, wanted === lap))
+      return yield* startCourse({ ...lap, samples }, wanted);
     if (placed && wanted === lap) reference = referenceOf(lap, placed.timeS);
     if (placed?.isWhole) course = yield* refineCourse(course, samples, placed.marks, placed.timeS);
     if (reference?.lap !== wanted) {

@@ -1,6 +1,6 @@
 // A difference that would be spoken as no tenths is even on any receiver.
 const LEAST_CALLED_MS = 50;
-const NOISE_SIGMAS = 1.25;
+const NOISE_SIGMAS = 1.5;
 const LATE_S = 3;
 
 /** Calls each gate as the car passes it: what was gained or lost since the gate before. */

@@ -67,13 +67,16 @@ export const createTracker = (firstCourse, journal) => {
   let leads = [];
   const view = {
     isLocked: false,
+    isStraying: false,
     hasStart: false,
     tMs: 0,
     soundMs: -Infinity,
     courseS: null,
     pace: 1,
     form: 1,
+    // How far left of the line the car is thought to be, and how far its fix lies, drift and all.
     sideM: 0,
+    asideM: 0,
     usualSpeed: 0,
     startS: 0,
     doubtS: 0,
@@ -199,9 +202,9 @@ export const createTracker = (firstCourse, journal) => {
     const missY = () => sample.rawY - place.y - state[DRIFT_Y];
     if (lengthOf(missX(), missY()) > reachOf(sample) * (isOtherSource ? 3 : 1)) return false;
 
-    const asideM = (sample.rawY - place.y) * east - (sample.rawX - place.x) * north;
+    view.asideM = (sample.rawY - place.y) * east - (sample.rawX - place.x) * north;
     const share = clamp((sample.tMs - view.tMs) / 1000, 0, 1) / ASIDE_MEMORY_S;
-    seenAside = mix(seenAside, asideM * asideM - sample.scatter, share);
+    seenAside = mix(seenAside, view.asideM ** 2 - sample.scatter, share);
 
     const noise = sample.scatter + course.scatter + NOISE.shapeM ** 2;
     const stride = Math.max(place.speed / 2, place.speed - place.yawRate * state[SIDE]);
@@ -221,6 +224,7 @@ export const createTracker = (firstCourse, journal) => {
     view.courseS = state[PLACE];
     view.pace = state[PACE];
     view.sideM = state[SIDE];
+    view.isStraying = strayedMs !== null;
     view.startS = state[START];
     view.doubtS = Math.sqrt(covariance[PLACE][PLACE]);
   };

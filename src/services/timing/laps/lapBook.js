@@ -20,13 +20,14 @@ export const lapOf = ({ number, startMs, timeMs, sectorMs, invalidReason, tag })
 
 /**
  * The session's laps and their validity. A record holds what was seen of a lap: `drivenM`, `tag`,
- * `missedLine`, `hasGap`, `hasSkipped`. A later lap can change the verdict on an earlier one.
+ * `missedLine`, `hasGap`, `hasSkipped` and `isCourseUnproven`. A later lap can change the verdict
+ * on an earlier one.
  */
 export const createLapBook = (listedM) => {
   const records = [];
   const state = { best: null, last: null, count: 0, expectedM: listedM, isMeasured: false };
   let matchesListing = false;
-  let lastWholeM = null;
+  let lastWhole = null;
 
   const isTooShort = (record) =>
     record.drivenM < TOO_SHORT_SHARE * (listedM ?? state.expectedM ?? 0);
@@ -46,21 +47,27 @@ export const createLapBook = (listedM) => {
     return drivenM < (1 - slack) * state.expectedM ? "cut" : null;
   };
 
-  // The listing may be of another layout at the venue. Two laps that agree then outvote it.
-  const learnLength = ({ drivenM }) => {
-    if (matchesListing) {
-      if (isWithin(drivenM, state.expectedM, DRIVEN_SLACK)) {
-        state.expectedM += 0.3 * (drivenM - state.expectedM);
-      }
+  const agreesWithLast = ({ drivenM }) =>
+    lastWhole !== null && isWithin(drivenM, lastWhole.drivenM, DRIVEN_SLACK / 2);
+
+  // The listing may be of another layout, and a first lap may hold a detour. Two laps that agree
+  // outvote either.
+  const learnLength = (record) => {
+    const { drivenM } = record;
+    const fitsListing = listedM !== null && isWithin(drivenM, listedM, LISTED_SLACK);
+    const outvotes = agreesWithLast(record) && !state.isMeasured;
+    if (matchesListing && isWithin(drivenM, state.expectedM, DRIVEN_SLACK)) {
+      state.expectedM += 0.3 * (drivenM - state.expectedM);
       state.isMeasured = true;
-      return;
+    } else if (matchesListing ? fitsListing && outvotes : fitsListing || outvotes) {
+      [state.expectedM, state.isMeasured] = [drivenM, agreesWithLast(record)];
+      matchesListing = fitsListing;
     }
-    matchesListing = listedM !== null && isWithin(drivenM, listedM, LISTED_SLACK);
-    const agrees = lastWholeM !== null && isWithin(drivenM, lastWholeM, DRIVEN_SLACK / 2);
-    if (matchesListing || (agrees && !state.isMeasured) || state.expectedM === null) {
-      [state.expectedM, state.isMeasured] = [drivenM, agrees];
+    state.expectedM ??= drivenM;
+    if (record.isCourseUnproven && record.hasSkipped && agreesWithLast(record)) {
+      if (lastWhole.hasSkipped) lastWhole.hasSkipped = record.hasSkipped = false;
     }
-    lastWholeM = drivenM;
+    lastWhole = record;
   };
 
   /** Judges every lap afresh, and returns the records whose verdict changed. */

@@ -6,8 +6,6 @@ import { FASTEST_LANE_MPS } from "./pitWatch.js";
 const MOST_SAMPLES = 9000;
 const BEFORE_LAP_SAMPLES = 50;
 const SKIPPED_M = 25;
-// A crossing that was guessed over a longer silence is no lap time.
-const LONGEST_CROSSING_GAP_MS = 6500;
 const OUT_LAP = { speedShare: 0.6, offsetM: 5, afterStopM: 250 };
 
 /** What is seen of the lap in hand, and its samples from just before the line. */
@@ -54,7 +52,7 @@ export const createLapRun = () => {
       drivenM: end.odometerM - start.odometerM,
       tag: run.tag ?? (beganInLane(run, end) ? "out" : null),
       missedLine: Boolean(start.isMissed || end.isMissed),
-      hasGap: gapAtMs > start.tMs || Math.max(start.gapMs, end.gapMs) > LONGEST_CROSSING_GAP_MS,
+      hasGap: gapAtMs > start.tMs,
       hasSkipped: skippedM - skippedFromM > SKIPPED_M,
       samples: isCutShort || own.length < FEWEST_SAMPLES ? null : own,
     };

@@ -8,7 +8,7 @@ const RACING_SHARE = 0.65;
 const SLOWEST_RACING_MPS = 10;
 export const FASTEST_LANE_MPS = 25;
 const DRIVE_THROUGH = { ms: 5000, metres: 50, changeShare: 0.3 };
-const REJOIN = { racingMs: 1500, onLineMs: 8000, unseenM: 400 };
+const REJOIN = { racingMs: 1500, onLineMs: 20_000, unseenM: 400 };
 
 // A pit lane is driven straight and at a steady limit, which a slow corner is not.
 const holdsCourse = (from, to) =>
@@ -64,7 +64,9 @@ export const createPitWatch = () => {
       laneFrom !== null &&
       tMs - laneFrom.tMs > DRIVE_THROUGH.ms &&
       odometerM - laneFrom.odometerM > DRIVE_THROUGH.metres;
-    const isPitStop = tMs - movedAtMs > PIT_STOP_MS[isOffLine ? "offLine" : "anywhere"];
+    // The tracker may take a slow move into the lane for drift.
+    const isAside = isOffLine || Math.abs(place?.asideM) > OFF_LINE_M + sample.accuracyM;
+    const isPitStop = tMs - movedAtMs > PIT_STOP_MS[isAside ? "offLine" : "anywhere"];
     if (isDriveThrough || isPitStop) enter(sample);
     return state.inPit;
   };

@@ -48,8 +48,9 @@ export const createStartLine = (gate, headingDeg) => {
     const like = usual ?? start;
     crossing.isMissed =
       crossing.beyondM > GRACE_M || (crossing.beyondM > 0 && !isRacing(crossing, like));
-    crossing.isInLane =
-      !isRacing(crossing, like) && (crossing.beyondM > 0 || !isSameStretch(crossing, like));
+    // A formation lap is slow too, and drift alone can put it some metres aside.
+    const isAside = Math.abs(crossing.offsetM - like.offsetM) > SAME_STRETCH_M + crossing.doubtM;
+    crossing.isInLane = !isRacing(crossing, like) && (crossing.beyondM > 0 || isAside);
     if (!crossing.isMissed && !crossing.isInLane) usual = crossing;
     const holdsTwoLaps = crossing.odometerM - start.odometerM > TWO_LAPS_SHARE * expectedM;
     const missed =
@@ -82,7 +83,10 @@ export const createStartLine = (gate, headingDeg) => {
     const reject = (reason) => (crossing.beyondM <= 0 ? { passes: [], rejected: reason } : NOTHING);
     if (hasHeading && !isRightWay(crossing)) return reject("wrongWay");
     if (!start) return weighRival(crossing, expectedM) ?? NOTHING;
-    if (farthestM < LEFT_THE_LINE_M) return reject("tooSoon");
+    if (farthestM < LEFT_THE_LINE_M) {
+      const isHairpin = !usual && !isRightWay(crossing);
+      return (isHairpin && weighRival(crossing, expectedM)) || reject("tooSoon");
+    }
 
     const drivenM = crossing.odometerM - start.odometerM;
     const isDue = isNearEnd ?? (expectedM !== null && drivenM > DUE_SHARE * expectedM);
@@ -113,6 +117,7 @@ export const createStartLine = (gate, headingDeg) => {
     const isDriven = approachedFrom === -crossing.way || (sample.reading.speed ?? 0) > 2;
     if (!isDriven) return NOTHING;
     approachedFrom = 0;
+    crossing.doubtM = sample.accuracyM;
     crossing.speed = sample.dopplerSpeed ?? (sample.hasJumped ? sample.speed : crossing.speed);
     crossing.odometerM = sample.odometerM - (crossing.speed * (sample.tMs - crossing.tMs)) / 1000;
     return judge(crossing, outlook());
@@ -122,7 +127,7 @@ export const createStartLine = (gate, headingDeg) => {
   const passUnseen = (guess) =>
     begin(
       asMissed(
-        nearestMiss ?? { ...guess, way: start.way, offsetM: start.offsetM, speed: 0, gapMs: 0 },
+        nearestMiss ?? { ...guess, way: start.way, offsetM: start.offsetM, speed: 0 },
         usual ?? start,
       ),
     );

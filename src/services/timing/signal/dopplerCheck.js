@@ -15,18 +15,18 @@ const createVote = () => {
       agreed = MEMORY * agreed + (agrees ? 1 : 0);
       contradicted = MEMORY * contradicted + (agrees ? 0 : 1);
     },
-    passes: () => agreed > 1.5 && agreed > 3 * contradicted,
+    passes: () => agreed > 3 * contradicted,
   };
 };
 
 /**
  * Holds a receiver's speed and heading against its positions, about once a second. They count as
- * unknown until they agree, which catches wrong units and conventions. It also measures how far
+ * unknown while they disagree, which catches wrong units and conventions. It also measures how far
  * they lag behind the positions.
  */
 export const createDopplerCheck = () => {
   const [speedVote, bearingVote] = [createVote(), createVote()];
-  const verdict = { trustsSpeed: false, trustsBearing: false, lagS: 0 };
+  const verdict = { trustsSpeed: true, trustsBearing: true, lagS: 0 };
   let [lagSum, lagWeight] = [0, LAG_PRIOR];
   let anchor = null;
   let reckoned = null;

@@ -14,6 +14,9 @@ const SCATTER_SHARE = { first: 0.15, most: 0.35 };
 const LEAST_SCATTER_M = 0.03;
 const SCATTER_MEMORY = 60;
 
+/** A precise receiver knows where the car is more exactly than the shape of the track can tell. */
+export const isPrecise = ({ accuracyM }) => accuracyM <= 2.5;
+
 export const driftVariance = (accuracyM) =>
   Math.max(DRIFT.leastM, DRIFT.share * (accuracyM - DRIFT.steadyM)) ** 2;
 
