@@ -55,6 +55,7 @@ export const buildServer = async (settings) => {
   app.get("/health", { schema: { summary: "Whether the server is up" } }, async () => ({
     status: "ok",
   }));
-  for (const feature of FEATURES) await app.register(feature);
+  // They load as the server starts to listen, where a failure closes those already loaded.
+  for (const feature of FEATURES) app.register(feature);
   return app;
 };

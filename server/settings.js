@@ -2,48 +2,74 @@ import { resolve } from "node:path";
 import envPaths from "env-paths";
 import { z } from "zod";
 
-const optionalUrl = z.url().optional();
+const count = (fallback) => z.coerce.number().int().positive().default(fallback);
+const seconds = (fallback) => z.coerce.number().positive().max(86_400).default(fallback);
+const address = (...schemes) =>
+  z
+    .url({
+      protocol: new RegExp(`^(${schemes.join("|")})$`),
+      error: `must start with ${schemes.map((scheme) => `${scheme}://`).join(" or ")}`,
+    })
+    .optional();
 
-const environmentSchema = z.object({
-  HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number().int().min(0).max(65535).default(8080),
-  DATA_DIR: z.string().default(envPaths("laptimer", { suffix: "" }).data),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  PUBLIC_URL: optionalUrl,
-  TRUST_PROXY: z.string().optional(),
-  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(1200),
-  USER_QUOTA_MB: z.coerce.number().positive().default(20_000),
-  SMTP_URL: optionalUrl,
-  SUPPORT_EMAIL: z.string().optional(),
-  IMAP_URL: optionalUrl,
-  PLATFORM_API_URL: optionalUrl,
-  PLATFORM_STREAM_URL: optionalUrl,
-});
+const environmentSchema = z
+  .object({
+    HOST: z.string().default("127.0.0.1"),
+    PORT: z.coerce.number().int().min(0).max(65535).default(8080),
+    DATA_DIR: z.string().default(envPaths("laptimer", { suffix: "" }).data),
+    DATABASE_URL: address("postgres", "postgresql"),
+    PUBLIC_URL: address("http", "https"),
+    TRUST_PROXY: z.string().optional(),
+    REQUESTS_PER_MINUTE: count(1200),
+    USER_QUOTA_MB: z.coerce.number().positive().default(20_000),
+    MAX_RENDERS: z.coerce.number().int().min(1).max(64).default(2),
+    SMTP_URL: address("smtp", "smtps"),
+    IMAP_URL: address("imap", "imaps"),
+    SUPPORT_EMAIL: z
+      .email({ pattern: z.regexes.html5Email, error: "must be a plain email address" })
+      .optional(),
+    MAIL_RETRY_SECONDS: seconds(5),
+    IMAP_POLL_SECONDS: seconds(15),
+    TICKETS_PER_ADDRESS: count(10),
+    TICKETS_PER_CLIENT: count(60),
+    PLATFORM_API_URL: address("http", "https"),
+    PLATFORM_STREAM_URL: z.url().optional(),
+    PLATFORM_APP_NAME: z.string().default("Lap Timer"),
+  })
+  .refine((values) => !values.SMTP_URL || values.SUPPORT_EMAIL, {
+    path: ["SUPPORT_EMAIL"],
+    error: "is needed when SMTP_URL is set",
+  });
 
-/** The variables of `schema` from `env`, where an empty one counts as not set. */
-export const parseEnvironment = (schema, env) => {
-  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ""));
-  const { data, error } = schema.safeParse(given);
-  if (error) throw new Error(`${error.issues[0].path[0]}: ${error.issues[0].message}`);
-  return data;
-};
-
+/** Every setting, checked before anything starts. An empty variable counts as not set. */
 export const readSettings = (env) => {
-  const values = parseEnvironment(environmentSchema, env);
+  const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== ""));
+  const { data: values, error } = environmentSchema.safeParse(given);
+  if (error) throw new Error(`${error.issues[0].path[0]}: ${error.issues[0].message}`);
+  const publicUrl = values.PUBLIC_URL?.replace(/\/$/, "") ?? `http://${values.HOST}:${values.PORT}`;
   return {
     host: values.HOST,
     port: values.PORT,
     dataDir: resolve(values.DATA_DIR),
-    databaseUrl: values.DATABASE_URL,
-    publicUrl: values.PUBLIC_URL ?? `http://${values.HOST}:${values.PORT}`,
     mediaDir: resolve(values.DATA_DIR, "media"),
+    databaseUrl: values.DATABASE_URL,
     trustProxy: values.TRUST_PROXY ?? false,
     requestsPerMinute: values.REQUESTS_PER_MINUTE,
     userQuotaBytes: values.USER_QUOTA_MB * 1e6,
-    smtpUrl: values.SMTP_URL,
-    supportEmail: values.SUPPORT_EMAIL,
-    imapUrl: values.IMAP_URL,
+    maxRenders: values.MAX_RENDERS,
     platformApiUrl: values.PLATFORM_API_URL,
     platformStreamUrl: values.PLATFORM_STREAM_URL,
+    platformAppName: values.PLATFORM_APP_NAME,
+    tickets: {
+      smtpUrl: values.SMTP_URL,
+      imapUrl: values.IMAP_URL,
+      supportEmail: values.SUPPORT_EMAIL ?? "support@localhost",
+      guideUrl: `${publicUrl}/guide`,
+      maildir: resolve(values.DATA_DIR, "Maildir"),
+      retryMs: values.MAIL_RETRY_SECONDS * 1000,
+      pollMs: values.IMAP_POLL_SECONDS * 1000,
+      perAddress: values.TICKETS_PER_ADDRESS,
+      perClient: values.TICKETS_PER_CLIENT,
+    },
   };
 };

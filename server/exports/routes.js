@@ -1,21 +1,15 @@
 import { join } from "node:path";
-import { z } from "zod";
 import { exportRequestSchema } from "../../src/services/video/exportRequest.js";
 import { findClipFile } from "../clips/queries.js";
 import { HttpError, notFound } from "../http/errors.js";
 import { idParams as params, transferRate } from "../media/routes.js";
 import { sendFileRange } from "../media/sendFileRange.js";
-import { parseEnvironment } from "../settings.js";
 import { canRender } from "./ffmpeg.js";
 import { createRenderQueue } from "./renderQueue.js";
 import { RESULT_NAME } from "./renderVideo.js";
 
 const MAX_EXPORTS_PER_USER = 3;
 const MAX_QUEUED = 20;
-
-const environmentSchema = z.object({
-  MAX_RENDERS: z.coerce.number().int().min(1).max(64).default(2),
-});
 
 const describe = ({ id, state, progress, error, sizeBytes, checksum }) => ({
   id,
@@ -32,7 +26,7 @@ export const exportsRoutes = async (app) => {
     db,
     log: app.log,
     folder: join(app.settings.mediaDir, "exports"),
-    concurrency: parseEnvironment(environmentSchema, process.env).MAX_RENDERS,
+    concurrency: app.settings.maxRenders,
   });
   app.addHook("preClose", queue.close);
   app.addHook("onRequest", app.requireUser);

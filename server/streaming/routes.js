@@ -1,6 +1,5 @@
 import { readFileSync } from "node:fs";
 import fastifyWebsocket from "@fastify/websocket";
-import { z } from "zod";
 import {
   BEARER_PROTOCOL,
   LIVE_PATH,
@@ -9,7 +8,6 @@ import {
 } from "../../src/constants/liveStream.js";
 import { bearerToken } from "../accounts/identity.js";
 import { HttpError } from "../http/errors.js";
-import { parseEnvironment } from "../settings.js";
 import { createKeyStore } from "./keyStore.js";
 import { openPodiumLink, PlatformError } from "./podiumLink.js";
 import { relay } from "./relay.js";
@@ -17,8 +15,6 @@ import { relay } from "./relay.js";
 const MAX_MESSAGE_BYTES = 1024;
 const KEY_TRIES_PER_MINUTE = 10;
 const { version } = JSON.parse(readFileSync(new URL("../../package.json", import.meta.url)));
-
-const environmentSchema = z.object({ PLATFORM_APP_NAME: z.string().default("Lap Timer") });
 
 const streamToken = (request) => {
   const [protocol, token] = request.headers["sec-websocket-protocol"]?.split(/, */) ?? [];
@@ -33,8 +29,7 @@ const keyRefusal = (error) => {
 };
 
 export const streamingRoutes = async (app) => {
-  const { platformStreamUrl: url, dataDir } = app.settings;
-  const appName = parseEnvironment(environmentSchema, process.env).PLATFORM_APP_NAME;
+  const { platformStreamUrl: url, platformAppName: appName, dataDir } = app.settings;
   const openLink = (options) => openPodiumLink({ url, appName, appVersion: version, ...options });
   const keys = createKeyStore(app.db, dataDir);
   // The platform takes one sender for a key.

@@ -7,7 +7,6 @@ import { removeFromMaildir } from "./mail/maildir.js";
 import { requeueMail } from "./mail/mailQueue.js";
 import { startMailService } from "./mail/mailService.js";
 import { spendQuota } from "./quotas.js";
-import { readTicketSettings } from "./settings.js";
 import {
   addMessage,
   createTicket,
@@ -41,7 +40,7 @@ const attachmentSchema = {
 
 export const ticketsRoutes = async (app) => {
   const { db, log } = app;
-  const settings = readTicketSettings(app.settings, process.env);
+  const settings = app.settings.tickets;
   const mail = await startMailService({ db, settings, log });
   app.addHook("onClose", mail.stop);
 
