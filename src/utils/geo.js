@@ -28,6 +28,15 @@ export const distanceM = (from, to) => {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, chord)));
 };
 
+/** Degrees clockwise from north, 0 to 360. */
+export const compassHeading = (east, north) =>
+  (Math.atan2(east, north) / RADIANS_PER_DEGREE + 360) % 360;
+
+export const headingBetween = (from, to) => {
+  const { x, y } = planeAround(from).toXY(to.lat, to.lon);
+  return compassHeading(x, y);
+};
+
 export const lineCentre = ({ aLat, aLon, bLat, bLon }) => ({
   lat: (aLat + bLat) / 2,
   lon: wrapDegrees(aLon + wrapDegrees(bLon - aLon) / 2),

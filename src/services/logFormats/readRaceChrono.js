@@ -1,3 +1,6 @@
+import { headingBetween, lineAcross } from "../../utils/geo.js";
+import { mix } from "../timing/numbers.js";
+import { MAX_TRACK_NAME_LENGTH, parseTrack } from "../timing/trackSchema.js";
 import { labelKey, parseNumber } from "./cells.js";
 import { channelColumns, speedConverter } from "./channelColumns.js";
 import { findDecimalMark, findTable, forEachRow, preambleRows } from "./csvTable.js";
@@ -41,6 +44,7 @@ const columnsOf = (described) => {
     speedKph: find("speed", ({ unit }) => speedConverter(unit || "m/s")),
     heading: find("bearing"),
     accuracyM: find("accuracy"),
+    lap: find("lapnumber") ?? find("lap"),
     rate: find("deviceupdaterate"),
     channels: channelColumns(
       described.filter(
@@ -73,6 +77,18 @@ const measuredFixes = (fixes, rateHz) => {
   return fixes.filter(({ tMs }) => tMs % periodMs === phase);
 };
 
+/** The file has no start line, but its lap number steps where the car crossed it. */
+const trackOf = (fixes, lapStepsMs, name) => {
+  const tMs = lapStepsMs[lapStepsMs.length >> 1];
+  const index = fixes.findIndex((fix) => fix.tMs > tMs);
+  if (index < 1) return null;
+  const [before, after] = [fixes[index - 1], fixes[index]];
+  const share = (tMs - before.tMs) / (after.tMs - before.tMs);
+  const centre = { lat: mix(before.lat, after.lat, share), lon: mix(before.lon, after.lon, share) };
+  const headingDeg = headingBetween(before, after);
+  return parseTrack({ name, startLine: lineAcross(centre, headingDeg), headingDeg });
+};
+
 /** A RaceChrono CSV export of format 2 or 3, or null when the text is something else. */
 export const readRaceChrono = (text) => {
   const table = findTable(text, isHeader);
@@ -82,24 +98,32 @@ export const readRaceChrono = (text) => {
   const { tMs, lat } = columnsOf(describeColumns(table.header, []));
   const decimalMark = findDecimalMark(table, lat.index);
   const extraHeaders = [];
-  let collector = null;
-  let rateHz = null;
+  const lapStepsMs = [];
+  let [columns, collector, rateHz, lastLap] = [null, null, null, undefined];
   forEachRow(table, (cells, line) => {
     if (!collector) {
       const isData = Number.isFinite(parseNumber(cells[tMs.index], decimalMark));
       if (!isData && extraHeaders.length < 2) return void extraHeaders.push(cells);
-      const columns = columnsOf(describeColumns(table.header, extraHeaders));
-      collector = { ...createSampleCollector(columns, decimalMark), rate: columns.rate };
+      columns = columnsOf(describeColumns(table.header, extraHeaders));
+      collector = createSampleCollector(columns, decimalMark);
     }
-    rateHz ||= parseNumber(cells[collector.rate?.index], decimalMark);
+    const numberIn = (column) => parseNumber(cells[column?.index], decimalMark);
+    rateHz ||= numberIn(columns.rate);
     collector.addRow(cells, line);
+    const lap = numberIn(columns.lap);
+    if (lap > lastLap) lapStepsMs.push(tMs.convert(numberIn(tMs)));
+    lastLap = lap;
   });
 
+  const fixes = measuredFixes(collector?.fixes ?? [], rateHz);
+  const named = preambleRows(table, "Track name")[0]?.[0];
+  const venue = named?.trim().slice(0, MAX_TRACK_NAME_LENGTH) || null;
   const log = {
     format: "racechrono",
-    fixes: measuredFixes(collector?.fixes ?? [], rateHz),
+    fixes,
     channelRows: collector?.channelRows ?? [],
-    venue: preambleRows(table, "Track name")[0]?.[0]?.trim() || null,
+    track: trackOf(fixes, lapStepsMs, venue ?? "Imported track"),
+    venue,
   };
   const zeroMs = firstSampleMs(log);
   startClockAt(log, zeroMs);

@@ -1,10 +1,9 @@
 import {
   distanceM,
   GATE_WIDTH_M,
+  headingBetween,
   lineAcross,
   lineCentre,
-  planeAround,
-  RADIANS_PER_DEGREE,
 } from "../../utils/geo.js";
 import { MAX_SECTOR_LINES } from "../timing/trackSchema.js";
 
@@ -17,23 +16,18 @@ export const placeFromMinutes = (latMinutes, westMinutes) => ({
   lon: -westMinutes / 60,
 });
 
-const bearing = (from, to) => {
-  const { x, y } = planeAround(from).toXY(to.lat, to.lon);
-  return (Math.atan2(x, y) / RADIANS_PER_DEGREE + 360) % 360;
-};
-
 // RaceBox: the gate's two ends, latitude first. Its gates are narrower than a GPS fix is sure.
 const fromEnds = ([aLat, aWest, bLat, bWest]) => {
   const [a, b] = [placeFromMinutes(aLat, aWest), placeFromMinutes(bLat, bWest)];
   const line = { aLat: a.lat, aLon: a.lon, bLat: b.lat, bLon: b.lon };
   if (distanceM(a, b) > GATE_WIDTH_M - 0.5) return line;
-  return lineAcross(lineCentre(line), bearing(a, b) - 90);
+  return lineAcross(lineCentre(line), headingBetween(a, b) - 90);
 };
 
 // VBOX and RaceChrono: a point on the line, then a point back along the track, longitude first.
 const fromApproach = ([west, lat, backWest, backLat]) => {
   const point = placeFromMinutes(lat, west);
-  const headingDeg = bearing(placeFromMinutes(backLat, backWest), point);
+  const headingDeg = headingBetween(placeFromMinutes(backLat, backWest), point);
   return { ...lineAcross(point, headingDeg), headingDeg };
 };
 

@@ -1,4 +1,4 @@
-import { lineAcross, planeAround, RADIANS_PER_DEGREE } from "../../utils/geo.js";
+import { compassHeading, lineAcross, planeAround } from "../../utils/geo.js";
 import { drivePath, VEHICLES } from "./generated/driver.js";
 import { centreLine, randomCorners } from "./generated/layout.js";
 import { seededRandom } from "./generated/random.js";
@@ -6,8 +6,6 @@ import { createReceiver, RECEIVERS } from "./generated/receiver.js";
 import { floorIndex } from "./numbers.js";
 
 const OUTLINE_STEP = 8;
-
-const compassHeading = (dx, dy) => (Math.atan2(dx, dy) / RADIANS_PER_DEGREE + 360) % 360;
 
 const stateOnPath = (nodes, tMs) => {
   const index = floorIndex(nodes.length - 1, (i) => nodes[i].tMs, tMs);

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE, distanceM, lineCentre, planeAround } from "../../utils/geo.js";
+import { compassHeading, distanceM, lineCentre, planeAround } from "../../utils/geo.js";
 
 // Packed outlines keep positions to about a metre.
 const UNITS_PER_DEGREE = 1e5;
@@ -46,7 +46,7 @@ export const nearestOnOutline = (outline, place) => {
     if (from.x === to.x && from.y === to.y) return;
     const { x, y, share, awayM } = footOnSegment({ x: 0, y: 0 }, from, to);
     if (nearest && awayM >= nearest.awayM) return;
-    const headingDeg = (Math.atan2(to.x - from.x, to.y - from.y) / RADIANS_PER_DEGREE + 360) % 360;
+    const headingDeg = compassHeading(to.x - from.x, to.y - from.y);
     nearest = { point: plane.toLatLon(x, y), awayM, headingDeg, progress: index + share };
   });
   return nearest;

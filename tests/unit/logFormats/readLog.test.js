@@ -147,13 +147,24 @@ test("a damaged file gives usable fixes or a plain error, never a crash", () => 
   );
 });
 
+sharedDataTest("RaceChrono's export of a single lap brings its own start line", () => {
+  const name = "tianma-car-racechrono";
+  const { fixes, track } = readLog(readFileSync(recordingPath(name, "original.csv")));
+  const [lap] = timeLaps(fixes, track).laps;
+  expect([track.name, lap.valid]).toEqual(["Tianma", true]);
+  expect(Math.abs(lap.timeMs - recordingJson(name, "expected.json").lapTimesMs[0])).toBeLessThan(
+    20,
+  );
+});
+
 for (const [name, file, withinMs, channel] of [
   ["lignano-kart-racebox", "original.vbo", 1, "lateralG"],
   ["rustavi-car-dragy", "original.vbo", 1, "altitudeM"],
   ["orlando-kart-nmea-mylaps", "original.nmea", 1, "altitudeM"],
   // Its fixes.csv leaves out the fixes of which only the GGA sentence survived.
   ["orlando-kart-nmea-raw", "original.nmea", 10, "altitudeM"],
-  ["tianma-car-racechrono", "original.csv", 1, "rpm"],
+  // It is timed on the line where its own lap number steps.
+  ["tianma-car-racechrono", "original.csv", 10, "rpm"],
 ]) {
   sharedDataTest(`${name}: the logger's own file gives the laps of its fixes`, () => {
     const track = recordingJson(name, "track.json");

@@ -1,4 +1,4 @@
-import { GATE_WIDTH_M, RADIANS_PER_DEGREE, lineAcross, planeAround } from "../../../utils/geo.js";
+import { compassHeading, GATE_WIDTH_M, lineAcross, planeAround } from "../../../utils/geo.js";
 
 const STEP_S = 0.5;
 const MOST_SAMPLES = 1200;
@@ -103,8 +103,7 @@ export const gateAt = (shape, position) => {
   const index = Math.floor(position);
   const next = Math.min(index + 1, shape.count - 1);
   const at = (values) => values[index] + (position - index) * (values[next] - values[index]);
-  const bearing = Math.atan2(at(shape.east), at(shape.north)) / RADIANS_PER_DEGREE;
-  const headingDeg = Math.round(bearing + 360) % 360;
+  const headingDeg = Math.round(compassHeading(at(shape.east), at(shape.north))) % 360;
   const widthM = Math.max(NARROWEST_GATE_M, clearanceM(shape, index, GATE_WIDTH_M));
   const centre = shape.plane.toLatLon(at(shape.x), at(shape.y));
   return { ...lineAcross(centre, headingDeg, widthM), headingDeg };
