@@ -11,8 +11,6 @@ import { serveSimulation } from "../simulatorServer.js";
 const SERVED = Object.keys(PROTOCOLS).filter((id) => PROTOCOLS[id].wifi || id === "gopro");
 // These would leave nothing to see if they were always on, so they come and go.
 const OUTAGES = ["stall", "powerOff"];
-const OUTAGE_EVERY_MS = 40_000;
-const OUTAGE_MS = 15_000;
 
 export const simulate = async (device, { log, port = "0", fault: faults = [] }) => {
   if (!SERVED.includes(device)) {
@@ -37,13 +35,6 @@ export const simulate = async (device, { log, port = "0", fault: faults = [] }) 
   console.log(`Simulated ${label} listening on 127.0.0.1:${server.port}`);
 
   for (const fault of faults.filter((name) => OUTAGES.includes(name))) {
-    const set = (isOn) => {
-      simulation.setFault(fault, isOn);
-      console.log(`${fault} ${isOn ? "begins" : "ends"}`);
-    };
-    clock.every(OUTAGE_EVERY_MS, () => {
-      set(true);
-      clock.after(OUTAGE_MS, () => set(false));
-    });
+    simulation.repeatFault(fault, (isOn) => console.log(`${fault} ${isOn ? "begins" : "ends"}`));
   }
 };

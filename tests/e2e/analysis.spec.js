@@ -2,14 +2,14 @@ import { readFileSync } from "node:fs";
 import { generateDrive } from "../../src/services/timing/generatedDrive.js";
 import { csvOfDrive } from "../support/driveLog.js";
 import { makeTimecodeClip, shownTimeMs } from "../support/timecodeClip.js";
+import { button, openTab, pickWith } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
-import { analyseWithClip, importIntoAnalysis, openTab, pickWith } from "./support/logs.js";
+import { analyseWithClip, importIntoAnalysis } from "./support/logs.js";
 
 const lapTimesMs = [40_000, 42_000, 43_000, 44_000, 45_000];
 const drive = generateDrive({ laps: 5, lengthM: 900, variation: 0, lapTimesMs });
 const LOG = { name: "drive.csv", buffer: csvOfDrive(drive) };
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const valuesIn = (page, graph) => page.getByTestId(`graph-${graph}`).getByTestId("cursor-value");
 const numberOf = async (text) => Number((await text.first().innerText()).replace("−", "-"));
 const apart = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);

@@ -1,22 +1,9 @@
+import { button, openTab, text } from "./support/controls.js";
+import { addSimulator, startAdding } from "./support/devices.js";
 import { expect, test } from "./support/fixtures.js";
 
-const button = (app, name) => app.getByRole("button", { name }).filter({ visible: true });
-const text = (app, words) => app.getByText(words).filter({ visible: true });
-const openDevices = (app) => app.getByRole("tab", { name: "Devices" }).click();
-
-const startAdding = async (app, type) => {
-  await button(app, "Add device").click();
-  await button(app, type).click();
-};
-
-const addSimulator = async (app, type, name) => {
-  await startAdding(app, type);
-  await button(app, `Simulated ${name}`).last().click();
-  await expect(button(app, "Edit device")).toBeVisible();
-};
-
 test("acceptance 6: Device check", async ({ app }) => {
-  await openDevices(app);
+  await openTab(app, "Devices");
   await addSimulator(app, "GNSS receiver", "RaceBox");
   await button(app, "Back").click();
 
@@ -33,7 +20,7 @@ test("acceptance 6: Device check", async ({ app }) => {
 });
 
 test("a device shows live values and a log, and can be renamed and forgotten", async ({ app }) => {
-  await openDevices(app);
+  await openTab(app, "Devices");
   await addSimulator(app, "Data logger", "RaceCapture");
   await expect(app.getByTestId("value-rpm")).toContainText(/\d{3,4} rpm/);
   await app.getByRole("switch", { name: "Corrupt some bytes" }).click();
@@ -47,17 +34,17 @@ test("a device shows live values and a log, and can be renamed and forgotten", a
   await expect(app.getByRole("heading", { name: "<b>Boot</b> logger" })).toBeVisible();
 
   await app.reload();
-  await openDevices(app);
-  await button(app, "<b>Boot</b> logger").click();
+  await openTab(app, "Devices");
+  await button(app, /<b>Boot<\/b> logger/).click();
   await button(app, "Forget device").click();
   await button(app, /^Forget$/).click();
   await expect(text(app, "No devices paired")).toBeVisible();
 });
 
 test("a typed address is checked, and a failure can be reported", async ({ app }) => {
-  await openDevices(app);
+  await openTab(app, "Devices");
   await startAdding(app, "OBD adapter");
-  await button(app, "ELM327 over Wi-Fi").click();
+  await button(app, /ELM327 over Wi-Fi/).click();
   await app.getByLabel("Address").fill("http://127.0.0.1");
   await button(app, "Save").click();
   await expect(text(app, /with no http:\/\/ and no port/)).toBeVisible();

@@ -2,6 +2,7 @@ import { startDovecot } from "../support/dovecot.js";
 import { SUPPORT_EMAIL, writeReply } from "../support/mailClient.js";
 import { startSmtp } from "../support/smtp.js";
 import { eventually, mailSettings } from "../support/tickets.js";
+import { button, pickWith, text } from "./support/controls.js";
 import { test as base, expect } from "./support/fixtures.js";
 
 const SUBJECT = "GPS rate is low 鈴鹿 🏁";
@@ -19,13 +20,11 @@ const withMail = base.extend({
   serverSettings: ({ mail }, use) => use(mailSettings(mail.smtp, mail.dovecot)),
 });
 
-const button = (page, name) => page.getByRole("button", { name }).first();
 const field = (page, name) => page.getByRole("textbox", { name });
-const text = (page, words) => page.getByText(words).filter({ visible: true });
 
 const openHelp = async (page) => {
-  await page.getByRole("button", { name: "Help", exact: true }).first().click();
-  await button(page, "All help pages").click();
+  await button(page, "Help").click();
+  await button(page, /All help pages/).click();
 };
 
 const fillTicket = async (page) => {
@@ -40,14 +39,16 @@ withMail(
     const { smtp, dovecot } = mail;
     await context.setOffline(true);
     await openHelp(app);
-    await button(app, "Ask support").click();
+    await button(app, /Ask support/).click();
     await fillTicket(app);
-    await button(app, "See what is sent").click();
+    await button(app, /See what is sent/).click();
     const previewed = await app.getByTestId("diagnostics-text").textContent();
     await button(app, "Include these").click();
-    const choosing = app.waitForEvent("filechooser");
-    await button(app, "Attach a picture").click();
-    await (await choosing).setFiles({ name: "dash.png", mimeType: "image/png", buffer: PNG });
+    await pickWith(button(app, /Attach a picture/), {
+      name: "dash.png",
+      mimeType: "image/png",
+      buffer: PNG,
+    });
     await expect(text(app, "dash.png")).toBeVisible();
     await button(app, "Send ticket").click();
     await expect(text(app, "Sending failed, and nothing is lost")).toBeVisible();
@@ -57,10 +58,10 @@ withMail(
     await context.setOffline(false);
     await app.reload();
     await openHelp(app);
-    await button(app, "My tickets").click();
+    await button(app, /My tickets/).click();
     await context.setOffline(true);
     await context.unrouteAll();
-    await button(app, SUBJECT).click();
+    await button(app, new RegExp(SUBJECT)).click();
     await expect(text(app, "Not sent yet")).toBeVisible();
     expect(smtp.mails).toEqual([]);
 
@@ -92,7 +93,7 @@ base(
   "a draft is kept as typed, is checked, and says when the server cannot email it",
   async ({ app }) => {
     await openHelp(app);
-    await button(app, "Ask support").click();
+    await button(app, /Ask support/).click();
     await button(app, "Send ticket").click();
     await expect(text(app, "Write a subject.")).toBeVisible();
     await fillTicket(app);
@@ -102,7 +103,7 @@ base(
 
     await app.reload();
     await openHelp(app);
-    await button(app, "Ask support").click();
+    await button(app, /Ask support/).click();
     await expect(field(app, "Message")).toHaveValue(BODY);
     await button(app, "Send ticket").click();
     await expect(text(app, "Stored, but not emailed")).toBeVisible();
@@ -119,7 +120,7 @@ base(
     await context.setOffline(true);
     await openHelp(app);
     await app.getByLabel("Search help").fill("windscren");
-    await button(app, "Mounting the phone").click();
+    await button(app, /Mounting the phone/).click();
     const advice = await text(app, "low and forward in your view").textContent();
 
     await context.setOffline(false);

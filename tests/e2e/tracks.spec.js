@@ -1,12 +1,11 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { platformEntry, runImport } from "../support/venues.js";
+import { button, openTab } from "./support/controls.js";
 import { expect, openApp, test } from "./support/fixtures.js";
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const rows = (page) => page.getByTestId("track-row");
 const search = (page, text) => page.getByLabel("Search tracks").fill(text);
-const openTracks = (page) => page.getByRole("tab", { name: "Tracks" }).click();
 
 const centreOf = async (locator) => {
   const { x, y, width, height } = await locator.boundingBox();
@@ -19,7 +18,7 @@ test("acceptance 1: Empty start", async ({ page, server }) => {
   await cutOff();
   await openApp(page, server.url);
   await expect(page.getByText("No sessions yet – start one on track")).toBeVisible();
-  await openTracks(page);
+  await openTab(page, "Tracks");
   await expect(page.getByText("The track list is not on this phone yet")).toBeVisible();
 
   await page.unroute(isCatalogue);
@@ -28,7 +27,7 @@ test("acceptance 1: Empty start", async ({ page, server }) => {
 
   await cutOff();
   await page.reload();
-  await openTracks(page);
+  await openTab(page, "Tracks");
   await search(page, "NURBURG nord");
   await expect(rows(page)).toHaveText([/Nürburgring Nordschleife.*Germany · 21 km/]);
   await expect(page.getByText("The list could not be refreshed")).toBeVisible();
@@ -40,7 +39,7 @@ test.describe("at Zandvoort", () => {
   test("Nearby sorts by distance, and an own track is added, edited and deleted", async ({
     app,
   }) => {
-    await openTracks(app);
+    await openTab(app, "Tracks");
     await app.getByRole("radio", { name: "Nearby" }).click();
     await expect(rows(app).first()).toContainText(/Circuit Zandvoort.*0\.18 km away/);
 
@@ -64,7 +63,7 @@ test.describe("at Zandvoort", () => {
     await expect(app.getByText("A start line and 1 sector line.")).toBeVisible();
 
     await app.reload();
-    await openTracks(app);
+    await openTab(app, "Tracks");
     await app.getByRole("radio", { name: "Mine" }).click();
     await expect(rows(app)).toHaveText([/Paddock <b>slalom<\/b>/]);
     await rows(app).click();
@@ -91,7 +90,7 @@ test("a line dragged on a catalogue venue survives a refresh, and can be dropped
     await button(app, "Refresh the track list").click();
     await expect(app.getByText("1 track updated")).toBeVisible();
   };
-  await openTracks(app);
+  await openTab(app, "Tracks");
   await expect(rows(app).first()).toBeVisible();
   await publish(platformEntry(7));
   await search(app, "venue 7");

@@ -1,8 +1,9 @@
 import { compareLaps, MAX_LAPS } from "../analysis/comparison.js";
 import { MARGIN_MS } from "../analysis/lapCut.js";
-import { getLap, listLaps, listTrackLaps } from "../logbook/laps.js";
+import { getLap, listLaps } from "../logbook/laps.js";
 import { readChannels, readFixes } from "../logbook/samples.js";
 import { getSession, listSessions, OWN_KINDS } from "../logbook/sessions.js";
+import { listReferenceSessions } from "../recording/references.js";
 
 /** Sessions that have a lap to analyse, the driver's and teammates', newest first. */
 export const listSessionsWithLaps = async (db) => {
@@ -14,8 +15,10 @@ export const listSessionsWithLaps = async (db) => {
 const suggestLaps = async (db, session) => {
   const laps = await listLaps(db, session.id);
   laps.sort((a, b) => b.valid - a.valid || a.timeMs - b.timeMs);
-  const atTrack = session.kind === "shared" ? await listTrackLaps(db, session.trackId) : [];
-  const ownBest = atTrack.filter(({ kind }) => kind !== "shared").slice(0, 1);
+  const isTeammates = session.kind === "shared" && session.track?.startLine;
+  const atTrack = isTeammates ? await listReferenceSessions(db, session.track) : [];
+  const own = atTrack.find(({ kind }) => kind !== "shared");
+  const ownBest = own ? (await listLaps(db, own.id)).filter((lap) => lap.isBest) : [];
   return [...ownBest, ...laps].slice(0, 2);
 };
 

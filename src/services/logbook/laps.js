@@ -69,31 +69,19 @@ export const overruleLap = (db, id, valid) =>
     .where("id", "=", id)
     .execute();
 
-const validLapsAt = (db, trackId) =>
-  db
+/** The driver's fastest valid lap of a track in a vehicle, with its session's start, or null. */
+export const findAllTimeBest = async (db, { trackId, vehicleId }) => {
+  const row = await db
     .selectFrom("laps")
     .innerJoin("sessions", "sessions.id", "laps.sessionId")
-    .leftJoin("vehicles", "vehicles.id", "sessions.vehicleId")
     .selectAll("laps")
-    .select(["kind", "startedAt", "options", "vehicles.name as vehicleName"])
+    .select("startedAt")
     .where("trackId", "=", trackId)
     .where("valid", "=", 1)
-    .orderBy("timeMs");
-
-const withSession = (row) => ({ ...fromRow(row), options: JSON.parse(row.options) });
-
-/** The driver's fastest valid lap of a track in a vehicle, or null. */
-export const findAllTimeBest = async (db, { trackId, vehicleId }) => {
-  const row = await validLapsAt(db, trackId)
     .where("kind", "in", RECORD_KINDS)
     .where("vehicleId", vehicleId ? "=" : "is", vehicleId ?? null)
+    .orderBy("timeMs")
     .limit(1)
     .executeTakeFirst();
-  return row ? withSession(row) : null;
-};
-
-/** Valid laps of a track, fastest first, each with its session's kind, start, options and vehicle. */
-export const listTrackLaps = async (db, trackId, { limit = 100 } = {}) => {
-  const rows = await validLapsAt(db, trackId).where("kind", "!=", "demo").limit(limit).execute();
-  return rows.map(withSession);
+  return row ? fromRow(row) : null;
 };

@@ -15,13 +15,17 @@ export const test = base.extend({
     await use(server);
     await server.stop();
   },
-  /** A page on Home, with a new server and an empty logbook. An uncaught error fails the test. */
-  app: async ({ page, server }, use) => {
+  /** An uncaught error in the page fails the test. */
+  page: async ({ page }, use) => {
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
-    await openApp(page, server.url);
     await use(page);
     expect(errors).toEqual([]);
+  },
+  /** The page on Home, with a new server and an empty logbook. */
+  app: async ({ page, server }, use) => {
+    await openApp(page, server.url);
+    await use(page);
   },
 });
 

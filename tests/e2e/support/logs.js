@@ -1,25 +1,30 @@
-export const openTab = (page, name) => page.getByRole("tab", { name }).click();
-
-/** Presses a button that opens the file picker, and picks `file`: a path, or `{name, buffer}`. */
-export const pickWith = async (button, file) => {
-  const chooser = button.page().waitForEvent("filechooser");
-  await button.click();
-  await (await chooser).setFiles(file.buffer ? { mimeType: "text/plain", ...file } : file);
-};
+import { button, openTab, pickWith } from "./controls.js";
 
 /** Imports a log from the empty Analysis tab, which then shows its two best laps. */
 export const importIntoAnalysis = async (page, file) => {
   await openTab(page, "Analysis");
-  await pickWith(page.getByRole("button", { name: "Import a log" }), file);
+  await pickWith(button(page, "Import a log"), file);
 };
 
-/** From any tab, adds a clip to the newest session, and opens that session in Analysis. */
+/** From Session summary, adds a clip and ends on the Video screen. */
+export const addClip = async (page, clipPath) => {
+  await button(page, "Video").click();
+  await pickWith(button(page, "Add a video file"), clipPath);
+  await page.getByText("Clips", { exact: true }).waitFor();
+};
+
+/** From any tab, adds a clip to the imported session, and opens that session in Analysis. */
 export const analyseWithClip = async (page, clipPath) => {
   await openTab(page, "Home");
-  await page.getByRole("button", { name: /Imported/ }).click();
-  await page.getByRole("button", { name: "Video", exact: true }).click();
-  await pickWith(page.getByRole("button", { name: "Add a video file" }), clipPath);
-  await page.getByText("Clips", { exact: true }).waitFor();
-  await page.getByRole("button", { name: "Back", exact: true }).click();
-  await page.getByRole("button", { name: "Analyse", exact: true }).click();
+  await button(page, /Imported/).click();
+  await addClip(page, clipPath);
+  await button(page, "Back").click();
+  await button(page, "Analyse").click();
 };
+
+/** The names of the clips, exports and other files that the app holds. */
+export const storedFiles = (page) =>
+  page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    return Array.fromAsync((await root.getDirectoryHandle("files", { create: true })).keys());
+  });

@@ -1,9 +1,10 @@
 import { expect } from "@playwright/test";
+import { button, pickWith } from "./controls.js";
 
 const SUMMARY_TIMEOUT_MS = 90_000;
 
 export const holdStop = async (page) => {
-  const stop = page.getByRole("button", { name: "Stop", exact: true });
+  const stop = button(page, "Stop");
   await stop.hover();
   await page.mouse.down();
   await expect(stop).toBeHidden();
@@ -18,7 +19,7 @@ export const speedUp = async (page, wanted = 64) => {
 };
 
 export const waitForPlaybackToEnd = (page) =>
-  expect(page.getByRole("button", { name: "Stop", exact: true })).toBeHidden({
+  expect(button(page, "Stop")).toBeHidden({
     timeout: SUMMARY_TIMEOUT_MS,
   });
 
@@ -29,17 +30,11 @@ export const recordDemoSession = async (page) => {
   await waitForPlaybackToEnd(page);
 };
 
-const chooseFile = async (page, rowName, file) => {
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: rowName }).click();
-  await (await chooser).setFiles(file);
-};
-
 /** From Home, opens Replay and picks the files, each a path or `{name, mimeType, buffer}`. */
 export const pickReplayFiles = async (page, { log, track }) => {
   await page.getByRole("button", { name: /Replay a log/ }).click();
-  await chooseFile(page, /Log file/, log);
-  if (track) await chooseFile(page, /Track file/, track);
+  await pickWith(button(page, /Log file/), log);
+  if (track) await pickWith(button(page, /Track file/), track);
 };
 
 export const textFile = (name, text) => ({
@@ -47,11 +42,6 @@ export const textFile = (name, text) => ({
   mimeType: "text/plain",
   buffer: Buffer.from(text),
 });
-
-export const fixesFile = (fixes) => {
-  const rows = fixes.map((fix) => [fix.tMs, fix.lat, fix.lon, fix.speedKph, fix.heading].join());
-  return textFile("fixes.csv", ["tMs,lat,lon,speedKph,heading", ...rows].join("\n"));
-};
 
 export const startReplay = async (page, speed = 64) => {
   await page.getByRole("radio", { name: `${speed}×`, exact: true }).click();
