@@ -28,7 +28,7 @@ module.exports = {
   projects: [
     {
       displayName: "node",
-      testMatch: ["<rootDir>/tests/{unit,server,cli}/**/*.test.js"],
+      testMatch: ["<rootDir>/tests/{unit,server,cli,formats}/**/*.test.js"],
       transform: {
         "\\.m?js$": [
           "babel-jest",

@@ -11,6 +11,7 @@ export const webRoutes = async (app) => {
   }
   await app.register(fastifyStatic, {
     root: BUILD_DIR,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (response, path) => {
       // The browser's SQLite needs an isolated page.

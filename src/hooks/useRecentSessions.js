@@ -19,3 +19,8 @@ export const useRecentSessions = () => {
   };
   return { query, showMore };
 };
+
+export const useDownloadedLogs = () =>
+  useLogbookQuery(["sessions", "laps"], "downloadedLogs", (db) =>
+    listSessions(db, { kinds: ["shared"] }),
+  ).data ?? [];

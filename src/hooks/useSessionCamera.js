@@ -5,6 +5,7 @@ import { logDiagnostic } from "../services/diagnosticLog.js";
 import * as files from "../services/files/fileService";
 import { showNotice } from "../services/noticeService.js";
 import { runningSession, sessionEvents } from "../services/recording/sessionEvents.js";
+import { wantsPhoneCamera } from "../services/recording/setupSchema.js";
 import { filmSession } from "../services/video/phoneFilming.js";
 import { clipLibrary } from "../services/video/videoService.js";
 
@@ -25,7 +26,7 @@ export const useSessionToFilm = () => {
     followAppState,
     () => AppState.currentState !== "background",
   );
-  return isInFront && ["back", "front"].includes(session?.options?.camera) ? session : null;
+  return isInFront && wantsPhoneCamera(session) ? session : null;
 };
 
 /** Films `session` for as long as it is mounted. Whatever goes wrong, timing is not touched. */

@@ -1,9 +1,9 @@
-import i18next from "i18next";
 import { useEffect } from "react";
 import { problemOf } from "../services/devices/deviceError.js";
 import { deviceHub } from "../services/devices/deviceService.js";
 import { logDiagnostic } from "../services/diagnosticLog.js";
 import * as files from "../services/files/fileService";
+import { i18n } from "../services/i18n.js";
 import { db } from "../services/logbook/database.js";
 import { showNotice } from "../services/noticeService.js";
 import { sessionEvents } from "../services/recording/sessionEvents.js";
@@ -14,8 +14,8 @@ import { exporter } from "../services/video/videoService.js";
 const onProblem = (step, error, { name }) => {
   const problem = problemOf(error);
   logDiagnostic("video", "actionCameraFailed", { step, problem });
-  const reason = i18next.t(`devices:problems.${problem}`);
-  showNotice(i18next.t(`video:actionCamera.${step}Failed`, { name, reason }), "danger");
+  const reason = i18n.t(`devices:problems.${problem}`);
+  showNotice(i18n.t(`video:actionCamera.${step}Failed`, { name, reason }), "danger");
 };
 
 const tidyUp = async () => {

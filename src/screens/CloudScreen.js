@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteCloudDataRow } from "../components/cloud/AccountRows.js";
 import { DataUseRow } from "../components/cloud/DataUseRow.js";
+import { DownloadedLogs } from "../components/cloud/DownloadedLogs.js";
 import { LogList } from "../components/cloud/LogList.js";
 import { TeamList } from "../components/cloud/TeamList.js";
 import { TransferList } from "../components/cloud/TransferList.js";
@@ -70,9 +71,12 @@ export const CloudScreen = ({ navigation }) => {
         <>
           <TeamList onOpen={({ id }) => navigation.navigate("Team", { teamId: id })} />
           <Logs />
-          <DeleteCloudDataRow onDone={() => showNotice(t("erase.done"), "success")} />
         </>
       )}
+      <DownloadedLogs
+        onOpen={(sessionId) => navigation.navigate("SessionSummary", { sessionId })}
+      />
+      {user && <DeleteCloudDataRow onDone={() => showNotice(t("erase.done"), "success")} />}
     </Screen>
   );
 };

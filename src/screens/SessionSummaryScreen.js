@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { UploadCard } from "../components/cloud/UploadCard.js";
 import { Button, ChoiceRow, EmptyState, QueryView, Screen } from "../components/common/index.js";
 import { SessionKindBadge } from "../components/home/SessionRow.js";
 import { CostliestCorners } from "../components/summary/CostliestCorners.js";
@@ -39,6 +40,9 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
       actions={
         <DeleteSessionButton sessionId={session.id} onDeleted={() => navigation.popToTop()} />
       }
+      footer={
+        <SessionActions session={session} onAnalyse={() => analyse({ sessionId: session.id })} />
+      }
       list={{
         data: hasTimes && view === "laps" ? laps : [],
         initialNumToRender: 20,
@@ -57,7 +61,7 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
       {hasTimes && <PaceCard figures={figures} lapCount={laps.length} />}
       <SaveTrackCard session={session} />
       <GapsBanner gaps={gaps} />
-      <SessionActions session={session} onAnalyse={() => analyse({ sessionId: session.id })} />
+      <UploadCard sessionId={session.id} />
       {hasTimes && (
         <ChoiceRow
           options={VIEWS.map((value) => ({ value, label: t(value) }))}

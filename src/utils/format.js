@@ -29,6 +29,13 @@ export const formatDelta = (ms, decimals = 2) => {
   return `${ms < 0 ? "−" : "+"}${size}`;
 };
 
+/** With a true minus sign, and none on a value that rounds to zero. */
+export const formatNumber = (value, decimals) => {
+  if (!Number.isFinite(value)) return NO_VALUE;
+  const text = Math.abs(value) < 1e6 ? value.toFixed(decimals) : value.toExponential(1);
+  return text.replace("-", Number(text) === 0 ? "" : "−");
+};
+
 export const speedIn = (units, kph) => (units === "imperial" ? kph / KM_PER_MILE : kph);
 
 export const speedUnit = (units) => (units === "imperial" ? "mph" : "km/h");

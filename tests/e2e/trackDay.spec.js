@@ -158,7 +158,7 @@ test("a whole track day", async ({ page, context, server }, testInfo) => {
 
   await test.step("export, back on Wi-Fi", async () => {
     await openTab(page, "Home");
-    await page.getByTestId("session-row").click();
+    await button(page, /Club circuit/).click();
     await button(page, "Export video").click();
     await inspect(page, "export");
     await connectBy(page, "wifi");
@@ -196,9 +196,12 @@ test("a whole track day", async ({ page, context, server }, testInfo) => {
     await button(page, "Delete for good").click();
     await expect(text(page, "Your account was deleted")).toBeVisible();
     await page.reload();
-    await page.getByTestId("session-row").click();
-    await button(page, "Delete session").click();
-    await button(page, "Delete").click();
+    for (const tab of ["Cloud", "Home"]) {
+      await openTab(page, tab);
+      await button(page, /Club circuit/).click();
+      await button(page, "Delete session").click();
+      await button(page, "Delete").click();
+    }
     await expect(text(page, "No sessions yet – start one on track")).toBeVisible();
 
     await expect.poll(() => storedFiles(page)).toEqual([]);

@@ -15,6 +15,7 @@ jest.mock("react-native-maps", () => ({
   Polyline: "Polyline",
 }));
 jest.mock("expo-audio", () => ({
+  preload: () => {},
   setAudioModeAsync: async () => {},
   createAudioPlayer: () => ({ seekTo: async () => {}, play: () => {}, pause: () => {} }),
 }));

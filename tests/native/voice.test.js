@@ -4,6 +4,7 @@ import { prepareVoice, say } from "../../src/services/recording/voice.js";
 
 jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 jest.mock("expo-audio", () => ({
+  preload: () => {},
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(() => {
     const listeners = new Set();
@@ -11,6 +12,7 @@ jest.mock("expo-audio", () => ({
       playing: false,
       play: () => (player.playing = true),
       pause: () => (player.playing = false),
+      remove: jest.fn(),
       seekTo: async () => {},
       addListener: (_, listener) => {
         listeners.add(listener);
@@ -68,4 +70,10 @@ test("words that a phone call held up are dropped", async () => {
   falling.reach(0.3);
   expect(Speech.speak).not.toHaveBeenCalled();
   expect(falling.playing).toBe(false);
+});
+
+test("while the phone films, the end of a call leaves the camera its audio session", async () => {
+  await prepareVoice({ isFilming: true });
+  expect(rising.remove).toHaveBeenCalled();
+  expect(createAudioPlayer.mock.lastCall[1].keepAudioSessionActive).toBe(true);
 });

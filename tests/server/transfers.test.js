@@ -3,7 +3,11 @@ import { randomBytes } from "node:crypto";
 import { openDatabase } from "../../server/database/openDatabase.js";
 import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
 import { logUploadId } from "../../src/services/cloud/logSync.js";
-import { MAX_TIMED_RETRIES, retryDelayMs } from "../../src/services/cloud/transfers/pacing.js";
+import {
+  MAX_CHUNK_BYTES as CHUNK,
+  MAX_TIMED_RETRIES,
+  retryDelayMs,
+} from "../../src/services/cloud/transfers/pacing.js";
 import { listLaps } from "../../src/services/logbook/laps.js";
 import { readFixes, sampleExtent } from "../../src/services/logbook/samples.js";
 import { deleteSession, getSession, listSessions } from "../../src/services/logbook/sessions.js";
@@ -21,7 +25,6 @@ import { startCountingProxy } from "../support/countingProxy.js";
 import { startServer } from "../support/server.js";
 import { teamOf } from "../support/uploads.js";
 
-const CHUNK = 512 * 1024;
 const FILM = randomBytes(4_000_000);
 
 let server, proxy, user, phones;

@@ -1,13 +1,9 @@
-import { formatDateTime, formatDelta, formatLapTime, NO_VALUE } from "../../utils/format.js";
+import { formatDateTime, formatDelta, formatLapTime, formatNumber } from "../../utils/format.js";
 
 const FEET_PER_METRE = 1 / 0.3048;
 
-export const formatGraphValue = ({ isDelta, decimals }, value) => {
-  if (isDelta) return formatDelta(value);
-  if (!Number.isFinite(value)) return NO_VALUE;
-  const text = Math.abs(value) < 1e6 ? value.toFixed(decimals) : value.toExponential(1);
-  return Number(text) === 0 ? text.replace("-", "") : text.replace("-", "−");
-};
+export const formatGraphValue = ({ isDelta, decimals }, value) =>
+  isDelta ? formatDelta(value) : formatNumber(value, decimals);
 
 export const formatAxisValue = (axis, x, units) => {
   if (axis === "time") return formatLapTime(x, 2);

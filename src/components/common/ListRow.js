@@ -23,7 +23,8 @@ export const ListRow = ({
       {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
       {children}
     </View>
-    {right ?? (props.onPress && <Icon name="chevron-right" tone="neutral" />)}
+    {right ? <View>{right}</View> : null}
+    {!right && props.onPress ? <Icon name="chevron-right" tone="neutral" /> : null}
   </Card>
 );
 
@@ -37,7 +38,7 @@ export const SwitchRow = ({ value, onChange, ...props }) => {
       aria-checked={value}
       onPress={() => onChange(!value)}
       right={
-        <View aria-hidden style={styles.inert}>
+        <View inert aria-hidden style={styles.inert}>
           <Switch
             value={value}
             trackColor={{ false: tones.neutral.fill, true: tones.success.fill }}

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { describeChannel } from "../../constants/channels.js";
 import { useUnits } from "../../contexts/PreferencesContext.js";
-import { formatSpeed } from "../../utils/format.js";
+import { formatNumber, formatSpeed } from "../../utils/format.js";
 import { AppText, Card, Row, Section } from "../common/index.js";
 
 export const LiveValues = ({ values }) => {
@@ -10,7 +10,8 @@ export const LiveValues = ({ values }) => {
   const units = useUnits();
   const tiles = Object.entries(values).map(([name, value]) => {
     const { label, unit, decimals } = describeChannel(name);
-    const text = unit === "km/h" ? formatSpeed(value, units) : `${value.toFixed(decimals)} ${unit}`;
+    const text =
+      unit === "km/h" ? formatSpeed(value, units) : `${formatNumber(value, decimals)} ${unit}`;
     return (
       <Card key={name} testID={`value-${name}`} style={styles.tile}>
         <AppText variant="secondary">{label}</AppText>

@@ -27,7 +27,9 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }) {
     >
       <Row wrap>
         <AppText variant="secondary">
-          {[t("laps", { count: lapCount }), vehicleName].filter(Boolean).join(" · ")}
+          {[t("laps", { count: lapCount }), vehicleName ?? options.ownerHandle]
+            .filter(Boolean)
+            .join(" · ")}
         </AppText>
         <SessionKindBadge kind={kind} />
       </Row>

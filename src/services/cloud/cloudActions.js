@@ -1,6 +1,14 @@
 /** What a driver does to their account and its data, with the phone kept in step. */
 export const createCloudActions = ({ db, api, account, serverUrl, transfers }) => {
-  const enter = (path) => async (body) => account.keep(await api.request("POST", path, { body }));
+  const enter = (path) => async (body) => {
+    const { token, user } = await api.request("POST", path, { body });
+    // The full account has the address that a ticket is answered at, which is wanted offline too.
+    const headers = { authorization: `Bearer ${token}` };
+    await account.keep({
+      token,
+      user: await api.request("GET", "/me", { headers }).catch(() => user),
+    });
+  };
 
   const signOut = async () => {
     try {

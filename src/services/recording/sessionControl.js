@@ -9,6 +9,7 @@ import { openPlaybackFeed } from "./playbackFeed.js";
 import { openRecorder } from "./recorder.js";
 import { startSessionRun } from "./sessionRun.js";
 import { saveProblemOf } from "./sessionSaver.js";
+import { wantsPhoneCamera } from "./setupSchema.js";
 
 /** A replay cannot go on without its file, which the app does not keep. */
 export const canResume = (session) => session.kind !== "replay";
@@ -55,7 +56,8 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
   /** `source` is `{openFeed}`, with `fallbackReference` or `saveCorners` for the recorder. */
   const launch = async (session, source) => {
     const { id, kind, options } = session;
-    if (options.voice) await voice.prepare().catch(noteVoiceFailure);
+    const isFilming = wantsPhoneCamera(session);
+    if (options.voice) await voice.prepare({ isFilming }).catch(noteVoiceFailure);
     await updateSession(db, id, { state: "running" });
     run = await startSessionRun(
       { session: { ...session, state: "running" }, ...source },

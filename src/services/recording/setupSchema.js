@@ -10,3 +10,5 @@ export const setupSchema = z.object({
   camera: z.string(),
   liveStream: z.boolean(),
 });
+
+export const wantsPhoneCamera = (session) => ["back", "front"].includes(session?.options?.camera);

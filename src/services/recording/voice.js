@@ -1,4 +1,4 @@
-import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
+import { createAudioPlayer, preload, setAudioModeAsync } from "expo-audio";
 import * as Speech from "expo-speech";
 
 // Each clip is a tone and then six seconds of silence. Speech takes no audio focus of its own,
@@ -11,15 +11,24 @@ const CLIPS = {
 const TONE_SECONDS = 0.28;
 const HELD_UP_MS = 2000;
 
-let players = null;
+// A browser could not fetch them once it has lost the network.
+for (const clip of Object.values(CLIPS)) preload(clip);
+
+let [players, keepsAudioActive] = [null, false];
 let cancelCall = () => {};
 
 /** Loads the tones and asks for audio that plays on silent, in the background and over music. */
-export const prepareVoice = async () => {
+export const prepareVoice = async ({ isFilming = false } = {}) => {
+  // On iOS a paused player ends the app's audio session, which the camera records its sound in.
+  if (isFilming !== keepsAudioActive) {
+    cancelCall();
+    Object.values(players ?? {}).forEach((player) => player.remove());
+    [players, keepsAudioActive] = [null, isFilming];
+  }
   players ??= Object.fromEntries(
     Object.entries(CLIPS).map(([tone, clip]) => [
       tone,
-      createAudioPlayer(clip, { updateInterval: 50 }),
+      createAudioPlayer(clip, { updateInterval: 50, keepAudioSessionActive: isFilming }),
     ]),
   );
   await setAudioModeAsync({

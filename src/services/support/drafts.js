@@ -18,7 +18,7 @@ const checkSize = (what, size) => {
 };
 
 /** Tickets being written. An attached file is a copy, so it outlives its session or picture. */
-export const createDrafts = ({ db, files }) => {
+export const createDrafts = ({ db, files, accountEmail = () => null }) => {
   const detach = async (ticketId, kind) => {
     const attached = await listTicketFiles(db, ticketId);
     for (const { ref } of attached.filter((file) => !kind || file.kind === kind)) {
@@ -65,7 +65,7 @@ export const createDrafts = ({ db, files }) => {
         topic: stored?.topic ?? (TICKET_TOPICS.includes(topic) ? topic : "other"),
         subject: stored?.subject ?? subjectOf(report),
         body: stored?.body ?? (report && `${report}\n\n`),
-        email: stored?.email ?? (await findLastAddress(db)) ?? "",
+        email: stored?.email ?? (await findLastAddress(db)) ?? accountEmail() ?? "",
         diagnostics: stored?.diagnostics ?? null,
       };
     },

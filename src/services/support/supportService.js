@@ -10,7 +10,7 @@ import { showNotice } from "../noticeService.js";
 import { createDrafts } from "./drafts.js";
 import { createOutbox } from "./outbox.js";
 
-export const drafts = createDrafts({ db, files });
+export const drafts = createDrafts({ db, files, accountEmail: () => account.get()?.user.email });
 
 export const outbox = createOutbox({
   db,

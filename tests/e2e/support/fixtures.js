@@ -18,7 +18,7 @@ export const test = base.extend({
   /** An uncaught error in the page fails the test. */
   page: async ({ page }, use) => {
     const errors = [];
-    page.on("pageerror", (error) => errors.push(error.stack ?? error.message));
+    page.on("pageerror", (error) => errors.push(error.stack || error.message));
     await use(page);
     expect(errors).toEqual([]);
   },

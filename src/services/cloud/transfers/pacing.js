@@ -2,7 +2,7 @@ import { isTemporary } from "../apiError.js";
 
 const KIB = 1024;
 export const MIN_CHUNK_BYTES = 32 * KIB;
-const MAX_CHUNK_BYTES = 512 * KIB;
+export const MAX_CHUNK_BYTES = 384 * KIB;
 const SLOW_CHUNK_MS = 4000;
 
 const RETRY_AFTER_PROGRESS_MS = 1000;
