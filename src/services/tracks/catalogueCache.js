@@ -9,10 +9,10 @@ const isPackedOutline = (steps) =>
   Array.isArray(steps) && steps.length % 2 === 0 && steps.every(Number.isInteger);
 const entrySchema = trackSchema.extend({ outlineSteps: z.custom(isPackedOutline).optional() });
 
-const catalogueRows = (query) => query.where("origin", "=", "catalogue");
-
+// Only catalogue rows have a server.
 const newestCached = async (db, serverUrl) => {
-  const { newest } = await catalogueRows(db.selectFrom("tracks"))
+  const { newest } = await db
+    .selectFrom("tracks")
     .select((eb) => eb.fn.max("updatedAt").as("newest"))
     .where("serverUrl", "=", serverUrl)
     .executeTakeFirstOrThrow();
@@ -46,7 +46,11 @@ export const refreshCatalogue = async (db, { serverUrl, fetchTracks }) => {
     if (page.length < CATALOGUE_PAGE_SIZE || page.at(-1).updatedAt <= updatedAfter) break;
     updatedAfter = page.at(-1).updatedAt;
   }
-  // Another server's venues stay usable until this one has answered in full.
-  await catalogueRows(db.deleteFrom("tracks")).where("serverUrl", "!=", serverUrl).execute();
+  // Another server's venues stay usable until this one has answered in full. Two ranges use the
+  // index, which "!=" would not.
+  await db
+    .deleteFrom("tracks")
+    .where((eb) => eb("serverUrl", "<", serverUrl).or("serverUrl", ">", serverUrl))
+    .execute();
   return changed;
 };

@@ -20,7 +20,7 @@ const STATEMENTS = [
     liveStream integer not null,
     options text not null
   )`,
-  sql`create index sessionsByStart on sessions (startedAt)`,
+  sql`create index sessionsByStart on sessions (startedAt, state, kind)`,
   sql`create index sessionsByTrack on sessions (trackId)`,
   sql`create table laps (
     id text primary key,

@@ -13,4 +13,10 @@ export const up = async (db) => {
     .on("tracks")
     .columns(["searchText", "x", "y", "z", "id", "origin"])
     .execute();
+  // Each start asks what is newest, and must not read the whole catalogue to learn it.
+  await db.schema
+    .createIndex("tracksForRefresh")
+    .on("tracks")
+    .columns(["serverUrl", "updatedAt"])
+    .execute();
 };
