@@ -10,7 +10,6 @@ const TRANSPILED = [
   "immer",
   "@noble",
   "d3-",
-  "marked",
   "standard-navigation",
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSPILED.join("|")})`];

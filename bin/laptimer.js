@@ -28,7 +28,7 @@ program
   .argument("<device>", "the protocol to speak; an unknown name lists them")
   .option("--log <file>", "the recording to replay (default: a generated drive)")
   .option("--port <port>", "the port to listen on (default: any free one)")
-  .option("--fault <fault...>", "split, delay, corrupt, stall or powerOff")
+  .option("--fault <fault...>", "split, delay, corrupt, stall, powerOff or dropOut")
   .action(load("simulate"));
 
 program

@@ -1,5 +1,5 @@
 // The Advanced SubStation (ASS) format, which ffmpeg draws through libass.
-export const FONT_NAME = "JetBrains Mono";
+const FONT_NAME = "JetBrains Mono";
 
 // Colours are written blue, green, red.
 export const COLOURS = {

@@ -5,7 +5,7 @@ import { z } from "zod";
 export const MAX_TEAM_MEMBERS = 50;
 
 /** One line of a user's text. PostgreSQL cannot store a NUL, and no name needs a control code. */
-export const lineOfText = (max) =>
+const lineOfText = (max) =>
   z
     .string("Enter some text.")
     .trim()

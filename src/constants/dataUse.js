@@ -1,7 +1,7 @@
 export const MB = 1_000_000;
 
 /** Each kind of traffic, and where it may go until the user says otherwise. */
-export const DEFAULT_RULES = {
+const DEFAULT_RULES = {
   api: "any",
   ticket: "any",
   live: "any",

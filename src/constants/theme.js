@@ -21,7 +21,7 @@ export const PALETTES = {
     button: "#0068DB",
     onButton: "#FFFFFF",
     tones: {
-      info: tone(BLUE, "#0062CC"),
+      info: tone(BLUE, "#0058BA"),
       success: tone(GREEN, "#1B7533"),
       warning: tone(ORANGE, "#9A5400"),
       danger: tone(RED, "#C4231A"),

@@ -17,7 +17,7 @@ const pathOf = ({ lap, lat, lon }, color) => {
   return { id: lap.id, color, points };
 };
 
-/** The first of the laps that was filmed, else the first of them. */
+/** The first of the laps that was filmed, or -1. */
 const useFilmedIndex = (traces) => {
   const laps = traces.map(({ lap }) => lap);
   const { data } = useLogbookQuery(["clips"], ["filmedLap", { laps }], async (db) => {
@@ -26,7 +26,7 @@ const useFilmedIndex = (traces) => {
       offsetMs < startMs + timeMs && offsetMs + (durationMs ?? Infinity) > startMs;
     return laps.findIndex((lap, index) => clips[index].some((clip) => shows(lap, clip)));
   });
-  return Math.max(0, data ?? 0);
+  return data ?? -1;
 };
 
 /** One cursor across the graphs, and where it puts each lap's dot and the video. */
@@ -57,6 +57,10 @@ export const useLapCursor = (traces, layout, mathChannels) => {
     valuesOf: (graph) => graph.lines.map(({ xs, ys }) => valueAt(xs, ys, x)),
     paths,
     dots: places.map(({ lat, lon }, i) => ({ id: traces[i].lap.id, color: series[i], lat, lon })),
-    video: { lap: traces[filmed].lap, color: series[filmed], tMs: places[filmed].sessionMs },
+    video: filmed >= 0 && {
+      lap: traces[filmed].lap,
+      color: series[filmed],
+      tMs: places[filmed].sessionMs,
+    },
   };
 };

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Button,
-  ConfirmModal,
+  Confirmed,
   EmptyState,
   IconButton,
   ListRow,
@@ -53,7 +53,14 @@ const Detail = ({ device }) => {
       />
       {device.options.simulated && <SimulatorFaults device={device} />}
       {isPaired && (
-        <Button label={t("forget.action")} variant="danger" onPress={() => setModal("forget")} />
+        <Confirmed
+          mutation={forgetting}
+          title={t("forget.title", { name: device.name })}
+          message={t("forget.message")}
+          confirmLabel={t("forget.confirm")}
+        >
+          {(ask) => <Button label={t("forget.action")} variant="danger" onPress={ask} />}
+        </Confirmed>
       )}
 
       <SheetModal visible={modal === "log"} title={t("log.title")} scroll={false} onClose={close}>
@@ -67,16 +74,6 @@ const Detail = ({ device }) => {
         saving={saving}
         onSave={saving.mutate}
         onClose={close}
-      />
-      <ConfirmModal
-        visible={modal === "forget"}
-        title={t("forget.title", { name: device.name })}
-        message={t("forget.message")}
-        confirmLabel={t("forget.confirm")}
-        destructive
-        busy={forgetting.isPending}
-        onConfirm={() => forgetting.mutate()}
-        onCancel={close}
       />
     </Screen>
   );

@@ -1,8 +1,7 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import {
   AppText,
-  ConfirmModal,
+  Confirmed,
   EmptyState,
   IconButton,
   QueryView,
@@ -21,7 +20,6 @@ export const TicketDetailScreen = ({ navigation, route }) => {
   const ticketId = route.params?.ticketId ?? "";
   const { query, pollError, isOnOtherServer } = useTicket(ticketId);
   const { resend, close, remove, sendFileNow } = useTicketActions(ticketId);
-  const [isDeleting, setDeleting] = useState(false);
   const ticket = query.data;
 
   if (!ticket) {
@@ -40,11 +38,17 @@ export const TicketDetailScreen = ({ navigation, route }) => {
     <Screen
       title={ticket.subject}
       actions={
-        <IconButton
-          icon="trash-can-outline"
-          label={t("ticket.delete")}
-          onPress={() => setDeleting(true)}
-        />
+        <Confirmed
+          mutation={remove}
+          title={t("ticket.deleteQuestion")}
+          message={t("ticket.deleteDetail")}
+          confirmLabel={t("delete")}
+          onDone={() => navigation.goBack()}
+        >
+          {(ask) => (
+            <IconButton icon="trash-can-outline" label={t("ticket.delete")} onPress={ask} />
+          )}
+        </Confirmed>
       }
     >
       <Row wrap>
@@ -63,16 +67,6 @@ export const TicketDetailScreen = ({ navigation, route }) => {
         <AppText variant="secondary">{t("ticket.stale", { problem: pollError.message })}</AppText>
       )}
       {ticket.standing !== "gone" && <ReplyBox ticket={ticket} onClose={() => close.mutate()} />}
-      <ConfirmModal
-        visible={isDeleting}
-        destructive
-        title={t("ticket.deleteQuestion")}
-        message={t("ticket.deleteDetail")}
-        confirmLabel={t("delete")}
-        busy={remove.isPending}
-        onConfirm={() => remove.mutate(undefined, { onSuccess: () => navigation.goBack() })}
-        onCancel={() => setDeleting(false)}
-      />
     </Screen>
   );
 };

@@ -7,7 +7,7 @@ export class AtomicSqliteAdapter extends SqliteAdapter {
   }
 }
 
-export class NewerDataError extends Error {
+class NewerDataError extends Error {
   constructor() {
     super("This data was written by a newer version of Lap Timer. Update to open it.");
     this.name = "NewerDataError";

@@ -3,7 +3,7 @@ import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
 import { networkCost } from "../../src/services/cloud/dataPolicy.js";
 import { createNetworkMonitor } from "../../src/services/cloud/networkMonitor.js";
-import { createObservable } from "../../src/services/cloud/observable.js";
+import { createObservable } from "../../src/utils/observable.js";
 import { secretStore } from "../../src/services/cloud/secretStore";
 
 jest.mock("@react-native-community/netinfo", () =>

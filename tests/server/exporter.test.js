@@ -6,7 +6,7 @@ import { sha256 } from "../../server/media/mediaFiles.js";
 import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
 import { createApiClient } from "../../src/services/cloud/apiClient.js";
 import { createCloudSync } from "../../src/services/cloud/cloudSync.js";
-import { createObservable } from "../../src/services/cloud/observable.js";
+import { createObservable } from "../../src/utils/observable.js";
 import { createTrafficGate } from "../../src/services/cloud/trafficGate.js";
 import { createSession } from "../../src/services/logbook/sessions.js";
 import { pause } from "../../src/services/video/abortable.js";

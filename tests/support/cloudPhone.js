@@ -3,7 +3,7 @@ import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
 import { createAccountStore } from "../../src/services/cloud/accountStore.js";
 import { createApiClient } from "../../src/services/cloud/apiClient.js";
 import { createCloudSync } from "../../src/services/cloud/cloudSync.js";
-import { createObservable } from "../../src/services/cloud/observable.js";
+import { createObservable } from "../../src/utils/observable.js";
 import { createTrafficGate } from "../../src/services/cloud/trafficGate.js";
 import { createUsageLedger, listUsage } from "../../src/services/cloud/usageLedger.js";
 import { FIXES, toBlocks } from "../../src/services/logbook/blocks.js";

@@ -1,6 +1,6 @@
 import { writeCsv } from "../../src/services/logFormats/writeCsv.js";
 
-export const DRIVE_STARTED_AT = Date.UTC(2025, 5, 1, 10);
+const DRIVE_STARTED_AT = Date.UTC(2025, 5, 1, 10);
 
 /** A generated drive as a session to export, with an engine that follows the road speed. */
 export const sessionOfDrive = ({ track, fixes }, startedAt = DRIVE_STARTED_AT) => ({

@@ -1,6 +1,6 @@
 import { createApiClient } from "../../src/services/cloud/apiClient.js";
 import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
-import { createObservable } from "../../src/services/cloud/observable.js";
+import { createObservable } from "../../src/utils/observable.js";
 import { createTrafficGate } from "../../src/services/cloud/trafficGate.js";
 import { createDrafts } from "../../src/services/support/drafts.js";
 import { createOutbox } from "../../src/services/support/outbox.js";

@@ -10,7 +10,7 @@ import { GAUGES } from "../../src/services/video/exportRequest.js";
 import { buildOverlay } from "../../src/services/video/overlayData.js";
 import { openTestLogbook } from "./logbook.js";
 
-export const driveOf = (lapTimesMs) =>
+const driveOf = (lapTimesMs) =>
   generateDrive({
     seed: 7,
     laps: lapTimesMs.length,

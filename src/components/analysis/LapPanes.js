@@ -20,7 +20,8 @@ export const LapPanes = ({ comparison: { track, traces }, layout, mathChannels }
   const units = useUnits();
   const cursor = useLapCursor(traces, layout, mathChannels);
   const { video, graphs } = cursor;
-  const [hasMap, hasVideo] = ["map", "video"].map((pane) => layout.panes.includes(pane));
+  const hasMap = layout.panes.includes("map");
+  const hasVideo = layout.panes.includes("video") && Boolean(video);
   const screenHeight = useWindowDimensions().height;
   const height = Math.round(screenHeight * HEIGHT_SHARE[hasVideo ? "withVideo" : "mapAlone"]);
   const startLineOnly = useMemo(() => track && { ...track, sectorLines: [] }, [track]);

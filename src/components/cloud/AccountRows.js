@@ -2,8 +2,7 @@ import { useTranslation } from "react-i18next";
 import { changePasswordSchema, deleteAccountSchema } from "../../constants/accountRules.js";
 import { useAccountActions, useServerAddress } from "../../hooks/useAccount.js";
 import { useCloudDataDeletion } from "../../hooks/useCloudData.js";
-import { ListRow } from "../common/index.js";
-import { Confirmed } from "./Confirmed.js";
+import { Confirmed, ListRow } from "../common/index.js";
 import { FormRow } from "./FormRow.js";
 
 export const ServerRow = () => {

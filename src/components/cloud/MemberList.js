@@ -1,8 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { MAX_TEAM_MEMBERS, inviteSchema } from "../../constants/accountRules.js";
 import { useTeamActions } from "../../hooks/useCloudData.js";
-import { Badge, Button, IconButton, ListRow, Section } from "../common/index.js";
-import { Confirmed } from "./Confirmed.js";
+import { Badge, Button, Confirmed, IconButton, ListRow, Section } from "../common/index.js";
 import { FormRow } from "./FormRow.js";
 
 export const MemberList = ({ team, onLeft }) => {

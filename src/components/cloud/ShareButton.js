@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useLogSharing, useTeams, useUploadDeletion } from "../../hooks/useCloudData.js";
-import { AppText, Button, OptionRow, QueryView, SheetModal } from "../common/index.js";
-import { Confirmed } from "./Confirmed.js";
+import { AppText, Button, Confirmed, OptionRow, QueryView, SheetModal } from "../common/index.js";
 
 /** Chooses who sees one of the driver's own uploads. */
 export const ShareButton = ({ log, style }) => {

@@ -4,6 +4,7 @@ export { Banner } from "./Banner.js";
 export { Button, IconButton } from "./Button.js";
 export { Card } from "./Card.js";
 export { ChoiceRow } from "./ChoiceRow.js";
+export { Confirmed } from "./Confirmed.js";
 export { ConfirmModal } from "./ConfirmModal.js";
 export { EmptyState, QueryView } from "./EmptyState.js";
 export { BackButton, HelpButton } from "./HeaderButtons.js";

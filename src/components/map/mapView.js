@@ -1,7 +1,7 @@
 import { planeAround } from "../../utils/geo.js";
 
 // A lone line or a venue's pin is shown with this much ground around it.
-export const SMALLEST_SPAN_M = 400;
+const SMALLEST_SPAN_M = 400;
 const PIXELS_PER_METRE = { min: 0.005, max: 12 };
 
 /** A plane around `places`, and the centre and size in metres of the box that holds them. */

@@ -47,7 +47,7 @@ export const LapRow = memo(function LapRow({ lap, figures: { bestMs, bestSectorM
 const styles = StyleSheet.create({
   card: { paddingVertical: 12, gap: 6 },
   fill: { flex: 1 },
-  sectors: { columnGap: 6, rowGap: 2 },
-  sector: { minWidth: 40, textAlign: "right", fontVariant: ["tabular-nums"] },
+  sectors: { columnGap: 4, rowGap: 2 },
+  sector: { minWidth: 36, textAlign: "right", fontVariant: ["tabular-nums"] },
   fastest: { fontFamily: FONTS.bold },
 });

@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDraftFiles } from "../../hooks/useTicketExtras.js";
 import { useTicketForm } from "../../hooks/useTicketForms.js";
 import {
   Banner,
   Button,
-  ConfirmModal,
+  Confirmed,
   FormField,
   IconButton,
   Screen,
@@ -22,7 +21,6 @@ export const TicketEditor = ({ draft }) => {
   const navigation = useNavigation();
   const { form, save, saveError, submit, discard } = useTicketForm(draft);
   const attachments = useDraftFiles(draft.id, save);
-  const [isDiscarding, setDiscarding] = useState(false);
   const { control } = form;
 
   const send = form.handleSubmit((values) =>
@@ -37,11 +35,15 @@ export const TicketEditor = ({ draft }) => {
       title={t("form.title")}
       subtitle={t("form.subtitle")}
       actions={
-        <IconButton
-          icon="trash-can-outline"
-          label={t("form.discard")}
-          onPress={() => setDiscarding(true)}
-        />
+        <Confirmed
+          mutation={discard}
+          title={t("form.discardQuestion")}
+          confirmLabel={t("form.discard")}
+          cancelLabel={t("form.keep")}
+          onDone={() => navigation.goBack()}
+        >
+          {(ask) => <IconButton icon="trash-can-outline" label={t("form.discard")} onPress={ask} />}
+        </Confirmed>
       }
       footer={<Button label={t("form.send")} icon="send" busy={isBusy} onPress={send} />}
     >
@@ -76,16 +78,6 @@ export const TicketEditor = ({ draft }) => {
         <DiagnosticsChoice control={control} />
         <AttachmentChoices {...attachments} />
       </Section>
-      <ConfirmModal
-        visible={isDiscarding}
-        destructive
-        title={t("form.discardQuestion")}
-        confirmLabel={t("form.discard")}
-        cancelLabel={t("form.keep")}
-        busy={discard.isPending}
-        onConfirm={() => discard.mutate(undefined, { onSuccess: () => navigation.goBack() })}
-        onCancel={() => setDiscarding(false)}
-      />
     </Screen>
   );
 };

@@ -9,6 +9,6 @@ export const SyncedVideo = ({ sessionId, tMs, style }) => {
   const { data: clips, error } = useClips(sessionId);
   const clip = useClipAt(clips ?? [], tMs);
   if (clip) return <ClipPlayer clip={clip} atMs={tMs - clip.offsetMs} style={style} />;
-  const absence = clips && t(clips.length ? "player.notFilmed" : "player.noClips");
+  const absence = clips && t("player.notFilmed");
   return <VideoFrame style={style} message={error?.message ?? absence} />;
 };

@@ -1,7 +1,7 @@
 import jsep from "jsep";
 
-export const MAX_EXPRESSION_LENGTH = 300;
-export const MAX_BRACKET_DEPTH = 16;
+const MAX_EXPRESSION_LENGTH = 300;
+const MAX_BRACKET_DEPTH = 16;
 
 const OPERATORS = ["+", "-", "*", "/"];
 const ARGUMENT_COUNTS = new Map([

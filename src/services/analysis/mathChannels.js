@@ -3,7 +3,7 @@ import { CHANNELS } from "../../constants/channels.js";
 import { LAP_CHANNELS } from "./comparison.js";
 import { channelsIn, FUNCTION_NAMES, parseExpression } from "./expression.js";
 
-export const MAX_MATH_CHANNELS = 50;
+const MAX_MATH_CHANNELS = 50;
 const RESERVED_NAMES = [...FUNCTION_NAMES, "this", "true", "false", "null"];
 
 const findCycle = (name, inputsByName) => {

@@ -1,5 +1,5 @@
 import { ApiError } from "./apiError.js";
-import { createObservable } from "./observable.js";
+import { createObservable } from "../../utils/observable.js";
 
 const KEY = "account";
 

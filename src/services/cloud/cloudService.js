@@ -8,7 +8,7 @@ import { defineSetting } from "../settingsService.js";
 import { createAccountStore } from "./accountStore.js";
 import { createApiClient } from "./apiClient.js";
 import { createNetworkMonitor } from "./networkMonitor.js";
-import { createObservable } from "./observable.js";
+import { createObservable } from "../../utils/observable.js";
 import { secretStore } from "./secretStore";
 import { createTrafficGate } from "./trafficGate.js";
 import { createUsageLedger } from "./usageLedger.js";

@@ -20,4 +20,4 @@ export const cloudSync = createCloudSync({
     logDiagnostic("cloud", "transferFailed", { kind, code, status }),
 });
 
-export const { transfers, uploadClip, downloadFile } = cloudSync;
+export const { transfers } = cloudSync;

@@ -3,7 +3,7 @@ import { deviceError, problemOf } from "./deviceError.js";
 import { createLink } from "./link.js";
 import { createReadings } from "./readings.js";
 
-export const RETRY_MS = 5000;
+const RETRY_MS = 5000;
 const WATCH_MS = 500;
 const DEAD_AFTER_MS = 8000;
 // Room for a pairing prompt, or an ELM327's search for the car's protocol.

@@ -16,7 +16,7 @@ export const checkLogSize = (byteCount) => {
 };
 
 // UTF-16 with a byte-order mark is what a spreadsheet calls "Unicode text".
-export const decodeText = (bytes) =>
+const decodeText = (bytes) =>
   Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
     .toString(bytes[0] === 0xff && bytes[1] === 0xfe ? "utf16le" : "utf8")
     .replace(/^\ufeff/, "")

@@ -2,8 +2,8 @@
 // docs/storage.md has the byte layout.
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
 
-export const BLOCK_VERSION = 1;
-export const MAX_BLOCK_ROWS = 4096;
+const BLOCK_VERSION = 1;
+const MAX_BLOCK_ROWS = 4096;
 const MAX_COLUMNS = 256;
 const MAX_BODY_BYTES = 8 * 2 ** 20;
 // A value this large is a fault, and beyond it differences would lose digits.

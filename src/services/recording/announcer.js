@@ -1,6 +1,6 @@
 import { differencePhrase, lapPhrase } from "./phrases.js";
 
-export const CALL_SPACING_MS = 5000;
+const CALL_SPACING_MS = 5000;
 /** By then the driver is in the next corner, and would take the call to be about that one. */
 export const SPLIT_TOO_LATE_MS = 2500;
 const LAP_TOO_LATE_MS = 8000;

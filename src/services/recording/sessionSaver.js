@@ -5,7 +5,7 @@ import { createSampleWriter } from "../logbook/sampleWriter.js";
 import { updateSession } from "../logbook/sessions.js";
 
 /** Leaves room for a slow write within the one second that a kill may cost. */
-export const SAVE_EVERY_MS = 400;
+const SAVE_EVERY_MS = 400;
 const RETRY_EVERY_MS = 2000;
 /** About an hour of 25 Hz fixes and channels. Holding more could get the app killed. */
 export const MAX_UNSAVED_SAMPLES = 200_000;

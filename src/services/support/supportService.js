@@ -1,7 +1,7 @@
 // The app's own drafts and outbox.
 import { AppState } from "react-native";
 import { account, api, serverUrl, sessionRunning, traffic } from "../cloud/cloudService.js";
-import { subscribeToAll } from "../cloud/observable.js";
+import { subscribeToAll } from "../../utils/observable.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import * as files from "../files/fileService";
 import { i18n } from "../i18n.js";

@@ -3,9 +3,9 @@ import { distanceM } from "../../utils/geo.js";
 
 export const MAX_TRACK_NAME_LENGTH = 120;
 export const MAX_SECTOR_LINES = 200;
-export const MAX_OUTLINE_POINTS = 5000;
+const MAX_OUTLINE_POINTS = 5000;
 export const MAX_TRACK_LENGTH_M = 100_000;
-export const MAX_TRACK_FILE_CHARS = 1_000_000;
+const MAX_TRACK_FILE_CHARS = 1_000_000;
 const LINE_WIDTH_M = { min: 1, max: 1000 };
 
 const numberFrom = (min, max) => {
@@ -34,7 +34,7 @@ const hasUsableWidth = ({ aLat, aLon, bLat, bLon }) => {
   return widthM >= LINE_WIDTH_M.min && widthM <= LINE_WIDTH_M.max;
 };
 
-export const lineSchema = z
+const lineSchema = z
   .object(
     { aLat: latitude, aLon: longitude, bLat: latitude, bLon: longitude, headingDeg: heading },
     { error: "must have aLat, aLon, bLat and bLon" },

@@ -1,6 +1,6 @@
 // Takes one export at a time through upload, rendering, download and the gallery.
 import { isTemporary } from "../cloud/apiError.js";
-import { createObservable } from "../cloud/observable.js";
+import { createObservable } from "../../utils/observable.js";
 import { cancelled, pause, rejectOnAbort } from "./abortable.js";
 import { addExport, listUnfinishedExports, updateExport } from "./exports.js";
 import { ensureRoom, mediaRef } from "./mediaFiles.js";

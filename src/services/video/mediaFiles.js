@@ -3,7 +3,7 @@ const PREFIX = "video-";
 
 export const MIN_FREE_BYTES = 500e6;
 
-export const sessionFilePrefix = (sessionId) => `${PREFIX}${sessionId}-`;
+const sessionFilePrefix = (sessionId) => `${PREFIX}${sessionId}-`;
 
 export const mediaRef = (sessionId, name) => `${sessionFilePrefix(sessionId)}${name}`;
 

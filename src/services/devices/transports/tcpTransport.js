@@ -2,7 +2,7 @@ import { deviceError } from "../deviceError.js";
 
 const CONNECT_MS = 4000;
 
-export const splitAddress = (address) => {
+const splitAddress = (address) => {
   const [host, port = 80] = address.split(":");
   return { host, port: Number(port) };
 };

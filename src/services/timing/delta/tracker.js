@@ -11,7 +11,7 @@ import { createKalman } from "./kalman.js";
 export const [PLACE, PACE, SIDE, SIDE_RATE, DRIFT_X, DRIFT_Y, START] = [0, 1, 2, 3, 4, 5, 6];
 
 /** How laps differ from the usual one: standard deviations, and how long each difference lasts. */
-export const DRIVING = {
+const DRIVING = {
   paceSigma: 0.07,
   paceMemoryS: 2,
   formMemoryS: 6,
@@ -21,7 +21,7 @@ export const DRIVING = {
   sideMemoryS: 1,
 };
 // What the receiver and the course's own roughness add to each measurement.
-export const NOISE = { speedMps: 0.25, bearingRad: 0.025, shapeM: 0.2, sigmas: 2 };
+const NOISE = { speedMps: 0.25, bearingRad: 0.025, shapeM: 0.2, sigmas: 2 };
 const LOST = { floorM: 9, patienceMs: 300, longestGapS: 8, searchEveryMs: 900 };
 const SLOWEST_MPS = 2;
 const BACKTRACK_S = 5;

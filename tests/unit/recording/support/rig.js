@@ -4,7 +4,7 @@ import { createSessionControl } from "../../../../src/services/recording/session
 import { openTestLogbook } from "../../../support/logbook.js";
 
 export const t = i18n.t.bind(i18n);
-export const START = Date.UTC(2026, 4, 1, 10);
+const START = Date.UTC(2026, 4, 1, 10);
 
 /** Lets writes that are under way finish. Timers are faked; `setImmediate` is not. */
 export const settle = () => new Promise((resolve) => setImmediate(resolve));

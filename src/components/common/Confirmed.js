@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ConfirmModal } from "../common/index.js";
+import { ConfirmModal } from "./ConfirmModal.js";
 
 /** Asks before it runs a mutation. `children` draws the control, given the function that asks. */
 export const Confirmed = ({ mutation, input, onDone, children, ...question }) => {
