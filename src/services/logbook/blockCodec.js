@@ -1,5 +1,5 @@
 // A block is a run of samples, stored column by column as deflated differences.
-// docs/storage.md has the byte layout.
+// docs/file-formats.md has the byte layout.
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
 
 const BLOCK_VERSION = 1;
