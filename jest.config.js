@@ -9,7 +9,6 @@ const TRANSPILED = [
   "react-redux",
   "immer",
   "@noble",
-  "d3-",
   "standard-navigation",
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSPILED.join("|")})`];

@@ -49,13 +49,14 @@ test.each([
   ["", "it is empty"],
   ['{"venues": [', "JSON"],
   ['{"laps": []}', "it is not GeoJSON"],
+  [Buffer.from('{"name": "Cañón"}', "latin1"), "not valid for encoding utf-8"],
 ])("names what is wrong with a file (%#)", async (content, cause) => {
   await expect(readVenueFile(fileOf(content))).rejects.toThrow(cause);
 });
 
-test("a file saved as UTF-16 reads the same", async () => {
+test("a file with a byte-order mark reads the same", async () => {
   const text = JSON.stringify({ venues: [platformEntry(1, { name: "Cañón" })] });
-  const { entries } = await readVenueFile(fileOf(Buffer.from(`\ufeff${text}`, "utf16le")));
+  const { entries } = await readVenueFile(fileOf(`\ufeff${text}`));
   expect(entries[0].name).toBe("Cañón");
 });
 

@@ -30,8 +30,8 @@ export const requireNumber = (cell, decimalMark, column, line) => {
   throw new Error(`Line ${line}: "${shown}" in the ${column} column is not a number.`);
 };
 
-/** A heading or label with its case, spaces and punctuation taken out. */
-export const labelKey = (label = "") => label.toLowerCase().replace(/[^a-z0-9]/g, "");
+/** A heading or label with its case, spaces and punctuation taken out. With a NUL it matches none. */
+export const labelKey = (label = "") => label.toLowerCase().replace(/[^a-z0-9\0]/g, "");
 
 export const cutOffError = (line) =>
   new Error(`The file is cut off at line ${line}. Copy it from the logger again.`);

@@ -15,13 +15,6 @@ export const checkLogSize = (byteCount) => {
   );
 };
 
-// UTF-16 with a byte-order mark is what a spreadsheet calls "Unicode text".
-const decodeText = (bytes) =>
-  Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
-    .toString(bytes[0] === 0xff && bytes[1] === 0xfe ? "utf16le" : "utf8")
-    .replace(/^\ufeff/, "")
-    .replace(/\r+\n?/g, "\n");
-
 const readCapture = (bytes) => {
   const { badFrames, ...capture } = readGnssCapture(bytes);
   return capture.fixes.length > 0 ? { format: "gnss", ...capture } : null;
@@ -38,7 +31,7 @@ const whyUnreadable = (text) => {
   }
   return (
     "The file's format is unknown. The app reads VBO, NMEA, UBX, RaceChrono CSV, " +
-    "and CSV with the columns tMs, lat and lon."
+    "and CSV with the columns tMs, lat and lon. Text must be saved as UTF-8."
   );
 };
 
@@ -48,7 +41,10 @@ const whyUnreadable = (text) => {
  */
 export const readLog = (bytes) => {
   checkLogSize(bytes.length);
-  const text = decodeText(bytes);
+  const text = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length)
+    .toString("utf8")
+    .replace(/^\ufeff/, "")
+    .replace(/\r+\n?/g, "\n");
   const log = readVbo(text) ?? readCsv(text) ?? readRaceChrono(text) ?? readCapture(bytes);
   if (!log) throw new Error(whyUnreadable(text));
   if (log.fixes.length === 0) throw new Error("The file holds no GPS positions.");

@@ -51,7 +51,7 @@ describe("CSV", () => {
     ["grouped thousands", european.replace("1200", "1.200")],
     ["quoted decimal commas", CSV.replace(/(\d+)\.(\d+)/g, '"$1,$2"')],
     ["a byte-order mark and CRLF", `\ufeff${CSV.replace(/\n/g, "\r\n")}`],
-    ["UTF-16 with tabs", Buffer.from(`\ufeff${CSV.replace(/,/g, "\t")}`, "utf16le")],
+    ["tabs", CSV.replace(/,/g, "\t")],
     ["upper-case names", CSV.toUpperCase()],
     ["a title and empty rows", `My day out\n\n${CSV.replace(/\n/g, "\n,,,,,\n")}`],
     ["a column of remarks", CSV.replace("rpm", "rpm,Notes").replace("4000", "4000,wet")],
@@ -104,6 +104,7 @@ test("RaceChrono's format 2 tells the receiver's speed from the car's", () => {
 test.each([
   ["", "is empty"],
   ["Dear diary", "format is unknown"],
+  [Buffer.from(CSV, "utf16le"), "saved as UTF-8"],
   ["PK\x03\x04rest", "zip archive or a workbook"],
   ["tMs,lat,lon\n", "no GPS positions"],
   [CSV.slice(0, -12), "cut off at line 3"],
