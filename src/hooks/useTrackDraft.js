@@ -12,18 +12,22 @@ import { newId } from "../utils/ids.js";
 
 // The selection may be a line that is still to be placed; the next tap on the map places it.
 const begun = (track) => ({ track, selected: track.startLine ? null : 0, isChanged: false });
+const changed = (track, selected) => ({ track, selected, isChanged: true });
+
+const withLineAt = ({ track }, number, place) => {
+  const placed = placeLine(track, number, place);
+  return changed(placed.track, placed.number);
+};
 
 /** Unsaved changes to a track. `track` is null while nothing is being edited. */
 export const useTrackDraft = () => {
   const [draft, setDraft] = useState(null);
   const { track = null, selected = null, isChanged = false } = draft ?? {};
-  const change = (edited, next = selected) =>
-    setDraft({ track: edited, selected: next, isChanged: true });
-  const select = (number) => setDraft({ ...draft, selected: number });
-  const moveLine = (number, place) => {
-    const placed = placeLine(track, number, place);
-    change(placed.track, placed.number);
-  };
+  // A gesture keeps its old callback for a frame after a render, so edits take the newest draft.
+  const edit =
+    (step) =>
+    (...args) =>
+      setDraft((newest) => newest && step(newest, ...args));
   const line = selected === null ? null : lineOf(track, selected);
 
   return {
@@ -36,14 +40,22 @@ export const useTrackDraft = () => {
     canAddSector: Boolean(track?.startLine) && track.sectorLines.length < MAX_SECTOR_LINES,
     begin: (saved) => setDraft(begun(saved)),
     beginNew: (details) =>
-      change({ id: newId(), source: "user", startLine: null, sectorLines: [], ...details }, 0),
+      setDraft(
+        changed({ id: newId(), source: "user", startLine: null, sectorLines: [], ...details }, 0),
+      ),
     end: () => setDraft(null),
-    setDetails: (details) => change({ ...track, ...details }),
-    select,
-    addSector: () => select(track.sectorLines.length + 1),
-    moveLine,
-    placeSelected: (place) => selected !== null && moveLine(selected, place),
-    reshapeSelected: (how) => change(reshapeLine(track, selected, how)),
-    removeSelected: () => change(removeLine(track, selected), selected === 0 ? 0 : null),
+    setDetails: edit((now, details) => changed({ ...now.track, ...details }, now.selected)),
+    select: edit((now, number) => ({ ...now, selected: number })),
+    addSector: edit((now) => ({ ...now, selected: now.track.sectorLines.length + 1 })),
+    moveLine: edit(withLineAt),
+    placeSelected: edit((now, place) =>
+      now.selected === null ? now : withLineAt(now, now.selected, place),
+    ),
+    reshapeSelected: edit((now, how) =>
+      changed(reshapeLine(now.track, now.selected, how), now.selected),
+    ),
+    removeSelected: edit((now) =>
+      changed(removeLine(now.track, now.selected), now.selected === 0 ? 0 : null),
+    ),
   };
 };

@@ -7,6 +7,9 @@ import { expect, openApp, test } from "./support/fixtures.js";
 const rows = (page) => page.getByTestId("track-row");
 const search = (page, text) => page.getByLabel("Search tracks").fill(text);
 
+// Unlike a bare mouse click, this waits until the map has been measured and drawn.
+const tapMap = (page, position) => page.getByTestId("track-map").locator("svg").click({ position });
+
 const centreOf = async (locator) => {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
@@ -52,11 +55,12 @@ test.describe("at Zandvoort", () => {
     await button(app, "Next: place the lines").click();
 
     await expect(app.getByText("Place the start line")).toBeVisible();
-    await app.mouse.click(195, 310);
+    await tapMap(app, { x: 195, y: 310 });
     await button(app, "Widen the line").click();
     await expect(app.getByText("Start line, 35 m wide")).toBeVisible();
     await button(app, "Add sector").click();
     await app.mouse.click(100, 200);
+    await expect(app.getByText("Sector line 1, 30 m wide")).toBeVisible();
     await button(app, "Back").click();
     await button(app, "Keep editing").click();
     await button(app, "Save").click();

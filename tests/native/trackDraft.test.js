@@ -1,0 +1,21 @@
+import { act, renderHook } from "@testing-library/react-native";
+import { useTrackDraft } from "../../src/hooks/useTrackDraft.js";
+import { generateDrive } from "../../src/services/timing/generatedDrive.js";
+
+const { track } = generateDrive({ laps: 1, rateHz: 1 });
+
+test("a tap that reaches an earlier render's callback acts on the draft as it is now", () => {
+  const { result } = renderHook(useTrackDraft);
+  act(() => result.current.begin({ ...track, sectorLines: [] }));
+  act(() => result.current.select(0));
+  const { placeSelected } = result.current;
+
+  act(() => result.current.reshapeSelected({ widenM: 5 }));
+  const widened = result.current.track.startLine;
+  act(() => result.current.addSector());
+  act(() => placeSelected(track.outline[Math.floor(track.outline.length / 2)]));
+
+  expect(result.current.track.startLine).toEqual(widened);
+  expect(result.current.track.sectorLines).toHaveLength(1);
+  expect(result.current.selected).toBe(1);
+});
