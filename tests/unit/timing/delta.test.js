@@ -1,11 +1,12 @@
 import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { createLapTimer, timeLaps } from "../../../src/services/timing/lapTimer.js";
-import { createLapMatcher } from "../../../src/services/timing/matchLap.js";
+import { createLapTimer } from "../../../src/services/timing/lapTimer.js";
 import {
   bump,
   deltaErrors,
   deltaSteps,
   framesOf,
+  kart,
+  lapWithFixes,
   largest,
   layout,
   ofType,
@@ -13,13 +14,6 @@ import {
   runTimer,
   shifted,
 } from "./support.js";
-
-const kart = { vehicle: "kart", lengthM: 900, rateHz: 5 };
-const lapWithFixes = ({ fixes, truth }, number) => {
-  const { startMs, timeMs } = truth.laps[number - 1];
-  const own = fixes.filter(({ tMs }) => tMs > startMs - 2000 && tMs < startMs + timeMs + 2000);
-  return { fixes: own, startMs: Math.round(startMs), timeMs: Math.round(timeMs) };
-};
 
 describe("the live delta", () => {
   test("a timer with no fix yet shows nothing", () => {
@@ -237,120 +231,5 @@ describe("references", () => {
         deltaMs: expect.any(Number),
       });
     });
-  });
-});
-
-describe("splits", () => {
-  const pace = (lap, share) => (lap === 3 && share > 0.3 && share < 0.42 ? 0.85 : 1);
-  const splitsOf = (options) => {
-    const drive = generateDrive({ ...kart, sectors: 4, variation: 0, laps: 3, ...options });
-    const splits = ofType(runTimer(drive.fixes, { track: drive.track }).events, "split");
-    return { ...drive, splits };
-  };
-
-  test("each gate says what its own stretch gained or lost, and the lap's total", () => {
-    const { splits, truth } = splitsOf({ pace });
-    expect(splits.map(({ index }) => index)).toEqual([0, 1, 2, 0, 1, 2]);
-    const lostMs = truth.laps[2].timeMs - truth.laps[0].timeMs;
-    expect(lostMs).toBeGreaterThan(400);
-    const third = splits.slice(3);
-    expect(third.map(({ even }) => even)).toEqual([true, false, true]);
-    expect(
-      largest([third[1].gainMs - lostMs, third[2].totalMs - lostMs, third[2].gainMs]),
-    ).toBeLessThan(30);
-    expect(largest(third.map(({ tMs }, i) => tMs - truth.timeAt(3, (i + 1) / 4)))).toBeLessThan(60);
-    expect(largest(third.map(({ tMs, atMs }) => atMs - tMs))).toBeLessThan(250);
-  });
-
-  test("on identical laps a phone's noise is called even, and a real loss is not", () => {
-    const { splits } = splitsOf({ laps: 12, rateHz: 1, receiver: "phone", pace });
-    const [real] = splits.splice(4, 1);
-    expect(real.even).toBe(false);
-    expect(largest(splits.map(({ gainMs }) => gainMs))).toBeGreaterThan(70);
-    expect(splits.filter(({ even }) => even).length / splits.length).toBeGreaterThan(0.85);
-  });
-});
-
-describe("with no set-up", () => {
-  test("corner gates come from the first clean lap, once, and time that lap too", () => {
-    const { track, fixes } = generateDrive({
-      laps: 4,
-      rateHz: 5,
-      pitStops: [{ afterLap: 0, stopMs: 30_000 }],
-    });
-    const { events, laps, track: found } = runTimer(fixes, { track });
-    expect(ofType(events, "cornersFound")).toHaveLength(1);
-    expect(found.sectorLines.length).toBeGreaterThan(3);
-    expect(laps[0]).toMatchObject({ tag: "out", sectorMs: [] });
-    const again = timeLaps(fixes, found).laps;
-    for (const i of [1, 2, 3]) {
-      expect(laps[i].sectorMs).toHaveLength(found.sectorLines.length + 1);
-      expect(largest(laps[i].sectorMs.map((ms, s) => ms - again[i].sectorMs[s]))).toBeLessThan(40);
-    }
-    expect(ofType(events, "split")).toHaveLength(2 * found.sectorLines.length);
-  });
-
-  test.each([
-    ["no track", () => null, "New track"],
-    [
-      "a venue with no line",
-      (track) => ({ ...track, startLine: null, lengthM: 0 }),
-      "Demo circuit",
-    ],
-  ])("with %s the circuit is learned, and the laps already driven are timed", (_, given, name) => {
-    const drive = generateDrive({ laps: 5, rateHz: 10, variation: 0, receiver: "external" });
-    const { events, laps, track, frames } = runTimer(drive.fixes, { track: given(drive.track) });
-    const learned = ofType(events, "trackLearned");
-    expect(learned).toHaveLength(1);
-    expect(track.name).toBe(name);
-    expect(Math.abs(track.lengthM / drive.track.lengthM - 1)).toBeLessThan(0.02);
-    expect(laps[0].startMs).toBeLessThan(learned[0].atMs);
-    expect(laps.map(({ timeMs }) => timeMs)).toEqual(
-      timeLaps(drive.fixes, track).laps.map(({ timeMs }) => timeMs),
-    );
-    expect(
-      largest(laps.slice(1).map(({ timeMs }) => timeMs - drive.truth.laps[1].timeMs)),
-    ).toBeLessThan(100);
-    expect(
-      largest(framesOf(frames, laps[2]).map(({ deltaMs }) => deltaMs ?? Infinity)),
-    ).toBeLessThan(400);
-  });
-
-  test("a drive that closes no loop gives no track and no laps", () => {
-    const { fixes } = generateDrive({ laps: 1, rateHz: 5 });
-    expect(timeLaps(fixes.slice(0, 250), null)).toEqual({ track: null, laps: [] });
-    expect(timeLaps([], null)).toEqual({ track: null, laps: [] });
-  });
-});
-
-describe("matching finished laps", () => {
-  const drive = generateDrive({
-    receiver: "phone",
-    rateHz: 1,
-    lapTimesMs: [80_000, 82_000, 81_000],
-  });
-  const [reference, other] = [lapWithFixes(drive, 1), lapWithFixes(drive, 2)];
-
-  test("the same place gets the same distance on both laps", () => {
-    const { lengthM, distanceOn } = createLapMatcher(reference);
-    const [onReference, onOther] = [distanceOn(reference), distanceOn(other)];
-    expect(Math.abs(lengthM / drive.track.lengthM - 1)).toBeLessThan(0.01);
-    expect([onOther(other.startMs), onOther(other.startMs + other.timeMs)]).toEqual([0, lengthM]);
-    const shares = Array.from({ length: 49 }, (_, i) => (i + 1) / 50);
-    const apart = shares.map(
-      (share) => onOther(drive.truth.timeAt(2, share)) - onReference(drive.truth.timeAt(1, share)),
-    );
-    expect(rms(apart)).toBeLessThan(2);
-  });
-
-  test("a lap of another circuit, or of too few fixes, is refused by name", () => {
-    const { distanceOn } = createLapMatcher(reference);
-    expect(() => distanceOn({ ...other, fixes: shifted(other.fixes, () => [9000, 0]) })).toThrow(
-      "not on the same circuit",
-    );
-    expect(() => distanceOn({ ...other, fixes: other.fixes.slice(0, 3) })).toThrow(
-      "too few GPS fixes",
-    );
-    expect(() => createLapMatcher({ ...reference, fixes: [] })).toThrow("too few GPS fixes");
   });
 });

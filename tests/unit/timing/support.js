@@ -59,3 +59,13 @@ export const bump = (value, centre, reach) =>
 
 /** Corners for generateDrive from `[x, y, radiusM]`. The start line is halfway from last to first. */
 export const layout = (...corners) => corners.map(([x, y, radiusM = 25]) => ({ x, y, radiusM }));
+
+export const VALID = (count) => Array(count).fill("valid");
+
+export const kart = { vehicle: "kart", lengthM: 900, rateHz: 5 };
+
+export const lapWithFixes = ({ fixes, truth }, number) => {
+  const { startMs, timeMs } = truth.laps[number - 1];
+  const own = fixes.filter(({ tMs }) => tMs > startMs - 2000 && tMs < startMs + timeMs + 2000);
+  return { fixes: own, startMs: Math.round(startMs), timeMs: Math.round(timeMs) };
+};

@@ -1,0 +1,35 @@
+import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
+import { createLapMatcher } from "../../../src/services/timing/matchLap.js";
+import { lapWithFixes, rms, shifted } from "./support.js";
+
+describe("matching finished laps", () => {
+  const drive = generateDrive({
+    receiver: "phone",
+    rateHz: 1,
+    lapTimesMs: [80_000, 82_000, 81_000],
+  });
+  const [reference, other] = [lapWithFixes(drive, 1), lapWithFixes(drive, 2)];
+
+  test("the same place gets the same distance on both laps", () => {
+    const { lengthM, distanceOn } = createLapMatcher(reference);
+    const [onReference, onOther] = [distanceOn(reference), distanceOn(other)];
+    expect(Math.abs(lengthM / drive.track.lengthM - 1)).toBeLessThan(0.01);
+    expect([onOther(other.startMs), onOther(other.startMs + other.timeMs)]).toEqual([0, lengthM]);
+    const shares = Array.from({ length: 49 }, (_, i) => (i + 1) / 50);
+    const apart = shares.map(
+      (share) => onOther(drive.truth.timeAt(2, share)) - onReference(drive.truth.timeAt(1, share)),
+    );
+    expect(rms(apart)).toBeLessThan(2);
+  });
+
+  test("a lap of another circuit, or of too few fixes, is refused by name", () => {
+    const { distanceOn } = createLapMatcher(reference);
+    expect(() => distanceOn({ ...other, fixes: shifted(other.fixes, () => [9000, 0]) })).toThrow(
+      "not on the same circuit",
+    );
+    expect(() => distanceOn({ ...other, fixes: other.fixes.slice(0, 3) })).toThrow(
+      "too few GPS fixes",
+    );
+    expect(() => createLapMatcher({ ...reference, fixes: [] })).toThrow("too few GPS fixes");
+  });
+});
