@@ -2,48 +2,39 @@ const { defineConfig } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 
-// A layer may import from the layers after it, never from those before it.
-const LAYERS = [
-  "screens",
-  "components",
-  "hooks",
-  "contexts",
-  "store",
-  "services",
-  "utils",
-  "constants",
-];
+/** Each of the folders may import from those after it, never from those before it. */
+const pointingDown = (parent, folders) =>
+  folders.slice(1).map((folder, index) => ({
+    target: `${parent}/${folder}`,
+    from: folders.slice(0, index + 1).map((upper) => `${parent}/${upper}`),
+    message: `Imports point down: ${folders.join(", ")}.`,
+  }));
+
+const LAYERS = "screens components hooks contexts store services utils constants".split(" ");
+const SERVICES = "support video recording tracks cloud devices logbook files".split(" ");
 
 const zones = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: `./src/${layer}`,
-    from: LAYERS.slice(0, index + 1).map((upper) => `./src/${upper}`),
-    message: `Imports point down: ${LAYERS.join(", ")}.`,
-  })),
+  ...pointingDown("./src", LAYERS),
+  ...pointingDown("./src/services", SERVICES),
   {
     target: "./src/components",
     from: ["./src/services", "./src/store"],
     message: "A component draws. Reach services and the store through a hook.",
   },
-  { target: "./src", from: ["./server", "./bin", "./tests", "./bench"] },
-  { target: "./server", from: ["./bin", "./tests", "./bench"] },
-];
-
-// The app, the command line and the server all run these files.
-const PORTABLE = [
-  "src/services/{timing,logFormats,analysis}/**",
-  "src/services/devices/protocols/**",
-  "src/services/logbook/blockCodec.js",
-  "src/services/cloud/dataPolicy.js",
+  { target: ["./core", "./server", "./bin"], from: "./src", message: "Share it through core/." },
+  { target: ["./core", "./src"], from: "./server" },
+  { target: ["./core", "./src", "./server"], from: ["./bin", "./tests", "./bench"] },
 ];
 
 module.exports = defineConfig([
   { ignores: ["dist", ".expo", "android", "ios", "test-results"] },
   expo,
   {
+    languageOptions: { ecmaVersion: 2025, parserOptions: { ecmaVersion: 2025 } },
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/order": ["error", { alphabetize: { order: "asc", caseInsensitive: true } }],
       // These parse every dependency, which takes minutes; the bundlers catch the same faults.
       "import/namespace": "off",
       "import/no-named-as-default": "off",
@@ -54,18 +45,29 @@ module.exports = defineConfig([
       "prefer-const": "error",
     },
   },
-  { files: ["src/**"], rules: { "no-console": "error" } },
+  { files: ["{src,core}/**"], rules: { "no-console": "error" } },
   {
-    files: PORTABLE,
+    // The app, the command line and the server all run these files.
+    files: ["core/**"],
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: ["react", "react-*", "@react-*", "expo", "expo-*", "@expo/*", "node:*"] },
+        { patterns: [{ regex: "^(@?react|@?expo|node:)", message: "core/ runs everywhere." }] },
       ],
     },
   },
   {
-    files: ["src/services/timing/**"],
+    // An operator's install has no devDependencies, which is where the app's libraries are.
+    files: ["{core,server,bin}/**"],
+    rules: {
+      "import/no-extraneous-dependencies": [
+        "error",
+        { devDependencies: false, packageDir: __dirname },
+      ],
+    },
+  },
+  {
+    files: ["core/timing/**"],
     rules: {
       "no-restricted-globals": ["error", "Date", "performance", "setTimeout", "setInterval"],
     },

@@ -13,6 +13,20 @@ const TRANSPILED = [
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSPILED.join("|")})`];
 
+const nodeProject = (displayName, folders) => ({
+  displayName,
+  testMatch: [`<rootDir>/tests/${folders}/**/*.test.js`],
+  transform: {
+    "\\.m?js$": [
+      "babel-jest",
+      { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
+    ],
+  },
+  transformIgnorePatterns,
+  // Globals are slow to reach from Jest's sandbox, and timing calls Math for every fix.
+  sandboxInjectedGlobals: ["Math"],
+});
+
 const nativeProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -24,19 +38,8 @@ const nativeProject = (platform) => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    {
-      displayName: "node",
-      testMatch: ["<rootDir>/tests/{unit,server,cli,formats}/**/*.test.js"],
-      transform: {
-        "\\.m?js$": [
-          "babel-jest",
-          { configFile: false, plugins: ["@babel/plugin-transform-modules-commonjs"] },
-        ],
-      },
-      transformIgnorePatterns,
-      // Globals are slow to reach from Jest's sandbox, and timing calls Math for every fix.
-      sandboxInjectedGlobals: ["Math"],
-    },
+    nodeProject("quick", "unit"),
+    nodeProject("processes", "{server,cli,formats}"),
     nativeProject("ios"),
     nativeProject("android"),
   ],

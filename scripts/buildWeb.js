@@ -4,7 +4,7 @@ import { gzipSync } from "node:zlib";
 import { ROOT, run } from "./run.js";
 import { whenChanged } from "./whenChanged.js";
 
-const inputs = ["src", "index.js", "app.json", "package.json", "metro.config.js"];
+const inputs = ["src", "core", "index.js", "app.json", "package.json", "metro.config.js"];
 
 whenChanged({ inputs, stamp: "dist/web/.built" }, () => {
   run("expo export --platform web --output-dir dist/web");

@@ -2,8 +2,7 @@ import { run } from "./run.js";
 
 run("node scripts/installSystemPackages.js");
 run("node scripts/installPackages.js");
-run("eslint --max-warnings 0 .");
-run("prettier --check --log-level warn .");
+run("npm run lint");
 run("node scripts/buildWeb.js");
 // The phone bundles catch imports that only the web accepts. Hermes ships no compiler for Arm Linux.
 const bytecode = process.arch === "x64" ? "" : "--no-bytecode";

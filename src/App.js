@@ -3,11 +3,11 @@ import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
+import { i18n } from "../core/text/i18n.js";
 import { NoticeHost } from "./components/common/index.js";
 import { StartUpGate } from "./components/shell/StartUpGate.js";
 import { PreferencesProvider } from "./contexts/PreferencesContext.js";
 import { AppNavigator } from "./screens/AppNavigator.js";
-import { i18n } from "./services/i18n.js";
 import { queryClient } from "./services/queryClient.js";
 import { store } from "./store/store.js";
 

@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
-import { readLog } from "../../src/services/logFormats/readLog.js";
-import { createLapTimer, createResults, NO_GPS_MS } from "../../src/services/timing/lapTimer.js";
-import { parseTrackJson } from "../../src/services/timing/trackSchema.js";
-import { formatLapTime } from "../../src/utils/format.js";
+import { readLog } from "../../core/logFormats/readLog.js";
+import { parseTrackJson } from "../../core/model/track.js";
+import { createLapTimer, createResults, NO_GPS_MS } from "../../core/timing/lapTimer.js";
+import { formatLapTime } from "../../core/utils/format.js";
 
 const FRAME_MS = 100;
 const LINES_A_WRITE = 2000;

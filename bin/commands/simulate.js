@@ -1,10 +1,10 @@
 import { readFile } from "node:fs/promises";
-import { createClock } from "../../src/services/devices/clock.js";
-import { PROTOCOLS } from "../../src/services/devices/protocolTable.js";
-import { createPlayback } from "../../src/services/devices/simulators/playback.js";
-import { createSimulatedDevice } from "../../src/services/devices/simulators/simulatedDevice.js";
-import { simulatedFixes } from "../../src/services/devices/simulators/simulatedDrive.js";
-import { readLog } from "../../src/services/logFormats/readLog.js";
+import { createClock } from "../../core/devices/clock.js";
+import { PROTOCOLS } from "../../core/devices/protocolTable.js";
+import { createPlayback } from "../../core/devices/simulators/playback.js";
+import { createSimulatedDevice } from "../../core/devices/simulators/simulatedDevice.js";
+import { simulatedFixes } from "../../core/devices/simulators/simulatedDrive.js";
+import { readLog } from "../../core/logFormats/readLog.js";
 import { serveSimulation } from "../simulatorServer.js";
 
 // A camera is controlled over Bluetooth, but serves its clips over HTTP.

@@ -4,7 +4,7 @@ import {
   deleteAccountSchema,
   signInSchema,
   signUpSchema,
-} from "../../src/constants/accountRules.js";
+} from "../../core/api/accountRules.js";
 import { HttpError } from "../http/errors.js";
 import { bearerToken } from "./identity.js";
 import { hashPassword, passwordMatches } from "./passwords.js";

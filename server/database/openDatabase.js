@@ -2,7 +2,7 @@ import { mkdirSync } from "node:fs";
 import { join } from "node:path";
 import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
-import { migrate } from "../../src/utils/migrations.js";
+import { migrate } from "../../core/utils/migrations.js";
 import { migrations } from "./migrations/index.js";
 import { DurableSqliteDialect } from "./sqliteDialect.js";
 

@@ -1,6 +1,6 @@
 import Database from "better-sqlite3";
 import { SqliteDialect } from "kysely";
-import { AtomicSqliteAdapter } from "../../src/utils/migrations.js";
+import { AtomicSqliteAdapter } from "../../core/utils/migrations.js";
 
 /** A SQLite file whose commits are on disk before they return. */
 export class DurableSqliteDialect extends SqliteDialect {

@@ -2,7 +2,7 @@ import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
-import { AUDIO_KBPS, MAX_VIDEO_KBPS } from "../../src/services/video/exportRequest.js";
+import { AUDIO_KBPS, MAX_VIDEO_KBPS } from "../../core/api/exportRequest.js";
 
 const run = promisify(execFile);
 

@@ -1,6 +1,6 @@
 // Lays the gauges out in the corners of the picture, as subtitles.
-import { MAP_SIDE, RESULT_HOLD_MS, TICK_MS } from "../../src/services/video/exportRequest.js";
-import { formatDelta, formatLapTime, NO_VALUE } from "../../src/utils/format.js";
+import { MAP_SIDE, RESULT_HOLD_MS, TICK_MS } from "../../core/api/exportRequest.js";
+import { formatDelta, formatLapTime, NO_VALUE } from "../../core/utils/format.js";
 import { COLOURS, cue, roundedBox, shape, subtitleFile, text } from "./subtitles.js";
 
 // Sizes are for a picture whose short side is this long, and scale with it.

@@ -1,7 +1,7 @@
 import { copyFile, mkdir, rm, stat, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { join } from "node:path";
-import { totalDurationMs } from "../../src/services/video/exportRequest.js";
+import { totalDurationMs } from "../../core/api/exportRequest.js";
 import { probeClip, renderArguments, RenderError, runFfmpeg } from "./ffmpeg.js";
 import { overlaySubtitles } from "./overlay.js";
 

@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { exportRequestSchema } from "../../src/services/video/exportRequest.js";
+import { exportRequestSchema } from "../../core/api/exportRequest.js";
 import { findClipFile } from "../clips/queries.js";
 import { HttpError, notFound } from "../http/errors.js";
 import { idParams as params, transferRate } from "../media/routes.js";

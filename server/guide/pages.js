@@ -1,5 +1,5 @@
-import { findHelpPage, HELP_GROUPS } from "../../src/constants/help/index.js";
-import { PALETTES } from "../../src/constants/theme.js";
+import { findHelpPage, HELP_GROUPS } from "../../core/help/index.js";
+import { PALETTES } from "../../core/utils/palettes.js";
 import { html } from "./html.js";
 
 const colours = ({ page, card, field, border, text, muted, tones }) =>

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { findHelpPage } from "../../src/constants/help/index.js";
-import { searchHelp } from "../../src/services/support/helpSearch.js";
+import { searchHelp } from "../../core/help/helpSearch.js";
+import { findHelpPage } from "../../core/help/index.js";
 import { contentsPage, helpPage, missingPage, resultsPage } from "./pages.js";
 
 const sendHtml = (reply, page) =>

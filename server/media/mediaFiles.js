@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { constants } from "node:fs";
 import { mkdir, open } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { blockChecksum } from "../../src/services/cloud/checksum.js";
+import { blockChecksum } from "../../core/api/checksum.js";
 
 export const sha256 = (bytes) => createHash("sha256").update(bytes).digest();
 

@@ -1,10 +1,10 @@
 // A session as plain JSON, for clients that do not write the app's compact archive.
 import { z } from "zod";
-import { blockChecksum } from "../../src/services/cloud/checksum.js";
-import { packLog } from "../../src/services/cloud/logArchive.js";
-import { summariseSession } from "../../src/services/cloud/logSummary.js";
-import { CHANNELS, FIXES, toBlocks } from "../../src/services/logbook/blocks.js";
-import { pointSchema, trackSchema } from "../../src/services/timing/trackSchema.js";
+import { blockChecksum } from "../../core/api/checksum.js";
+import { summariseSession } from "../../core/api/logSummary.js";
+import { CHANNEL_STREAM, FIX_STREAM, toBlocks } from "../../core/logFormats/blocks.js";
+import { packLog } from "../../core/logFormats/logArchive.js";
+import { pointSchema, trackSchema } from "../../core/model/track.js";
 import { HttpError } from "../http/errors.js";
 import { sha256 } from "../media/mediaFiles.js";
 import { idSchema } from "../media/routes.js";
@@ -53,9 +53,9 @@ const archiveOf = ({ laps, samples, ...session }) => {
       gaps: [],
       clips: [],
       blocks: [
-        ...toBlocks(FIXES, inOrder),
+        ...toBlocks(FIX_STREAM, inOrder),
         ...toBlocks(
-          CHANNELS,
+          CHANNEL_STREAM,
           inOrder.filter(({ channels }) => channels),
         ),
       ],

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { LOGS_PER_PAGE } from "../../src/services/cloud/logSummary.js";
+import { LOGS_PER_PAGE } from "../../core/api/logSummary.js";
 
 // A log exists for readers only once its file has arrived whole.
 const wholeLogs = (db) =>

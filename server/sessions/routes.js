@@ -1,9 +1,5 @@
 import { z } from "zod";
-import {
-  LOGS_PER_PAGE,
-  MAX_LOG_BYTES,
-  logSummarySchema,
-} from "../../src/services/cloud/logSummary.js";
+import { LOGS_PER_PAGE, MAX_ARCHIVE_BYTES, logSummarySchema } from "../../core/api/logSummary.js";
 import { notFound } from "../http/errors.js";
 import { uploadPath } from "../media/mediaFiles.js";
 import {
@@ -59,7 +55,7 @@ export const sessionsRoutes = async (app) => {
       summary: "Upload a session's laps and samples as JSON, or begin or resume its archive",
       body: z.union([
         plainSessionSchema,
-        contentSchema(MAX_LOG_BYTES).extend({ id: idSchema, summary: logSummarySchema }),
+        contentSchema(MAX_ARCHIVE_BYTES).extend({ id: idSchema, summary: logSummarySchema }),
       ]),
       response: { 200: progressSchema },
     },

@@ -6,7 +6,7 @@ const DEFAULT_PORT = 8080;
 const AUTH_TIMEOUT_MS = 10_000;
 const MAX_UNSENT_BYTES = 4 * 2 ** 20;
 
-const CHANNELS = [
+const PODIUM_FIELDS = [
   ["Interval", "ms", 0],
   ["Utc", "ms", 0],
   ["Latitude", "Degrees", 6, -180, 180],
@@ -24,7 +24,7 @@ const CHANNELS = [
 const packed = (values) => {
   const data = [];
   let mask = 0;
-  CHANNELS.forEach(({ nm, prec }, index) => {
+  PODIUM_FIELDS.forEach(({ nm, prec }, index) => {
     if (!Number.isFinite(values[nm])) return;
     data.push(Math.round(values[nm] * 10 ** prec) / 10 ** prec);
     mask |= 1 << index;
@@ -83,7 +83,7 @@ export const openPodiumLink = ({ url, appName, appVersion, key, onTaken, onClose
       clearTimeout(timer);
       // `lt` is the last tick that the platform holds from an earlier connection.
       firstTick = lt > 0 ? lt + 1 : 0;
-      write({ s: { meta: CHANNELS } });
+      write({ s: { meta: PODIUM_FIELDS } });
       resolve({ send, close: () => socket.destroySoon() });
     };
 

@@ -1,4 +1,4 @@
-import { LIVE_REFUSALS } from "../../src/constants/liveStream.js";
+import { LIVE_REFUSALS } from "../../core/api/liveStream.js";
 import { createTranslator, liveMessageSchema } from "./messages.js";
 
 const TRY_AGAIN_LATER = 1013;

@@ -5,7 +5,7 @@ import {
   LIVE_PATH,
   LIVE_REFUSALS,
   streamingKeySchema,
-} from "../../src/constants/liveStream.js";
+} from "../../core/api/liveStream.js";
 import { bearerToken } from "../accounts/identity.js";
 import { HttpError } from "../http/errors.js";
 import { createKeyStore } from "./keyStore.js";

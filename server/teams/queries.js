@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { MAX_TEAM_MEMBERS } from "../../src/constants/accountRules.js";
+import { MAX_TEAM_MEMBERS } from "../../core/api/accountRules.js";
 import { lockUser } from "../accounts/queries.js";
 import { HttpError, notFound } from "../http/errors.js";
 

@@ -1,4 +1,4 @@
-import { inviteSchema, teamSchema } from "../../src/constants/accountRules.js";
+import { inviteSchema, teamSchema } from "../../core/api/accountRules.js";
 import { findUserByHandle } from "../accounts/queries.js";
 import { HttpError } from "../http/errors.js";
 import { idParams, idSchema } from "../media/routes.js";

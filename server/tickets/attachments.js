@@ -1,5 +1,5 @@
-import { TICKET_LIMITS } from "../../src/constants/tickets.js";
-import { NOT_A_PICTURE, pictureExtension } from "../../src/services/support/pictureType.js";
+import { NOT_A_PICTURE, pictureExtension } from "../../core/api/pictureType.js";
+import { TICKET_LIMITS } from "../../core/api/tickets.js";
 import { HttpError } from "../http/errors.js";
 import { queueMail } from "./mail/mailQueue.js";
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { ATTACHMENT_KINDS, SECRET_HEADER, TICKET_LIMITS } from "../../src/constants/tickets.js";
-import { newReplySchema, newTicketSchema } from "../../src/services/support/ticketSchema.js";
+import { ATTACHMENT_KINDS, SECRET_HEADER, TICKET_LIMITS } from "../../core/api/tickets.js";
+import { newReplySchema, newTicketSchema } from "../../core/api/ticketSchema.js";
 import { HttpError, notFound } from "../http/errors.js";
 import { deleteUserAttachments, receiveChunk } from "./attachments.js";
 import { removeFromMaildir } from "./mail/maildir.js";

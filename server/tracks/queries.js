@@ -4,7 +4,7 @@ import {
   nearestFirst,
   trackToRow,
   whereMatching,
-} from "../../src/services/tracks/trackRows.js";
+} from "../../core/tracks/trackRows.js";
 
 /** Packed tracks: in the order of their last change, by distance, or by name. */
 export const findTracks = async (db, { q = "", lat, lon, updatedAfter, limit }) => {

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { MAX_QUERY_LENGTH, unpackTrack } from "../../src/services/tracks/trackRows.js";
+import { MAX_QUERY_LENGTH, unpackTrack } from "../../core/tracks/trackRows.js";
 import { addBuiltInTracks } from "./builtInTracks.js";
 import { findTracks } from "./queries.js";
 

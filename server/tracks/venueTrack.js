@@ -1,14 +1,14 @@
 import { createHash } from "node:crypto";
 import { z } from "zod";
-import { parseTrack, pointSchema } from "../../src/services/timing/trackSchema.js";
+import { parseTrack, pointSchema } from "../../core/model/track.js";
 import {
   nearestOnOutline,
   orderAlongOutline,
   outlineLengthM,
   simplifyOutline,
-} from "../../src/services/tracks/outline.js";
-import { trackLocation } from "../../src/services/tracks/trackRows.js";
-import { distanceM, lineAcross } from "../../src/utils/geo.js";
+} from "../../core/tracks/outline.js";
+import { trackLocation } from "../../core/tracks/trackRows.js";
+import { distanceM, lineAcross } from "../../core/utils/geo.js";
 
 const MOST_SOURCE_POINTS = 20_000;
 const OUTLINE_TOLERANCE_M = 1;

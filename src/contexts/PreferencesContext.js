@@ -16,7 +16,7 @@ export const PreferencesProvider = ({ appearance, children }) => {
   return <PreferencesContext value={value}>{children}</PreferencesContext>;
 };
 
-export const useTheme = () => useContext(PreferencesContext).theme;
+export const usePalette = () => useContext(PreferencesContext).theme;
 
 /** "metric" or "imperial", as the functions of utils/format.js take it. */
 export const useUnits = () => useContext(PreferencesContext).units;

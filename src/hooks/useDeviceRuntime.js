@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
+import { PROTOCOLS } from "../../core/devices/protocolTable.js";
 import { deviceHub } from "../services/devices/deviceService.js";
-import { PROTOCOLS } from "../services/devices/protocolTable.js";
 import { devicesListed, devicesMeasured } from "../store/devicesSlice.js";
 
 // Passwords stay out of the store.

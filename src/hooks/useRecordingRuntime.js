@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useDispatch } from "react-redux";
-import { i18n } from "../services/i18n.js";
+import { i18n } from "../../core/text/i18n.js";
 import { showNotice } from "../services/noticeService.js";
 import { sessionControl } from "../services/recording/recordingService.js";
 import { displayChanged } from "../store/liveSlice.js";

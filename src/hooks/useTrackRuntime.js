@@ -1,9 +1,9 @@
 import { useEffect } from "react";
 import { db } from "../services/logbook/database.js";
 import { showError } from "../services/noticeService.js";
-import { sessionEvents } from "../services/recording/sessionEvents.js";
+import { sessionEvents } from "../services/runningSession.js";
 import { keepSessionFindings } from "../services/tracks/sessionTracks.js";
-import { useTrackCatalogue } from "./useTrackCatalogue.js";
+import { useTrackCatalogue } from "./tracks/useTrackCatalogue.js";
 
 const onStopped = ({ sessionId }) => keepSessionFindings(db, sessionId).catch(showError);
 

@@ -1,14 +1,14 @@
 import { useEffect } from "react";
-import { problemOf } from "../services/devices/deviceError.js";
+import { problemOf } from "../../core/devices/deviceError.js";
+import { i18n } from "../../core/text/i18n.js";
 import { deviceHub } from "../services/devices/deviceService.js";
 import { logDiagnostic } from "../services/diagnosticLog.js";
 import * as files from "../services/files/fileService";
-import { i18n } from "../services/i18n.js";
+import { deleteOrphanedFiles } from "../services/files/mediaFiles.js";
 import { db } from "../services/logbook/database.js";
 import { showNotice } from "../services/noticeService.js";
-import { sessionEvents } from "../services/recording/sessionEvents.js";
+import { sessionEvents } from "../services/runningSession.js";
 import { filmWithActionCameras } from "../services/video/actionCameraFilming.js";
-import { deleteOrphanedFiles } from "../services/video/mediaFiles.js";
 import { exporter } from "../services/video/videoService.js";
 
 const onProblem = (step, error, { name }) => {

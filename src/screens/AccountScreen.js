@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 import { DeleteAccountRow, PasswordRow, ServerRow } from "../components/cloud/AccountRows.js";
 import { SignInForm } from "../components/cloud/SignInForm.js";
 import { Banner, Button, Screen } from "../components/common/index.js";
-import { useAccountActions, useServerAddress, useUser } from "../hooks/useAccount.js";
+import { useAccountActions, useServerAddress, useSignedInUser } from "../hooks/cloud/useAccount.js";
 import { showNotice } from "../services/noticeService.js";
 
 export const AccountScreen = ({ navigation }) => {
   const { t } = useTranslation("cloud");
-  const user = useUser();
+  const user = useSignedInUser();
   const { address } = useServerAddress();
   const { signOut } = useAccountActions();
   const announce = (key) => () => showNotice(t(key), "success");

@@ -13,10 +13,10 @@ import {
   QueryView,
   Screen,
 } from "../components/common/index.js";
-import { availableChannels, useAnalysisLayout } from "../hooks/useAnalysisLayout.js";
-import { useComparison } from "../hooks/useComparison.js";
-import { useLogImport } from "../hooks/useLogImport.js";
-import { useMathChannels } from "../hooks/useMathChannels.js";
+import { availableChannels, useAnalysisLayout } from "../hooks/analysis/useAnalysisLayout.js";
+import { useComparison } from "../hooks/analysis/useComparison.js";
+import { useMathChannels } from "../hooks/analysis/useMathChannels.js";
+import { useLogImport } from "../hooks/home/useLogImport.js";
 
 const NONE = [];
 

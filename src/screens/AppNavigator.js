@@ -3,7 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
 import { FloatingTabBar } from "../components/shell/FloatingTabBar.js";
-import { useTheme } from "../contexts/PreferencesContext.js";
+import { usePalette } from "../contexts/PreferencesContext.js";
 import { useRuntimes } from "../hooks/useRuntimes.js";
 import { STACK_ROUTES, TAB_ROUTES } from "./routes.js";
 
@@ -29,7 +29,7 @@ const Runtimes = () => {
 };
 
 export const AppNavigator = ({ initialState }) => {
-  const { isDark, page } = useTheme();
+  const { isDark, page } = usePalette();
   const base = isDark ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer

@@ -16,8 +16,8 @@ import {
   Screen,
   Section,
 } from "../components/common/index.js";
-import { useUser } from "../hooks/useAccount.js";
-import { refreshCloudData, useOwnLogs, useTeamLogs } from "../hooks/useCloudData.js";
+import { useSignedInUser } from "../hooks/cloud/useAccount.js";
+import { refreshCloudData, useOwnLogs, useTeamLogs } from "../hooks/cloud/useCloudData.js";
 import { showNotice } from "../services/noticeService.js";
 
 // A log's download shows on the log's own card.
@@ -42,7 +42,7 @@ const Logs = () => {
 
 export const CloudScreen = ({ navigation }) => {
   const { t } = useTranslation("cloud");
-  const user = useUser();
+  const user = useSignedInUser();
   const openAccount = () => navigation.navigate("Account");
 
   return (

@@ -5,7 +5,7 @@ import { TransferList } from "../components/cloud/TransferList.js";
 import { UsageCard } from "../components/cloud/UsageCard.js";
 import { UsageLedger } from "../components/cloud/UsageLedger.js";
 import { Screen, SwitchRow } from "../components/common/index.js";
-import { useDataPolicy } from "../hooks/useDataUse.js";
+import { useDataPolicy } from "../hooks/cloud/useDataUse.js";
 
 export const DataUseScreen = () => {
   const { t } = useTranslation("cloud");

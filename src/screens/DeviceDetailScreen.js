@@ -16,8 +16,8 @@ import { describeLink } from "../components/devices/deviceLooks.js";
 import { LiveValues } from "../components/devices/LiveValues.js";
 import { ProblemBanner } from "../components/devices/ProblemBanner.js";
 import { SimulatorFaults } from "../components/devices/SimulatorFaults.js";
-import { useDeviceActions } from "../hooks/useDeviceDetail.js";
-import { useDeviceConnections, useDeviceRetry, useDevices } from "../hooks/useDevices.js";
+import { useDeviceActions } from "../hooks/devices/useDeviceDetail.js";
+import { useDeviceConnections, useDeviceRetry, useDevices } from "../hooks/devices/useDevices.js";
 
 const Detail = ({ device }) => {
   const { t } = useTranslation("devices");

@@ -4,7 +4,12 @@ import { useTranslation } from "react-i18next";
 import { Banner, Button, EmptyState, IconButton, Screen } from "../components/common/index.js";
 import { DeviceRow } from "../components/devices/DeviceRow.js";
 import { ProblemBanner } from "../components/devices/ProblemBanner.js";
-import { isReady, useCheckAll, useDeviceConnections, useDevices } from "../hooks/useDevices.js";
+import {
+  isReady,
+  useCheckAll,
+  useDeviceConnections,
+  useDevices,
+} from "../hooks/devices/useDevices.js";
 
 export const DevicesScreen = ({ navigation }) => {
   const { t } = useTranslation("devices");

@@ -5,9 +5,9 @@ import { ExportChoices } from "../components/video/ExportChoices.js";
 import { ExportHistory } from "../components/video/ExportHistory.js";
 import { ExportProgress } from "../components/video/ExportProgress.js";
 import { ExportStart } from "../components/video/ExportStart.js";
-import { useExport } from "../hooks/useExport.js";
-import { useExportDraft } from "../hooks/useExportDraft.js";
-import { useSessionVideo } from "../hooks/useSessionVideo.js";
+import { useExport } from "../hooks/video/useExport.js";
+import { useExportDraft } from "../hooks/video/useExportDraft.js";
+import { useSessionVideo } from "../hooks/video/useSessionVideo.js";
 
 export const ExportVideoScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;

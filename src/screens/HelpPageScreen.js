@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { findHelpPage, topicOfPage } from "../../core/help/index.js";
 import { Button, Screen, Section } from "../components/common/index.js";
 import { HelpPageRows } from "../components/support/HelpPageRows.js";
 import { HelpSection } from "../components/support/HelpSection.js";
-import { findHelpPage, topicOfPage } from "../constants/help/index.js";
 
 export const HelpPageScreen = ({ navigation, route }) => {
   const { t } = useTranslation("support");

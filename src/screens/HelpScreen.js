@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { HELP_GROUPS } from "../../core/help/index.js";
 import {
   Button,
   EmptyState,
@@ -11,8 +12,7 @@ import {
 } from "../components/common/index.js";
 import { HelpPageRows } from "../components/support/HelpPageRows.js";
 import { SupportTiles } from "../components/support/SupportTiles.js";
-import { HELP_GROUPS } from "../constants/help/index.js";
-import { useHelpSearch, useOnlineGuide } from "../hooks/useHelp.js";
+import { useHelpSearch, useOnlineGuide } from "../hooks/support/useHelp.js";
 
 export const HelpScreen = ({ navigation }) => {
   const { t } = useTranslation("support");

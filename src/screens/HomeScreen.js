@@ -6,7 +6,7 @@ import { SessionRow } from "../components/home/SessionRow.js";
 import { StartCard } from "../components/home/StartCard.js";
 import { WelcomeModal } from "../components/home/WelcomeModal.js";
 import { UnfinishedSessionCard } from "../components/recording/UnfinishedSessionCard.js";
-import { useRecentSessions } from "../hooks/useRecentSessions.js";
+import { useRecentSessions } from "../hooks/home/useRecentSessions.js";
 
 export const HomeScreen = ({ navigation }) => {
   const { t } = useTranslation("home");

@@ -7,8 +7,8 @@ import { LIVE_COLORS } from "../components/recording/liveLook.js";
 import { SpeedButton } from "../components/recording/SpeedButton.js";
 import { UnsavedSession } from "../components/recording/UnsavedSession.js";
 import { PreferencesProvider } from "../contexts/PreferencesContext.js";
-import { useDashboardMode } from "../hooks/useDashboardMode.js";
-import { useRunningSession } from "../hooks/useRunningSession.js";
+import { useDashboardMode } from "../hooks/recording/useDashboardMode.js";
+import { useRunningSession } from "../hooks/recording/useRunningSession.js";
 
 export const LiveTimerScreen = () => {
   const { session, isSaving, problem, stop, leaveUnsaved, nextSpeed } = useRunningSession();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { DeletableRow } from "../components/analysis/DeletableRow.js";
 import { MathChannelModal } from "../components/analysis/MathChannelModal.js";
 import { Button, EmptyState, QueryView, Screen } from "../components/common/index.js";
-import { useDeleteMathChannel, useMathChannels } from "../hooks/useMathChannels.js";
+import { useDeleteMathChannel, useMathChannels } from "../hooks/analysis/useMathChannels.js";
 
 export const MathChannelsScreen = ({ route }) => {
   const { t } = useTranslation("analysis");

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
+import { formatClock } from "../../core/utils/format.js";
 import { Banner, Button, ChoiceRow, Screen } from "../components/common/index.js";
 import { FileRow } from "../components/recording/FileRow.js";
 import { PLAYBACK_SPEEDS } from "../constants/playback.js";
-import { useReplaySetup } from "../hooks/useReplaySetup.js";
-import { formatClock } from "../utils/format.js";
+import { useReplaySetup } from "../hooks/recording/useReplaySetup.js";
 
 export const ReplayScreen = () => {
   const { t } = useTranslation("recording");

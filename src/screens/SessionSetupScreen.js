@@ -8,8 +8,8 @@ import { VoiceOptions } from "../components/recording/VoiceOptions.js";
 import { StreamingOption } from "../components/streaming/StreamingOption.js";
 import { TrackPicker } from "../components/tracks/TrackPicker.js";
 import { CameraOption } from "../components/video/CameraOption.js";
-import { useLocationAccess } from "../hooks/useLocationAccess.js";
-import { useSessionSetup } from "../hooks/useSessionSetup.js";
+import { useLocationAccess } from "../hooks/recording/useLocationAccess.js";
+import { useSessionSetup } from "../hooks/recording/useSessionSetup.js";
 
 export const SessionSetupScreen = ({ route }) => {
   const { t } = useTranslation("recording");

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { formatDateTime } from "../../core/utils/format.js";
 import { UploadCard } from "../components/cloud/UploadCard.js";
 import { Button, ChoiceRow, EmptyState, QueryView, Screen } from "../components/common/index.js";
 import { SessionKindBadge } from "../components/home/SessionRow.js";
@@ -13,8 +14,7 @@ import { PaceCard } from "../components/summary/PaceCard.js";
 import { SessionActions } from "../components/summary/SessionActions.js";
 import { StintList } from "../components/summary/StintList.js";
 import { SaveTrackCard } from "../components/tracks/SaveTrackCard.js";
-import { useSessionSummary } from "../hooks/useSessionSummary.js";
-import { formatDateTime } from "../utils/format.js";
+import { useSessionSummary } from "../hooks/summary/useSessionSummary.js";
 
 const VIEWS = ["laps", "debrief"];
 

@@ -4,7 +4,7 @@ import { EmptyState, IconButton, QueryView, Screen, Section } from "../component
 import { AddVideoButtons } from "../components/video/AddVideoButtons.js";
 import { TakeEditor } from "../components/video/TakeEditor.js";
 import { TakeList } from "../components/video/TakeList.js";
-import { useSessionVideo } from "../hooks/useSessionVideo.js";
+import { useSessionVideo } from "../hooks/video/useSessionVideo.js";
 
 export const SessionVideoScreen = ({ navigation, route }) => {
   const { sessionId } = route.params;

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { DataUseRow } from "../components/cloud/DataUseRow.js";
 import {
   AppText,
   ChoiceRow,
@@ -9,10 +10,9 @@ import {
   Screen,
   Section,
 } from "../components/common/index.js";
-import { DataUseRow } from "../components/cloud/DataUseRow.js";
 import { VehicleModal } from "../components/settings/VehicleModal.js";
-import { usePreferences } from "../hooks/usePreferences.js";
-import { useVehicles } from "../hooks/useVehicles.js";
+import { usePreferences } from "../hooks/settings/usePreferences.js";
+import { useVehicles } from "../hooks/settings/useVehicles.js";
 
 export const SettingsScreen = ({ navigation }) => {
   const { t } = useTranslation("home", { keyPrefix: "settings" });

@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 import { LogList } from "../components/cloud/LogList.js";
 import { MemberList } from "../components/cloud/MemberList.js";
 import { EmptyState, QueryView, Screen, Section } from "../components/common/index.js";
-import { useUser } from "../hooks/useAccount.js";
-import { useTeam, useTeamLogs } from "../hooks/useCloudData.js";
+import { useSignedInUser } from "../hooks/cloud/useAccount.js";
+import { useTeam, useTeamLogs } from "../hooks/cloud/useCloudData.js";
 
 export const TeamScreen = ({ route, navigation }) => {
   const { t } = useTranslation("cloud");
-  const user = useUser();
+  const user = useSignedInUser();
   const query = useTeam(route.params.teamId);
   const logs = useTeamLogs(route.params.teamId);
 

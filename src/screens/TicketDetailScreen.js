@@ -13,7 +13,7 @@ import { ReplyBox } from "../components/support/ReplyBox.js";
 import { SentExtras } from "../components/support/SentExtras.js";
 import { StandingBadge } from "../components/support/StandingBadge.js";
 import { TicketNotice } from "../components/support/TicketNotice.js";
-import { useTicket, useTicketActions } from "../hooks/useTickets.js";
+import { useTicket, useTicketActions } from "../hooks/support/useTickets.js";
 
 export const TicketDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation("support");

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { QueryView, Screen } from "../components/common/index.js";
 import { TicketEditor } from "../components/support/TicketEditor.js";
-import { useOpenedDraft } from "../hooks/useTicketForms.js";
+import { useOpenedDraft } from "../hooks/support/useTicketForms.js";
 
 export const TicketFormScreen = ({ route }) => {
   const { t } = useTranslation("support");

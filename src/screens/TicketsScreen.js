@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, IconButton, QueryView, Screen } from "../components/common/index.js";
 import { TicketRow } from "../components/support/TicketRow.js";
-import { useTickets } from "../hooks/useTickets.js";
+import { useTickets } from "../hooks/support/useTickets.js";
 
 export const TicketsScreen = ({ navigation }) => {
   const { t } = useTranslation("support");

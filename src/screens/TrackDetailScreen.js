@@ -12,9 +12,9 @@ import { LineEditPanel } from "../components/tracks/LineEditPanel.js";
 import { MapPage } from "../components/tracks/MapPage.js";
 import { NewTrackForm, TrackDetailsModal } from "../components/tracks/TrackForm.js";
 import { TrackInfoPanel } from "../components/tracks/TrackInfoPanel.js";
-import { useTrackActions } from "../hooks/useTrackActions.js";
-import { useTrackDraft } from "../hooks/useTrackDraft.js";
-import { useTrack } from "../hooks/useTracks.js";
+import { useTrackActions } from "../hooks/tracks/useTrackActions.js";
+import { useTrackDraft } from "../hooks/tracks/useTrackDraft.js";
+import { useTrack } from "../hooks/tracks/useTracks.js";
 
 export const TrackDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation("tracks");

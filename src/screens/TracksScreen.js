@@ -11,8 +11,8 @@ import {
   Screen,
 } from "../components/common/index.js";
 import { TrackSearchField, trackListProps } from "../components/tracks/TrackList.js";
-import { useTrackCatalogue } from "../hooks/useTrackCatalogue.js";
-import { usePhonePosition, useTrackSearch } from "../hooks/useTracks.js";
+import { useTrackCatalogue } from "../hooks/tracks/useTrackCatalogue.js";
+import { usePhonePosition, useTrackSearch } from "../hooks/tracks/useTracks.js";
 
 const VIEWS = ["all", "nearby", "mine"];
 

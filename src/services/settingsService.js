@@ -6,7 +6,7 @@ const PREFIX = "setting:";
 const stored = new Map();
 const changes = new EventEmitter();
 
-export const loadSettings = async () => {
+export const restoreSettings = async () => {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
   for (const [key, json] of await AsyncStorage.multiGet(keys)) {
     stored.set(key.slice(PREFIX.length), JSON.parse(json));

@@ -2,7 +2,7 @@ import { spawnSync } from "node:child_process";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { generateDrive } from "../../src/services/timing/generatedDrive.js";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
 import { recordingJson, recordingPath } from "../support/recordings.js";
 import { sharedDataTest } from "../support/sharedDataTest.js";
 

@@ -4,9 +4,9 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { createConnection } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { createGnssParser } from "../../src/services/devices/protocols/gnssStream.js";
-import { RACEBOX_DATA } from "../../src/services/devices/protocols/ubx.js";
-import { encodeUbxFix } from "../../src/services/devices/simulators/gnssSimulators.js";
+import { createGnssParser } from "../../core/devices/protocols/gnssStream.js";
+import { RACEBOX_DATA } from "../../core/devices/protocols/ubx.js";
+import { encodeUbxFix } from "../../core/devices/simulators/gnssSimulators.js";
 import { STRAIGHT } from "../support/devices.js";
 
 const COMMAND = ["bin/laptimer.js", "simulate"];

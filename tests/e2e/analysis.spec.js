@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { generateDrive } from "../../src/services/timing/generatedDrive.js";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
 import { csvOfDrive } from "../support/driveLog.js";
 import { makeTimecodeClip, shownTimeMs } from "../support/timecodeClip.js";
 import { button, openTab, pickWith } from "./support/controls.js";

@@ -1,5 +1,5 @@
-import { generateDrive } from "../../src/services/timing/generatedDrive.js";
-import { saveTrack } from "../../src/services/tracks/trackStore.js";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
+import { saveTrack } from "../../src/services/logbook/tracks.js";
 import { hasSharedData, recordingPath } from "../support/recordings.js";
 import { withBrowserLogbook } from "./support/browserLogbook.js";
 import { button } from "./support/controls.js";

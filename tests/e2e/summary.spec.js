@@ -1,4 +1,4 @@
-import { formatLapTime } from "../../src/utils/format.js";
+import { formatLapTime } from "../../core/utils/format.js";
 import { seedSession } from "../support/seedSession.js";
 import { withBrowserLogbook } from "./support/browserLogbook.js";
 import { expect, test } from "./support/fixtures.js";

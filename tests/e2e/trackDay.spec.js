@@ -1,11 +1,11 @@
 // One driver's day, from the first start to deleting everything. Its pictures are in test-results/.
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
+import { SIMULATED_CIRCUIT } from "../../core/devices/simulators/simulatedDrive.js";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
 import { openDatabase } from "../../server/database/openDatabase.js";
-import { SIMULATED_CIRCUIT } from "../../src/services/devices/simulators/simulatedDrive.js";
 import { readChannels } from "../../src/services/logbook/samples.js";
 import { listSessions } from "../../src/services/logbook/sessions.js";
-import { generateDrive } from "../../src/services/timing/generatedDrive.js";
 import { PASSWORD, signUp } from "../support/api.js";
 import { makeTimecodeClip, timeShownInFile } from "../support/timecodeClip.js";
 import { withBrowserLogbook } from "./support/browserLogbook.js";

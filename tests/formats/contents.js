@@ -1,20 +1,20 @@
 // What a release's stored data means, read the way that the app and its users read it.
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { listLayouts } from "../../src/services/analysisStore/layoutStore.js";
-import { listMathChannels } from "../../src/services/analysisStore/mathChannelStore.js";
-import { unpackLog } from "../../src/services/cloud/logArchive.js";
+import { decodeFixes } from "../../core/logFormats/blockCodec.js";
+import { FIX_STREAM, fixesOf } from "../../core/logFormats/blocks.js";
+import { unpackLog } from "../../core/logFormats/logArchive.js";
 import { listUsage } from "../../src/services/cloud/usageLedger.js";
 import { createDeviceStore } from "../../src/services/devices/deviceStore.js";
-import { decodeFixes } from "../../src/services/logbook/blockCodec.js";
-import { FIXES, fixesOf } from "../../src/services/logbook/blocks.js";
+import { listLayouts } from "../../src/services/logbook/analysisLayouts.js";
+import { listClips } from "../../src/services/logbook/clips.js";
 import { listGaps } from "../../src/services/logbook/gaps.js";
 import { listLaps } from "../../src/services/logbook/laps.js";
+import { listMathChannels } from "../../src/services/logbook/mathChannels.js";
 import { readChannels, readFixes } from "../../src/services/logbook/samples.js";
 import { listSessions } from "../../src/services/logbook/sessions.js";
+import { getTrack } from "../../src/services/logbook/tracks.js";
 import { listTickets } from "../../src/services/support/ticketStore.js";
-import { getTrack } from "../../src/services/tracks/trackStore.js";
-import { listClips } from "../../src/services/video/clips.js";
 import { caller, PASSWORD } from "../support/api.js";
 
 export const FIXTURES = "tests/fixtures";
@@ -52,7 +52,7 @@ export const serverContents = async (url) => {
     account: await get("/me"),
     team: await get(`/teams/${log.teamId}`),
     log,
-    archive: { ...archive, fixes: fixesOf(blocks.filter(({ stream }) => stream === FIXES)) },
+    archive: { ...archive, fixes: fixesOf(blocks.filter(({ stream }) => stream === FIX_STREAM)) },
     clip: (await get("/clips/film")).toString(),
     messages: (await get(`/tickets/${ticket.reference}`)).messages,
   };

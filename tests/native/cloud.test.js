@@ -3,8 +3,8 @@ import * as SecureStore from "expo-secure-store";
 import { Platform } from "react-native";
 import { networkCost } from "../../src/services/cloud/dataPolicy.js";
 import { createNetworkMonitor } from "../../src/services/cloud/networkMonitor.js";
+import { secretStore } from "../../src/services/secretStore";
 import { createObservable } from "../../src/utils/observable.js";
-import { secretStore } from "../../src/services/cloud/secretStore";
 
 jest.mock("@react-native-community/netinfo", () =>
   require("@react-native-community/netinfo/jest/netinfo-mock.js"),

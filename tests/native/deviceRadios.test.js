@@ -1,8 +1,8 @@
 import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from "react-native";
-import { bluetooth, network } from "./support/deviceRadios.js";
-import { createClock } from "../../src/services/devices/clock.js";
+import { createClock } from "../../core/devices/clock.js";
 import { createRadios } from "../../src/services/devices/transports/radios";
 import { connectSimulated, withFakeTime } from "../support/devices.js";
+import { bluetooth, network } from "./support/deviceRadios.js";
 
 const pass = withFakeTime();
 const isAndroid = Platform.OS === "android";

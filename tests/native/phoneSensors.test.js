@@ -1,8 +1,8 @@
 import * as Location from "expo-location";
 import * as TaskManager from "expo-task-manager";
-import { createClock } from "../../src/services/devices/clock.js";
+import { createClock } from "../../core/devices/clock.js";
+import { PROTOCOLS } from "../../core/devices/protocolTable.js";
 import * as phone from "../../src/services/devices/phone/phoneSensors";
-import { PROTOCOLS } from "../../src/services/devices/protocolTable.js";
 import { createSupervisedDevice } from "../../src/services/devices/supervisedDevice.js";
 import { withFakeTime } from "../support/devices.js";
 

@@ -1,8 +1,8 @@
 import "./support/deviceRadios.js";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { i18n } from "../../core/text/i18n.js";
 import { App } from "../../src/App.js";
 import { STACK_ROUTES, TAB_ROUTES } from "../../src/screens/routes.js";
-import { i18n } from "../../src/services/i18n.js";
 import { upgradeLogbook } from "../../src/services/logbook/createLogbook.js";
 import { db } from "../../src/services/logbook/database.js";
 import { welcomeSeenSetting } from "../../src/services/preferences.js";

@@ -1,6 +1,6 @@
 import { act, renderHook } from "@testing-library/react-native";
-import { useTrackDraft } from "../../src/hooks/useTrackDraft.js";
-import { generateDrive } from "../../src/services/timing/generatedDrive.js";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
+import { useTrackDraft } from "../../src/hooks/tracks/useTrackDraft.js";
 
 const { track } = generateDrive({ laps: 1, rateHz: 1 });
 

@@ -1,12 +1,15 @@
 import "react-native-gesture-handler/jestSetup";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { setI18n } from "react-i18next";
 import { Platform } from "react-native";
 import Svg from "react-native-svg";
-import { TiledMap } from "../../src/components/map/TiledMap.js";
+import { i18n } from "../../core/text/i18n.js";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
 import { DrawnMap } from "../../src/components/map/DrawnMap.js";
+import { TiledMap } from "../../src/components/map/TiledMap.js";
 import { TrackMap } from "../../src/components/map/TrackMap.js";
-import { generateDrive } from "../../src/services/timing/generatedDrive.js";
-import "../../src/services/i18n.js";
+
+setI18n(i18n);
 
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));

@@ -4,7 +4,7 @@ import { mockDisk } from "expo-file-system";
 import { requestPermissionsAsync, saveToLibraryAsync } from "expo-media-library/legacy";
 import { shareAsync } from "expo-sharing";
 import { Viewfinder } from "../../src/components/video/Viewfinder";
-import { useClipSeek } from "../../src/hooks/useClipSeek";
+import { useClipSeek } from "../../src/hooks/video/useClipSeek";
 import * as files from "../../src/services/files/fileService";
 import { saveToGallery } from "../../src/services/video/gallery";
 

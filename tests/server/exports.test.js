@@ -6,9 +6,9 @@ import { join } from "node:path";
 import { fileChecksum, sha256 } from "../../server/media/mediaFiles.js";
 import { caller, seedUser, signUp } from "../support/api.js";
 import { describeOnBothDatabases } from "../support/databases.js";
+import { ffmpegsOf, makeLongClip } from "../support/renders.js";
 import { startServer } from "../support/server.js";
 import { framePixels, makeTimecodeClip, timeShownInFile } from "../support/timecodeClip.js";
-import { ffmpegsOf, makeLongClip } from "../support/renders.js";
 
 const folder = mkdtempSync(join(tmpdir(), "laptimer-exports-"));
 const inFolder = (name) => join(folder, name);

@@ -1,7 +1,7 @@
 import Fastify from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
+import { HELP_PAGES } from "../../core/help/index.js";
 import { guideRoutes } from "../../server/guide/routes.js";
-import { HELP_PAGES } from "../../src/constants/help/index.js";
 
 const app = Fastify().setValidatorCompiler(validatorCompiler).register(guideRoutes);
 afterAll(() => app.close());

@@ -1,9 +1,9 @@
 import { randomBytes } from "node:crypto";
 import { existsSync, readdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { channelsOf, fixesOf } from "../../core/logFormats/blocks.js";
+import { unpackLog } from "../../core/logFormats/logArchive.js";
 import { deleteAbandonedUploads } from "../../server/media/uploads.js";
-import { unpackLog } from "../../src/services/cloud/logArchive.js";
-import { channelsOf, fixesOf } from "../../src/services/logbook/blocks.js";
 import { PASSWORD, caller, seedUser, signUp } from "../support/api.js";
 import { describeOnBothDatabases } from "../support/databases.js";
 import { startServer } from "../support/server.js";

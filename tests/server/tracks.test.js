@@ -1,9 +1,9 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-import { trackSchema } from "../../src/services/timing/trackSchema.js";
+import { trackSchema } from "../../core/model/track.js";
+import { distanceM, lineCentre } from "../../core/utils/geo.js";
+import { listTracks } from "../../src/services/logbook/tracks.js";
 import { refreshCatalogue } from "../../src/services/tracks/catalogueCache.js";
-import { listTracks } from "../../src/services/tracks/trackStore.js";
-import { distanceM, lineCentre } from "../../src/utils/geo.js";
 import { caller } from "../support/api.js";
 import { describeOnBothDatabases } from "../support/databases.js";
 import { openTestLogbook } from "../support/logbook.js";

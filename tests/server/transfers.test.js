@@ -8,10 +8,10 @@ import {
   MAX_TIMED_RETRIES,
   retryDelayMs,
 } from "../../src/services/cloud/transfers/pacing.js";
+import { listClips } from "../../src/services/logbook/clips.js";
 import { listLaps } from "../../src/services/logbook/laps.js";
 import { readFixes, sampleExtent } from "../../src/services/logbook/samples.js";
 import { deleteSession, getSession, listSessions } from "../../src/services/logbook/sessions.js";
-import { listClips } from "../../src/services/video/clips.js";
 import { seedUser } from "../support/api.js";
 import {
   CELLULAR,

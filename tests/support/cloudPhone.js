@@ -1,16 +1,16 @@
+import { FIX_STREAM, toBlocks } from "../../core/logFormats/blocks.js";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
 import { sha256 } from "../../server/media/mediaFiles.js";
 import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
 import { createAccountStore } from "../../src/services/cloud/accountStore.js";
 import { createApiClient } from "../../src/services/cloud/apiClient.js";
 import { createCloudSync } from "../../src/services/cloud/cloudSync.js";
-import { createObservable } from "../../src/utils/observable.js";
 import { createTrafficGate } from "../../src/services/cloud/trafficGate.js";
 import { createUsageLedger, listUsage } from "../../src/services/cloud/usageLedger.js";
-import { FIXES, toBlocks } from "../../src/services/logbook/blocks.js";
 import { replaceLaps } from "../../src/services/logbook/laps.js";
 import { insertBlocks } from "../../src/services/logbook/samples.js";
 import { createSession } from "../../src/services/logbook/sessions.js";
-import { generateDrive } from "../../src/services/timing/generatedDrive.js";
+import { createObservable } from "../../src/utils/observable.js";
 import { openTestLogbook } from "./logbook.js";
 import { createMemoryFiles } from "./memoryFiles.js";
 
@@ -80,7 +80,7 @@ export const startPhone = async (url, user, { connection = WIFI, ...options } = 
 export const saveDrive = async (db, drive = { laps: 2, rateHz: 5, lengthM: 1000 }) => {
   const { track, fixes, truth } = generateDrive(drive);
   const { id } = await createSession(db, { track, startedAt: 1_700_000_000_000, state: "saved" });
-  await insertBlocks(db, id, toBlocks(FIXES, fixes));
+  await insertBlocks(db, id, toBlocks(FIX_STREAM, fixes));
   const laps = truth.laps.map(({ startMs, timeMs }, index) => ({
     number: index + 1,
     startMs,

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { createClock } from "../../src/services/devices/clock.js";
+import { createClock } from "../../core/devices/clock.js";
+import { PROTOCOLS } from "../../core/devices/protocolTable.js";
+import { createPlayback } from "../../core/devices/simulators/playback.js";
+import { createSimulatedDevice } from "../../core/devices/simulators/simulatedDevice.js";
 import { simulatedRecord } from "../../src/services/devices/deviceRecords.js";
-import { PROTOCOLS } from "../../src/services/devices/protocolTable.js";
-import { createPlayback } from "../../src/services/devices/simulators/playback.js";
-import { createSimulatedDevice } from "../../src/services/devices/simulators/simulatedDevice.js";
 import { createSupervisedDevice } from "../../src/services/devices/supervisedDevice.js";
 
 export const hex = (text) => Buffer.from(text.replace(/\s/g, ""), "hex");

@@ -1,4 +1,4 @@
-import { writeCsv } from "../../src/services/logFormats/writeCsv.js";
+import { writeCsv } from "../../core/logFormats/writeCsv.js";
 
 const DRIVE_STARTED_AT = Date.UTC(2025, 5, 1, 10);
 

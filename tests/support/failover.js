@@ -1,7 +1,7 @@
 import { EventEmitter } from "eventemitter3";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
+import { createLapTimer } from "../../core/timing/lapTimer.js";
 import { createSessionFeed } from "../../src/services/devices/feed/sessionFeed.js";
-import { generateDrive } from "../../src/services/timing/generatedDrive.js";
-import { createLapTimer } from "../../src/services/timing/lapTimer.js";
 
 const START_MS = Date.UTC(2026, 5, 13, 12);
 

@@ -1,10 +1,10 @@
-import { createApiClient } from "../../src/services/cloud/apiClient.js";
 import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
-import { createObservable } from "../../src/utils/observable.js";
+import { createApiClient } from "../../src/services/cloud/apiClient.js";
 import { createTrafficGate } from "../../src/services/cloud/trafficGate.js";
 import { createDrafts } from "../../src/services/support/drafts.js";
 import { createOutbox } from "../../src/services/support/outbox.js";
 import { getTicket } from "../../src/services/support/ticketStore.js";
+import { createObservable } from "../../src/utils/observable.js";
 import { openTestLogbook } from "./logbook.js";
 import { eventually, newTicket } from "./tickets.js";
 

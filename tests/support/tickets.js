@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
-import { SECRET_HEADER } from "../../src/constants/tickets.js";
+import { SECRET_HEADER } from "../../core/api/tickets.js";
 import { caller } from "./api.js";
 import { SUPPORT_EMAIL } from "./mailClient.js";
 

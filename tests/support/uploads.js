@@ -1,5 +1,5 @@
+import { blockChecksum } from "../../core/api/checksum.js";
 import { sha256 } from "../../server/media/mediaFiles.js";
-import { blockChecksum } from "../../src/services/cloud/checksum.js";
 
 const CHUNK_BYTES = 4 * 1024 * 1024;
 

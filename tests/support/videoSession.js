@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
+import { GAUGES } from "../../core/api/exportRequest.js";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
+import { timeLaps } from "../../core/timing/lapTimer.js";
 import { listLaps, replaceLaps } from "../../src/services/logbook/laps.js";
 import { createSampleWriter } from "../../src/services/logbook/sampleWriter.js";
 import { createSession } from "../../src/services/logbook/sessions.js";
-import { generateDrive } from "../../src/services/timing/generatedDrive.js";
-import { timeLaps } from "../../src/services/timing/lapTimer.js";
 import { takesOf } from "../../src/services/video/clipTimeline.js";
 import { planExport } from "../../src/services/video/exportPlan.js";
-import { GAUGES } from "../../src/services/video/exportRequest.js";
 import { buildOverlay } from "../../src/services/video/overlayData.js";
 import { openTestLogbook } from "./logbook.js";
 

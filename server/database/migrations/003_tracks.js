@@ -1,4 +1,4 @@
-import { withTrackColumns } from "../../../src/services/tracks/trackColumns.js";
+import { withTrackColumns } from "../../../core/tracks/trackColumns.js";
 
 export const up = async (db) => {
   await withTrackColumns(db.schema.createTable("tracks"))

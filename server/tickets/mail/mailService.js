@@ -1,4 +1,4 @@
-import { startRepeatingJob } from "../../../src/utils/repeatingJob.js";
+import { startRepeatingJob } from "../../../core/utils/repeatingJob.js";
 import { composeMail } from "./composeMail.js";
 import { cancelBackOff, createMailSender } from "./mailQueue.js";
 

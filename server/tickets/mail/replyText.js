@@ -1,6 +1,6 @@
 import { runInNewContext } from "node:vm";
 import EmailReplyParser from "email-reply-parser";
-import { TICKET_LIMITS } from "../../../src/constants/tickets.js";
+import { TICKET_LIMITS } from "../../../core/api/tickets.js";
 import { openingLine } from "./threading.js";
 
 const PARSE_TIMEOUT_MS = 1000;

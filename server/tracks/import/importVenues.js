@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
-import { searchWords } from "../../../src/services/tracks/searchText.js";
-import { packTrack, unpackTrack } from "../../../src/services/tracks/trackRows.js";
-import { distanceM } from "../../../src/utils/geo.js";
+import { searchWords } from "../../../core/tracks/searchText.js";
+import { packTrack, unpackTrack } from "../../../core/tracks/trackRows.js";
+import { distanceM } from "../../../core/utils/geo.js";
 import { addBuiltInTracks, builtInTracks } from "../builtInTracks.js";
 import { findTracks, writeTracks } from "../queries.js";
 import { trackFromVenue } from "../venueTrack.js";

@@ -1,4 +1,4 @@
-import { distanceM } from "../../../src/utils/geo.js";
+import { distanceM } from "../../../core/utils/geo.js";
 
 // Each source's entry as a venue for `trackFromVenue`.
 

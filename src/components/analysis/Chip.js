@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
 import { RADIUS } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText, Icon, Touchable } from "../common/index.js";
 
 /** A small button among many. With `selected` given, it is a checkbox. */
 export const Chip = ({ label, selected, onPress }) => {
-  const { field, tones } = useTheme();
+  const { field, tones } = usePalette();
   return (
     <Touchable
       role={selected === undefined ? "button" : "checkbox"}

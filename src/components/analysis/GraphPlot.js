@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line, Path } from "react-native-svg";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "../common/index.js";
 import { formatGraphValue } from "./labels.js";
 import { plotPath } from "./plotPath.js";
@@ -14,7 +14,7 @@ export const LAP_DASHES = [undefined, undefined, "6 3", "2 3"];
 
 /** The lines of a graph. They are drawn once, and the cursor moves over them. */
 export const GraphPlot = memo(function GraphPlot({ graph, length, width }) {
-  const { series, border } = useTheme();
+  const { series, border } = usePalette();
   const { low, high } = graph;
   const toX = (x) => (x / length) * width;
   const toY = (y) =>

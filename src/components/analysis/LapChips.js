@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
-import { formatLapTime } from "../../utils/format.js";
+import { formatLapTime } from "../../../core/utils/format.js";
 import { AppText, Card, Row } from "../common/index.js";
 import { originOf } from "./labels.js";
 import { LapMark } from "./LapMark.js";

@@ -1,11 +1,11 @@
 import { memo } from "react";
 import Svg, { Line } from "react-native-svg";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { LAP_DASHES } from "./GraphPlot.js";
 
 /** A piece of the line that the lap at `index` is drawn with. */
 export const LapMark = memo(function LapMark({ index }) {
-  const { series } = useTheme();
+  const { series } = usePalette();
   return (
     <Svg aria-hidden width={15} height={4}>
       <Line

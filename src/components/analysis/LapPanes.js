@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { RADIUS } from "../../constants/theme.js";
 import { useUnits } from "../../contexts/PreferencesContext.js";
-import { useLapCursor } from "../../hooks/useLapCursor.js";
+import { useLapCursor } from "../../hooks/analysis/useLapCursor.js";
 import { AppText, Row } from "../common/index.js";
 import { TrackMap } from "../map/TrackMap.js";
 import { SyncedVideo } from "../video/SyncedVideo.js";

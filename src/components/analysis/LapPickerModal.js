@@ -1,8 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
-import { MAX_LAPS, useLapsToChoose, useSessionsWithLaps } from "../../hooks/useComparison.js";
-import { formatLapTime } from "../../utils/format.js";
+import { formatLapTime } from "../../../core/utils/format.js";
+import {
+  MAX_LAPS,
+  useLapsToChoose,
+  useSessionsWithLaps,
+} from "../../hooks/analysis/useComparison.js";
 import {
   AppText,
   Badge,

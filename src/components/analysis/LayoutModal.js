@@ -1,5 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { availableChannels, PANES, useAnalysisLayout } from "../../hooks/useAnalysisLayout.js";
+import {
+  availableChannels,
+  PANES,
+  useAnalysisLayout,
+} from "../../hooks/analysis/useAnalysisLayout.js";
 import { ChoiceRow, Row, Section, SheetModal } from "../common/index.js";
 import { Chip } from "./Chip.js";
 import { SavedLayouts } from "./SavedLayouts.js";

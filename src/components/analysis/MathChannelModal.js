@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useMathChannelForm } from "../../hooks/useMathChannels.js";
+import { useMathChannelForm } from "../../hooks/analysis/useMathChannels.js";
 import { AppText, Button, ConfirmModal, FormField, Row, SheetModal } from "../common/index.js";
 import { Chip } from "./Chip.js";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useSavedLayouts } from "../../hooks/useAnalysisLayout.js";
+import { useSavedLayouts } from "../../hooks/analysis/useAnalysisLayout.js";
 import { Button, FormField, QueryView, Section } from "../common/index.js";
 import { DeletableRow } from "./DeletableRow.js";
 

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 
 const STEPS = { increment: 0.01, decrement: -0.01, ArrowRight: 0.01, ArrowLeft: -0.01 };
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
@@ -13,7 +13,7 @@ const withinEnds = (share) => Math.min(1, Math.max(0, share));
  * drag is left to the page. `children` is a function of the width.
  */
 export const ScrubArea = ({ label, valueText, share, onScrub, style, children }) => {
-  const { text } = useTheme();
+  const { text } = usePalette();
   const [width, setWidth] = useState(0);
   const gesture = useMemo(() => {
     const follow = ({ x }) => width > 0 && onScrub(withinEnds(x / width));

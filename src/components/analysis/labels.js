@@ -1,4 +1,9 @@
-import { formatDateTime, formatDelta, formatLapTime, formatNumber } from "../../utils/format.js";
+import {
+  formatDateTime,
+  formatDelta,
+  formatLapTime,
+  formatNumber,
+} from "../../../core/utils/format.js";
 
 const FEET_PER_METRE = 1 / 0.3048;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { changePasswordSchema, deleteAccountSchema } from "../../constants/accountRules.js";
-import { useAccountActions, useServerAddress } from "../../hooks/useAccount.js";
-import { useCloudDataDeletion } from "../../hooks/useCloudData.js";
+import { changePasswordSchema, deleteAccountSchema } from "../../../core/api/accountRules.js";
+import { useAccountActions, useServerAddress } from "../../hooks/cloud/useAccount.js";
+import { useCloudDataDeletion } from "../../hooks/cloud/useCloudData.js";
 import { Confirmed, ListRow } from "../common/index.js";
 import { FormRow } from "./FormRow.js";
 

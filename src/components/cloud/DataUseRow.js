@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useDataPolicy, useUsage } from "../../hooks/useDataUse.js";
-import { formatBytes } from "../../utils/format.js";
+import { formatBytes } from "../../../core/utils/format.js";
+import { useDataPolicy, useUsage } from "../../hooks/cloud/useDataUse.js";
 import { ListRow } from "../common/index.js";
 
 export const DataUseRow = ({ onPress }) => {

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useDownloadedLogs } from "../../hooks/useRecentSessions.js";
+import { useDownloadedLogs } from "../../hooks/home/useRecentSessions.js";
 import { Section } from "../common/index.js";
 import { SessionRow } from "../home/SessionRow.js";
 

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useUser } from "../../hooks/useAccount.js";
-import { useLogDownload, useTransfer } from "../../hooks/useTransfers.js";
-import { formatBytes, formatDateTime, formatLapTime } from "../../utils/format.js";
+import { formatBytes, formatDateTime, formatLapTime } from "../../../core/utils/format.js";
+import { useSignedInUser } from "../../hooks/cloud/useAccount.js";
+import { useLogDownload, useTransfer } from "../../hooks/cloud/useTransfers.js";
 import { AppText, Button, Card, EmptyState, QueryView, Row } from "../common/index.js";
 import { AudienceBadge } from "./AudienceBadge.js";
 import { ShareButton } from "./ShareButton.js";
@@ -14,7 +14,7 @@ const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 const LogCard = ({ log }) => {
   const { t } = useTranslation("cloud");
   const navigation = useNavigation();
-  const isOwn = useUser()?.id === log.ownerId;
+  const isOwn = useSignedInUser()?.id === log.ownerId;
   const { download, transferId } = useLogDownload(log);
   const isInQueue = useTransfer(transferId) !== undefined;
   const { trackName, vehicleName, startedAt, lapCount, bestLapMs } = log.summary;

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { MAX_TEAM_MEMBERS, inviteSchema } from "../../constants/accountRules.js";
-import { useTeamActions } from "../../hooks/useCloudData.js";
+import { MAX_TEAM_MEMBERS, inviteSchema } from "../../../core/api/accountRules.js";
+import { useTeamActions } from "../../hooks/cloud/useCloudData.js";
 import { Badge, Button, Confirmed, IconButton, ListRow, Section } from "../common/index.js";
 import { FormRow } from "./FormRow.js";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useNetwork } from "../../hooks/useDataUse.js";
+import { useNetwork } from "../../hooks/cloud/useDataUse.js";
 import { AppText, Card, IconSquare, Row } from "../common/index.js";
 import { NetworkQuestion } from "./NetworkQuestion.js";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useDataPolicy, useNetwork } from "../../hooks/useDataUse.js";
+import { useDataPolicy, useNetwork } from "../../hooks/cloud/useDataUse.js";
 import { ChoiceRow } from "../common/index.js";
 
 /** Lets the driver say whether the present network charges for data. */

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { formatBytes } from "../../../core/utils/format.js";
 import { CAP_CHOICES_MB, MB, RULES, TRAFFIC_KINDS } from "../../constants/dataUse.js";
-import { useDataPolicy } from "../../hooks/useDataUse.js";
-import { formatBytes } from "../../utils/format.js";
+import { useDataPolicy } from "../../hooks/cloud/useDataUse.js";
 import { IconButton, ListRow, OptionRow, Section, SheetModal } from "../common/index.js";
 
 const ICONS = {

@@ -1,4 +1,4 @@
-import { useServerForm } from "../../hooks/useServerForm.js";
+import { useServerForm } from "../../hooks/cloud/useServerForm.js";
 import { Banner, Button, FormField } from "../common/index.js";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false };

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useLogSharing, useTeams, useUploadDeletion } from "../../hooks/useCloudData.js";
+import { useLogSharing, useTeams, useUploadDeletion } from "../../hooks/cloud/useCloudData.js";
 import { AppText, Button, Confirmed, OptionRow, QueryView, SheetModal } from "../common/index.js";
 
 /** Chooses who sees one of the driver's own uploads. */

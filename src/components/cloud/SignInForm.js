@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { signInSchema, signUpSchema } from "../../constants/accountRules.js";
-import { useAccountActions } from "../../hooks/useAccount.js";
+import { signInSchema, signUpSchema } from "../../../core/api/accountRules.js";
+import { useAccountActions } from "../../hooks/cloud/useAccount.js";
 import { ChoiceRow } from "../common/index.js";
 import { ServerForm } from "./ServerForm.js";
 

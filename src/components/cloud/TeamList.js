@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { teamSchema } from "../../constants/accountRules.js";
-import { createTeam, useTeams } from "../../hooks/useCloudData.js";
+import { teamSchema } from "../../../core/api/accountRules.js";
+import { createTeam, useTeams } from "../../hooks/cloud/useCloudData.js";
 import { ListRow, QueryView, Section } from "../common/index.js";
 import { FormRow } from "./FormRow.js";
 

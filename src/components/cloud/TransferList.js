@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useTransferIds } from "../../hooks/useTransfers.js";
+import { useTransferIds } from "../../hooks/cloud/useTransfers.js";
 import { Card, Section } from "../common/index.js";
 import { TransferRow } from "./TransferRow.js";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { transferActions, useTransfer } from "../../hooks/useTransfers.js";
-import { formatBytes } from "../../utils/format.js";
+import { formatBytes } from "../../../core/utils/format.js";
+import { transferActions, useTransfer } from "../../hooks/cloud/useTransfers.js";
 import { AppText, Button, IconButton, ProgressBar, Row } from "../common/index.js";
 import { ReportThisButton } from "../support/ReportThisButton.js";
 import { NetworkQuestion } from "./NetworkQuestion.js";

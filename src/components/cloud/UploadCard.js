@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useUser } from "../../hooks/useAccount.js";
-import { useOwnLog } from "../../hooks/useCloudData.js";
-import { useSessionUpload } from "../../hooks/useTransfers.js";
+import { useSignedInUser } from "../../hooks/cloud/useAccount.js";
+import { useOwnLog } from "../../hooks/cloud/useCloudData.js";
+import { useSessionUpload } from "../../hooks/cloud/useTransfers.js";
 import { AppText, Button, Card, Row } from "../common/index.js";
 import { AudienceBadge } from "./AudienceBadge.js";
 import { ShareButton } from "./ShareButton.js";
@@ -15,7 +15,7 @@ const TONES = { uploading: "info", uploaded: "success", failed: "danger" };
 export const UploadCard = ({ sessionId }) => {
   const { t } = useTranslation("cloud");
   const navigation = useNavigation();
-  const user = useUser();
+  const user = useSignedInUser();
   const { session, transferIds, upload } = useSessionUpload(sessionId);
   const cloudLog = useOwnLog(sessionId, session?.uploadState === "uploaded");
   if (!session || session.kind === "shared") return null;

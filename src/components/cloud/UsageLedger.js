@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useUsage } from "../../hooks/useDataUse.js";
-import { formatBytes } from "../../utils/format.js";
+import { formatBytes } from "../../../core/utils/format.js";
+import { useUsage } from "../../hooks/cloud/useDataUse.js";
 import { AppText, Card, QueryView, Row, Section } from "../common/index.js";
 
 const MONTHS_SHOWN = 12;

@@ -1,13 +1,13 @@
 import { StyleSheet, Text } from "react-native";
 import { FONTS } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 
 const MUTED_VARIANTS = ["secondary", "caption"];
 const HEADINGS = ["title", "section"];
 
 /** `variant` is a style below. `tone` is a tone of the theme, or "muted" or "plain". */
 export const AppText = ({ variant = "body", tone, centered, style, ...props }) => {
-  const theme = useTheme();
+  const theme = usePalette();
   const isMuted = tone ? tone === "muted" : MUTED_VARIANTS.includes(variant);
   const color = theme.tones[tone]?.text ?? (isMuted ? theme.muted : theme.text);
   return (

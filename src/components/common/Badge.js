@@ -1,11 +1,11 @@
 import { StyleSheet } from "react-native";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 import { Icon } from "./Icon.js";
 import { Row } from "./Section.js";
 
 export const Badge = ({ label, tone = "neutral", icon }) => (
-  <Row style={[styles.badge, { backgroundColor: useTheme().tones[tone].tint }]}>
+  <Row style={[styles.badge, { backgroundColor: usePalette().tones[tone].tint }]}>
     {icon && <Icon name={icon} tone={tone} size={14} />}
     <AppText variant="caption" tone={tone} style={styles.label}>
       {label}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 import { Icon } from "./Icon.js";
 
@@ -14,7 +14,7 @@ export const TONE_ICONS = {
 
 /** A message that stays on the page. Children, such as a button, go under its text. */
 export const Banner = ({ tone = "info", title, message, children }) => {
-  const { tones } = useTheme();
+  const { tones } = usePalette();
   return (
     <View
       role={tone === "danger" ? "alert" : undefined}

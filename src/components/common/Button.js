@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { RADIUS, TOUCH_SIZE } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 import { Icon } from "./Icon.js";
 import { Touchable } from "./Touchable.js";
@@ -14,7 +14,7 @@ const coloursOf = ({ button, onButton, tones }) => ({
 
 /** `variant` is "primary", "secondary", "danger" or "plain". */
 export const Button = ({ label, icon, variant = "primary", busy, disabled, style, ...props }) => {
-  const [backgroundColor, color] = coloursOf(useTheme())[variant];
+  const [backgroundColor, color] = coloursOf(usePalette())[variant];
   return (
     <Touchable
       aria-label={label}

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { Touchable } from "./Touchable.js";
 
 /** `size` is "hero", "tile" or "row". With `onPress` the whole card is a button. */
 export const Card = ({ size = "tile", style, ...props }) => {
-  const { card, border, isDark } = useTheme();
+  const { card, border, isDark } = usePalette();
   const Surface = props.onPress ? Touchable : View;
   const look = {
     backgroundColor: card,

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from "react-native";
 import { RADIUS } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 import { Touchable } from "./Touchable.js";
 
 /** One of a few `options`, each `{value, label}`, as segments. */
 export const ChoiceRow = ({ label, options, value, onChange }) => {
-  const { field, button, onButton, text } = useTheme();
+  const { field, button, onButton, text } = usePalette();
   return (
     <View style={styles.group}>
       {label ? <AppText variant="secondary">{label}</AppText> : null}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 import { Button } from "./Button.js";
 import { IconSquare } from "./Icon.js";
@@ -24,7 +24,7 @@ export const EmptyState = ({ icon, tone, title, message, children }) => (
 /** The loading and error states of a query. `children` is a function of its data. */
 export const QueryView = ({ query, children }) => {
   const { t } = useTranslation();
-  const { muted } = useTheme();
+  const { muted } = usePalette();
   if (query.data !== undefined) return children(query.data);
   if (!query.isError)
     return <ActivityIndicator aria-label={t("loading")} color={muted} style={styles.state} />;

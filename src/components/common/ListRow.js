@@ -1,5 +1,5 @@
 import { StyleSheet, Switch, View } from "react-native";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 import { Card } from "./Card.js";
 import { Icon, IconSquare } from "./Icon.js";
@@ -30,7 +30,7 @@ export const ListRow = ({
 
 /** The whole row is the switch, since the control alone is too small for a gloved thumb. */
 export const SwitchRow = ({ value, onChange, ...props }) => {
-  const { tones, onButton } = useTheme();
+  const { tones, onButton } = usePalette();
   return (
     <ListRow
       role="switch"

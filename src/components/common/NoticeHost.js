@@ -1,14 +1,14 @@
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 import { TONE_ICONS } from "./Banner.js";
 import { Icon } from "./Icon.js";
 import { Row } from "./Section.js";
 
 const Pill = ({ text, tone }) => {
-  const { field, border } = useTheme();
+  const { field, border } = usePalette();
   return (
     <Row role="alert" style={[styles.pill, { backgroundColor: field, borderColor: border }]}>
       <Icon name={TONE_ICONS[tone]} tone={tone} size={20} />

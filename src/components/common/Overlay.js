@@ -1,10 +1,10 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { NoticeHost } from "./NoticeHost.js";
 
 /** The dimmed backdrop of sheets and dialogs. A tap on it closes them. */
 export const Overlay = ({ onClose, style, children }) => {
-  const { scrim } = useTheme();
+  const { scrim } = usePalette();
   return (
     <Modal
       transparent

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 
 /** `value` runs from 0 to 1. */
 export const ProgressBar = ({ value, label, tone = "info" }) => {
-  const { tones, border } = useTheme();
+  const { tones, border } = usePalette();
   const percent = Math.round(100 * Math.min(1, Math.max(0, value || 0)));
   return (
     <View

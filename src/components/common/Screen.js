@@ -3,7 +3,7 @@ import { useContext } from "react";
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, PAGE_PADDING, TAB_BAR } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 import { BackButton, HelpButton } from "./HeaderButtons.js";
 import { Row } from "./Section.js";
@@ -25,7 +25,7 @@ const Body = ({ list, scroll, paddingBottom, children }) => {
  * above its rows. `footer` stays at the bottom.
  */
 export const Screen = ({ title, subtitle, actions, footer, list, scroll = true, children }) => {
-  const { page } = useTheme();
+  const { page } = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const clearance =

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SPRINGS } from "../../constants/motion.js";
 import { MAX_CONTENT_WIDTH, PAGE_PADDING, RADIUS } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 import { IconButton } from "./Button.js";
 import { Overlay } from "./Overlay.js";
@@ -15,7 +15,7 @@ const RISE = 240;
 
 const Sheet = ({ title, onClose, scroll = true, footer, children }) => {
   const { t } = useTranslation();
-  const { page, border } = useTheme();
+  const { page, border } = usePalette();
   const { bottom } = useSafeAreaInsets();
   const offset = useSharedValue(RISE);
   useEffect(() => {

@@ -2,12 +2,12 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 import { FONTS, RADIUS } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "./AppText.js";
 
 /** A labelled TextInput. With `hideLabel` only screen readers get the label, as for a search box. */
 export const TextField = ({ label, hideLabel, hint, error, style, ...props }) => {
-  const { field, text, muted, border, tones, isDark } = useTheme();
+  const { field, text, muted, border, tones, isDark } = usePalette();
   const look = {
     backgroundColor: field,
     color: text,

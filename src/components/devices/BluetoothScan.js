@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
-import { useBluetoothScan } from "../../hooks/useAddDevice.js";
+import { useBluetoothScan } from "../../hooks/devices/useAddDevice.js";
 import { AppText, Button, ListRow, Section } from "../common/index.js";
 import { ProblemBanner } from "./ProblemBanner.js";
 

@@ -1,6 +1,6 @@
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAddDevice } from "../../hooks/useAddDevice.js";
+import { useAddDevice } from "../../hooks/devices/useAddDevice.js";
 import { AppText, Banner, ListRow, Section } from "../common/index.js";
 import { BluetoothScan } from "./BluetoothScan.js";
 import { DeviceFormModal, SaveError } from "./DeviceFormModal.js";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useDeviceForm } from "../../hooks/useDeviceDetail.js";
+import { useDeviceForm } from "../../hooks/devices/useDeviceDetail.js";
 import { Banner, Button, FormField, SheetModal } from "../common/index.js";
 
 const AS_TYPED = { autoCapitalize: "none", autoCorrect: false };

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { useDeviceLog } from "../../hooks/useDeviceDetail.js";
+import { useDeviceLog } from "../../hooks/devices/useDeviceDetail.js";
 import { AppText } from "../common/index.js";
 
 // The details that hold a code, and where the locale explains it.

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { describeChannel } from "../../constants/channels.js";
+import { describeChannel } from "../../../core/model/channels.js";
+import { formatNumber, formatSpeed } from "../../../core/utils/format.js";
 import { useUnits } from "../../contexts/PreferencesContext.js";
-import { formatNumber, formatSpeed } from "../../utils/format.js";
 import { AppText, Card, Row, Section } from "../common/index.js";
 
 export const LiveValues = ({ values }) => {

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useSessionDevices } from "../../hooks/useDevices.js";
+import { useSessionDevices } from "../../hooks/devices/useDevices.js";
 import { Banner, Button, Section } from "../common/index.js";
 import { DeviceRow } from "./DeviceRow.js";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useSimulatorFaults } from "../../hooks/useDeviceDetail.js";
+import { useSimulatorFaults } from "../../hooks/devices/useDeviceDetail.js";
 import { Section, SwitchRow } from "../common/index.js";
 
 export const SimulatorFaults = ({ device }) => {

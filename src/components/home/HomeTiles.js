@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useDemoDrive } from "../../hooks/useDemoDrive.js";
-import { useLogImport } from "../../hooks/useLogImport.js";
+import { useLogImport } from "../../hooks/home/useLogImport.js";
+import { useDemoDrive } from "../../hooks/recording/useDemoDrive.js";
 import { TileGrid } from "../common/index.js";
 
 export const HomeTiles = () => {

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { formatDateTime, formatLapTime } from "../../utils/format.js";
+import { formatDateTime, formatLapTime } from "../../../core/utils/format.js";
 import { AppText, Badge, ListRow, Row } from "../common/index.js";
 
 export const SessionKindBadge = ({ kind }) => {

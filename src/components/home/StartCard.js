@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { formatLapTime } from "../../utils/format.js";
+import { formatLapTime } from "../../../core/utils/format.js";
 import { AppText, Button, Card, IconSquare } from "../common/index.js";
 
 /** Home's large card: the last session's best lap, and the way to the next one. */

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useWelcome } from "../../hooks/usePreferences.js";
+import { useWelcome } from "../../hooks/settings/usePreferences.js";
 import { Button, ListRow, SheetModal } from "../common/index.js";
 
 const ADVICE = [

@@ -1,6 +1,6 @@
 import { memo, useMemo } from "react";
 import Svg, { Circle, G, Line, Path } from "react-native-svg";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { pathData, toScreen } from "./mapView.js";
 
 const ROAD_WIDTH_M = 8;
@@ -32,7 +32,7 @@ const gridData = ({ left, top, scale }, { width, height }, cellM) => {
 /** Everything on the drawn map that stays still while the dots move. */
 export const DrawnLayers = memo(function DrawnLayers(props) {
   const { plane, view, size, cellM, outline, paths, lines, pin, numbered } = props;
-  const theme = useTheme();
+  const theme = usePalette();
   const { left, top, scale } = view;
   const pinAt = pin && toScreen(plane, view, pin);
   return (

@@ -2,7 +2,7 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText, IconButton } from "../common/index.js";
 import { DrawnLayers } from "./DrawnLayers.js";
 import { LineHandle } from "./LineHandle.js";
@@ -14,7 +14,7 @@ const CELLS_M = [5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10_000];
 
 const MapButtons = ({ padding, cellM, onZoom, onFit }) => {
   const { t } = useTranslation("tracks");
-  const theme = useTheme();
+  const theme = usePalette();
   return (
     <View style={[styles.buttons, { bottom: padding.bottom - 16, right: padding.right - 8 }]}>
       <AppText variant="caption">{t("map.grid", { metres: cellM })}</AppText>

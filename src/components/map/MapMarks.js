@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText, Icon } from "../common/index.js";
 
 export const DOT_SIZE = 16;
@@ -9,7 +9,7 @@ export const CarDot = ({ color }) => <View style={[styles.dot, { backgroundColor
 
 /** A line's number, or the flag of the start line, in the middle of a thumb-sized target. */
 export const LineBadge = ({ line: { number, color, isSelected } }) => {
-  const theme = useTheme();
+  const theme = usePalette();
   const ring = isSelected && { borderColor: theme.text, ...styles.selected };
   return (
     <View style={styles.target}>

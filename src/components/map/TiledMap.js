@@ -1,7 +1,7 @@
 import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { CarDot, LineBadge } from "./MapMarks.js";
 import { boundsOf } from "./mapView.js";
 
@@ -29,7 +29,7 @@ const Stroke = memo(function Stroke({ points, isClosed, color, width }) {
 export const TiledMap = (props) => {
   const { places, padding, outline, paths, lines, dots, pin, interactive, numbered } = props;
   const { onPress, onLinePress, onLineDrag } = props;
-  const theme = useTheme();
+  const theme = usePalette();
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);

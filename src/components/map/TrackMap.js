@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "../../contexts/PreferencesContext.js";
-import { lineCentre } from "../../utils/geo.js";
+import { lineCentre } from "../../../core/utils/geo.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { MapSurface } from "./MapSurface";
 
 const NONE = [];
@@ -41,7 +41,7 @@ export const TrackMap = ({
   testID = "track-map",
 }) => {
   const { t } = useTranslation("tracks");
-  const theme = useTheme();
+  const theme = usePalette();
   const { outline, location, startLine, sectorLines } = track ?? {};
   const gates = useMemo(() => gatesOf(startLine, sectorLines ?? NONE), [startLine, sectorLines]);
 

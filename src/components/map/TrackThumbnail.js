@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { Icon } from "../common/index.js";
 import { boundsOf, pathData } from "./mapView.js";
 
@@ -26,7 +26,7 @@ const Shape = ({ outline, size, color }) => {
 
 /** A track's shape for a list row, or a pin while its shape is unknown. */
 export const TrackThumbnail = ({ track, size = 52 }) => {
-  const theme = useTheme();
+  const theme = usePalette();
   return (
     <View
       style={[styles.tile, { width: size, height: size, backgroundColor: theme.tones.info.tint }]}

@@ -1,4 +1,4 @@
-import { planeAround } from "../../utils/geo.js";
+import { planeAround } from "../../../core/utils/geo.js";
 
 // A lone line or a venue's pin is shown with this much ground around it.
 const SMALLEST_SPAN_M = 400;

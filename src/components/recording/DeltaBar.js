@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { useLive } from "../../hooks/useLive.js";
+import { useLive } from "../../hooks/recording/useLive.js";
 import { LIVE_COLORS } from "./liveLook.js";
 
 const FULL_SCALE_MS = 1000;

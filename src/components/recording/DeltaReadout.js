@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useLive } from "../../hooks/useLive.js";
-import { formatClock, formatDelta, NO_VALUE } from "../../utils/format.js";
+import { formatClock, formatDelta, NO_VALUE } from "../../../core/utils/format.js";
+import { useLive } from "../../hooks/recording/useLive.js";
 import { Icon } from "../common/index.js";
 import { Digits, DIGITS_BOX, fitDigits } from "./Digits.js";
 import { LiveLabel } from "./LiveLabel.js";

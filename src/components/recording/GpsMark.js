@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useLive } from "../../hooks/useLive.js";
+import { useLive } from "../../hooks/recording/useLive.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { HEADER_HEIGHT, LIVE_COLORS, SIDE_WIDTH } from "./liveLook.js";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useLive } from "../../hooks/useLive.js";
-import { formatLapTime, NO_VALUE } from "../../utils/format.js";
+import { formatLapTime, NO_VALUE } from "../../../core/utils/format.js";
+import { useLive } from "../../hooks/recording/useLive.js";
 import { Digits, fitDigits } from "./Digits.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { LIVE_COLORS } from "./liveLook.js";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useLive } from "../../hooks/useLive.js";
-import { formatClock } from "../../utils/format.js";
+import { formatClock } from "../../../core/utils/format.js";
+import { useLive } from "../../hooks/recording/useLive.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { LIVE_COLORS } from "./liveLook.js";
 

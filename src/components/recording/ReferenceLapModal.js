@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
-import { useReferenceSessions, useValidLaps } from "../../hooks/useReferenceLaps.js";
-import { formatDateTime, formatLapTime } from "../../utils/format.js";
+import { formatDateTime, formatLapTime } from "../../../core/utils/format.js";
+import { useReferenceSessions, useValidLaps } from "../../hooks/recording/useReferenceLaps.js";
 import { Badge, Button, EmptyState, ListRow, QueryView, SheetModal } from "../common/index.js";
 
 const describeSession = ({ startedAt, vehicleName, options }) =>

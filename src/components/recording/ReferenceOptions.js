@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useAllTimeBest } from "../../hooks/useReferenceLaps.js";
-import { formatDateTime, formatLapTime } from "../../utils/format.js";
+import { formatDateTime, formatLapTime } from "../../../core/utils/format.js";
+import { useAllTimeBest } from "../../hooks/recording/useReferenceLaps.js";
 import { OptionRow, Section } from "../common/index.js";
 import { ReferenceLapModal } from "./ReferenceLapModal.js";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useLive } from "../../hooks/useLive.js";
-import { formatDelta, formatLapTime } from "../../utils/format.js";
+import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
+import { useLive } from "../../hooks/recording/useLive.js";
 import { Digits } from "./Digits.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { differenceColor, LIVE_COLORS } from "./liveLook.js";

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useUnfinishedSession } from "../../hooks/useUnfinishedSession.js";
-import { formatDateTime } from "../../utils/format.js";
+import { formatDateTime } from "../../../core/utils/format.js";
+import { useUnfinishedSession } from "../../hooks/recording/useUnfinishedSession.js";
 import { Banner, Button } from "../common/index.js";
 
 /** Offers to resume or close a session that was cut off. Draws nothing when there is none. */

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useVehicles } from "../../hooks/useVehicles.js";
+import { useVehicles } from "../../hooks/settings/useVehicles.js";
 import { Button, FormField, Row } from "../common/index.js";
 
 const MOST_SUGGESTIONS = 6;

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useSoundCheck } from "../../hooks/useSessionSetup.js";
+import { useSoundCheck } from "../../hooks/recording/useSessionSetup.js";
 import { AppText, Button, ChoiceRow, SwitchRow } from "../common/index.js";
 
 const SPLIT_MODES = ["corner", "total"];

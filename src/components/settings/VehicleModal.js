@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import { useVehicleUpdate } from "../../hooks/useVehicles.js";
+import { useVehicleUpdate } from "../../hooks/settings/useVehicles.js";
 import { Button, FormField, SheetModal } from "../common/index.js";
 
 const NAME_NEEDED = "home:settings.nameNeeded";

@@ -2,12 +2,12 @@ import { BlurView } from "expo-blur";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RADIUS, TAB_BAR } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText, Icon, Touchable } from "../common/index.js";
 
 export const FloatingTabBar = ({ state, descriptors, navigation, insets }) => {
   const { t } = useTranslation();
-  const { isDark, border, tabBar } = useTheme();
+  const { isDark, border, tabBar } = usePalette();
   return (
     <View style={[styles.dock, { bottom: Math.max(insets.bottom, TAB_BAR.margin) }]}>
       <View style={[styles.bar, { borderColor: border }]}>

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useTheme } from "../../contexts/PreferencesContext.js";
-import { useStartUp } from "../../hooks/useStartUp.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
+import { useStartUp } from "../../hooks/shell/useStartUp.js";
 import { AppText, EmptyState } from "../common/index.js";
 
 /** Shows its children once the app's data is open, or why it would not open. */
 export const StartUpGate = ({ children }) => {
   const { t } = useTranslation();
-  const { page } = useTheme();
+  const { page } = usePalette();
   const { isSuccess, error } = useStartUp();
   if (isSuccess) return children;
   return (

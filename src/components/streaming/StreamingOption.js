@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { streamingKeySchema } from "../../constants/liveStream.js";
-import { useStreamingSetup } from "../../hooks/useStreamingSetup.js";
+import { streamingKeySchema } from "../../../core/api/liveStream.js";
+import { useStreamingSetup } from "../../hooks/streaming/useStreamingSetup.js";
 import { FormRow } from "../cloud/FormRow.js";
 import { Button, ListRow, SwitchRow } from "../common/index.js";
 

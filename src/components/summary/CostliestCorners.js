@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { RADIUS } from "../../constants/theme.js";
-import { formatDelta, formatLapTime } from "../../utils/format.js";
 import { AppText, ListRow, Section } from "../common/index.js";
 import { TrackMap } from "../map/TrackMap.js";
 import { sectorName } from "./sectorName.js";

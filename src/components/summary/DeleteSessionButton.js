@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useSessionDeletion } from "../../hooks/useSessionSummary.js";
+import { useSessionDeletion } from "../../hooks/summary/useSessionSummary.js";
 import { Confirmed, IconButton } from "../common/index.js";
 
 export const DeleteSessionButton = ({ sessionId, onDeleted }) => {

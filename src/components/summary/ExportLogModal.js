@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useLogExport } from "../../hooks/useLogExport.js";
+import { useLogExport } from "../../hooks/summary/useLogExport.js";
 import { ListRow, SheetModal } from "../common/index.js";
 
 /** It stays up until the share ends: iOS cannot present over a modal that is closing. */

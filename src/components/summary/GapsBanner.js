@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useDevices } from "../../hooks/useDevices.js";
-import { formatClock } from "../../utils/format.js";
+import { formatClock } from "../../../core/utils/format.js";
+import { useDevices } from "../../hooks/devices/useDevices.js";
 import { Banner } from "../common/index.js";
 
 const MOST_LISTED = 4;

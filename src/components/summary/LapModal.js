@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useLapRuling } from "../../hooks/useSessionSummary.js";
-import { formatDelta, formatLapTime } from "../../utils/format.js";
+import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
+import { useLapRuling } from "../../hooks/summary/useSessionSummary.js";
 import { AppText, Banner, Button, Card, Row, SheetModal, SwitchRow } from "../common/index.js";
 import { sectorName } from "./sectorName.js";
 

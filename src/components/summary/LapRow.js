@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { FONTS } from "../../constants/theme.js";
-import { formatDelta, formatLapTime } from "../../utils/format.js";
 import { AppText, Badge, Card, Row } from "../common/index.js";
 
 export const LapRow = memo(function LapRow({ lap, figures: { bestMs, bestSectorMs }, onOpen }) {

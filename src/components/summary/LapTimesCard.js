@@ -2,9 +2,9 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { LineChart } from "react-native-chart-kit/v2";
+import { formatLapTime } from "../../../core/utils/format.js";
 import { FONTS } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
-import { formatLapTime } from "../../utils/format.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { Card, Section } from "../common/index.js";
 
 const HEIGHT = 180;
@@ -24,7 +24,7 @@ const pointsOf = (laps) => {
 
 export const LapTimesCard = ({ laps }) => {
   const { t } = useTranslation("summary");
-  const { card, border, muted, series } = useTheme();
+  const { card, border, muted, series } = usePalette();
   const [width, setWidth] = useState(0);
   const points = useMemo(() => pointsOf(laps), [laps]);
   if (points.length < 2) return null;

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { formatLapTime } from "../../utils/format.js";
+import { formatLapTime } from "../../../core/utils/format.js";
 import { AppText, Card, Row } from "../common/index.js";
 
 export const PaceCard = ({ figures, lapCount }) => {

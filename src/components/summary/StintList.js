@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatClock, formatLapTime } from "../../utils/format.js";
+import { formatClock, formatLapTime } from "../../../core/utils/format.js";
 import { AppText, ListRow, Section } from "../common/index.js";
 
 export const StintList = ({ stints }) => {

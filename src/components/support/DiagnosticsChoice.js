@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useDiagnostics } from "../../hooks/useTicketExtras.js";
+import { useDiagnostics } from "../../hooks/support/useTicketExtras.js";
 import { Button, SwitchRow } from "../common/index.js";
 import { DiagnosticsModal } from "./DiagnosticsModal.js";
 

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatBytes } from "../../utils/format.js";
+import { formatBytes } from "../../../core/utils/format.js";
 import { ListRow } from "../common/index.js";
 
 export const FILE_ICONS = { log: "map-marker-path", picture: "image" };

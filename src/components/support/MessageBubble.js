@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { formatDateTime } from "../../../core/utils/format.js";
 import { RADIUS } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
-import { formatDateTime } from "../../utils/format.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText, Button } from "../common/index.js";
 
 export const MessageBubble = ({
@@ -10,7 +10,7 @@ export const MessageBubble = ({
   onResend,
 }) => {
   const { t } = useTranslation("support");
-  const { field, tones } = useTheme();
+  const { field, tones } = usePalette();
   const isOwn = author === "user";
   const when = isPending && !refusal ? t("ticket.pending") : formatDateTime(createdAt);
   return (

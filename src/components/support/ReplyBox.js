@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useReplyForm } from "../../hooks/useTicketForms.js";
+import { useReplyForm } from "../../hooks/support/useTicketForms.js";
 import { Button, FormField, Row } from "../common/index.js";
 
 export const ReplyBox = ({ ticket, onClose }) => {

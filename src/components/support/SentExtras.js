@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatBytes } from "../../utils/format.js";
+import { formatBytes } from "../../../core/utils/format.js";
 import { AppText, Badge, Button, ListRow, ProgressBar } from "../common/index.js";
 import { DiagnosticsModal } from "./DiagnosticsModal.js";
 import { FileRow } from "./FileRow.js";

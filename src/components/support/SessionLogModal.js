@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
-import { useAttachableSessions } from "../../hooks/useTicketExtras.js";
-import { formatDateTime } from "../../utils/format.js";
+import { formatDateTime } from "../../../core/utils/format.js";
+import { useAttachableSessions } from "../../hooks/support/useTicketExtras.js";
 import { EmptyState, ListRow, QueryView, SheetModal } from "../common/index.js";
 
 export const SessionLogModal = ({ onChoose, onClose }) => {

@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useHelpSuggestions } from "../../hooks/useHelp.js";
+import { useHelpSuggestions } from "../../hooks/support/useHelp.js";
 import { Section } from "../common/index.js";
 import { HelpPageRows } from "./HelpPageRows.js";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useTickets } from "../../hooks/useTickets.js";
+import { useTickets } from "../../hooks/support/useTickets.js";
 import { AppText, Card, IconSquare } from "../common/index.js";
 
 const Tile = ({ icon, tone, title, detail, detailTone, onPress }) => (

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useDraftFiles } from "../../hooks/useTicketExtras.js";
-import { useTicketForm } from "../../hooks/useTicketForms.js";
+import { useDraftFiles } from "../../hooks/support/useTicketExtras.js";
+import { useTicketForm } from "../../hooks/support/useTicketForms.js";
 import {
   Banner,
   Button,

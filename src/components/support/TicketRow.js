@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { formatDateTime } from "../../utils/format.js";
+import { formatDateTime } from "../../../core/utils/format.js";
 import { AppText, Badge, ListRow, Row } from "../common/index.js";
 import { StandingBadge } from "./StandingBadge.js";
 

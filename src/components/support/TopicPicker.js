@@ -1,14 +1,14 @@
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { TICKET_TOPICS } from "../../../core/api/tickets.js";
 import { TOUCH_SIZE } from "../../constants/theme.js";
-import { TICKET_TOPICS } from "../../constants/tickets.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText, Row, Touchable } from "../common/index.js";
 
 export const TopicPicker = ({ control }) => {
   const { t } = useTranslation("support");
-  const theme = useTheme();
+  const theme = usePalette();
   const { value, onChange } = useController({ control, name: "topic" }).field;
   return (
     <Row wrap role="radiogroup" aria-label={t("form.topic")}>

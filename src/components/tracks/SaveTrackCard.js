@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useAcceptTrackOffer, useTrackOffer } from "../../hooks/useTrackOffer.js";
+import { useAcceptTrackOffer, useTrackOffer } from "../../hooks/tracks/useTrackOffer.js";
 import { AppText, Button, Card, FormField, Row } from "../common/index.js";
 import { TrackThumbnail } from "../map/TrackThumbnail.js";
 

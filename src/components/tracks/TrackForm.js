@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useTrackForm } from "../../hooks/useTrackForm.js";
+import { useTrackForm } from "../../hooks/tracks/useTrackForm.js";
 import { Button, FormField, Screen, SheetModal } from "../common/index.js";
 import { LeaveGuard } from "./LeaveGuard.js";
 

@@ -1,8 +1,8 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { formatDistance } from "../../../core/utils/format.js";
 import { useUnits } from "../../contexts/PreferencesContext.js";
-import { formatDistance } from "../../utils/format.js";
 import { AppText, Badge, ListRow, Row, TextField } from "../common/index.js";
 import { TrackThumbnail } from "../map/TrackThumbnail.js";
 import { trackFacts } from "./trackFacts.js";

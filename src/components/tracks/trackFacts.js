@@ -1,4 +1,4 @@
-import { formatDistance } from "../../utils/format.js";
+import { formatDistance } from "../../../core/utils/format.js";
 
 /** "Italy · 5.79 km", leaving out what is not known. */
 export const trackFacts = ({ countryName, country, lengthM }, units) =>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useActionCameras } from "../../hooks/useCameraImport.js";
-import { useAddVideoFile } from "../../hooks/useSessionVideo.js";
+import { useActionCameras } from "../../hooks/video/useCameraImport.js";
+import { useAddVideoFile } from "../../hooks/video/useSessionVideo.js";
 import { Banner, Button } from "../common/index.js";
 import { CameraImportModal } from "./CameraImportModal.js";
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useCameraImport } from "../../hooks/useCameraImport.js";
-import { useScreenAwake } from "../../hooks/useScreenAwake.js";
-import { formatBytes, formatDateTime } from "../../utils/format.js";
+import { formatBytes, formatDateTime } from "../../../core/utils/format.js";
+import { useScreenAwake } from "../../hooks/common/useScreenAwake.js";
+import { useCameraImport } from "../../hooks/video/useCameraImport.js";
 import {
   AppText,
   Banner,

@@ -3,8 +3,8 @@ import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useClipUri } from "../../hooks/useClips.js";
-import { useClipSeek } from "../../hooks/useClipSeek";
+import { useClipUri } from "../../hooks/video/useClips.js";
+import { useClipSeek } from "../../hooks/video/useClipSeek";
 import { VideoFrame } from "./VideoFrame.js";
 
 const REPORT_EVERY_MS = 100;

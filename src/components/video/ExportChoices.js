@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatLapTime } from "../../utils/format.js";
+import { formatLapTime } from "../../../core/utils/format.js";
 import { Banner, ListRow, Section, SwitchRow } from "../common/index.js";
 import { LapListModal } from "./LapListModal.js";
 

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useExportHistory } from "../../hooks/useExport.js";
-import { formatDateTime } from "../../utils/format.js";
+import { formatDateTime } from "../../../core/utils/format.js";
+import { useExportHistory } from "../../hooks/video/useExport.js";
 import { Badge, IconButton, ListRow, Row, Section } from "../common/index.js";
 
 const TONES = { done: "success", failed: "danger", cancelled: "neutral" };

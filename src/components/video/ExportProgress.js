@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { useScreenAwake } from "../../hooks/useScreenAwake.js";
+import { useScreenAwake } from "../../hooks/common/useScreenAwake.js";
 import { TransferRow } from "../cloud/TransferRow.js";
 import { AppText, Banner, Button, ProgressBar, Row } from "../common/index.js";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useExportGate } from "../../hooks/useExport.js";
-import { formatBytes } from "../../utils/format.js";
+import { formatBytes } from "../../../core/utils/format.js";
+import { useExportGate } from "../../hooks/video/useExport.js";
 import { NetworkQuestion } from "../cloud/NetworkQuestion.js";
 import { AppText, Banner, Button } from "../common/index.js";
 

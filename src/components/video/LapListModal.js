@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
-import { formatLapTime } from "../../utils/format.js";
+import { formatLapTime } from "../../../core/utils/format.js";
 import { Badge, OptionRow, SheetModal } from "../common/index.js";
 
 export const LapListModal = ({ visible, title, laps, chosen, onChoose, onClose }) => {

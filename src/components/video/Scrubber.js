@@ -2,14 +2,14 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { TOUCH_SIZE } from "../../constants/theme.js";
-import { useTheme } from "../../contexts/PreferencesContext.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
 
 const THUMB = 20;
 const SCREEN_READER_STEP_MS = 5000;
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 export const Scrubber = ({ label, valueText, valueMs, lengthMs, onChange }) => {
-  const { border, tones } = useTheme();
+  const { border, tones } = usePalette();
   const [width, setWidth] = useState(0);
   const follow = ({ x }) => onChange(((x - THUMB / 2) / (width - THUMB)) * lengthMs);
   const gesture = Gesture.Race(

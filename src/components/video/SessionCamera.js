@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useFilming, useSessionToFilm } from "../../hooks/useSessionCamera.js";
+import { useFilming, useSessionToFilm } from "../../hooks/video/useSessionCamera.js";
 import { Badge, Row } from "../common/index.js";
 import { askForCamera, Viewfinder } from "./Viewfinder";
 

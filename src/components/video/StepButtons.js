@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { formatDelta } from "../../utils/format.js";
+import { formatDelta } from "../../../core/utils/format.js";
 import { Button, Row } from "../common/index.js";
 
 const STEPS_MS = [-1000, -100, 100, 1000];

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useClipAt, useClips } from "../../hooks/useClips.js";
+import { useClipAt, useClips } from "../../hooks/video/useClips.js";
 import { ClipPlayer } from "./ClipPlayer.js";
 import { VideoFrame } from "./VideoFrame.js";
 

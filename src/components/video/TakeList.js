@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useRemoveTake } from "../../hooks/useSessionVideo.js";
-import { formatBytes, formatClock } from "../../utils/format.js";
+import { formatBytes, formatClock } from "../../../core/utils/format.js";
+import { useRemoveTake } from "../../hooks/video/useSessionVideo.js";
 import { Button, ConfirmModal, OptionRow } from "../common/index.js";
 
 export const TakeList = ({ takes, chosen, onChoose }) => {

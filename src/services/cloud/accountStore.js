@@ -1,5 +1,5 @@
-import { ApiError } from "./apiError.js";
 import { createObservable } from "../../utils/observable.js";
+import { ApiError } from "./apiError.js";
 
 const KEY = "account";
 

@@ -1,4 +1,4 @@
-import { mediaRef } from "../video/mediaFiles.js";
+import { mediaRef } from "../files/mediaFiles.js";
 import { fileDownload, fileUpload } from "./transfers/fileTransfers.js";
 
 const clipPath = (clipId) => `/clips/${clipId}`;

@@ -1,15 +1,15 @@
 // The app's own API client, account, data policy and ledger.
 import { Platform } from "react-native";
 import { DEFAULT_POLICY } from "../../constants/dataUse.js";
+import { createObservable } from "../../utils/observable.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import { db } from "../logbook/database.js";
-import { runningSession, sessionEvents } from "../recording/sessionEvents.js";
+import { runningSession, sessionEvents } from "../runningSession.js";
+import { secretStore } from "../secretStore";
 import { defineSetting } from "../settingsService.js";
 import { createAccountStore } from "./accountStore.js";
 import { createApiClient } from "./apiClient.js";
 import { createNetworkMonitor } from "./networkMonitor.js";
-import { createObservable } from "../../utils/observable.js";
-import { secretStore } from "./secretStore";
 import { createTrafficGate } from "./trafficGate.js";
 import { createUsageLedger } from "./usageLedger.js";
 

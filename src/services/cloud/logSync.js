@@ -1,7 +1,7 @@
+import { summariseSession } from "../../../core/api/logSummary.js";
+import { packLog, unpackLog } from "../../../core/logFormats/logArchive.js";
 import { getSession, updateSession } from "../logbook/sessions.js";
-import { packLog, unpackLog } from "./logArchive.js";
 import { keepDownloadedLog, localSessionId, readSessionLog } from "./logbookLogs.js";
-import { summariseSession } from "./logSummary.js";
 import { fileDownload, fileUpload } from "./transfers/fileTransfers.js";
 
 export const logUploadId = (sessionId) => `upload:${sessionId}`;

@@ -1,10 +1,10 @@
 // Between the logbook's tables and the contents of a log archive.
+import { listClips } from "../logbook/clips.js";
 import { listGaps, markGap } from "../logbook/gaps.js";
 import { listLaps, replaceLaps } from "../logbook/laps.js";
 import { insertBlocks, readBlocks } from "../logbook/samples.js";
 import { createSession, deleteSession } from "../logbook/sessions.js";
 import { vehicleNamed } from "../logbook/vehicles.js";
-import { listClips } from "../video/clips.js";
 
 export const readSessionLog = async (db, session) => ({
   session,

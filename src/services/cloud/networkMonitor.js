@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { Platform } from "react-native";
-import { UNKNOWN_NETWORK, describeNetwork } from "./describeNetwork.js";
 import { createObservable } from "../../utils/observable.js";
+import { UNKNOWN_NETWORK, describeNetwork } from "./describeNetwork.js";
 
 // Left alone, NetInfo polls a Google address. Our own calls show whether the server answers.
 NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: true });

@@ -1,5 +1,5 @@
-import { decideTraffic, networkCost } from "./dataPolicy.js";
 import { subscribeToAll } from "../../utils/observable.js";
+import { decideTraffic, networkCost } from "./dataPolicy.js";
 
 /** The data policy applied to the present moment. All traffic asks here, and is counted here. */
 export const createTrafficGate = ({ policy, network, ledger, sessionRunning }) => {

@@ -1,8 +1,8 @@
 import { EventEmitter } from "eventemitter3";
-import { deviceError } from "./deviceError.js";
+import { deviceError } from "../../../core/devices/deviceError.js";
+import { PROTOCOLS } from "../../../core/devices/protocolTable.js";
+import { createSimulatedDevice } from "../../../core/devices/simulators/simulatedDevice.js";
 import { MAX_DEVICES, PHONE_ID } from "./deviceRecords.js";
-import { PROTOCOLS } from "./protocolTable.js";
-import { createSimulatedDevice } from "./simulators/simulatedDevice.js";
 import { createSupervisedDevice } from "./supervisedDevice.js";
 import { createWifiNetworks } from "./wifiNetworks.js";
 

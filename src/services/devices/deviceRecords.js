@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { PROTOCOLS } from "./protocolTable.js";
+import { PROTOCOLS } from "../../../core/devices/protocolTable.js";
 
 export const PHONE_ID = "phone";
 export const MAX_DEVICES = 20;

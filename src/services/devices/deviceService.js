@@ -1,15 +1,15 @@
+import { createClock } from "../../../core/devices/clock.js";
+import { createLazyPlayback } from "../../../core/devices/simulators/playback.js";
+import { simulatedFixes } from "../../../core/devices/simulators/simulatedDrive.js";
+import { t } from "../../../core/text/i18n.js";
 import { newId } from "../../utils/ids.js";
-import { secretStore } from "../cloud/secretStore";
 import { logDiagnostic } from "../diagnosticLog.js";
-import { i18n } from "../i18n.js";
 import { db } from "../logbook/database.js";
-import { createClock } from "./clock.js";
+import { secretStore } from "../secretStore";
 import { createDeviceHub } from "./deviceHub.js";
 import { createDeviceStore } from "./deviceStore.js";
 import { openFeed } from "./feed/openFeed.js";
 import * as phone from "./phone/phoneSensors";
-import { createLazyPlayback } from "./simulators/playback.js";
-import { simulatedFixes } from "./simulators/simulatedDrive.js";
 import { createRadios, hasRadios } from "./transports/radios";
 
 const clock = createClock();
@@ -41,7 +41,7 @@ const inBackgroundTurn = (change) => {
  */
 export const openSessionFeed = (options) => {
   const feed = openFeed({ hub: deviceHub, clock }, options);
-  const notice = i18n.t("devices:backgroundNotice", { returnObjects: true });
+  const notice = t("devices:backgroundNotice", { returnObjects: true });
   inBackgroundTurn(() => phone.startBackgroundLocation(notice));
   return {
     now: feed.now,

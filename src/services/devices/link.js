@@ -1,4 +1,4 @@
-import { deviceError } from "./deviceError.js";
+import { deviceError } from "../../../core/devices/deviceError.js";
 import { createHttpClient } from "./transports/httpClient.js";
 
 /**

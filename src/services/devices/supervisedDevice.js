@@ -1,5 +1,5 @@
 import { EventEmitter } from "eventemitter3";
-import { deviceError, problemOf } from "./deviceError.js";
+import { deviceError, problemOf } from "../../../core/devices/deviceError.js";
 import { createLink } from "./link.js";
 import { createReadings } from "./readings.js";
 

@@ -1,4 +1,4 @@
-import { deviceError } from "./deviceError.js";
+import { deviceError } from "../../../core/devices/deviceError.js";
 
 /** Shares the phone's one Wi-Fi connection among devices, and knows whose network it is on. */
 export const createWifiNetworks = (wifi, onChange) => {

@@ -1,5 +1,5 @@
 import { Kysely } from "kysely";
-import { migrate } from "../../utils/migrations.js";
+import { migrate } from "../../../core/utils/migrations.js";
 import { migrations } from "./migrations/index.js";
 
 const WRITTEN_TABLE = /^(?:insert(?: or \w+)? into|replace into|update|delete from) "(\w+)"/;

@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { SqliteDialect, SqliteDriver } from "kysely";
-import { AtomicSqliteAdapter } from "../../utils/migrations.js";
+import { AtomicSqliteAdapter } from "../../../core/utils/migrations.js";
 
 // Durable commits, so that a flat battery loses no more than a killed app does.
 const SETUP = "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON";

@@ -1,4 +1,9 @@
-import { BLOCK_ROWS, CHANNELS, FIXES, toBlocks } from "./blocks.js";
+import {
+  BLOCK_ROWS,
+  CHANNEL_STREAM,
+  FIX_STREAM,
+  toBlocks,
+} from "../../../core/logFormats/blocks.js";
 
 const openStream = (name) => ({ name, rows: [], storedCount: 0, draftIds: [] });
 
@@ -8,8 +13,8 @@ const openStream = (name) => ({ name, rows: [], storedCount: 0, draftIds: [] });
  * Rows that fail to be written are kept, and go out with the next flush.
  */
 export const createSampleWriter = (db, sessionId) => {
-  const fixes = openStream(FIXES);
-  const channels = openStream(CHANNELS);
+  const fixes = openStream(FIX_STREAM);
+  const channels = openStream(CHANNEL_STREAM);
   let lastFlush = Promise.resolve();
 
   /** Writes one step of a stream, and returns what to remember once that is committed. */

@@ -1,6 +1,11 @@
 import { hexToBytes } from "@noble/hashes/utils.js";
-import { decodeFixes } from "./blockCodec.js";
-import { CHANNELS, channelsOf, FIXES, fixesOf } from "./blocks.js";
+import { decodeFixes } from "../../../core/logFormats/blockCodec.js";
+import {
+  CHANNEL_STREAM,
+  channelsOf,
+  FIX_STREAM,
+  fixesOf,
+} from "../../../core/logFormats/blocks.js";
 import { insertRows } from "./writes.js";
 
 const BLOCKS_PER_PAGE = 32;
@@ -42,14 +47,14 @@ export const insertBlocks = (db, sessionId, blocks) =>
   );
 
 export const readFixes = async (db, sessionId, range = {}) =>
-  fixesOf(await readBlocks(db, sessionId, { ...range, stream: FIXES }), range);
+  fixesOf(await readBlocks(db, sessionId, { ...range, stream: FIX_STREAM }), range);
 
 export const readChannels = async (db, sessionId, range = {}) =>
-  channelsOf(await readBlocks(db, sessionId, { ...range, stream: CHANNELS }), range);
+  channelsOf(await readBlocks(db, sessionId, { ...range, stream: CHANNEL_STREAM }), range);
 
 /** Calls `visit(fixes)` for each block that touches `range`, holding only a few in memory. */
 export const forEachFixBlock = async (db, sessionId, visit, range = {}) => {
-  const ids = await blocksIn(db, sessionId, { ...range, stream: FIXES })
+  const ids = await blocksIn(db, sessionId, { ...range, stream: FIX_STREAM })
     .select("id")
     .orderBy("id")
     .execute();

@@ -1,4 +1,4 @@
-import { getTrack, saveTrack } from "../tracks/trackStore.js";
+import { getTrack, saveTrack } from "../logbook/tracks.js";
 
 /**
  * Gives the saved track the corner gates found on it, so that the next session has the same ones

@@ -1,10 +1,10 @@
+import { createLapTimer, NO_GPS_MS } from "../../../core/timing/lapTimer.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import { listLaps } from "../logbook/laps.js";
+import { loadReference } from "../logbook/references.js";
 import { forEachFixBlock } from "../logbook/samples.js";
 import { updateSession } from "../logbook/sessions.js";
-import { createLapTimer, NO_GPS_MS } from "../timing/lapTimer.js";
 import { lapFlash, splitFlash } from "./flashes.js";
-import { loadReference } from "./references.js";
 import { createScoreboard } from "./scoreboard.js";
 import { createSessionSaver } from "./sessionSaver.js";
 

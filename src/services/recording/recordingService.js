@@ -1,11 +1,11 @@
+import { i18n, t } from "../../../core/text/i18n.js";
 import { openSessionFeed } from "../devices/deviceService.js";
 import { requestLocationPermission } from "../devices/phone/phoneLocation.js";
-import { i18n } from "../i18n.js";
 import { db } from "../logbook/database.js";
+import { sessionEvents } from "../runningSession.js";
 import { defineSetting } from "../settingsService.js";
 import { differencePhrase } from "./phrases.js";
 import { createSessionControl } from "./sessionControl.js";
-import { sessionEvents } from "./sessionEvents.js";
 import { prepareVoice, say } from "./voice.js";
 
 /** The choices of the last Session setup. A demo and a replay take their voice from here too. */
@@ -20,7 +20,6 @@ export const lastSetup = defineSetting("lastSetup", {
   liveStream: false,
 });
 
-const t = i18n.t.bind(i18n);
 const voice = { prepare: prepareVoice, say: (call) => say({ ...call, language: i18n.language }) };
 
 export const sessionControl = createSessionControl({

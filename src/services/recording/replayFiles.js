@@ -1,7 +1,7 @@
 import { Buffer } from "buffer";
-import { distanceM } from "../../utils/geo.js";
-import { parseTrackJson } from "../timing/trackSchema.js";
-import { trackLocation } from "../tracks/trackRows.js";
+import { parseTrackJson } from "../../../core/model/track.js";
+import { trackLocation } from "../../../core/tracks/trackRows.js";
+import { distanceM } from "../../../core/utils/geo.js";
 
 const NEAR_TRACK_M = 3000;
 const FIXES_CHECKED = 500;

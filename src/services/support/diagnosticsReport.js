@@ -1,4 +1,4 @@
-import { TICKET_LIMITS } from "../../constants/tickets.js";
+import { TICKET_LIMITS } from "../../../core/api/tickets.js";
 
 const EVENTS_PER_SOURCE = 25;
 const WITHHELD = "[withheld]";

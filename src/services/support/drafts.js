@@ -1,10 +1,10 @@
 import { strToU8 } from "fflate";
-import { TICKET_LIMITS, TICKET_TOPICS } from "../../constants/tickets.js";
-import { formatBytes, formatDateTime } from "../../utils/format.js";
+import { NOT_A_PICTURE, pictureExtension, SIGNATURE_BYTES } from "../../../core/api/pictureType.js";
+import { TICKET_LIMITS, TICKET_TOPICS } from "../../../core/api/tickets.js";
+import { writeCsv } from "../../../core/logFormats/writeCsv.js";
+import { formatBytes, formatDateTime } from "../../../core/utils/format.js";
 import { newId } from "../../utils/ids.js";
 import { readFixes } from "../logbook/samples.js";
-import { writeCsv } from "../logFormats/writeCsv.js";
-import { NOT_A_PICTURE, pictureExtension, SIGNATURE_BYTES } from "./pictureType.js";
 import { findLastAddress, getTicket, listTicketFiles, listTickets } from "./ticketStore.js";
 
 const CONTEXT_CHARS = 2000;

@@ -1,6 +1,6 @@
+import { FIX_STREAM } from "../../../core/logFormats/blocks.js";
 import { listGaps } from "../logbook/gaps.js";
 import { listLaps } from "../logbook/laps.js";
-import { FIXES } from "../logbook/blocks.js";
 import { sampleExtent } from "../logbook/samples.js";
 import { listSessions } from "../logbook/sessions.js";
 
@@ -8,7 +8,7 @@ const RECENT_SESSIONS = 3;
 const HOUR_MS = 3_600_000;
 
 const sessionFacts = async (db, session) => {
-  const { count, firstMs, lastMs } = await sampleExtent(db, session.id, FIXES);
+  const { count, firstMs, lastMs } = await sampleExtent(db, session.id, FIX_STREAM);
   const gaps = await listGaps(db, session.id);
   const invalidLaps = {};
   for (const { invalidReason } of await listLaps(db, session.id)) {

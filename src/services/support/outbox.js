@@ -1,12 +1,12 @@
+import { replyFormSchema, ticketFormSchema } from "../../../core/api/ticketSchema.js";
+import { startRepeatingJob } from "../../../core/utils/repeatingJob.js";
 import { newId } from "../../utils/ids.js";
-import { startRepeatingJob } from "../../utils/repeatingJob.js";
 import { isTemporary } from "../cloud/apiError.js";
 import { atomically } from "../logbook/writes.js";
 import { fetchAnswers } from "./fetchAnswers.js";
 import { sendFiles } from "./sendFiles.js";
 import { sendText } from "./sendText.js";
 import { createTicketApi } from "./ticketApi.js";
-import { replyFormSchema, ticketFormSchema } from "./ticketSchema.js";
 import { getTicket, updateFile, updateTicket } from "./ticketStore.js";
 
 const IDLE_MS = 15 * 60_000;

@@ -1,4 +1,4 @@
-import { TICKET_LIMITS } from "../../constants/tickets.js";
+import { TICKET_LIMITS } from "../../../core/api/tickets.js";
 import { canRetry } from "./sendText.js";
 import { updateFile } from "./ticketStore.js";
 

@@ -1,10 +1,10 @@
 // The app's own drafts and outbox.
 import { AppState } from "react-native";
-import { account, api, serverUrl, sessionRunning, traffic } from "../cloud/cloudService.js";
+import { t } from "../../../core/text/i18n.js";
 import { subscribeToAll } from "../../utils/observable.js";
+import { account, api, serverUrl, sessionRunning, traffic } from "../cloud/cloudService.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import * as files from "../files/fileService";
-import { i18n } from "../i18n.js";
 import { db } from "../logbook/database.js";
 import { showNotice } from "../noticeService.js";
 import { createDrafts } from "./drafts.js";
@@ -23,7 +23,7 @@ export const outbox = createOutbox({
   onAnswer: ({ subject }, { isOnScreen }) => {
     // Nothing may cover the timer. The answer still shows as new under Help.
     if (!sessionRunning.get() && !isOnScreen)
-      showNotice(i18n.t("support:tickets.answerNotice", { subject }), "success");
+      showNotice(t("support:tickets.answerNotice", { subject }), "success");
   },
 });
 

@@ -1,4 +1,4 @@
-import { SECRET_HEADER } from "../../constants/tickets.js";
+import { SECRET_HEADER } from "../../../core/api/tickets.js";
 
 const CHUNK_TIMEOUT_MS = 120_000;
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { trackSchema } from "../timing/trackSchema.js";
-import { CATALOGUE_PAGE_SIZE, trackLocation, trackToRow } from "./trackRows.js";
+import { trackSchema } from "../../../core/model/track.js";
+import { CATALOGUE_PAGE_SIZE, trackLocation, trackToRow } from "../../../core/tracks/trackRows.js";
 
 const pageSchema = z.array(z.looseObject({ updatedAt: z.string() }));
 

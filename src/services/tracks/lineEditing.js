@@ -1,4 +1,9 @@
 import {
+  nearestOnOutline,
+  orderAlongOutline,
+  outlineLengthM,
+} from "../../../core/tracks/outline.js";
+import {
   GATE_WIDTH_M,
   RADIANS_PER_DEGREE,
   distanceM,
@@ -6,8 +11,7 @@ import {
   lineCentre,
   planeAround,
   wrapDegrees,
-} from "../../utils/geo.js";
-import { nearestOnOutline, orderAlongOutline, outlineLengthM } from "./outline.js";
+} from "../../../core/utils/geo.js";
 
 // Edits to a track's lines, each returning a new track. Line 0 is the start line and sector lines
 // count from 1.

@@ -1,8 +1,8 @@
+import { createLapTimer, createResults } from "../../../core/timing/lapTimer.js";
 import { overruleLap, replaceLaps } from "../logbook/laps.js";
 import { forEachFixBlock } from "../logbook/samples.js";
 import { listSessions, updateSession } from "../logbook/sessions.js";
 import { atomically } from "../logbook/writes.js";
-import { createLapTimer, createResults } from "../timing/lapTimer.js";
 import { hasSameLines } from "./lineEditing.js";
 
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));

@@ -1,13 +1,13 @@
-import { distanceM, lineCentre } from "../../utils/geo.js";
+import { learnCircuit } from "../../../core/timing/circuit/learnCircuit.js";
+import { createLoopFinder } from "../../../core/timing/circuit/loopFinder.js";
+import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { newId } from "../../utils/ids.js";
 import { listLaps } from "../logbook/laps.js";
 import { forEachFixBlock, readFixes } from "../logbook/samples.js";
 import { getSession, listSessions, updateSession } from "../logbook/sessions.js";
-import { learnCircuit } from "../timing/circuit/learnCircuit.js";
-import { createLoopFinder } from "../timing/circuit/loopFinder.js";
+import { AT_TRACK_M, getTrack, saveTrack, suggestTrack } from "../logbook/tracks.js";
 import { hasSameLines, missesOutline } from "./lineEditing.js";
 import { retimeSession } from "./retimeSession.js";
-import { AT_TRACK_M, getTrack, saveTrack, suggestTrack } from "./trackStore.js";
 
 // What a session teaches about its track, and how that reaches the saved track.
 

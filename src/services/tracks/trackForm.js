@@ -1,5 +1,9 @@
 import { z } from "zod";
-import { MAX_TRACK_LENGTH_M, MAX_TRACK_NAME_LENGTH, pointSchema } from "../timing/trackSchema.js";
+import {
+  MAX_TRACK_LENGTH_M,
+  MAX_TRACK_NAME_LENGTH,
+  pointSchema,
+} from "../../../core/model/track.js";
 
 const DEGREES = String.raw`([-+]?\d{1,3}(?:[.,]\d+)?)\s*°?\s*`;
 const COORDINATES = new RegExp(String.raw`^\(?${DEGREES}([NS])?[\s,;]+${DEGREES}([EW])?\)?$`, "i");

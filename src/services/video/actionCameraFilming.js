@@ -1,6 +1,6 @@
 // Starts and stops a session's action cameras with the session.
+import { noteCameraStart } from "../logbook/clips.js";
 import { controlsOf } from "./cameraVisit.js";
-import { noteCameraStart } from "./clips.js";
 import { followSessionClock } from "./sessionClock.js";
 
 /** Returns the function that ends the filming. A camera that connects late, or again, is started then. */

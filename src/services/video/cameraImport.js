@@ -1,6 +1,6 @@
 // Copies a recording from an action camera into a session.
-import { listCameraStarts, listClips } from "./clips.js";
-import { ensureRoom, mediaRef } from "./mediaFiles.js";
+import { ensureRoom, mediaRef } from "../files/mediaFiles.js";
+import { listCameraStarts, listClips } from "../logbook/clips.js";
 
 const TIME_ZONE_STEP_MS = 15 * 60_000;
 

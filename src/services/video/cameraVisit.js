@@ -1,4 +1,4 @@
-import { deviceError } from "../devices/deviceError.js";
+import { deviceError } from "../../../core/devices/deviceError.js";
 
 /** Time for a sleeping camera to wake, or one out of reach to be tried again. */
 const CONNECT_MS = 20_000;

@@ -1,7 +1,7 @@
 // Brings video files into a session, and takes them out again.
-import { readChapterName } from "../devices/gopro/mediaList.js";
-import { listClips } from "./clips.js";
-import { ensureRoom, mediaRef } from "./mediaFiles.js";
+import { readChapterName } from "../../../core/devices/gopro/mediaList.js";
+import { ensureRoom, mediaRef } from "../files/mediaFiles.js";
+import { listClips } from "../logbook/clips.js";
 
 // The system's players go by a file's ending. A GoPro's LRV is an MP4.
 const extensionOf = (name) => name.match(/\.(mov|webm|mkv|avi|ts)$/i)?.[1].toLowerCase() ?? "mp4";

@@ -1,6 +1,6 @@
 // A clip's `offsetMs` is the session time of its first frame. Clips with one `takeId` are the
 // chapters of one recording, and follow each other with no gap.
-import { TICK_MS, totalDurationMs } from "./exportRequest.js";
+import { TICK_MS, totalDurationMs } from "../../../core/api/exportRequest.js";
 
 const endOf = (clip) => clip.offsetMs + clip.durationMs;
 

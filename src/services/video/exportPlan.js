@@ -1,12 +1,12 @@
 // Which video an export of some laps would use, and what it would cost to transfer.
-import { footageOf } from "./clipTimeline.js";
 import {
   MAX_EXPORT_MS,
   MAX_PARTS,
   mostExportBytes,
   RESULT_HOLD_MS,
   TICK_MS,
-} from "./exportRequest.js";
+} from "../../../core/api/exportRequest.js";
+import { footageOf } from "./clipTimeline.js";
 
 const lapEndMs = (lap) => lap.startMs + lap.timeMs;
 const bitRate = (take) => take.sizeBytes / take.durationMs;

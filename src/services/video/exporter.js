@@ -1,9 +1,9 @@
 // Takes one export at a time through upload, rendering, download and the gallery.
-import { isTemporary } from "../cloud/apiError.js";
 import { createObservable } from "../../utils/observable.js";
+import { isTemporary } from "../cloud/apiError.js";
+import { ensureRoom, mediaRef } from "../files/mediaFiles.js";
 import { cancelled, pause, rejectOnAbort } from "./abortable.js";
 import { addExport, listUnfinishedExports, updateExport } from "./exports.js";
-import { ensureRoom, mediaRef } from "./mediaFiles.js";
 
 const POLL_MS = 700;
 const RETRY_PAUSES_MS = [1000, 2000, 4000, 8000, 15_000, 30_000];

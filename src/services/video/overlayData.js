@@ -1,10 +1,15 @@
 // Turns a stretch of a session into the figures that the server draws over its video.
-import { speedIn, speedUnit } from "../../utils/format.js";
-import { distanceM, planeAround } from "../../utils/geo.js";
-import { resample } from "../analysis/series.js";
+import { resample } from "../../../core/analysis/series.js";
+import {
+  MAP_SIDE,
+  MAX_OUTLINE_POINTS,
+  RESULT_HOLD_MS,
+  TICK_MS,
+} from "../../../core/api/exportRequest.js";
+import { createLapTimer, NO_GPS_MS } from "../../../core/timing/lapTimer.js";
+import { speedIn, speedUnit } from "../../../core/utils/format.js";
+import { distanceM, planeAround } from "../../../core/utils/geo.js";
 import { readFixes } from "../logbook/samples.js";
-import { createLapTimer, NO_GPS_MS } from "../timing/lapTimer.js";
-import { MAP_SIDE, MAX_OUTLINE_POINTS, RESULT_HOLD_MS, TICK_MS } from "./exportRequest.js";
 
 /** The timer needs a run-up to see the line being crossed. */
 const RUN_UP_MS = 10_000;

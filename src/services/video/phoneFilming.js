@@ -1,4 +1,4 @@
-import { ensureRoom, MIN_FREE_BYTES } from "./mediaFiles.js";
+import { ensureRoom, MIN_FREE_BYTES } from "../files/mediaFiles.js";
 import { followSessionClock } from "./sessionClock.js";
 
 // Android's camera module reads the size limit as a 32-bit number.

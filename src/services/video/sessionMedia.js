@@ -1,6 +1,6 @@
 import { transfers } from "../cloud/transferService.js";
 import * as files from "../files/fileService";
-import { deleteSessionFiles } from "./mediaFiles.js";
+import { deleteSessionFiles } from "../files/mediaFiles.js";
 import { clipLibrary, exporter } from "./videoService.js";
 
 /** Removes a session's clips and exports, and their files. Call it before deleting the session. */

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { SECRET_HEADER, TICKET_LIMITS } from "../../../src/constants/tickets.js";
+import { SECRET_HEADER, TICKET_LIMITS } from "../../../core/api/tickets.js";
 import { caller, PASSWORD, seedUser, signUp } from "../../support/api.js";
 import { describeOnBothDatabases } from "../../support/databases.js";
 import { SUPPORT_EMAIL } from "../../support/mailClient.js";

@@ -1,18 +1,15 @@
+import { compareLaps, placeAt } from "../../../core/analysis/comparison.js";
+import { channelGraphs } from "../../../core/analysis/graphs.js";
+import { valueAt } from "../../../core/analysis/series.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { timeLaps } from "../../../core/timing/lapTimer.js";
+import { distanceM } from "../../../core/utils/geo.js";
 import { plotPath } from "../../../src/components/analysis/plotPath.js";
-import { compareLaps, placeAt } from "../../../src/services/analysis/comparison.js";
-import { channelGraphs } from "../../../src/services/analysis/graphs.js";
-import { valueAt } from "../../../src/services/analysis/series.js";
-import { findChosenLaps } from "../../../src/services/analysisStore/chosenLaps.js";
-import {
-  deleteMathChannel,
-  saveMathChannel,
-} from "../../../src/services/analysisStore/mathChannelStore.js";
+import { findChosenLaps } from "../../../src/services/logbook/chosenLaps.js";
+import { importLog } from "../../../src/services/logbook/importLog.js";
+import { deleteMathChannel, saveMathChannel } from "../../../src/services/logbook/mathChannels.js";
 import { updateSession } from "../../../src/services/logbook/sessions.js";
-import { importLog } from "../../../src/services/logTransfer/importLog.js";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { timeLaps } from "../../../src/services/timing/lapTimer.js";
-import { saveTrack } from "../../../src/services/tracks/trackStore.js";
-import { distanceM } from "../../../src/utils/geo.js";
+import { saveTrack } from "../../../src/services/logbook/tracks.js";
 import { csvOfDrive, sessionOfDrive } from "../../support/driveLog.js";
 import { openTestLogbook } from "../../support/logbook.js";
 

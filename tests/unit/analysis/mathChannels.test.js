@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { createColumnSource } from "../../../src/services/analysis/evaluate.js";
-import { mathChannelSchema } from "../../../src/services/analysis/mathChannels.js";
+import { createColumnSource } from "../../../core/analysis/evaluate.js";
+import { mathChannelSchema } from "../../../core/analysis/mathChannels.js";
 
 const RECORDED = { speedKph: [0, 36, 72, 108], rpm: [1000, 2000, NaN, 4000] };
 const channel = (name, expression) => ({ id: name, name, expression, unit: "" });

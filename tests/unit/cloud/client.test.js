@@ -1,11 +1,11 @@
 import fc from "fast-check";
 import { strToU8, unzipSync, zipSync } from "fflate";
+import { CHANNEL_STREAM, toBlocks } from "../../../core/logFormats/blocks.js";
+import { packLog, unpackLog } from "../../../core/logFormats/logArchive.js";
 import { DEFAULT_POLICY } from "../../../src/constants/dataUse.js";
 import { createAccountStore } from "../../../src/services/cloud/accountStore.js";
-import { packLog, unpackLog } from "../../../src/services/cloud/logArchive.js";
 import { readSessionLog } from "../../../src/services/cloud/logbookLogs.js";
 import { serverAddressSchema } from "../../../src/services/cloud/serverAddress.js";
-import { CHANNELS, toBlocks } from "../../../src/services/logbook/blocks.js";
 import { markGap } from "../../../src/services/logbook/gaps.js";
 import { insertBlocks } from "../../../src/services/logbook/samples.js";
 import { getSession } from "../../../src/services/logbook/sessions.js";
@@ -75,7 +75,7 @@ describe("a log archive", () => {
   beforeAll(async () => {
     const db = await openTestLogbook();
     const id = await saveDrive(db);
-    await insertBlocks(db, id, toBlocks(CHANNELS, [{ tMs: 5, channels: { rpm: 6100 } }]));
+    await insertBlocks(db, id, toBlocks(CHANNEL_STREAM, [{ tMs: 5, channels: { rpm: 6100 } }]));
     await markGap(db, id, { deviceId: "gps", startMs: 10 });
     log = await readSessionLog(db, { ...(await getSession(db, id)), options: { private: true } });
     archive = packLog(log);

@@ -1,4 +1,4 @@
-import { findSerialPipe, uuid16 } from "../../../src/services/devices/protocols/gatt.js";
+import { findSerialPipe, uuid16 } from "../../../core/devices/protocols/gatt.js";
 import { connectSimulated, withFakeTime } from "../../support/devices.js";
 
 const pass = withFakeTime();

@@ -1,16 +1,16 @@
-import { channelFor } from "../../../src/services/devices/protocols/channelNames.js";
-import { parseElmReply } from "../../../src/services/devices/protocols/elm327.js";
+import { channelFor } from "../../../core/devices/protocols/channelNames.js";
+import { parseElmReply } from "../../../core/devices/protocols/elm327.js";
 import {
   createExlapFramer,
   element,
   encodeExlap,
   exlapDigest,
   readDatValues,
-} from "../../../src/services/devices/protocols/exlap.js";
-import { createHsfzFramer, encodeHsfz } from "../../../src/services/devices/protocols/hsfz.js";
-import { decodePids, decodeSupportMap } from "../../../src/services/devices/protocols/obd.js";
-import { createRaceCaptureParser } from "../../../src/services/devices/protocols/raceCapture.js";
-import { parseWicanReply } from "../../../src/services/devices/protocols/wican.js";
+} from "../../../core/devices/protocols/exlap.js";
+import { createHsfzFramer, encodeHsfz } from "../../../core/devices/protocols/hsfz.js";
+import { decodePids, decodeSupportMap } from "../../../core/devices/protocols/obd.js";
+import { createRaceCaptureParser } from "../../../core/devices/protocols/raceCapture.js";
+import { parseWicanReply } from "../../../core/devices/protocols/wican.js";
 import { hex } from "../../support/devices.js";
 import * as examples from "./examples.js";
 

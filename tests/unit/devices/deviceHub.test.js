@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { createClock } from "../../../src/services/devices/clock.js";
-import { deviceError } from "../../../src/services/devices/deviceError.js";
+import { createClock } from "../../../core/devices/clock.js";
+import { deviceError } from "../../../core/devices/deviceError.js";
+import { rankScanResults } from "../../../core/devices/protocolTable.js";
+import { createPlayback } from "../../../core/devices/simulators/playback.js";
 import { createDeviceHub } from "../../../src/services/devices/deviceHub.js";
 import {
   findWifiClash,
@@ -10,8 +12,6 @@ import {
 } from "../../../src/services/devices/deviceRecords.js";
 import { createDeviceStore } from "../../../src/services/devices/deviceStore.js";
 import { openFeed } from "../../../src/services/devices/feed/openFeed.js";
-import { rankScanResults } from "../../../src/services/devices/protocolTable.js";
-import { createPlayback } from "../../../src/services/devices/simulators/playback.js";
 import { simulationOf, STRAIGHT, withFakeTime } from "../../support/devices.js";
 import { openTestLogbook } from "../../support/logbook.js";
 

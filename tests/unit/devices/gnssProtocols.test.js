@@ -1,15 +1,9 @@
 import { readFileSync } from "node:fs";
-import {
-  createGnssParser,
-  readGnssCapture,
-} from "../../../src/services/devices/protocols/gnssStream.js";
-import { createRaceChronoParser } from "../../../src/services/devices/protocols/raceChrono.js";
-import { NAV_PVT, RACEBOX_DATA } from "../../../src/services/devices/protocols/ubx.js";
-import {
-  encodeNmeaFix,
-  encodeUbxFix,
-} from "../../../src/services/devices/simulators/gnssSimulators.js";
-import { timeLaps } from "../../../src/services/timing/lapTimer.js";
+import { createGnssParser, readGnssCapture } from "../../../core/devices/protocols/gnssStream.js";
+import { createRaceChronoParser } from "../../../core/devices/protocols/raceChrono.js";
+import { NAV_PVT, RACEBOX_DATA } from "../../../core/devices/protocols/ubx.js";
+import { encodeNmeaFix, encodeUbxFix } from "../../../core/devices/simulators/gnssSimulators.js";
+import { timeLaps } from "../../../core/timing/lapTimer.js";
 import { hex, STRAIGHT } from "../../support/devices.js";
 import { recordingFixes, recordingJson, recordingPath } from "../../support/recordings.js";
 import { sharedDataTest } from "../../support/sharedDataTest.js";

@@ -1,6 +1,6 @@
 import { createConnection } from "node:net";
 import { serveSimulation } from "../../../bin/simulatorServer.js";
-import { createClock } from "../../../src/services/devices/clock.js";
+import { createClock } from "../../../core/devices/clock.js";
 import { createTcpTransport } from "../../../src/services/devices/transports/tcpTransport.js";
 import { connectSimulated, simulationOf } from "../../support/devices.js";
 

@@ -1,11 +1,11 @@
 import fc from "fast-check";
-import { createElmFramer, parseElmReply } from "../../../src/services/devices/protocols/elm327.js";
-import { createExlapFramer } from "../../../src/services/devices/protocols/exlap.js";
-import { createGnssParser } from "../../../src/services/devices/protocols/gnssStream.js";
-import { createHsfzFramer } from "../../../src/services/devices/protocols/hsfz.js";
-import { createResponseParser } from "../../../src/services/devices/protocols/httpResponse.js";
-import { createRaceCaptureParser } from "../../../src/services/devices/protocols/raceCapture.js";
-import { createRaceChronoParser } from "../../../src/services/devices/protocols/raceChrono.js";
+import { createElmFramer, parseElmReply } from "../../../core/devices/protocols/elm327.js";
+import { createExlapFramer } from "../../../core/devices/protocols/exlap.js";
+import { createGnssParser } from "../../../core/devices/protocols/gnssStream.js";
+import { createHsfzFramer } from "../../../core/devices/protocols/hsfz.js";
+import { createResponseParser } from "../../../core/devices/protocols/httpResponse.js";
+import { createRaceCaptureParser } from "../../../core/devices/protocols/raceCapture.js";
+import { createRaceChronoParser } from "../../../core/devices/protocols/raceChrono.js";
 import * as examples from "./examples.js";
 
 const RUNS = { seed: 4, numRuns: 60 };

@@ -1,4 +1,4 @@
-import { createClock } from "../../../src/services/devices/clock.js";
+import { createClock } from "../../../core/devices/clock.js";
 import { connectSimulated, STRAIGHT, withFakeTime } from "../../support/devices.js";
 
 const pass = withFakeTime();

@@ -1,11 +1,11 @@
 import { sql } from "kysely";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { exportLog } from "../../../src/services/logbook/exportLog.js";
+import { importLog } from "../../../src/services/logbook/importLog.js";
 import { findAllTimeBest, listLaps } from "../../../src/services/logbook/laps.js";
 import { readChannels } from "../../../src/services/logbook/samples.js";
 import { getSession } from "../../../src/services/logbook/sessions.js";
-import { exportLog } from "../../../src/services/logTransfer/exportLog.js";
-import { importLog } from "../../../src/services/logTransfer/importLog.js";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { saveTrack } from "../../../src/services/tracks/trackStore.js";
+import { saveTrack } from "../../../src/services/logbook/tracks.js";
 import { csvOfDrive } from "../../support/driveLog.js";
 import { openTestLogbook } from "../../support/logbook.js";
 

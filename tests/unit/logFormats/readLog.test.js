@@ -1,8 +1,8 @@
-import fc from "fast-check";
 import { readFileSync } from "node:fs";
-import { MAX_LOG_BYTES, readLog } from "../../../src/services/logFormats/readLog.js";
-import { timeLaps } from "../../../src/services/timing/lapTimer.js";
-import { distanceM, lineCentre } from "../../../src/utils/geo.js";
+import fc from "fast-check";
+import { MAX_IMPORT_BYTES, readLog } from "../../../core/logFormats/readLog.js";
+import { timeLaps } from "../../../core/timing/lapTimer.js";
+import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { recordingFixes, recordingJson, recordingPath } from "../../support/recordings.js";
 import { sharedDataTest } from "../../support/sharedDataTest.js";
 
@@ -122,7 +122,7 @@ test.each([
 });
 
 test("refuses an oversized file", () => {
-  expect(() => readLog(new Uint8Array(MAX_LOG_BYTES + 1))).toThrow("over the limit of 64 MB");
+  expect(() => readLog(new Uint8Array(MAX_IMPORT_BYTES + 1))).toThrow("over the limit of 64 MB");
 });
 
 test("a damaged file gives usable fixes or a plain error, never a crash", () => {

@@ -1,7 +1,12 @@
 import fc from "fast-check";
 import { sql } from "kysely";
-import { decodeFixes, encodeFixes } from "../../../src/services/logbook/blockCodec.js";
-import { CHANNELS, channelsOf, FIXES, toBlocks } from "../../../src/services/logbook/blocks.js";
+import { decodeFixes, encodeFixes } from "../../../core/logFormats/blockCodec.js";
+import {
+  CHANNEL_STREAM,
+  channelsOf,
+  FIX_STREAM,
+  toBlocks,
+} from "../../../core/logFormats/blocks.js";
 import {
   forEachFixBlock,
   readBlocks,
@@ -47,7 +52,7 @@ describe("the block codec", () => {
       { tMs: 20, channels: { latG: -1.234, rpm: NaN } },
       { tMs: 45, channels: { rpm: 0, latG: Infinity } },
     ];
-    expect(channelsOf(toBlocks(CHANNELS, rows))).toEqual({
+    expect(channelsOf(toBlocks(CHANNEL_STREAM, rows))).toEqual({
       rpm: { tMs: [0, 45], values: [6100, 0] },
       "Öl °C": { tMs: [0], values: [98.125] },
       latG: { tMs: [20], values: [-1.234] },
@@ -65,7 +70,7 @@ describe("the block codec", () => {
   for (const name of ["orlando-kart-dovex", "lignano-kart-racebox", "rustavi-car-dragy"]) {
     sharedDataTest(`stores a fix of ${name} in at most 6 bytes`, () => {
       const fixes = recordingFixes(name);
-      const size = toBlocks(FIXES, fixes).reduce((sum, { bytes }) => sum + bytes.length, 0);
+      const size = toBlocks(FIX_STREAM, fixes).reduce((sum, { bytes }) => sum + bytes.length, 0);
       expect(size / fixes.length).toBeLessThanOrEqual(6);
     });
   }
@@ -92,7 +97,7 @@ describe("the sample writer", () => {
     }
     await writer.close();
 
-    const blocks = await readBlocks(db, id, { stream: FIXES });
+    const blocks = await readBlocks(db, id, { stream: FIX_STREAM });
     expect(blocks.map(({ count }) => count)).toEqual([500, 500, 500, 220]);
     expect(await readFixes(db, id, { fromMs: 19_960, toMs: 20_040 })).toEqual(
       fixes.slice(499, 502),

@@ -1,4 +1,4 @@
-import { FIXES, toBlocks } from "../../../src/services/logbook/blocks.js";
+import { FIX_STREAM, toBlocks } from "../../../core/logFormats/blocks.js";
 import { upgradeLogbook } from "../../../src/services/logbook/createLogbook.js";
 import { markGap } from "../../../src/services/logbook/gaps.js";
 import {
@@ -64,7 +64,7 @@ test("a session that was never closed is found, and is not listed as saved", asy
 test("deleting a session removes its laps, samples and gaps, and no other's", async () => {
   const [gone, kept] = [await addSession([90_000]), await addSession([91_000])];
   for (const { id } of [gone, kept]) {
-    await insertBlocks(db, id, toBlocks(FIXES, [{ tMs: 0, lat: 1, lon: 2 }]));
+    await insertBlocks(db, id, toBlocks(FIX_STREAM, [{ tMs: 0, lat: 1, lon: 2 }]));
     await markGap(db, id, { deviceId: "phone", startMs: 5 });
   }
   await deleteSession(db, gone.id);

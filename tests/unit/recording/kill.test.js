@@ -4,12 +4,12 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { sql } from "kysely";
+import { seededRandom } from "../../../core/timing/generated/random.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { listLaps } from "../../../src/services/logbook/laps.js";
 import { readFixes } from "../../../src/services/logbook/samples.js";
 import { createSession, findUnfinishedSession } from "../../../src/services/logbook/sessions.js";
 import { openRecorder } from "../../../src/services/recording/recorder.js";
-import { seededRandom } from "../../../src/services/timing/generated/random.js";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
 import { openTestLogbook } from "../../support/logbook.js";
 
 const KILLS = 100;

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { listGaps } from "../../../src/services/logbook/gaps.js";
 import { listLaps } from "../../../src/services/logbook/laps.js";
 import { readFixes, sampleExtent } from "../../../src/services/logbook/samples.js";
@@ -11,7 +12,6 @@ import {
   createSessionSaver,
   MAX_UNSAVED_SAMPLES,
 } from "../../../src/services/recording/sessionSaver.js";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
 import { between, openRig, settle, withFakeClock } from "./support/rig.js";
 
 withFakeClock();

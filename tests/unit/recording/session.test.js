@@ -1,10 +1,10 @@
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { listGaps } from "../../../src/services/logbook/gaps.js";
 import { findAllTimeBest, listLaps } from "../../../src/services/logbook/laps.js";
+import { listReferenceSessions } from "../../../src/services/logbook/references.js";
 import { readChannels, readFixes } from "../../../src/services/logbook/samples.js";
 import { getSession, updateSession } from "../../../src/services/logbook/sessions.js";
-import { listReferenceSessions } from "../../../src/services/recording/references.js";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { getTrack, saveTrack } from "../../../src/services/tracks/trackStore.js";
+import { getTrack, saveTrack } from "../../../src/services/logbook/tracks.js";
 import { between, openRig, settle, withFakeClock } from "./support/rig.js";
 
 withFakeClock();

@@ -1,8 +1,9 @@
+import { t } from "../../../core/text/i18n.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { createAnnouncer } from "../../../src/services/recording/announcer.js";
 import { splitFlash } from "../../../src/services/recording/flashes.js";
 import { differencePhrase, lapPhrase } from "../../../src/services/recording/phrases.js";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { openRig, t, withFakeClock } from "./support/rig.js";
+import { openRig, withFakeClock } from "./support/rig.js";
 
 withFakeClock();
 

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { TICKET_LIMITS } from "../../../src/constants/tickets.js";
+import { TICKET_LIMITS } from "../../../core/api/tickets.js";
 import { writeDiagnostics } from "../../../src/services/support/diagnosticsReport.js";
 
 const eventWith = (details, source = "device elm327 3fa9") => ({

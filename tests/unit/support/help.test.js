@@ -1,9 +1,9 @@
 import { readdirSync } from "node:fs";
-import { findHelpPage, HELP_PAGES, topicOfPage } from "../../../src/constants/help/index.js";
-import { en } from "../../../src/constants/locales/en/index.js";
-import { TICKET_TOPICS } from "../../../src/constants/tickets.js";
-import { PROTOCOLS } from "../../../src/services/devices/protocolTable.js";
-import { searchHelp, suggestHelp } from "../../../src/services/support/helpSearch.js";
+import { TICKET_TOPICS } from "../../../core/api/tickets.js";
+import { PROTOCOLS } from "../../../core/devices/protocolTable.js";
+import { searchHelp, suggestHelp } from "../../../core/help/helpSearch.js";
+import { findHelpPage, HELP_PAGES, topicOfPage } from "../../../core/help/index.js";
+import { en } from "../../../core/text/en/index.js";
 
 const routes = readdirSync("src/screens").flatMap(
   (file) => file.match(/^(\w+)Screen\.js$/)?.[1] ?? [],

@@ -1,7 +1,7 @@
-import { seededRandom } from "../../../src/services/timing/generated/random.js";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { timeLaps } from "../../../src/services/timing/lapTimer.js";
-import { lineCentre, planeAround } from "../../../src/utils/geo.js";
+import { seededRandom } from "../../../core/timing/generated/random.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { timeLaps } from "../../../core/timing/lapTimer.js";
+import { lineCentre, planeAround } from "../../../core/utils/geo.js";
 import {
   VALID,
   bump,

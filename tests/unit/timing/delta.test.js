@@ -1,5 +1,5 @@
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { createLapTimer } from "../../../src/services/timing/lapTimer.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { createLapTimer } from "../../../core/timing/lapTimer.js";
 import {
   bump,
   deltaErrors,

@@ -1,5 +1,5 @@
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { createLapMatcher } from "../../../src/services/timing/matchLap.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { createLapMatcher } from "../../../core/timing/matchLap.js";
 import { lapWithFixes, rms, shifted } from "./support.js";
 
 describe("matching finished laps", () => {

@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { createLapTimer, timeLaps } from "../../../src/services/timing/lapTimer.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { createLapTimer, timeLaps } from "../../../core/timing/lapTimer.js";
 import { deltaErrors, framesOf, lapErrors, largest, rms, runTimer, verdicts } from "./support.js";
 
 const RUNS = Number(process.env.PROPERTY_RUNS ?? 25);

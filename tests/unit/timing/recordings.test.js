@@ -1,4 +1,4 @@
-import { timeLaps } from "../../../src/services/timing/lapTimer.js";
+import { timeLaps } from "../../../core/timing/lapTimer.js";
 import { recordingFixes, recordingJson } from "../../support/recordings.js";
 import { sharedDataTest } from "../../support/sharedDataTest.js";
 import { largest, runTimer, verdicts } from "./support.js";

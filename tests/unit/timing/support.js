@@ -1,5 +1,5 @@
-import { createLapTimer, createResults } from "../../../src/services/timing/lapTimer.js";
-import { planeAround } from "../../../src/utils/geo.js";
+import { createLapTimer, createResults } from "../../../core/timing/lapTimer.js";
+import { planeAround } from "../../../core/utils/geo.js";
 
 /** Feeds a timer as the recorder does, reading the display every `frameMs` between fixes. */
 export const runTimer = (fixes, options, frameMs = 200) => {

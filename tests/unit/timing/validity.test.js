@@ -1,5 +1,5 @@
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { timeLaps } from "../../../src/services/timing/lapTimer.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { timeLaps } from "../../../core/timing/lapTimer.js";
 import { VALID, framesOf, kart, largest, layout, runTimer, verdicts } from "./support.js";
 
 describe("validity", () => {

@@ -1,12 +1,12 @@
 import fc from "fast-check";
-import { findCornerGates } from "../../../src/services/timing/circuit/cornerGates.js";
-import { learnCircuit } from "../../../src/services/timing/circuit/learnCircuit.js";
-import { createLoopFinder } from "../../../src/services/timing/circuit/loopFinder.js";
-import { createTrail } from "../../../src/services/timing/circuit/trail.js";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { timeLaps } from "../../../src/services/timing/lapTimer.js";
-import { nearestOnOutline, orderAlongOutline } from "../../../src/services/tracks/outline.js";
-import { distanceM, lineCentre, planeAround, wrapDegrees } from "../../../src/utils/geo.js";
+import { findCornerGates } from "../../../core/timing/circuit/cornerGates.js";
+import { learnCircuit } from "../../../core/timing/circuit/learnCircuit.js";
+import { createLoopFinder } from "../../../core/timing/circuit/loopFinder.js";
+import { createTrail } from "../../../core/timing/circuit/trail.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { timeLaps } from "../../../core/timing/lapTimer.js";
+import { nearestOnOutline, orderAlongOutline } from "../../../core/tracks/outline.js";
+import { distanceM, lineCentre, planeAround, wrapDegrees } from "../../../core/utils/geo.js";
 import { recordingFixes, recordingJson } from "../../support/recordings.js";
 import { sharedDataTest } from "../../support/sharedDataTest.js";
 

@@ -1,4 +1,5 @@
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { distanceM, lineCentre, wrapDegrees } from "../../../core/utils/geo.js";
 import {
   hasSameLines,
   lineWidthM,
@@ -7,7 +8,6 @@ import {
   reshapeLine,
 } from "../../../src/services/tracks/lineEditing.js";
 import { parseCoordinates } from "../../../src/services/tracks/trackForm.js";
-import { distanceM, lineCentre, wrapDegrees } from "../../../src/utils/geo.js";
 
 const { track } = generateDrive({ laps: 1, rateHz: 1, sectors: 4 });
 const atShare = (share) => track.outline[Math.floor(share * track.outline.length)];

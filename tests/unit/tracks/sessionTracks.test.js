@@ -1,9 +1,10 @@
-import { FIXES, toBlocks } from "../../../src/services/logbook/blocks.js";
+import { FIX_STREAM, toBlocks } from "../../../core/logFormats/blocks.js";
+import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import { timeLaps } from "../../../core/timing/lapTimer.js";
 import { listLaps, overruleLap, replaceLaps } from "../../../src/services/logbook/laps.js";
 import { insertBlocks } from "../../../src/services/logbook/samples.js";
 import { createSession, getSession } from "../../../src/services/logbook/sessions.js";
-import { generateDrive } from "../../../src/services/timing/generatedDrive.js";
-import { timeLaps } from "../../../src/services/timing/lapTimer.js";
+import { getTrack, saveTrack } from "../../../src/services/logbook/tracks.js";
 import { refreshCatalogue } from "../../../src/services/tracks/catalogueCache.js";
 import { placeLine } from "../../../src/services/tracks/lineEditing.js";
 import {
@@ -16,7 +17,6 @@ import {
   keepSessionFindings,
   saveAndRename,
 } from "../../../src/services/tracks/sessionTracks.js";
-import { getTrack, saveTrack } from "../../../src/services/tracks/trackStore.js";
 import { openTestLogbook } from "../../support/logbook.js";
 
 const { track, fixes, truth } = generateDrive({ laps: 4, rateHz: 5 });
@@ -33,7 +33,7 @@ const drive = async (chosen, kind = "live") => {
     startedAt: 0,
     state: "saved",
   });
-  await insertBlocks(db, id, toBlocks(FIXES, fixes));
+  await insertBlocks(db, id, toBlocks(FIX_STREAM, fixes));
   await replaceLaps(db, id, timed.laps);
   return getSession(db, id);
 };

@@ -1,4 +1,4 @@
-import { parseTrackJson } from "../../../src/services/timing/trackSchema.js";
+import { parseTrackJson } from "../../../core/model/track.js";
 
 const startLine = { aLat: 52, aLon: -1, bLat: 52.0001, bLon: -1.0002 };
 const file = (fields) => JSON.stringify({ name: "Example", startLine, ...fields }, null, 2);

@@ -1,14 +1,14 @@
-import { refreshCatalogue } from "../../../src/services/tracks/catalogueCache.js";
-import { CATALOGUE_PAGE_SIZE } from "../../../src/services/tracks/trackRows.js";
+import { CATALOGUE_PAGE_SIZE } from "../../../core/tracks/trackRows.js";
+import { lineAcross } from "../../../core/utils/geo.js";
+import { createSession } from "../../../src/services/logbook/sessions.js";
 import {
   deleteTrack,
   getTrack,
   listTracks,
   saveTrack,
   suggestTrack,
-} from "../../../src/services/tracks/trackStore.js";
-import { createSession } from "../../../src/services/logbook/sessions.js";
-import { lineAcross } from "../../../src/utils/geo.js";
+} from "../../../src/services/logbook/tracks.js";
+import { refreshCatalogue } from "../../../src/services/tracks/catalogueCache.js";
 import { openTestLogbook } from "../../support/logbook.js";
 
 const HERE = { lat: 52.4, lon: 16.8 };

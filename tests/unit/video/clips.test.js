@@ -1,16 +1,16 @@
 import { randomUUID } from "node:crypto";
 import { EventEmitter } from "eventemitter3";
 import { checkedRef, safeFileName } from "../../../src/services/files/fileRef.js";
-import { createSession, deleteSession } from "../../../src/services/logbook/sessions.js";
-import { createClipLibrary } from "../../../src/services/video/clipLibrary.js";
-import { listClips, shiftTake } from "../../../src/services/video/clips.js";
-import { clipAt, takesOf } from "../../../src/services/video/clipTimeline.js";
-import { addExport, listExports } from "../../../src/services/video/exports.js";
 import {
   deleteOrphanedFiles,
   deleteSessionFiles,
   mediaRef,
-} from "../../../src/services/video/mediaFiles.js";
+} from "../../../src/services/files/mediaFiles.js";
+import { listClips, shiftTake } from "../../../src/services/logbook/clips.js";
+import { createSession, deleteSession } from "../../../src/services/logbook/sessions.js";
+import { createClipLibrary } from "../../../src/services/video/clipLibrary.js";
+import { clipAt, takesOf } from "../../../src/services/video/clipTimeline.js";
+import { addExport, listExports } from "../../../src/services/video/exports.js";
 import { filmSession } from "../../../src/services/video/phoneFilming.js";
 import { openTestLogbook } from "../../support/logbook.js";
 import { createMemoryFiles } from "../../support/memoryFiles.js";

@@ -1,16 +1,16 @@
 import fc from "fast-check";
-import { readRecordings } from "../../../src/services/devices/gopro/mediaList.js";
+import { readRecordings } from "../../../core/devices/gopro/mediaList.js";
 import {
   isAccepted,
   readHardwareInfo,
   readStatuses,
   REQUESTS,
-} from "../../../src/services/devices/gopro/messages.js";
+} from "../../../core/devices/gopro/messages.js";
 import {
   createReassembler,
   MAX_MESSAGE_BYTES,
   toPackets,
-} from "../../../src/services/devices/gopro/packets.js";
+} from "../../../core/devices/gopro/packets.js";
 
 const bytes = (text) => Uint8Array.from(Buffer.from(text.replaceAll(" ", ""), "hex"));
 const messagesOf = (packets, onFault) => packets.map(createReassembler(onFault)).filter(Boolean);
@@ -35,8 +35,8 @@ describe("Open GoPro's BLE messages", () => {
     ["wifiOn", "command", "03 17 01 01"],
     ["hardwareInfo", "command", "01 3C"],
     ["pairingFinished", "network", "09 03 01 08 00 12 03 61 70 70"],
-  ])("%s is sent as specified", (name, channel, expected) => {
-    expect(REQUESTS[name].channel).toBe(channel);
+  ])("%s is sent as specified", (name, pipe, expected) => {
+    expect(REQUESTS[name].pipe).toBe(pipe);
     expect(toPackets(REQUESTS[name].bytes)).toEqual([bytes(expected)]);
   });
 

@@ -1,7 +1,7 @@
+import { exportRequestSchema, TICK_MS } from "../../../core/api/exportRequest.js";
 import { overlaySubtitles } from "../../../server/exports/overlay.js";
 import { takesOf } from "../../../src/services/video/clipTimeline.js";
 import { filmedLaps, planExport } from "../../../src/services/video/exportPlan.js";
-import { exportRequestSchema, TICK_MS } from "../../../src/services/video/exportRequest.js";
 import { clipRow, exportOf, openDrivenSession } from "../../support/videoSession.js";
 
 let driven;

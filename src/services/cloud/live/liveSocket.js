@@ -1,4 +1,4 @@
-import { BEARER_PROTOCOL, LIVE_PATH } from "../../../constants/liveStream.js";
+import { BEARER_PROTOCOL, LIVE_PATH } from "../../../../core/api/liveStream.js";
 
 /** A WebSocket to the server's live stream. Once closed from this side it reports nothing more. */
 export const openLiveSocket = ({

@@ -1,4 +1,4 @@
-import { LIVE_REFUSALS } from "../../../constants/liveStream.js";
+import { LIVE_REFUSALS } from "../../../../core/api/liveStream.js";
 import { createLiveOutbox } from "./liveOutbox.js";
 import { createMeteredAllowance } from "./meteredAllowance.js";
 

@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import { logDiagnostic } from "../../diagnosticLog.js";
-import { sessionEvents } from "../../recording/sessionEvents.js";
+import { sessionEvents } from "../../runningSession.js";
 import { account, addressOptions, api, serverUrl, traffic } from "../cloudService.js";
 import { addressProblem } from "../serverAddress.js";
 import { openLiveSocket } from "./liveSocket.js";

@@ -1,7 +1,7 @@
 // The two halves of moving a stored file, `job.payload.ref`, that handlers are built from.
 import { bytesToHex } from "@noble/hashes/utils.js";
+import { blockChecksum } from "../../../../core/api/checksum.js";
 import { ApiError } from "../apiError.js";
-import { blockChecksum } from "../checksum.js";
 
 // The server reads the whole file back before it answers for the last chunk.
 const SERVER_CHECK_BYTES_PER_MS = 20_000;

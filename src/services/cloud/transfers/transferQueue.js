@@ -1,6 +1,6 @@
 import EventEmitter from "eventemitter3";
-import { ApiError } from "../apiError.js";
 import { createObservable, subscribeToAll } from "../../../utils/observable.js";
+import { ApiError } from "../apiError.js";
 import { createJobStore } from "./jobStore.js";
 import { allowanceFor, mayPassByItself, retryDelayMs } from "./pacing.js";
 import { newConnection, takeStep } from "./transferStep.js";

@@ -1,4 +1,4 @@
-import { planeAround } from "../../../utils/geo.js";
+import { planeAround } from "../../../../core/utils/geo.js";
 
 const COMPARE_EVERY_MS = 900;
 const MAX_APART_M = 30;

@@ -1,5 +1,5 @@
-import { deviceError } from "../deviceError.js";
-import { fixFromLocation } from "./locationFix.js";
+import { deviceError } from "../../../../core/devices/deviceError.js";
+import { fixFromLocation } from "../../../../core/devices/protocols/locationFix.js";
 import { locationPermission, readLocation, requestLocationPermission } from "./phoneSensors";
 
 export { locationPermission, requestLocationPermission };

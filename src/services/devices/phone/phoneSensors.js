@@ -1,8 +1,8 @@
+import { EventEmitter } from "eventemitter3";
 import * as Location from "expo-location";
 import { Accelerometer, Gyroscope } from "expo-sensors";
 import * as TaskManager from "expo-task-manager";
-import { EventEmitter } from "eventemitter3";
-import { RADIANS_PER_DEGREE } from "../../../utils/geo.js";
+import { RADIANS_PER_DEGREE } from "../../../../core/utils/geo.js";
 
 const BACKGROUND_TASK = "session-location";
 const MOTION_INTERVAL_MS = 50;

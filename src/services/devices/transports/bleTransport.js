@@ -1,5 +1,5 @@
-import { deviceError } from "../deviceError.js";
-import { NO_BYTES, toBytes, toText } from "../protocols/bytes.js";
+import { deviceError } from "../../../../core/devices/deviceError.js";
+import { NO_BYTES, toBytes, toText } from "../../../../core/devices/protocols/bytes.js";
 
 const CONNECT_MS = 4500;
 const LARGEST_MTU = 247;

@@ -1,7 +1,7 @@
 import { Buffer } from "buffer";
-import { deviceError } from "../deviceError.js";
-import { toBytes } from "../protocols/bytes.js";
-import { createResponseParser } from "../protocols/httpResponse.js";
+import { deviceError } from "../../../../core/devices/deviceError.js";
+import { toBytes } from "../../../../core/devices/protocols/bytes.js";
+import { createResponseParser } from "../../../../core/devices/protocols/httpResponse.js";
 
 const MAX_BODY_BYTES = 16 * 1024 * 1024;
 const SILENCE_MS = 6000;

@@ -1,4 +1,4 @@
-import { deviceError } from "../deviceError.js";
+import { deviceError } from "../../../../core/devices/deviceError.js";
 
 const refuse = () => Promise.reject(deviceError("needsPhone"));
 

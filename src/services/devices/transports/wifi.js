@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import WifiManager from "react-native-wifi-reborn";
-import { deviceError } from "../deviceError.js";
+import { deviceError } from "../../../../core/devices/deviceError.js";
 
 const isAndroid = Platform.OS === "android";
 const PROBLEMS = {

@@ -1,4 +1,4 @@
-import { withTrackColumns } from "../../tracks/trackColumns.js";
+import { withTrackColumns } from "../../../../core/tracks/trackColumns.js";
 
 export const up = async (db) => {
   // A catalogue venue that the driver has changed has a row of each origin, and "own" is shown.

@@ -1,9 +1,8 @@
 import EventEmitter from "eventemitter3";
-import { i18n } from "../../../../src/services/i18n.js";
+import { t } from "../../../../core/text/i18n.js";
 import { createSessionControl } from "../../../../src/services/recording/sessionControl.js";
 import { openTestLogbook } from "../../../support/logbook.js";
 
-export const t = i18n.t.bind(i18n);
 const START = Date.UTC(2026, 4, 1, 10);
 
 /** Lets writes that are under way finish. Timers are faked; `setImmediate` is not. */

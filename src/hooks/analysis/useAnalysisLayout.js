@@ -1,0 +1,54 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { availableChannels } from "../../../core/analysis/graphs.js";
+import { useSetting } from "../../contexts/useSetting.js";
+import {
+  DEFAULT_LAYOUT,
+  deleteLayout,
+  layoutNameSchema,
+  listLayouts,
+  PANES,
+  saveLayout,
+} from "../../services/logbook/analysisLayouts.js";
+import { showNotice } from "../../services/noticeService.js";
+import { defineSetting } from "../../services/settingsService.js";
+import { useLogbookMutation, useLogbookQuery } from "../common/useLogbook.js";
+
+export { availableChannels, PANES };
+const layoutSetting = defineSetting("analysisLayout", DEFAULT_LAYOUT);
+
+const toggled = (list, item) =>
+  list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
+
+/** The layout on screen, `{axis, panes, channelIds}`, which is kept between visits. */
+export const useAnalysisLayout = () => {
+  const [layout, setLayout] = useSetting(layoutSetting);
+  return {
+    layout,
+    apply: ({ axis, panes, channelIds }) => setLayout({ axis, panes, channelIds }),
+    setAxis: (axis) => setLayout({ ...layout, axis }),
+    togglePane: (pane) => setLayout({ ...layout, panes: toggled(layout.panes, pane) }),
+    toggleChannel: (id) => setLayout({ ...layout, channelIds: toggled(layout.channelIds, id) }),
+  };
+};
+
+export const useSavedLayouts = (layout) => {
+  const { t } = useTranslation("analysis");
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(layoutNameSchema),
+    defaultValues: { name: "" },
+  });
+  const { mutate: save } = useLogbookMutation(saveLayout, {
+    onSuccess: () => {
+      reset();
+      showNotice(t("layout.savedNotice"), "success");
+    },
+  });
+  return {
+    saved: useLogbookQuery(["analysisLayouts"], "analysisLayouts", listLayouts),
+    control,
+    save: handleSubmit(({ name }) => save({ ...layout, name })),
+    remove: useLogbookMutation(deleteLayout).mutate,
+  };
+};

@@ -1,0 +1,52 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { checkLogSize, readLog } from "../../../core/logFormats/readLog.js";
+import { deleteFile, pickFile, readBytes } from "../../services/files/fileService";
+import { showError } from "../../services/noticeService.js";
+import { lastSetup, sessionControl } from "../../services/recording/recordingService.js";
+import { readTrackFile, visitsTrack } from "../../services/recording/replayFiles.js";
+import { useSessionStart } from "./useSessionStart.js";
+
+const usePickedFile = (read) => {
+  const { mutate, reset, data, error, variables, isPending } = useMutation({
+    mutationFn: async (file) => {
+      try {
+        checkLogSize(file.size ?? 0);
+        return read(await readBytes(file));
+      } finally {
+        await deleteFile(file);
+      }
+    },
+    meta: { showsOwnError: true },
+    gcTime: 0,
+  });
+  const pick = () => pickFile().then((file) => file && mutate(file), showError);
+  return { pick, remove: reset, name: variables?.name, content: data, error, isReading: isPending };
+};
+
+/** The files and the speed of a replay, and the way to start it. */
+export const useReplaySetup = () => {
+  const log = usePickedFile(readLog);
+  const trackFile = usePickedFile(readTrackFile);
+  const [speed, setSpeed] = useState(1);
+  const track = trackFile.content ?? log.content?.track ?? null;
+  const { mutate, isPending } = useSessionStart(() => {
+    const { voice, splitMode } = lastSetup.get();
+    return sessionControl.startReplay({
+      log: log.content,
+      track,
+      options: { voice, splitMode, speed },
+    });
+  });
+
+  return {
+    log,
+    trackFile,
+    speed,
+    setSpeed,
+    isElsewhere: Boolean(log.content && trackFile.content) && !visitsTrack(log.content, track),
+    canStart: Boolean(log.content) && !trackFile.error && !trackFile.isReading,
+    start: () => mutate(),
+    isStarting: isPending,
+  };
+};

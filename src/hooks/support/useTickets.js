@@ -1,0 +1,60 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useSetting } from "../../contexts/useSetting.js";
+import { account, serverUrl } from "../../services/cloud/cloudService.js";
+import { outbox } from "../../services/support/supportService.js";
+import {
+  getTicket,
+  listTickets,
+  TICKET_TABLES,
+  updateTicket,
+} from "../../services/support/ticketStore.js";
+import { useLogbookMutation, useLogbookQuery } from "../common/useLogbook.js";
+
+const OPEN_TICKET_POLL_MS = 5000;
+const LIST_POLL_MS = 30_000;
+
+/** Asks the server for news while the screen is in front. Its `error` says why it could not. */
+const useAnswerPolling = (scope, refetchInterval) =>
+  useQuery({
+    queryKey: ["ticketAnswers", scope],
+    queryFn: () => outbox.refresh(scope).then(() => null),
+    refetchInterval,
+    enabled: useIsFocused(),
+  });
+
+export const useTickets = () => {
+  const [signedIn] = useSetting(account);
+  const userId = signedIn?.user.id;
+  useAnswerPolling("account", LIST_POLL_MS);
+  return useLogbookQuery(TICKET_TABLES, ["tickets", userId], (db) => listTickets(db, userId));
+};
+
+/** One ticket, kept up to date. Its answers count as read once they are on screen. */
+export const useTicket = (id) => {
+  const query = useLogbookQuery(TICKET_TABLES, ["ticket", id], (db) => getTicket(db, id));
+  const { error: pollError } = useAnswerPolling(id, OPEN_TICKET_POLL_MS);
+  const [server] = useSetting(serverUrl);
+  const { mutate: markRead } = useLogbookMutation((db, answersRead) =>
+    updateTicket(db, id, { answersRead }),
+  );
+
+  const { hasUnread, answerCount } = query.data ?? {};
+  useEffect(() => {
+    if (hasUnread) markRead(answerCount);
+  }, [hasUnread, answerCount, markRead]);
+
+  return {
+    query,
+    pollError,
+    isOnOtherServer: Boolean(query.data?.server) && query.data.server !== server,
+  };
+};
+
+export const useTicketActions = (id) => ({
+  resend: useMutation({ mutationFn: () => outbox.resend(id) }),
+  close: useMutation({ mutationFn: () => outbox.close(id) }),
+  remove: useMutation({ mutationFn: () => outbox.remove(id) }),
+  sendFileNow: useMutation({ mutationFn: outbox.sendFileNow }),
+});

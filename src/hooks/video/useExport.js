@@ -1,0 +1,72 @@
+import { useMutation } from "@tanstack/react-query";
+import { useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import { useUnits } from "../../contexts/PreferencesContext.js";
+import { account, traffic } from "../../services/cloud/cloudService.js";
+import { deleteFile, shareFile } from "../../services/files/fileService";
+import { showNotice } from "../../services/noticeService.js";
+import { deleteExport, listExports } from "../../services/video/exports.js";
+import { buildOverlay } from "../../services/video/overlayData.js";
+import { exporter } from "../../services/video/videoService.js";
+import { useLogbookMutation, useLogbookQuery } from "../common/useLogbook.js";
+
+const titleOf = (t, session, laps) => {
+  const [first, last] = [laps[0].number, laps.at(-1).number];
+  const range = first === last ? t("lap", { number: first }) : t("laps", { first, last });
+  return [session.track?.name, range].filter(Boolean).join(", ");
+};
+
+export const useExport = (session) => {
+  const { t } = useTranslation("video");
+  const units = useUnits();
+  const running = useSyncExternalStore(exporter.progress.subscribe, exporter.progress.get);
+
+  const job = useLogbookMutation(async (db, { plan, gauges, approved }) => {
+    const { state, error } = await exporter.start({
+      sessionId: session.id,
+      lapId: plan.laps[0].id,
+      title: titleOf(t, session, plan.laps),
+      footage: plan.footage,
+      overlay: await buildOverlay(db, { session, plan, gauges, units }),
+      approved,
+    });
+    if (error) throw new Error(error);
+    if (state === "done") showNotice(t("export.saved"), "success");
+  });
+
+  return {
+    progress: running && running.sessionId === session?.id ? running : null,
+    problem: job.error?.message,
+    isStarting: job.isPending,
+    start: job.mutate,
+    cancel: () => exporter.cancel(session.id),
+  };
+};
+
+/** Whether the user is signed in, and the data policy's reason, if any, to hold `plan` back. */
+export const useExportGate = ({ uploadBytes, mostDownloadBytes }) => ({
+  isSignedIn: useSyncExternalStore(account.subscribe, account.get) !== null,
+  heldBecause: useSyncExternalStore(
+    traffic.subscribe,
+    () =>
+      (uploadBytes > 0 && traffic.check({ kind: "video", bytes: uploadBytes }).reason) ||
+      traffic.check({ kind: "export", bytes: mostDownloadBytes }).reason,
+  ),
+});
+
+export const useExportHistory = (sessionId) => {
+  const { data: exports = [] } = useLogbookQuery(
+    ["exports", "clips"],
+    ["exports", sessionId],
+    (db) => listExports(db, sessionId),
+  );
+  const share = useMutation({
+    mutationFn: ({ outputUri, title }) =>
+      shareFile({ ref: outputUri, name: `${title}.mp4`, mimeType: "video/mp4" }),
+  });
+  const remove = useLogbookMutation(async (db, { id, outputUri }) => {
+    if (outputUri) await deleteFile(outputUri);
+    await deleteExport(db, id);
+  });
+  return { exports, share: share.mutate, remove: remove.mutate };
+};

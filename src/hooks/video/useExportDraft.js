@@ -1,0 +1,31 @@
+import { useMemo, useState } from "react";
+import { GAUGES } from "../../../core/api/exportRequest.js";
+import { filmedLaps, planExport } from "../../services/video/exportPlan.js";
+
+/** The user's choices for an export, starting from the best filmed lap. Null if no lap was filmed. */
+export const useExportDraft = (sessionVideo) => {
+  const [range, setRange] = useState({});
+  const [hidden, setHidden] = useState({});
+  const laps = useMemo(
+    () => (sessionVideo ? filmedLaps(sessionVideo.takes, sessionVideo.laps) : []),
+    [sessionVideo],
+  );
+  if (!laps.length) return null;
+
+  const numbered = (wanted) => laps.find(({ number }) => number === wanted);
+  const fastest = [...laps].sort((a, b) => b.valid - a.valid || a.timeMs - b.timeMs)[0];
+  const firstLap = numbered(range.first) ?? fastest;
+  const lastLap = (range.last > firstLap.number && numbered(range.last)) || firstLap;
+  const plan = planExport({ ...sessionVideo, firstLap, lastLap });
+
+  return {
+    laps,
+    firstLap,
+    lastLap,
+    plan,
+    gauges: GAUGES.filter((name) => !hidden[name] && (name !== "delta" || plan.reference)),
+    setFirstLap: ({ number }) => setRange({ ...range, first: number }),
+    setLastLap: ({ number }) => setRange({ ...range, last: number }),
+    setGauge: (name, isOn) => setHidden({ ...hidden, [name]: !isOn }),
+  };
+};

@@ -1,0 +1,79 @@
+import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
+import { useTranslation } from "react-i18next";
+import { AppState } from "react-native";
+import { logDiagnostic } from "../../services/diagnosticLog.js";
+import * as files from "../../services/files/fileService";
+import { showNotice } from "../../services/noticeService.js";
+import { wantsPhoneCamera } from "../../services/recording/setupSchema.js";
+import { runningSession, sessionEvents } from "../../services/runningSession.js";
+import { filmSession } from "../../services/video/phoneFilming.js";
+import { clipLibrary } from "../../services/video/videoService.js";
+
+const followSession = (listener) => {
+  sessionEvents.on("started", listener).on("stopped", listener);
+  return () => sessionEvents.off("started", listener).off("stopped", listener);
+};
+
+const followAppState = (listener) => {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+};
+
+/** The running session if it is to be filmed now. No phone lets an app film from the background. */
+export const useSessionToFilm = () => {
+  const session = useSyncExternalStore(followSession, runningSession);
+  const isInFront = useSyncExternalStore(
+    followAppState,
+    () => AppState.currentState !== "background",
+  );
+  return isInFront && wantsPhoneCamera(session) ? session : null;
+};
+
+/** Films `session` for as long as it is mounted. Whatever goes wrong, timing is not touched. */
+export const useFilming = ({ id, startedAt }, askForCamera) => {
+  const { t } = useTranslation("video");
+  const [state, setState] = useState("asking");
+  const [camera, setCamera] = useState(null);
+
+  const fail = useCallback(
+    (error) => {
+      setState("failed");
+      logDiagnostic("video", "cameraFailed", { name: error.code ?? error.name });
+      showNotice(t("camera.failed", { reason: error.message }), "danger");
+    },
+    [t],
+  );
+
+  useEffect(() => {
+    askForCamera()
+      .then((isAllowed) => {
+        logDiagnostic("video", "permissions", { cameraAndMicrophone: isAllowed });
+        if (!isAllowed) throw new Error(t("camera.notAllowed"));
+        setState("open");
+      })
+      .catch(fail);
+  }, [askForCamera, fail, t]);
+
+  useEffect(() => {
+    if (!camera) return undefined;
+    const filming = filmSession({
+      session: { id, startedAt },
+      camera,
+      library: clipLibrary,
+      files,
+      sessionEvents,
+    });
+    filming.finished.catch(fail);
+    // Stop must reach the camera before the screen, and the camera with it, is taken down.
+    sessionEvents.on("stopped", filming.stop);
+    return () => {
+      sessionEvents.off("stopped", filming.stop);
+      filming.stop();
+    };
+  }, [camera, id, startedAt, fail]);
+
+  // A camera reports ready again when it is reconfigured, which must not start a second recording.
+  const onReady = useCallback((ready) => setCamera((current) => current ?? ready), []);
+
+  return { state, isRecording: state === "open" && camera !== null, onReady, onError: fail };
+};

@@ -1,0 +1,50 @@
+import { compareLaps, MAX_LAPS } from "../../../core/analysis/comparison.js";
+import { MARGIN_MS } from "../../../core/analysis/lapCut.js";
+import { getLap, listLaps } from "./laps.js";
+import { listReferenceSessions } from "./references.js";
+import { readChannels, readFixes } from "./samples.js";
+import { getSession, listSessions, OWN_KINDS } from "./sessions.js";
+
+/** Sessions that have a lap to analyse, the driver's and teammates', newest first. */
+export const listSessionsWithLaps = async (db) => {
+  const sessions = await listSessions(db, { kinds: [...OWN_KINDS, "shared"] });
+  return sessions.filter(({ lapCount }) => lapCount > 0);
+};
+
+/** A session's two fastest laps. A teammate's best is set against the driver's own best there. */
+const suggestLaps = async (db, session) => {
+  const laps = await listLaps(db, session.id);
+  laps.sort((a, b) => b.valid - a.valid || a.timeMs - b.timeMs);
+  const isTeammates = session.kind === "shared" && session.track?.startLine;
+  const atTrack = isTeammates ? await listReferenceSessions(db, session.track) : [];
+  const own = atTrack.find(({ kind }) => kind !== "shared");
+  const ownBest = own ? (await listLaps(db, own.id)).filter((lap) => lap.isBest) : [];
+  return [...ownBest, ...laps].slice(0, 2);
+};
+
+/**
+ * The `{lap, session}` of each of `lapIds` that still exists. Failing those, laps suggested from
+ * `sessionId` or from the newest session.
+ */
+export const findChosenLaps = async (db, { sessionId, lapIds = [] }) => {
+  const wanted = [...new Set(lapIds)].slice(0, MAX_LAPS);
+  let laps = (await Promise.all(wanted.map((id) => getLap(db, id)))).filter(Boolean);
+  if (laps.length === 0) {
+    const asked = sessionId ? await getSession(db, sessionId) : null;
+    const session = asked ?? (await listSessionsWithLaps(db))[0];
+    laps = session ? await suggestLaps(db, session) : [];
+  }
+  return Promise.all(
+    laps.map(async (lap) => ({ lap, session: await getSession(db, lap.sessionId) })),
+  );
+};
+
+/** Reads only the samples of the chosen laps, however long their sessions, and compares them. */
+export const openComparison = async (db, chosen) => {
+  const withSamples = async ({ lap, session }) => {
+    const range = { fromMs: lap.startMs - MARGIN_MS, toMs: lap.startMs + lap.timeMs + MARGIN_MS };
+    const fixes = await readFixes(db, session.id, range);
+    return { lap, session, fixes, channels: await readChannels(db, session.id, range) };
+  };
+  return compareLaps(await Promise.all(chosen.map(withSamples)));
+};

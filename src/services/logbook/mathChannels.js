@@ -1,0 +1,20 @@
+import { usersOf } from "../../../core/analysis/mathChannels.js";
+
+export const listMathChannels = (db) =>
+  db.selectFrom("mathChannels").selectAll().orderBy("name").execute();
+
+/** Saves a channel that has passed `mathChannelSchema`. */
+export const saveMathChannel = (db, channel) =>
+  db
+    .insertInto("mathChannels")
+    .values(channel)
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(channel))
+    .execute();
+
+export const deleteMathChannel = async (db, { id, name }) => {
+  const users = usersOf(name, await listMathChannels(db));
+  if (users.length > 0) {
+    throw new Error(`"${name}" is used by ${users.join(", ")}. Change or delete that first.`);
+  }
+  await db.deleteFrom("mathChannels").where("id", "=", id).execute();
+};
