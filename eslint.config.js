@@ -26,19 +26,21 @@ const zones = [
   { target: ["./core", "./src", "./server"], from: ["./bin", "./tests", "./bench"] },
 ];
 
+const HOOK_RULES = expo
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => rule.startsWith("react-hooks/"));
+
 module.exports = defineConfig([
   { ignores: ["dist", ".expo", "android", "ios", "test-results"] },
   expo,
   {
     languageOptions: { ecmaVersion: 2025, parserOptions: { ecmaVersion: 2025 } },
+    // Parsing every dependency takes minutes; the bundlers catch a bad import of one.
+    settings: { "import/ignore": ["node_modules", "\\.json$"] },
     rules: {
       "import/no-restricted-paths": ["error", { zones }],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/order": ["error", { alphabetize: { order: "asc", caseInsensitive: true } }],
-      // These parse every dependency, which takes minutes; the bundlers catch the same faults.
-      "import/namespace": "off",
-      "import/no-named-as-default": "off",
-      "import/no-named-as-default-member": "off",
       "no-eval": "error",
       "no-new-func": "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
@@ -46,6 +48,21 @@ module.exports = defineConfig([
     },
   },
   { files: ["{src,core}/**"], rules: { "no-console": "error" } },
+  {
+    // A protocol's own faults reach the driver only as a DeviceError.
+    files: ["{src,core}/**"],
+    ignores: ["core/devices/**", "src/services/devices/transports/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "NewExpression[callee.name=/Error$/] > :matches(Literal[value=/ /], TemplateLiteral)",
+          message: "Users see this. Put its text in core/text/.",
+        },
+      ],
+    },
+  },
   {
     // The app, the command line and the server all run these files.
     files: ["core/**"],
@@ -77,6 +94,9 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   { files: ["tests/**"], languageOptions: { globals: globals.jest } },
-  // Playwright's fixtures take a callback named `use`, which is no React hook.
-  { files: ["tests/e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
+  {
+    // These rules run the React compiler, which is slow, and take any `use…` call for a hook.
+    ignores: ["src/{screens,components,hooks,contexts}/**", "src/App.js"],
+    rules: Object.fromEntries(HOOK_RULES.map((rule) => [rule, "off"])),
+  },
 ]);

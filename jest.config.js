@@ -31,7 +31,9 @@ const nativeProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/tests/native/**/*.test.js"],
-  setupFiles: ["<rootDir>/tests/native/support/nativeModules.js"],
+  setupFiles: ["nativeModules", "deviceRadios"].map(
+    (name) => `<rootDir>/tests/native/support/${name}.js`,
+  ),
   transformIgnorePatterns,
 });
 

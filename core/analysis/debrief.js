@@ -1,3 +1,5 @@
+import { bestLap, lapEndMs } from "../model/lap.js";
+
 const COSTLIEST_COUNT = 3;
 // Less than this shows as no loss at two decimals.
 const SMALLEST_LOSS_MS = 5;
@@ -22,7 +24,7 @@ const timesBySector = (laps) => {
 const paceOf = (laps) => {
   const times = laps.filter((lap) => lap.valid).map((lap) => lap.timeMs);
   return {
-    bestMs: times.length > 0 ? Math.min(...times) : null,
+    bestMs: bestLap(laps)?.timeMs ?? null,
     averageMs: times.length > 0 ? Math.round(sum(times) / times.length) : null,
   };
 };
@@ -36,7 +38,7 @@ const stintsOf = (laps) => {
   return runs.map((run) => ({
     firstLap: run[0].number,
     lastLap: run.at(-1).number,
-    durationMs: run.at(-1).startMs + run.at(-1).timeMs - run[0].startMs,
+    durationMs: lapEndMs(run.at(-1)) - run[0].startMs,
     ...paceOf(run),
   }));
 };

@@ -1,18 +1,19 @@
 import jsep from "jsep";
+import { t } from "../text/i18n.js";
 
 const MAX_EXPRESSION_LENGTH = 300;
 const MAX_BRACKET_DEPTH = 16;
 
 const OPERATORS = ["+", "-", "*", "/"];
 const ARGUMENT_COUNTS = new Map([
-  ["abs", { least: 1, most: 1, text: "one value" }],
-  ["derivative", { least: 1, most: 1, text: "one value" }],
-  ["min", { least: 2, most: Infinity, text: "two values or more" }],
-  ["max", { least: 2, most: Infinity, text: "two values or more" }],
+  ["abs", { least: 1, most: 1, text: t("analysis:expression.oneValue") }],
+  ["derivative", { least: 1, most: 1, text: t("analysis:expression.oneValue") }],
+  ["min", { least: 2, most: Infinity, text: t("analysis:expression.twoOrMore") }],
+  ["max", { least: 2, most: Infinity, text: t("analysis:expression.twoOrMore") }],
 ]);
 export const FUNCTION_NAMES = [...ARGUMENT_COUNTS.keys()];
 
-const syntaxError = (fault) => new Error(`Syntax error: ${fault}.`);
+const syntaxError = (fault) => new Error(t("analysis:expression.syntax", { fault }));
 
 const checkDepth = (text) => {
   let depth = 0;
@@ -20,20 +21,26 @@ const checkDepth = (text) => {
     if (character === "(") depth += 1;
     if (character === ")") depth -= 1;
     if (depth > MAX_BRACKET_DEPTH) {
-      throw new Error(`Brackets can be nested ${MAX_BRACKET_DEPTH} deep at most.`);
+      throw new Error(t("analysis:expression.tooDeep", { limit: MAX_BRACKET_DEPTH }));
     }
   }
 };
 
 const convertCall = ({ callee, arguments: values }) => {
-  if (callee.type !== "Identifier") throw syntaxError("an operator is missing before a bracket");
+  if (callee.type !== "Identifier")
+    throw syntaxError(t("analysis:expression.operatorBeforeBracket"));
   const name = callee.name.toLowerCase();
   const count = ARGUMENT_COUNTS.get(name);
   if (!count) {
-    throw new Error(`Unknown function "${callee.name}". Use ${FUNCTION_NAMES.join(", ")}.`);
+    throw new Error(
+      t("analysis:expression.unknownFunction", {
+        name: callee.name,
+        names: FUNCTION_NAMES.join(", "),
+      }),
+    );
   }
   if (values.length < count.least || values.length > count.most) {
-    throw syntaxError(`${name}() takes ${count.text}`);
+    throw syntaxError(t("analysis:expression.takes", { name, text: count.text }));
   }
   return { operation: name, operands: values.map(convert) };
 };
@@ -43,12 +50,13 @@ const convert = (node) => {
   if (node.type === "Identifier") return { channel: node.name };
   if (node.type === "Literal") {
     if (typeof node.value !== "number") return { channel: node.raw };
-    if (!Number.isFinite(node.value)) throw syntaxError(`${node.raw} is too large`);
+    if (!Number.isFinite(node.value))
+      throw syntaxError(t("analysis:expression.tooLarge", { raw: node.raw }));
     return { number: node.value };
   }
   if (node.type === "CallExpression") return convertCall(node);
   if (node.operator && !OPERATORS.includes(node.operator)) {
-    throw syntaxError(`"${node.operator}" is not an operator here`);
+    throw syntaxError(t("analysis:expression.notAnOperator", { operator: node.operator }));
   }
   if (node.type === "UnaryExpression") {
     return { operation: node.operator, operands: [{ number: 0 }, convert(node.argument)] };
@@ -56,7 +64,7 @@ const convert = (node) => {
   if (node.type === "BinaryExpression") {
     return { operation: node.operator, operands: [convert(node.left), convert(node.right)] };
   }
-  throw syntaxError("two values need an operator between them, and decimals take a point");
+  throw syntaxError(t("analysis:expression.operatorMissing"));
 };
 
 /**
@@ -65,16 +73,19 @@ const convert = (node) => {
  */
 export const parseExpression = (typed) => {
   if (typed.length > MAX_EXPRESSION_LENGTH) {
-    throw new Error(`An expression can be ${MAX_EXPRESSION_LENGTH} characters long at most.`);
+    throw new Error(t("analysis:expression.tooLong", { limit: MAX_EXPRESSION_LENGTH }));
   }
   const text = typed
     .replace(/×/g, "*")
     .replace(/÷/g, "/")
     .replace(/[−–]/g, "-")
     .replace(/\s/g, " ");
-  if (text.trim() === "") throw new Error("Type an expression, such as speedKph / 3.6.");
+  if (text.trim() === "") throw new Error(t("analysis:expression.empty"));
   const stray = /[^\w\s.,()+\-*/]/u.exec(text);
-  if (stray) throw syntaxError(`unexpected "${stray[0]}" at character ${stray.index + 1}`);
+  if (stray)
+    throw syntaxError(
+      t("analysis:expression.unexpected", { stray: stray[0], index: stray.index + 1 }),
+    );
   checkDepth(text);
 
   let tree;
@@ -82,9 +93,12 @@ export const parseExpression = (typed) => {
     tree = jsep(text);
   } catch ({ description, index }) {
     const fault = description[0].toLowerCase() + description.slice(1);
-    throw syntaxError(`${fault} at character ${Math.min(index + 1, text.length)}`);
+    throw syntaxError(
+      t("analysis:expression.at", { fault, index: Math.min(index + 1, text.length) }),
+    );
   }
-  if (tree === false || tree.body?.length === 0) throw syntaxError("a value is missing");
+  if (tree === false || tree.body?.length === 0)
+    throw syntaxError(t("analysis:expression.valueMissing"));
   return convert(tree);
 };
 

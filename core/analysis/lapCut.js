@@ -1,11 +1,11 @@
+import { lapRange, samplesIn } from "../model/lap.js";
+import { t } from "../text/i18n.js";
 import { recutLap } from "../timing/delta/outsideLap.js";
 import { runNow } from "../timing/jobs.js";
 import { gateOn } from "../timing/laps/gate.js";
 import { distanceM, lineCentre, planeAround } from "../utils/geo.js";
 
 const SAME_LINE_M = 0.05;
-/** Fixes this far beyond the ends of a lap help to match it. */
-export const MARGIN_MS = 3000;
 
 /**
  * A lap as if it had been timed at `line`: `{fixes, startMs, timeMs}` for matching, and
@@ -19,14 +19,15 @@ export const cutAtLine = ({ lap: { startMs, timeMs }, session, fixes }, line) =>
 
   const plane = planeAround(lineCentre(line));
   const cut = runNow(recutLap({ fixes, startMs, timeMs }, plane, gateOn(plane, line)));
-  if (!cut) throw new Error("It does not cross the start line of the other laps");
+  if (!cut) throw new Error(t("analysis:errors.missesLine"));
   const endMs = startMs + timeMs;
   const loop = fixes.filter(({ tMs }) => tMs >= startMs && tMs < endMs);
+  const thrice = [-timeMs, 0, timeMs].flatMap((byMs) =>
+    loop.map((fix) => ({ ...fix, tMs: fix.tMs + byMs })),
+  );
   const cutMs = cut.startMs;
   return {
-    fixes: [-timeMs, 0, timeMs]
-      .flatMap((byMs) => loop.map((fix) => ({ ...fix, tMs: fix.tMs + byMs })))
-      .filter(({ tMs }) => tMs >= cutMs - MARGIN_MS && tMs <= cutMs + timeMs + MARGIN_MS),
+    fixes: samplesIn(thrice, lapRange({ startMs: cutMs, timeMs })),
     startMs: cutMs,
     timeMs,
     sessionMsAt: (lapMs) => cutMs + lapMs - (cutMs + lapMs > endMs ? timeMs : 0),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { CHANNELS } from "../model/channels.js";
+import { t } from "../text/i18n.js";
 import { LAP_CHANNELS } from "./comparison.js";
 import { channelsIn, FUNCTION_NAMES, parseExpression } from "./expression.js";
 
@@ -41,17 +42,17 @@ export const knownChannelNames = (lapChannelNames, mathChannels) => {
 const nameFault = ({ id, name }, recordedNames, mathChannels) => {
   const others = mathChannels.filter((other) => other.id !== id);
   if (others.length >= MAX_MATH_CHANNELS) {
-    return `You can keep ${MAX_MATH_CHANNELS} maths channels. Delete one first.`;
+    return t("analysis:errors.tooMany", { limit: MAX_MATH_CHANNELS });
   }
   const oldName = mathChannels.find((other) => other.id === id)?.name;
   if (name === oldName) return null;
   const taken = [...RESERVED_NAMES, ...recordedNames, ...others.map((other) => other.name)];
   if (taken.some((other) => other.toLowerCase() === name.toLowerCase())) {
-    return `The name "${name}" is taken. Choose another.`;
+    return t("analysis:errors.nameTaken", { name });
   }
   const users = usersOf(oldName, others);
   return users.length > 0
-    ? `"${oldName}" is used by ${users.join(", ")}, so it keeps its name.`
+    ? t("analysis:errors.keepsName", { oldName, users: users.join(", ") })
     : null;
 };
 
@@ -62,10 +63,15 @@ const checkExpression = (draft, recordedNames, mathChannels) => {
   const unknown = inputsByName.get(draft.name).find((input) => !known.includes(input));
   if (unknown) {
     const meant = known.find((name) => name.toLowerCase() === unknown.toLowerCase());
-    throw new Error(`Unknown channel "${unknown}".${meant ? ` Did you mean ${meant}?` : ""}`);
+    throw new Error(
+      t("analysis:errors.unknownChannel", {
+        unknown,
+        hint: meant ? t("analysis:errors.didYouMean", { meant }) : "",
+      }),
+    );
   }
   const cycle = findCycle(draft.name, inputsByName);
-  if (cycle) throw new Error(`A channel cannot depend on itself: ${cycle.join(" → ")}.`);
+  if (cycle) throw new Error(t("analysis:errors.cycle", { cycle: cycle.join(" → ") }));
 };
 
 /** The rules for saving a maths channel beside the recorded ones and those already saved. */
@@ -76,10 +82,10 @@ export const mathChannelSchema = (recordedNames, mathChannels) =>
       name: z
         .string()
         .trim()
-        .max(32, "A name can be 32 characters long at most.")
-        .regex(/^[A-Za-z]\w*$/, "Start with a letter, and use letters, digits and _ only."),
+        .max(32, t("analysis:errors.nameTooLong"))
+        .regex(/^[A-Za-z]\w*$/, t("analysis:errors.nameCharacters")),
       expression: z.string().trim(),
-      unit: z.string().trim().max(12, "A unit can be 12 characters long at most."),
+      unit: z.string().trim().max(12, t("analysis:errors.unitTooLong")),
     })
     .superRefine((draft, context) => {
       const refuse = (field, message) =>

@@ -1,4 +1,4 @@
-import { NO_GPS_MS } from "../timing/lapTimer.js";
+import { NO_GPS_MS } from "../model/frame.js";
 import { distanceM, wrapDegrees } from "../utils/geo.js";
 import { resample } from "./series.js";
 

@@ -1,5 +1,6 @@
 // What the app sends to have a video rendered. The server checks it against the same schema.
 import { z } from "zod";
+import { t } from "../text/i18n.js";
 
 export const GAUGES = ["speed", "delta", "lapTime", "map"];
 /** The overlay's figures change this often. */
@@ -36,7 +37,7 @@ export const exportRequestSchema = z.object({
     .min(1)
     .max(MAX_PARTS)
     .refine((parts) => totalDurationMs(parts) <= MAX_EXPORT_MS, {
-      error: `An export may last ${MAX_EXPORT_MS / 60_000} minutes at most.`,
+      error: t("video:errors.tooLong", { limit: MAX_EXPORT_MS / 60_000 }),
     }),
   /** Each gauge that is present is drawn. A series has one value a tick, null where unknown. */
   overlay: z.object({

@@ -1,5 +1,6 @@
 // What the app and the server agree on for the live stream. docs/streaming.md has the messages.
 import { z } from "zod";
+import { t } from "../text/i18n.js";
 
 export const LIVE_PATH = "/live";
 /** A browser cannot set a handshake's headers, so it offers this protocol and then its token. */
@@ -19,5 +20,5 @@ export const streamingKeySchema = z.object({
   key: z
     .string()
     .trim()
-    .regex(/^[\x21-\x7e]{1,35}$/, "A streaming key has up to 35 characters and no spaces."),
+    .regex(/^[\x21-\x7e]{1,35}$/, t("streaming:errors.keyForm")),
 });

@@ -1,3 +1,5 @@
+import { t } from "../text/i18n.js";
+
 const SIGNATURES = [
   { extension: "jpg", pattern: /^\xff\xd8\xff/ },
   { extension: "png", pattern: /^\x89PNG/ },
@@ -7,7 +9,7 @@ const SIGNATURES = [
 
 export const SIGNATURE_BYTES = 12;
 
-export const NOT_A_PICTURE = "A picture must be a JPEG, PNG, WebP or HEIC file.";
+export const NOT_A_PICTURE = t("support:errors.notAPicture");
 
 /** The extension that a picture's first bytes call for, or undefined when it is no picture. */
 export const pictureExtension = (bytes) => {

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../text/i18n.js";
 import { ATTACHMENT_KINDS, TICKET_LIMITS, TICKET_TOPICS } from "./tickets.js";
 
 const text = (name, maxChars, whenEmpty) =>
@@ -6,21 +7,21 @@ const text = (name, maxChars, whenEmpty) =>
     .string(whenEmpty)
     .trim()
     .min(1, whenEmpty)
-    .max(maxChars, `Keep the ${name} to ${maxChars} characters or fewer.`)
-    .refine((value) => !value.includes("\0"), `The ${name} holds a character that cannot be sent.`);
+    .max(maxChars, t("support:errors.tooLong", { name, maxChars }))
+    .refine((value) => !value.includes("\0"), t("support:errors.badCharacter", { name }));
 
-const id = z.string().regex(/^[\w.:-]{1,100}$/, "An id is 1 to 100 letters, digits or dashes.");
+const id = z.string().regex(/^[\w.:-]{1,100}$/, t("support:errors.id"));
 
-const body = text("message", TICKET_LIMITS.bodyChars, "Write a message.");
+const body = text("message", TICKET_LIMITS.bodyChars, t("support:errors.noMessage"));
 
-const ADDRESS_HINT = "Enter an address such as name@example.com.";
+const ADDRESS_HINT = t("support:errors.address");
 
 /** What the driver types. The form and the server both check it with these rules. */
 export const ticketFormSchema = z.object({
   topic: z.enum(TICKET_TOPICS),
-  subject: text("subject", TICKET_LIMITS.subjectChars, "Write a subject.").regex(
+  subject: text("subject", TICKET_LIMITS.subjectChars, t("support:errors.noSubject")).regex(
     /^[^\r\n]*$/,
-    "The subject must be one line.",
+    t("support:errors.oneLine"),
   ),
   body,
   email: z.string(ADDRESS_HINT).trim().max(254, ADDRESS_HINT).pipe(z.email(ADDRESS_HINT)),
@@ -31,7 +32,7 @@ export const newTicketSchema = ticketFormSchema.partial({ topic: true, email: tr
   diagnostics: text(
     "diagnostics",
     TICKET_LIMITS.diagnosticsChars,
-    "Leave out empty diagnostics.",
+    t("support:errors.emptyDiagnostics"),
   ).optional(),
   /** Files that will be uploaded later, so that support knows to wait for them. */
   attachments: z.array(z.enum(ATTACHMENT_KINDS)).max(ATTACHMENT_KINDS.length).optional(),

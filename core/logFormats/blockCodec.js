@@ -1,6 +1,7 @@
 // A block is a run of samples, stored column by column as deflated differences.
 // docs/file-formats.md has the byte layout.
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
+import { t } from "../text/i18n.js";
 
 const BLOCK_VERSION = 1;
 const MAX_BLOCK_ROWS = 4096;
@@ -23,7 +24,7 @@ const FIX_COLUMNS = [
 const [TIME_COLUMN] = FIX_COLUMNS;
 const CHANNEL_DECIMALS = 3;
 
-const damaged = () => new Error("A block of samples is damaged.");
+const damaged = () => new Error(t("logs:blocks.damaged"));
 
 const writeNumber = (out, number) => {
   let rest = number;
@@ -84,7 +85,8 @@ const readColumn = (reader, count, { decimals, order }) => {
 };
 
 const seal = (count, body) => {
-  if (count > MAX_BLOCK_ROWS) throw new Error(`A block holds at most ${MAX_BLOCK_ROWS} samples.`);
+  if (count > MAX_BLOCK_ROWS)
+    throw new Error(t("logs:blocks.tooManyRows", { limit: MAX_BLOCK_ROWS }));
   const deflated = body.length >= DEFLATE_FROM_BYTES;
   const head = [BLOCK_VERSION, deflated ? DEFLATED : 0];
   writeNumber(head, count);
@@ -98,7 +100,7 @@ const seal = (count, body) => {
 
 const open = (block) => {
   if (block[0] > BLOCK_VERSION) {
-    throw new Error("These samples were written by a newer version of Lap Timer.");
+    throw new Error(t("logs:blocks.newer"));
   }
   const head = readerOf(block, 2);
   const [count, length] = [head.number(), head.number()];
@@ -145,7 +147,8 @@ export const encodeChannels = (rows) => {
       columns.get(name)[i] = channels[name];
     }
   });
-  if (columns.size > MAX_COLUMNS) throw new Error(`A log holds at most ${MAX_COLUMNS} channels.`);
+  if (columns.size > MAX_COLUMNS)
+    throw new Error(t("logs:blocks.tooManyChannels", { limit: MAX_COLUMNS }));
 
   const body = [];
   const times = rows.map((row) => row.tMs);

@@ -1,4 +1,5 @@
 // Samples to blocks and back, with no database. The server reads uploaded logs with these too.
+import { samplesIn } from "../model/lap.js";
 import { decodeChannels, decodeFixes, encodeChannels, encodeFixes } from "./blockCodec.js";
 
 export const FIX_STREAM = "fixes";
@@ -25,10 +26,8 @@ export const toBlocks = (stream, rows) => {
   return blocks;
 };
 
-export const fixesOf = (blocks, { fromMs = -Infinity, toMs = Infinity } = {}) =>
-  blocks.flatMap(({ bytes }) =>
-    decodeFixes(bytes).filter(({ tMs }) => tMs >= fromMs && tMs <= toMs),
-  );
+export const fixesOf = (blocks, range = {}) =>
+  blocks.flatMap(({ bytes }) => samplesIn(decodeFixes(bytes), range));
 
 /** Each channel's own series, as `{rpm: {tMs: [], values: []}}`. */
 export const channelsOf = (blocks, { fromMs = -Infinity, toMs = Infinity } = {}) => {

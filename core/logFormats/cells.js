@@ -1,3 +1,5 @@
+import { t } from "../text/i18n.js";
+
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const GROUPED = {
   ".": /^[+-]?[1-9]\d{0,2}([,\s']\d{3})+(\.\d*)?$/,
@@ -27,16 +29,15 @@ export const requireNumber = (cell, decimalMark, column, line) => {
   const value = parseNumber(cell, decimalMark);
   if (value === null || Number.isFinite(value)) return value;
   const shown = cell.trim().slice(0, LONGEST_CELL);
-  throw new Error(`Line ${line}: "${shown}" in the ${column} column is not a number.`);
+  throw new Error(t("logs:errors.notANumber", { line, shown, column }));
 };
 
 /** A heading or label with its case, spaces and punctuation taken out. With a NUL it matches none. */
 export const labelKey = (label = "") => label.toLowerCase().replace(/[^a-z0-9\0]/g, "");
 
-export const cutOffError = (line) =>
-  new Error(`The file is cut off at line ${line}. Copy it from the logger again.`);
+export const cutOffError = (line) => new Error(t("logs:errors.cutOff", { line }));
 
 export const checkColumnCount = (count) => {
   if (count <= MAX_COLUMNS) return;
-  throw new Error(`The file has ${count} columns. The limit is ${MAX_COLUMNS}.`);
+  throw new Error(t("logs:errors.tooManyColumns", { found: count, limit: MAX_COLUMNS }));
 };

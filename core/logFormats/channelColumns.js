@@ -1,5 +1,6 @@
 import { channelFor } from "../devices/protocols/channelNames.js";
 import { KPH_PER_KNOT } from "../devices/protocols/nmea.js";
+import { t } from "../text/i18n.js";
 import { labelKey } from "./cells.js";
 import { columnAt } from "./samples.js";
 
@@ -32,7 +33,7 @@ const FILE_LABELS = new Map(
 export const speedConverter = (unit) => {
   if (/^(kts?|knots)$/i.test(unit)) return (knots) => knots * KPH_PER_KNOT;
   const { name, convert } = channelFor("speedKph", unit);
-  if (name !== "speedKph") throw new Error(`The file gives speed in "${unit}", an unknown unit.`);
+  if (name !== "speedKph") throw new Error(t("logs:errors.speedUnit", { unit }));
   return convert;
 };
 

@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { t } from "../text/i18n.js";
 import { checkColumnCount, cutOffError, labelKey } from "./cells.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
@@ -39,9 +40,11 @@ export const forEachRow = ({ text, delimiter, header, preamble }, onRow) => {
       if (endsMidLine && (cells.length < previousWidth || errors.length > 0)) {
         throw cutOffError(line);
       }
-      if (errors.length > 0) throw new Error(`Line ${line} has a quotation mark out of place.`);
+      if (errors.length > 0) throw new Error(t("logs:errors.strayQuote", { line }));
       if (cells.length > header.length && !isBlank(cells.slice(header.length))) {
-        throw new Error(`Line ${line} has ${cells.length} values for ${header.length} columns.`);
+        throw new Error(
+          t("logs:errors.valueCount", { line, cells: cells.length, labels: header.length }),
+        );
       }
       previousWidth = Math.min(cells.length, header.length);
       const repeatsHeader = cells[0] === header[0] && cells[1] === header[1];

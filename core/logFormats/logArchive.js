@@ -2,7 +2,10 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { z } from "zod";
 import { MAX_ARCHIVE_BYTES } from "../api/logSummary.js";
+import { lapSchema } from "../model/lap.js";
+import { SESSION_KINDS } from "../model/session.js";
 import { trackSchema } from "../model/track.js";
+import { t } from "../text/i18n.js";
 import { decodeChannels, decodeFixes } from "./blockCodec.js";
 import { CHANNEL_STREAM, FIX_STREAM } from "./blocks.js";
 
@@ -20,24 +23,13 @@ const epochMs = z.number().min(0).max(8.64e15);
 
 const headerSchema = z.object({
   session: z.object({
-    kind: z.enum(["live", "demo", "replay", "imported", "shared"]),
+    kind: z.enum(SESSION_KINDS),
     track: trackSchema.nullable(),
     vehicleName: text.nullable(),
     startedAt: epochMs,
     endedAt: epochMs.nullable(),
   }),
-  laps: z.array(
-    z.object({
-      number: z.int(),
-      startMs: z.int(),
-      timeMs: z.int(),
-      sectorMs: z.array(z.number().nullable()),
-      valid: z.boolean(),
-      overruled: z.boolean(),
-      invalidReason: text.nullable(),
-      tag: z.enum(["in", "out"]).nullable(),
-    }),
-  ),
+  laps: z.array(lapSchema),
   gaps: z.array(z.object({ deviceId: text, startMs: z.int(), endMs: z.int().nullable() })),
   clips: z.array(
     z.object({
@@ -67,7 +59,7 @@ export const packLog = ({ blocks, ...log }) => {
   const { data, error } = headerSchema.safeParse({ ...log, blocks: index });
   if (error) {
     const [{ path, message }] = error.issues;
-    throw new Error(`This session cannot be uploaded. ${path.join(".")}: ${message}`);
+    throw new Error(t("logs:archive.unfit", { path: path.join("."), message }));
   }
   const header = strToU8(JSON.stringify({ version: VERSION, ...data }));
   return zipSync({ "log.json": header, "blocks.bin": [body, { level: 0 }] }, { mtime: FIXED_DATE });
@@ -99,7 +91,7 @@ export const unpackLog = (bytes) => {
       return { ...log, blocks: readBlocks(log.blocks, body) };
     }
   } catch (cause) {
-    throw new Error("This log is damaged. Ask its owner to upload it again.", { cause });
+    throw new Error(t("logs:archive.damaged"), { cause });
   }
-  throw new Error("This log was written by a newer version of Lap Timer. Update to open it.");
+  throw new Error(t("logs:archive.newer"));
 };

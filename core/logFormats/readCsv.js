@@ -1,4 +1,5 @@
 import { parseTrack } from "../model/track.js";
+import { t } from "../text/i18n.js";
 import { labelKey, parseNumber } from "./cells.js";
 import { channelColumns } from "./channelColumns.js";
 import { findDecimalMark, findTable, forEachRow, preambleRows } from "./csvTable.js";
@@ -20,7 +21,7 @@ const columnsOf = (header) => {
   for (const field of FIX_COLUMNS) {
     const index = keys.indexOf(labelKey(field));
     if (index !== keys.lastIndexOf(labelKey(field))) {
-      throw new Error(`The file has two ${field} columns. Remove one.`);
+      throw new Error(t("logs:errors.twoColumns", { field }));
     }
     if (index >= 0) columns[field] = columnAt(index, header[index]);
   }
@@ -37,7 +38,9 @@ const trackOf = (table, decimalMark) => {
   if (!startLine) return null;
   return parseTrack({
     // The writer puts an apostrophe before a name that a spreadsheet would run as a formula.
-    name: preambleRows(table, "track")[0]?.[0]?.replace(/^'(?=[=+\-@])/, "") || "Imported track",
+    name:
+      preambleRows(table, "track")[0]?.[0]?.replace(/^'(?=[=+\-@])/, "") ||
+      t("tracks:names.imported"),
     startLine,
     sectorLines: linesAfter("sectorLine"),
     lengthM: numberAfter("lengthM"),

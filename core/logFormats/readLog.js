@@ -1,5 +1,6 @@
 import { Buffer } from "buffer";
 import { readGnssCapture } from "../devices/protocols/gnssStream.js";
+import { t } from "../text/i18n.js";
 import { readCsv } from "./readCsv.js";
 import { readRaceChrono } from "./readRaceChrono.js";
 import { readVbo } from "./readVbo.js";
@@ -10,8 +11,10 @@ export const MAX_IMPORT_BYTES = 64_000_000;
 export const checkLogSize = (byteCount) => {
   if (byteCount <= MAX_IMPORT_BYTES) return;
   throw new Error(
-    `The file is ${Math.ceil(byteCount / 1e6)} MB, over the limit of ${MAX_IMPORT_BYTES / 1e6} MB. ` +
-      "Export a shorter part of it.",
+    t("logs:errors.tooLarge", {
+      byteCount: Math.ceil(byteCount / 1e6),
+      limit: MAX_IMPORT_BYTES / 1e6,
+    }),
   );
 };
 
@@ -21,18 +24,15 @@ const readCapture = (bytes) => {
 };
 
 const whyUnreadable = (text) => {
-  if (text.trim() === "") return "The file is empty.";
+  if (text.trim() === "") return t("logs:errors.empty");
   if (text.startsWith("PK\x03\x04")) {
-    return "The file is a zip archive or a workbook. Export the log as CSV or VBO.";
+    return t("logs:errors.zip");
   }
-  if (/\$G[A-Z](RMC|GGA),/.test(text)) return "The NMEA file holds no valid GPS position.";
+  if (/\$G[A-Z](RMC|GGA),/.test(text)) return t("logs:errors.nmeaEmpty");
   if (/^This file is created using RaceChrono/i.test(text)) {
-    return "The RaceChrono file is cut off before its columns, or is not CSV format 2 or 3.";
+    return t("logs:errors.raceChronoCut");
   }
-  return (
-    "The file's format is unknown. The app reads VBO, NMEA, UBX, RaceChrono CSV, " +
-    "and CSV with the columns tMs, lat and lon. Text must be saved as UTF-8."
-  );
+  return t("logs:errors.unknownFormat");
 };
 
 /**
@@ -47,6 +47,6 @@ export const readLog = (bytes) => {
     .replace(/\r+\n?/g, "\n");
   const log = readVbo(text) ?? readCsv(text) ?? readRaceChrono(text) ?? readCapture(bytes);
   if (!log) throw new Error(whyUnreadable(text));
-  if (log.fixes.length === 0) throw new Error("The file holds no GPS positions.");
+  if (log.fixes.length === 0) throw new Error(t("logs:errors.noPositions"));
   return { track: null, venue: null, ...log };
 };

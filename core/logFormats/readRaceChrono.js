@@ -1,4 +1,5 @@
 import { MAX_TRACK_NAME_LENGTH, parseTrack } from "../model/track.js";
+import { t } from "../text/i18n.js";
 import { mix } from "../timing/numbers.js";
 import { headingBetween, lineAcross } from "../utils/geo.js";
 import { labelKey, parseNumber } from "./cells.js";
@@ -53,7 +54,7 @@ const columnsOf = (described) => {
     ),
   };
   if (!columns.tMs || !columns.lat || !columns.lon) {
-    throw new Error("The RaceChrono file lacks its time, latitude or longitude column.");
+    throw new Error(t("logs:errors.raceChronoColumns"));
   }
   return columns;
 };
@@ -122,7 +123,7 @@ export const readRaceChrono = (text) => {
     format: "racechrono",
     fixes,
     channelRows: collector?.channelRows ?? [],
-    track: trackOf(fixes, lapStepsMs, venue ?? "Imported track"),
+    track: trackOf(fixes, lapStepsMs, venue ?? t("tracks:names.imported")),
     venue,
   };
   const zeroMs = firstSampleMs(log);

@@ -1,4 +1,5 @@
 import { MAX_TRACK_NAME_LENGTH, parseTrack } from "../model/track.js";
+import { t } from "../text/i18n.js";
 import { createUnwrapper } from "../utils/unwrapper.js";
 import { checkColumnCount, cutOffError, labelKey } from "./cells.js";
 import { channelColumns, speedConverter } from "./channelColumns.js";
@@ -51,7 +52,7 @@ const columnsOf = (labels, descriptions, units) => {
     if (index >= 0) columns[field] = columnAt(index, labels[index], converters[field]);
   }
   if (!columns.tMs || !columns.lat || !columns.lon) {
-    throw new Error("The VBO file lacks its time, lat or long column.");
+    throw new Error(t("logs:errors.vboColumns"));
   }
   const used = Object.values(columns).map(({ index }) => index);
   // Units are listed for the last columns only, as the first ones are standard.
@@ -83,7 +84,7 @@ export const readVbo = (text) => {
   if (!/^[ \t]*\[(header|column names)\][ \t]*$/im.test(text.slice(0, 65536))) return null;
   const sections = splitSections(text);
   const rowsOf = (name) => (sections.get(name) ?? []).map(({ row }) => row);
-  if (!sections.has("data")) throw new Error("The VBO file is cut off before its [data] section.");
+  if (!sections.has("data")) throw new Error(t("logs:errors.vboCut"));
 
   const names = rowsOf("column names");
   const labels = names.length === 1 ? names[0].split(/\s+/) : names;
@@ -98,7 +99,9 @@ export const readVbo = (text) => {
     const cells = row.split(/\s+/);
     if (cells.length < labels.length && line === data.at(-1).line) throw cutOffError(line);
     if (cells.length !== labels.length) {
-      throw new Error(`Line ${line} has ${cells.length} values for ${labels.length} columns.`);
+      throw new Error(
+        t("logs:errors.valueCount", { line, cells: cells.length, labels: labels.length }),
+      );
     }
     log.addRow(cells, line);
   }
@@ -113,7 +116,7 @@ export const readVbo = (text) => {
     format: "vbo",
     fixes: log.fixes,
     channelRows: log.channelRows,
-    track: lines && parseTrack({ name: venue ?? "Imported track", lengthM, ...lines }),
+    track: lines && parseTrack({ name: venue ?? t("tracks:names.imported"), lengthM, ...lines }),
     startedAt: epochOf(zeroMs, notes),
     venue,
   };

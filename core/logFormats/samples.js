@@ -1,4 +1,5 @@
 import { makeFix } from "../model/fix.js";
+import { t } from "../text/i18n.js";
 import { parseNumber, requireNumber } from "./cells.js";
 
 /** A column of a table: its place, its label for messages, and how a value becomes the app's unit. */
@@ -24,7 +25,7 @@ export const createSampleCollector = (columns, decimalMark = ".") => {
     const lon = read(columns.lon, cells, line);
     if (lat === null || lon === null) return;
     if (Math.abs(lat) > 90 || Math.abs(lon) > 180) {
-      throw new Error(`Line ${line}: ${lat}, ${lon} is not a latitude and longitude in degrees.`);
+      throw new Error(t("logs:errors.notAPlace", { line, lat, lon }));
     }
     const fix = makeFix(
       tMs,
@@ -40,7 +41,7 @@ export const createSampleCollector = (columns, decimalMark = ".") => {
   const addRow = (cells, line) => {
     const tMs = read(columns.tMs, cells, line);
     if (tMs === null) {
-      throw new Error(`Line ${line} has no time in the ${columns.tMs.label} column.`);
+      throw new Error(t("logs:errors.noTime", { line, label: columns.tMs.label }));
     }
     addFix(tMs, cells, line);
 

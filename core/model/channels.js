@@ -1,3 +1,9 @@
+/**
+ * @typedef {object} ChannelRow The readings that one device gave at one moment.
+ * @property {number} tMs On the same clock as the fixes.
+ * @property {Object<string, number>} channels By channel name.
+ */
+
 const channel = (label, unit, decimals) => ({ label, unit, decimals });
 
 /** Every device and log format is mapped onto these names and metric units. */

@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { distanceM } from "../utils/geo.js";
+import { t } from "../text/i18n.js";
+import { distanceM, lineCentre } from "../utils/geo.js";
 
 export const MAX_TRACK_NAME_LENGTH = 120;
 export const MAX_SECTOR_LINES = 200;
@@ -9,16 +10,18 @@ const MAX_TRACK_FILE_CHARS = 1_000_000;
 const LINE_WIDTH_M = { min: 1, max: 1000 };
 
 const numberFrom = (min, max) => {
-  const error = `must be a number from ${min} to ${max}`;
+  const error = t("tracks:faults.number", { min, max });
   return z.number({ error }).min(min, { error }).max(max, { error });
 };
 const listOf = (item, max) =>
-  z.array(item, { error: "must be a list" }).max(max, { error: `may hold at most ${max} items` });
+  z
+    .array(item, { error: t("tracks:faults.list") })
+    .max(max, { error: t("tracks:faults.tooMany", { max }) });
 const text = (max) =>
   z
-    .string({ error: "must be text" })
+    .string({ error: t("tracks:faults.text") })
     .trim()
-    .max(max, { error: `may have at most ${max} characters` });
+    .max(max, { error: t("tracks:faults.tooLong", { max }) });
 
 const latitude = numberFrom(-90, 90);
 const longitude = numberFrom(-180, 180);
@@ -26,7 +29,7 @@ const heading = numberFrom(-360, 360).nullish();
 
 export const pointSchema = z.object(
   { lat: latitude, lon: longitude },
-  { error: "must have lat and lon" },
+  { error: t("tracks:faults.point") },
 );
 
 const hasUsableWidth = ({ aLat, aLon, bLat, bLon }) => {
@@ -34,23 +37,31 @@ const hasUsableWidth = ({ aLat, aLon, bLat, bLon }) => {
   return widthM >= LINE_WIDTH_M.min && widthM <= LINE_WIDTH_M.max;
 };
 
+/** A Line is a gate from a to b. The order of its ends means nothing. */
 const lineSchema = z
   .object(
     { aLat: latitude, aLon: longitude, bLat: latitude, bLon: longitude, headingDeg: heading },
-    { error: "must have aLat, aLon, bLat and bLon" },
+    { error: t("tracks:faults.line") },
   )
   .refine(hasUsableWidth, {
-    error: `must be ${LINE_WIDTH_M.min} to ${LINE_WIDTH_M.max} m wide`,
+    error: t("tracks:faults.width", { min: LINE_WIDTH_M.min, max: LINE_WIDTH_M.max }),
   });
 
+/**
+ * @typedef {object} Track One layout of a venue.
+ * @property {Line|null} startLine Null for a venue that has only a `location`.
+ * @property {Line[]} sectorLines In driving order.
+ * @property {number} [headingDeg] The direction of travel at the start line, if it is known.
+ * @property {{lat: number, lon: number}[]} [outline]
+ */
 export const trackSchema = z.object(
   {
     id: text(200).nullish(),
-    name: text(MAX_TRACK_NAME_LENGTH).min(1, { error: "must not be empty" }),
+    name: text(MAX_TRACK_NAME_LENGTH).min(1, { error: t("tracks:faults.empty") }),
     alsoKnownAs: text(MAX_TRACK_NAME_LENGTH).nullish(),
     country: text(60).nullish(),
     countryName: text(60).nullish(),
-    source: z.enum(["platform", "user"], { error: 'must be "platform" or "user"' }).optional(),
+    source: z.enum(["platform", "user"], { error: t("tracks:faults.source") }).optional(),
     startLine: lineSchema.nullable().default(null),
     sectorLines: listOf(lineSchema, MAX_SECTOR_LINES).default([]),
     lengthM: numberFrom(0, MAX_TRACK_LENGTH_M).nullish(),
@@ -59,35 +70,50 @@ export const trackSchema = z.object(
     location: pointSchema.nullish(),
     outline: listOf(pointSchema, MAX_OUTLINE_POINTS).nullish(),
   },
-  { error: "must be a JSON object" },
+  { error: t("tracks:faults.object") },
 );
+
+export const trackLocation = (track) =>
+  track.startLine ? lineCentre(track.startLine) : (track.location ?? track.outline?.[0] ?? null);
+
+/** From a paddock to the track, and from an approximate catalogue position to the real one. */
+export const SAME_VENUE_M = 2500;
+// A listed length is that of the centre line, which is a few percent off the racing line.
+const SAME_LAYOUT_SHARE = 0.06;
+
+/** Layouts of a venue often share a start line, but not a length. An unknown length fits any. */
+export const fitsLayoutLength = (drivenM, listedM) =>
+  !(drivenM > 0 && listedM > 0) || Math.abs(drivenM / listedM - 1) <= SAME_LAYOUT_SHARE;
 
 /** `value` as a Track. Throws an Error that names the first field at fault. */
 export const parseTrack = (value) => {
   const { data, error } = trackSchema.safeParse(value);
   if (!error) return data;
   const [{ path, message }] = error.issues;
-  throw new Error(`The track${path.length ? `'s ${z.core.toDotPath(path)}` : ""} ${message}`);
+  const field = z.core.toDotPath(path);
+  throw new Error(t(field ? "tracks:faults.field" : "tracks:faults.whole", { field, message }));
 };
 
 const parseJson = (json) => {
   try {
     return JSON.parse(json);
   } catch (error) {
-    throw new Error(`The track file is not valid JSON: ${error.message.replace(/\s+/g, " ")}`);
+    throw new Error(t("tracks:faults.notJson", { message: error.message.replace(/\s+/g, " ") }));
   }
 };
 
 /** The Track in the text of a track.json file. A file need not name its track. */
 export const parseTrackJson = (fileText) => {
-  if (fileText.length > MAX_TRACK_FILE_CHARS) throw new Error("The track file is over 1 MB");
+  if (fileText.length > MAX_TRACK_FILE_CHARS) throw new Error(t("tracks:faults.fileTooLarge"));
   const json = fileText.trim(); // Drops a byte-order mark too.
-  if (!json) throw new Error("The track file is empty");
+  if (!json) throw new Error(t("tracks:faults.fileEmpty"));
   const value = parseJson(json);
   const isObject = value !== null && typeof value === "object" && !Array.isArray(value);
-  const track = parseTrack(isObject ? { ...value, name: value.name || "Unnamed track" } : value);
+  const track = parseTrack(
+    isObject ? { ...value, name: value.name || t("tracks:names.unnamed") } : value,
+  );
   if (!track.startLine && !track.location && !track.outline?.length) {
-    throw new Error("The track has no startLine and no location");
+    throw new Error(t("tracks:faults.nowhere"));
   }
   return track;
 };

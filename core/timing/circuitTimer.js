@@ -1,3 +1,4 @@
+import { blankFrame } from "../model/frame.js";
 import { lineCentre, planeAround } from "../utils/geo.js";
 import { findCornerGates } from "./circuit/cornerGates.js";
 import { knotOfGate, valueAtKnot } from "./delta/course.js";
@@ -159,26 +160,29 @@ export const createCircuitTimer = ({ track, reference, jobs, events }) => {
 
   const frameAt = (tMs, hasFix) => {
     const { inPit, stintStartMs } = pits.state;
-    const { best, last: lastLap, count } = book.state;
-    const rawMs = hasFix && !inPit ? live.deltaAt(tMs) : null;
-    const deltaMs = rawMs === null ? null : Math.round(rawMs) + 0;
+    const frame = blankFrame();
     const against = live.reference();
-    const drivenM = run.start && Math.max(0, last.odometerM - run.start.odometerM);
-    return {
-      deltaMs,
-      predictedMs: deltaMs === null ? null : against.timeMs + deltaMs,
-      refStartMs: against?.startMs ?? null,
-      refLapMs: against?.timeMs ?? null,
-      lapElapsedMs: run.start && Math.max(0, Math.round(tMs - run.start.tMs)),
-      lapNumber: run.start ? count + 1 : 0,
-      lapCount: count,
-      lastLapMs: lastLap?.timeMs ?? null,
-      bestLapMs: best?.timeMs ?? null,
-      trend: deltaMs === null ? null : live.trend(),
-      stintMs: stintStartMs === null ? null : Math.max(0, Math.round(tMs - stintStartMs)),
-      inPit,
-      distM: run.start && (live.distM() ?? drivenM),
-    };
+    const deltaMs = hasFix && !inPit ? live.deltaAt(tMs) : null;
+    frame.inPit = inPit;
+    frame.lapCount = book.state.count;
+    frame.lastLapMs = book.state.last?.timeMs ?? null;
+    frame.bestLapMs = book.state.best?.timeMs ?? null;
+    if (stintStartMs !== null) frame.stintMs = Math.max(0, Math.round(tMs - stintStartMs));
+    if (against) {
+      frame.refStartMs = against.startMs ?? null;
+      frame.refLapMs = against.timeMs;
+    }
+    if (deltaMs !== null) {
+      frame.deltaMs = Math.round(deltaMs) + 0;
+      frame.predictedMs = against.timeMs + frame.deltaMs;
+      frame.trend = live.trend();
+    }
+    if (run.start) {
+      frame.lapNumber = frame.lapCount + 1;
+      frame.lapElapsedMs = Math.max(0, Math.round(tMs - run.start.tMs));
+      frame.distM = live.distM() ?? Math.max(0, last.odometerM - run.start.odometerM);
+    }
+    return frame;
   };
 
   return {

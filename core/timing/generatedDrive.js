@@ -1,3 +1,4 @@
+import { t } from "../text/i18n.js";
 import { compassHeading, lineAcross, planeAround } from "../utils/geo.js";
 import { drivePath, VEHICLES } from "./generated/driver.js";
 import { centreLine, randomCorners } from "./generated/layout.js";
@@ -31,7 +32,7 @@ const trackOf = ({ points, lengthM }, plane, { seed, sectors }) => {
   };
   return {
     id: `00000000-0000-4000-8000-${(seed >>> 0).toString(16).padStart(12, "0")}`,
-    name: "Demo circuit",
+    name: t("tracks:names.demo"),
     country: "",
     source: "user",
     startLine: gateAt(0),

@@ -1,3 +1,5 @@
+import { blankFrame, NO_GPS_MS } from "../model/frame.js";
+import { t } from "../text/i18n.js";
 import { learnCircuit } from "./circuit/learnCircuit.js";
 import { createCircuitTimer } from "./circuitTimer.js";
 import { createJobs, WHOLE_BUDGET_US } from "./jobs.js";
@@ -5,27 +7,9 @@ import { createFixGuard } from "./signal/fixGuard.js";
 import { isPrecise } from "./signal/receiverWatch.js";
 import { createTrackLearner } from "./trackLearner.js";
 
-/** With no fix for longer than this, the timer shows "No GPS". */
-export const NO_GPS_MS = 3000;
 const CATCH_UP_US = 60;
 const FAIR_ACCURACY_M = 8;
-const UNNAMED_TRACK = { name: "New track", country: "", source: "user", sectorLines: [] };
-
-const BEFORE_TRACK_IS_KNOWN = {
-  deltaMs: null,
-  predictedMs: null,
-  refStartMs: null,
-  refLapMs: null,
-  lapElapsedMs: null,
-  lapNumber: 0,
-  lapCount: 0,
-  lastLapMs: null,
-  bestLapMs: null,
-  trend: null,
-  stintMs: null,
-  inPit: false,
-  distM: null,
-};
+const UNNAMED_TRACK = { name: t("tracks:names.new"), country: "", source: "user", sectorLines: [] };
 
 const qualityOf = (receiver) => {
   if (isPrecise(receiver)) return "good";
@@ -80,7 +64,7 @@ export const createLapTimer = ({ track = null, reference = null } = {}) => {
     const tMs = guard.unwrap(clockMs);
     const hasFix = tMs - guard.lastMs() <= NO_GPS_MS;
     const receiver = (circuit ?? learner)?.receiver;
-    const frame = circuit ? circuit.frameAt(tMs, hasFix) : { ...BEFORE_TRACK_IS_KNOWN };
+    const frame = circuit ? circuit.frameAt(tMs, hasFix) : blankFrame();
     frame.hasFix = hasFix;
     frame.rateHz =
       hasFix && receiver.intervalMs ? Math.round(10_000 / receiver.intervalMs) / 10 : null;

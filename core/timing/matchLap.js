@@ -1,3 +1,4 @@
+import { t } from "../text/i18n.js";
 import { planeAround } from "../utils/geo.js";
 import { markLap } from "./delta/alignment.js";
 import { risingValueAt } from "./delta/course.js";
@@ -10,7 +11,7 @@ const OTHER_DAY_VARIANCE = 2 ** 2;
 
 const keptLap = ({ fixes, startMs, timeMs }, plane) => {
   const samples = runNow(samplesOf(fixes, plane));
-  if (samples.length < FEWEST_SAMPLES) throw new Error("The lap has too few GPS fixes to compare");
+  if (samples.length < FEWEST_SAMPLES) throw new Error(t("analysis:errors.tooFewFixes"));
   return { samples, startMs, timeMs };
 };
 
@@ -21,7 +22,7 @@ const keptLap = ({ fixes, startMs, timeMs }, plane) => {
  * which rises from 0 at the lap's start to `lengthM` at its end.
  */
 export const createLapMatcher = (reference) => {
-  if (reference.fixes.length === 0) throw new Error("The lap has too few GPS fixes to compare");
+  if (reference.fixes.length === 0) throw new Error(t("analysis:errors.tooFewFixes"));
   const plane = planeAround(reference.fixes[reference.fixes.length >> 1]);
   const course = runNow(courseFromLap(keptLap(reference, plane)));
   course.offsetVariance = OTHER_DAY_VARIANCE;
@@ -34,7 +35,7 @@ export const createLapMatcher = (reference) => {
       .map(({ sample, courseS }) => ({ tMs: sample.tMs, courseS }))
       .filter(({ tMs }) => tMs > lap.startMs + 500 && tMs < endMs - 500)
       .filter(({ courseS }) => courseS > 0 && courseS < course.lapS);
-    if (inside.length < FEWEST_SAMPLES) throw new Error("The laps are not on the same circuit");
+    if (inside.length < FEWEST_SAMPLES) throw new Error(t("analysis:errors.otherCircuit"));
     const marks = [
       { tMs: lap.startMs, courseS: 0 },
       ...inside,

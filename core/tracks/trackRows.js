@@ -1,5 +1,6 @@
 import { sql } from "kysely";
-import { RADIANS_PER_DEGREE, lineCentre } from "../utils/geo.js";
+import { trackLocation } from "../model/track.js";
+import { RADIANS_PER_DEGREE } from "../utils/geo.js";
 import { packOutline, unpackOutline } from "./outline.js";
 import { searchWords } from "./searchText.js";
 
@@ -7,9 +8,6 @@ import { searchWords } from "./searchText.js";
 
 export const MAX_QUERY_LENGTH = 100;
 export const CATALOGUE_PAGE_SIZE = 250;
-
-export const trackLocation = (track) =>
-  track.startLine ? lineCentre(track.startLine) : (track.location ?? track.outline?.[0] ?? null);
 
 // Between points on a unit sphere, a larger dot product is a shorter way, across the date line too.
 const onUnitSphere = ({ lat, lon }) => ({

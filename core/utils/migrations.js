@@ -1,4 +1,5 @@
 import { Migrator, SqliteAdapter } from "kysely";
+import { t } from "../text/i18n.js";
 
 /** SQLite can roll a schema change back, so a kill during an upgrade leaves the old version whole. */
 export class AtomicSqliteAdapter extends SqliteAdapter {
@@ -9,7 +10,7 @@ export class AtomicSqliteAdapter extends SqliteAdapter {
 
 class NewerDataError extends Error {
   constructor() {
-    super("This data was written by a newer version of Lap Timer. Update to open it.");
+    super(t("common:errors.newerData"));
     this.name = "NewerDataError";
   }
 }

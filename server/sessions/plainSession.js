@@ -4,6 +4,7 @@ import { blockChecksum } from "../../core/api/checksum.js";
 import { summariseSession } from "../../core/api/logSummary.js";
 import { CHANNEL_STREAM, FIX_STREAM, toBlocks } from "../../core/logFormats/blocks.js";
 import { packLog } from "../../core/logFormats/logArchive.js";
+import { bestLap, lapSchema } from "../../core/model/lap.js";
 import { pointSchema, trackSchema } from "../../core/model/track.js";
 import { HttpError } from "../http/errors.js";
 import { sha256 } from "../media/mediaFiles.js";
@@ -14,12 +15,10 @@ export const MAX_PLAIN_BYTES = 8 * 1024 * 1024;
 const sessionMs = z.number().min(0).max(1e13).transform(Math.round);
 const moment = z.union([sessionMs, z.iso.datetime({ offset: true }).transform(Date.parse)]);
 
-const lapSchema = z.object({
+const plainLapSchema = lapSchema.pick({ sectorMs: true, valid: true }).extend({
   number: z.int().min(0),
   startMs: sessionMs,
   timeMs: z.number().min(1).max(1e10).transform(Math.round),
-  sectorMs: z.array(z.number().nullable()).default([]),
-  valid: z.boolean().default(true),
 });
 
 const sampleSchema = pointSchema.extend({
@@ -36,7 +35,7 @@ export const plainSessionSchema = z.object({
   startedAt: moment.optional(),
   endedAt: moment.nullable().default(null),
   laps: z
-    .array(lapSchema)
+    .array(plainLapSchema)
     .refine(
       (laps) => new Set(laps.map((lap) => lap.number)).size === laps.length,
       "Two laps have one number.",
@@ -49,7 +48,7 @@ const archiveOf = ({ laps, samples, ...session }) => {
   try {
     return packLog({
       session: { ...session, kind: "imported" },
-      laps: laps.map((lap) => ({ ...lap, overruled: false, invalidReason: null, tag: null })),
+      laps,
       gaps: [],
       clips: [],
       blocks: [
@@ -69,14 +68,13 @@ const archiveOf = ({ laps, samples, ...session }) => {
 export const packPlainSession = async (body) => {
   const session = { startedAt: Date.now(), ...body };
   const bytes = archiveOf(session);
-  const [best] = body.laps.filter(({ valid }) => valid).sort((a, b) => a.timeMs - b.timeMs);
   const read = (offset, length) => bytes.subarray(offset, offset + length);
   return {
     id: body.id,
     summary: summariseSession({
       ...session,
       lapCount: body.laps.length,
-      bestLapMs: best?.timeMs ?? null,
+      bestLapMs: bestLap(body.laps)?.timeMs ?? null,
     }),
     sizeBytes: bytes.length,
     checksum: await blockChecksum({ sizeBytes: bytes.length, read, sha256 }),

@@ -40,11 +40,11 @@ const parseLine = (line) => {
   }
 };
 
-/** `reason` is "refused", "hungUp" (which is also how a wrong key is answered) or "unreachable". */
+/** `code` is "refused", "hungUp" (which is also how a wrong key is answered) or "unreachable". */
 export class PlatformError extends Error {
-  constructor(reason) {
-    super(`The track platform: ${reason}`);
-    this.reason = reason;
+  constructor(code) {
+    super(`The track platform: ${code}`);
+    this.code = code;
   }
 }
 

@@ -1,5 +1,6 @@
 import { LIVE_REFUSALS } from "../../core/api/liveStream.js";
 import { createTranslator, liveMessageSchema } from "./messages.js";
+import { PlatformError } from "./podiumLink.js";
 
 const TRY_AGAIN_LATER = 1013;
 const CHECK_EVERY_MS = 30_000;
@@ -31,8 +32,8 @@ export const relay = async (socket, { readKey, isSignedIn, openLink, onError }) 
   };
   const refuse = (name, reason = name) => end(LIVE_REFUSALS[name], reason);
   const fail = (error) => {
-    if (error.reason === "refused") return refuse("keyRefused");
-    if (!error.reason) onError(error);
+    if (error.code === "refused") return refuse("keyRefused");
+    if (!(error instanceof PlatformError)) onError(error);
     return end(TRY_AGAIN_LATER, "platformDown");
   };
 

@@ -23,7 +23,7 @@ const streamToken = (request) => {
 
 const keyRefusal = (error) => {
   if (!(error instanceof PlatformError)) return error;
-  return error.reason === "unreachable"
+  return error.code === "unreachable"
     ? new HttpError(502, "platform_down", "Podium could not be reached. Try again later.")
     : new HttpError(422, "key_refused", "Podium did not accept that key.", { field: "key" });
 };

@@ -1,13 +1,12 @@
 import { createHash } from "node:crypto";
 import { z } from "zod";
-import { parseTrack, pointSchema } from "../../core/model/track.js";
+import { parseTrack, pointSchema, trackLocation } from "../../core/model/track.js";
 import {
   nearestOnOutline,
   orderAlongOutline,
   outlineLengthM,
   simplifyOutline,
 } from "../../core/tracks/outline.js";
-import { trackLocation } from "../../core/tracks/trackRows.js";
 import { distanceM, lineAcross } from "../../core/utils/geo.js";
 
 const MOST_SOURCE_POINTS = 20_000;

@@ -2,9 +2,12 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { BackButton } from "../components/common/index.js";
+import { FaultBoundary } from "../components/shell/FaultBoundary.js";
 import { FloatingTabBar } from "../components/shell/FloatingTabBar.js";
+import { ScreenBoundary } from "../components/shell/ScreenBoundary.js";
 import { usePalette } from "../contexts/PreferencesContext.js";
-import { useRuntimes } from "../hooks/useRuntimes.js";
 import { STACK_ROUTES, TAB_ROUTES } from "./routes.js";
 
 const Tab = createBottomTabNavigator();
@@ -16,19 +19,23 @@ const screensOf = (Navigator, routes) =>
     <Navigator.Screen key={name} name={name} {...route} />
   ));
 
+const guardTab = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+
+const guardStacked = ({ children }) => (
+  <ScreenBoundary wayOut={<BackButton />}>{children}</ScreenBoundary>
+);
+
 const Tabs = () => (
-  <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <FloatingTabBar {...props} />}>
+  <Tab.Navigator
+    screenLayout={guardTab}
+    screenOptions={NO_HEADER}
+    tabBar={(props) => <FloatingTabBar {...props} />}
+  >
     {screensOf(Tab, TAB_ROUTES)}
   </Tab.Navigator>
 );
 
-// A component of its own, so that a runtime's state change draws nothing else.
-const Runtimes = () => {
-  useRuntimes();
-  return null;
-};
-
-export const AppNavigator = ({ initialState }) => {
+const Navigation = ({ initialState }) => {
   const { isDark, page } = usePalette();
   const base = isDark ? DarkTheme : DefaultTheme;
   return (
@@ -38,11 +45,23 @@ export const AppNavigator = ({ initialState }) => {
       documentTitle={{ enabled: false }}
     >
       <StatusBar style={isDark ? "light" : "dark"} />
-      <Runtimes />
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenLayout={guardStacked} screenOptions={NO_HEADER}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {screensOf(Stack, STACK_ROUTES)}
       </Stack.Navigator>
     </NavigationContainer>
+  );
+};
+
+export const AppNavigator = ({ initialState }) => {
+  const [opening, setOpening] = useState(initialState);
+  const reopenAtForm = (params, reload) => {
+    setOpening({ routes: [{ name: "Tabs" }, { name: "TicketForm", params }] });
+    reload();
+  };
+  return (
+    <FaultBoundary part="Navigation" onReport={reopenAtForm}>
+      <Navigation initialState={opening} />
+    </FaultBoundary>
   );
 };

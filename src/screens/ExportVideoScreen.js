@@ -32,7 +32,7 @@ export const ExportVideoScreen = ({ navigation, route }) => {
     <Screen title={t("export.title")} footer={footer}>
       {problem && (
         <Banner tone="danger" message={problem}>
-          <ReportThisButton topic="video" context={`Export failed: ${problem}`} />
+          <ReportThisButton topic="video" context={t("video:errors.report", { problem })} />
         </Banner>
       )}
       <QueryView query={query}>

@@ -1,5 +1,6 @@
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { problemOf } from "../../core/devices/deviceError.js";
 import {
   AppText,
   Banner,
@@ -101,7 +102,7 @@ export const TracksScreen = ({ navigation }) => {
       />
       {isNearby && position.isLoading && <Banner message={t("position.finding")} />}
       {isNearby && position.isError && (
-        <Banner tone="warning" message={t(`position.${position.error.problem ?? "noFix"}`)}>
+        <Banner tone="warning" message={t(`position.${problemOf(position.error, "noFix")}`)}>
           <Button
             label={t("common:retry")}
             variant="secondary"

@@ -1,4 +1,5 @@
 import EventEmitter from "eventemitter3";
+import { createObservable, derive } from "../utils/observable.js";
 
 /**
  * What happens in the running session, for features that the recorder does not know about.
@@ -10,13 +11,13 @@ import EventEmitter from "eventemitter3";
  */
 export const sessionEvents = new EventEmitter();
 
-let running = null;
+/**
+ * `status` is idle, starting, running, saving or unsaved. `current` is the session, as
+ * `{id, kind, startedAt, ...options}`, from its start until it is saved or given up.
+ */
+export const NO_SESSION = { status: "idle", current: null, savedId: null, problem: null };
 
-sessionEvents.on("started", ({ session }) => {
-  running = session;
-});
-sessionEvents.on("stopped", () => {
-  running = null;
-});
+/** The one source of whether a session is running. Only the session control sets it. */
+export const sessionState = createObservable(NO_SESSION);
 
-export const runningSession = () => running;
+export const sessionRunning = derive(sessionState, ({ current }) => current !== null);

@@ -1,9 +1,10 @@
 import { createSlice } from "@reduxjs/toolkit";
+import { NO_SESSION } from "../services/runningSession.js";
 
-/** A copy of the session control's state; services/recording/sessionControl.js describes it. */
+/** The screens' view of `sessionState`. */
 export const sessionSlice = createSlice({
   name: "session",
-  initialState: { status: "idle", current: null, savedId: null, problem: null },
+  initialState: NO_SESSION,
   reducers: { sessionChanged: (_, { payload }) => payload },
 });
 

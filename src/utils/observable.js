@@ -1,4 +1,4 @@
-/** A value in memory with the shape of a setting, so that `useSetting` can follow it. */
+/** A value that services can subscribe to, and that `useObserved` can follow. */
 export const createObservable = (initial) => {
   const listeners = new Set();
   let value = initial;
@@ -15,6 +15,13 @@ export const createObservable = (initial) => {
       };
     },
   };
+};
+
+/** Follows `select` of `source`, and tells its listeners only when that changes. */
+export const derive = (source, select) => {
+  const { get, set, subscribe } = createObservable(select(source.get()));
+  source.subscribe((value) => select(value) === get() || set(select(value)));
+  return { get, subscribe };
 };
 
 /** One subscription to several sources. */

@@ -4,6 +4,7 @@ import { hasSharedData, recordingPath } from "../support/recordings.js";
 import { withBrowserLogbook } from "./support/browserLogbook.js";
 import { button } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
+import { untilWritten } from "./support/logbookWrites.js";
 import { installPhoneGps } from "./support/phoneGps.js";
 import {
   holdStop,
@@ -136,8 +137,7 @@ test("a reload in mid-lap at 1 Hz loses no lap, and the voice goes on", async ({
   await button(app, "Go").click();
   await gps.driveTo(timeAt(2, 0.4));
   await expect(app.getByText("Low GPS rate – delta less accurate")).toBeVisible();
-  // The samples are on disk within a second.
-  await app.waitForTimeout(1000);
+  await untilWritten(app, "laps");
   await app.reload();
 
   await expect(app.getByText("Its 1 lap is safe")).toBeVisible();

@@ -1,9 +1,18 @@
 import { button, openTab, text } from "./support/controls.js";
 import { addSimulator } from "./support/devices.js";
 import { expect, test } from "./support/fixtures.js";
+import { untilWritten } from "./support/logbookWrites.js";
 import { holdStop } from "./support/recording.js";
 
-const FILM_MS = 2000;
+/** Runs in the page. */
+const watchFilming = () => {
+  const { start } = MediaRecorder.prototype;
+  window.filmedChunks = 0;
+  MediaRecorder.prototype.start = function (...inputs) {
+    this.addEventListener("dataavailable", () => window.filmedChunks++);
+    start.apply(this, inputs);
+  };
+};
 
 test.use({ permissions: ["geolocation"], geolocation: { latitude: 20, longitude: 20 } });
 
@@ -20,9 +29,10 @@ const expectPlayableClip = async (page) => {
 
 test("the phone's camera films a session", async ({ app, context }) => {
   await context.grantPermissions(["camera", "microphone"]);
+  await app.evaluate(watchFilming);
   await goWithCamera(app);
   await expect(text(app, /^REC$/)).toBeVisible();
-  await app.waitForTimeout(FILM_MS);
+  await app.waitForFunction(() => window.filmedChunks >= 2);
   await holdStop(app);
   await button(app, "Video").click();
   await expectPlayableClip(app);
@@ -42,7 +52,7 @@ test("a GoPro records with the session, and its clip is copied", async ({ app })
   await button(app, "New session").click();
   await app.getByRole("checkbox", { name: "GoPro" }).check();
   await button(app, "Go").click();
-  await app.waitForTimeout(FILM_MS);
+  await untilWritten(app, "cameraStarts");
   await holdStop(app);
 
   await button(app, "Video").click();

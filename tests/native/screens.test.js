@@ -1,5 +1,5 @@
-import "./support/deviceRadios.js";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import "./support/wholeApp.js";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { i18n } from "../../core/text/i18n.js";
 import { App } from "../../src/App.js";
 import { STACK_ROUTES, TAB_ROUTES } from "../../src/screens/routes.js";
@@ -7,22 +7,7 @@ import { upgradeLogbook } from "../../src/services/logbook/createLogbook.js";
 import { db } from "../../src/services/logbook/database.js";
 import { welcomeSeenSetting } from "../../src/services/preferences.js";
 import { seedSession } from "../support/seedSession.js";
-
-jest.mock("react-native-maps", () => ({
-  __esModule: true,
-  default: "MapView",
-  Marker: "Marker",
-  Polyline: "Polyline",
-}));
-jest.mock("expo-audio", () => ({
-  preload: () => {},
-  setAudioModeAsync: async () => {},
-  createAudioPlayer: () => ({ seekTo: async () => {}, play: () => {}, pause: () => {} }),
-}));
-jest.mock("expo-sensors", () => ({}));
-jest.mock("expo-video", () => ({ VideoView: "VideoView" }));
-jest.mock("expo-media-library/legacy", () => ({}));
-jest.useFakeTimers();
+import { letPass } from "./support/letPass.js";
 
 const missingKeys = [];
 let params;
@@ -40,10 +25,6 @@ const routesTo = (name) =>
   name in TAB_ROUTES
     ? [{ name: "Tabs", state: { routes: [{ name, params }] } }]
     : [{ name: "Tabs" }, { name, params }];
-
-const letPass = async (ms) => {
-  for (let turn = 0; turn < 6; turn++) await act(() => jest.advanceTimersByTimeAsync(ms / 6));
-};
 
 // The Live timer needs a running session, so it has a test of its own.
 const { LiveTimer, ...idleRoutes } = { ...TAB_ROUTES, ...STACK_ROUTES };

@@ -1,4 +1,4 @@
-import { deviceError } from "../deviceError.js";
+import { DeviceError } from "../deviceError.js";
 import { findSerialPipe } from "../protocols/gatt.js";
 
 // The payload that every BLE link carries, whatever MTU was agreed.
@@ -9,7 +9,7 @@ export const openByteStream = async (link, onData) => {
   if (link.record.transport === "wifi") return link.openTcp(link.record.address, onData);
   const gatt = await link.openGatt();
   const pipe = findSerialPipe(gatt.characteristics);
-  if (!pipe) throw deviceError("wrongDevice");
+  if (!pipe) throw new DeviceError("wrongDevice");
   gatt.subscribe(pipe.notify, onData);
   const write = (bytes) =>
     link.run(async () => {
@@ -32,7 +32,7 @@ export const createConversation = (link) => {
       try {
         return await link.within(timeoutMs, answered, "unanswered");
       } catch (error) {
-        if (error.problem === "unanswered") return null;
+        if (error.code === "unanswered") return null;
         throw error;
       }
     },

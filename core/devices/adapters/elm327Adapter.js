@@ -1,4 +1,4 @@
-import { deviceError } from "../deviceError.js";
+import { DeviceError } from "../deviceError.js";
 import { hexByte, toBytes } from "../protocols/bytes.js";
 import { createElmFramer, parseElmReply } from "../protocols/elm327.js";
 import { decodeSupportMap } from "../protocols/obd.js";
@@ -56,7 +56,7 @@ export const elm327Adapter = async (link) => {
   // A clone's "OK" or "?" proves little, so only silence counts as failure.
   const reset = async () => {
     const greeting = (await send("ATZ", RESET_MS)) ?? (await send("ATZ", RESET_MS));
-    if (greeting === null) throw deviceError("noAnswer");
+    if (greeting === null) throw new DeviceError("noAnswer");
     for (const setting of SETTINGS) await send(setting);
   };
 
@@ -67,7 +67,7 @@ export const elm327Adapter = async (link) => {
       link.excuseSilence(SEARCH_MS);
       const reply = await send("0100", SEARCH_MS);
       link.excuseSilence(0);
-      if (reply === null) throw deviceError("silent");
+      if (reply === null) throw new DeviceError("silent");
       const engine = chooseEcu(parseElmReply(reply, "0100").answers);
       if (engine) return engine;
       link.report({ problem: "ignitionOff" });

@@ -1,5 +1,5 @@
 import { CHANNELS } from "../../model/channels.js";
-import { deviceError } from "../deviceError.js";
+import { DeviceError } from "../deviceError.js";
 import { toBytes, toText } from "../protocols/bytes.js";
 import { channelFor } from "../protocols/channelNames.js";
 import {
@@ -43,7 +43,7 @@ export const exlapAdapter = async (link) => {
     else if (isAnswer && attributes.status !== "processing") conversation.answer(envelope);
     // A new Init wipes the sign-in and every subscription.
     else if (children[0]?.name === "Init" && unitsByUrl.size > 0) needsSetUp = true;
-    else if (children[0]?.name === "Bye") link.fail(deviceError("dropped"));
+    else if (children[0]?.name === "Bye") link.fail(new DeviceError("dropped"));
   };
   const framer = createExlapFramer(onEnvelope, () => link.count("badFrames"));
   const socket = await link.openTcp(link.record.address, framer.push);
@@ -55,24 +55,24 @@ export const exlapAdapter = async (link) => {
   const request = async (name, attributes) => {
     const command = element(name, attributes);
     const reply = (await tryRequest(command)) ?? (await tryRequest(command));
-    if (!reply) throw deviceError("noAnswer");
+    if (!reply) throw new DeviceError("noAnswer");
     return reply;
   };
 
   const signIn = async ({ user, password = "" }) => {
     const challenge = await request("Authenticate", { phase: "challenge" });
     const nonce = findAll(challenge, "Challenge")[0]?.attributes.nonce;
-    if (!nonce) throw deviceError("signInRefused");
+    if (!nonce) throw new DeviceError("signInRefused");
     const cnonce = toText(toBytes(link.transports.newId().replace(/-/g, ""), "hex"), "base64");
     const digest = exlapDigest({ user, password, nonce, cnonce });
     const reply = await request("Authenticate", { phase: "response", user, cnonce, digest });
-    if (!isOk(reply)) throw deviceError("signInRefused");
+    if (!isOk(reply)) throw new DeviceError("signInRefused");
   };
 
   const setUp = async () => {
     needsSetUp = false;
     mappings.clear();
-    if (!isOk(await request("Protocol", { version: 1 }))) throw deviceError("wrongDevice");
+    if (!isOk(await request("Protocol", { version: 1 }))) throw new DeviceError("wrongDevice");
     if (link.record.options.user) await signIn(link.record.options);
     const urls = findAll(await request("Dir", { urlPattern: "*" }), "Match")
       .map(({ attributes }) => String(attributes.url))
@@ -86,7 +86,7 @@ export const exlapAdapter = async (link) => {
       );
       if (isOk(await request("Subscribe", { url, ival: SAMPLE_MS }))) subscriptions++;
     }
-    if (subscriptions === 0) throw deviceError("signInNeeded");
+    if (subscriptions === 0) throw new DeviceError("signInNeeded");
   };
 
   // Each object comes in its own envelope; they go out together as one sample.

@@ -1,4 +1,4 @@
-import { deviceError } from "../deviceError.js";
+import { DeviceError } from "../deviceError.js";
 import { fixFromLocation } from "../protocols/locationFix.js";
 
 const PROBLEMS = {
@@ -12,7 +12,7 @@ const STALE_MS = 2000;
 export const phoneAdapter = async (link) => {
   const { phone } = link.transports;
   const { state } = await phone.locationPermission();
-  if (PROBLEMS[state]) throw deviceError(PROBLEMS[state]);
+  if (PROBLEMS[state]) throw new DeviceError(PROBLEMS[state]);
 
   let lastMs = null;
   const onLocation = (location) => {

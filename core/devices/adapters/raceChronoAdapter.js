@@ -1,11 +1,11 @@
-import { deviceError } from "../deviceError.js";
+import { DeviceError } from "../deviceError.js";
 import { RACECHRONO } from "../protocols/gatt.js";
 import { createRaceChronoParser } from "../protocols/raceChrono.js";
 
 export const raceChronoAdapter = async (link) => {
   const gatt = await link.openGatt();
   const find = (wanted) => gatt.characteristics.find(({ uuid }) => uuid === wanted);
-  if (!find(RACECHRONO.main) || !find(RACECHRONO.time)) throw deviceError("wrongDevice");
+  if (!find(RACECHRONO.main) || !find(RACECHRONO.time)) throw new DeviceError("wrongDevice");
 
   let isReadingHour = false;
   const parser = createRaceChronoParser({

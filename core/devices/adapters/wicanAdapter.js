@@ -1,4 +1,4 @@
-import { deviceError } from "../deviceError.js";
+import { DeviceError } from "../deviceError.js";
 import { toText } from "../protocols/bytes.js";
 import { parseWicanReply } from "../protocols/wican.js";
 
@@ -11,7 +11,7 @@ export const wicanAdapter = async (link) => {
 
   const poll = async () => {
     const { status, body } = await link.httpGet(link.record.address, "/autopid_data");
-    if (status !== 200) throw deviceError("autoPidOff");
+    if (status !== 200) throw new DeviceError("autoPidOff");
     const text = toText(body);
     const channels = parseWicanReply(text);
     if (!channels) link.count("badFrames");
@@ -26,7 +26,7 @@ export const wicanAdapter = async (link) => {
   // One damaged or lost reply is not a dropout.
   const pollOrRetry = () =>
     poll().catch((error) => {
-      if (error.problem !== "wrongDevice") throw error;
+      if (error.code !== "wrongDevice") throw error;
       link.count("badFrames");
       return poll();
     });

@@ -1,6 +1,6 @@
 // Requests and answers over a GoPro's BLE characteristics, and the statuses that it pushes.
 import { EventEmitter } from "eventemitter3";
-import { deviceError } from "../deviceError.js";
+import { DeviceError } from "../deviceError.js";
 import { PIPES, isAccepted, readStatuses, REQUESTS, STATUS_PUSH } from "./messages.js";
 import { createReassembler, toPackets } from "./packets.js";
 
@@ -41,7 +41,7 @@ export const openConversation = async (link, gatt, onStatuses) => {
     };
     const answered = waitFor(pipe, (message) => message[0] === bytes[0], ANSWER_MS);
     const [answer] = await Promise.all([answered, link.within(ANSWER_MS, send())]);
-    if (!isAccepted(pipe, answer)) throw deviceError("cameraRefused");
+    if (!isAccepted(pipe, answer)) throw new DeviceError("cameraRefused");
     return answer;
   };
 

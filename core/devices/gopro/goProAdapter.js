@@ -1,4 +1,4 @@
-import { deviceError } from "../deviceError.js";
+import { DeviceError } from "../deviceError.js";
 import { toText } from "../protocols/bytes.js";
 import { openConversation } from "./conversation.js";
 import { openMediaServer } from "./mediaServer.js";
@@ -28,13 +28,13 @@ const wake = async (link, ask) => {
 export const goProAdapter = async (link) => {
   const gatt = await link.openGatt();
   if (!gatt.characteristics.some(({ uuid }) => uuid === PIPES.command.write)) {
-    throw deviceError("wrongDevice");
+    throw new DeviceError("wrongDevice");
   }
   const readText = async (uuid) => toText(await gatt.read(uuid));
   // A phone pairs when it is first refused a protected value. Doing that now keeps the user's
   // pairing prompt out of the requests below, which are timed.
   await readText(WIFI.password).catch((error) => {
-    throw deviceError("cameraPairing", error);
+    throw new DeviceError("cameraPairing", error);
   });
 
   const publish = (now) =>
@@ -74,7 +74,7 @@ export const goProAdapter = async (link) => {
     /** Resolves when the camera reports that it is recording: true if this call started it. */
     startRecording: async () => {
       if (statuses.recording) return false;
-      if (obstacleIn(statuses)) throw deviceError(obstacleIn(statuses));
+      if (obstacleIn(statuses)) throw new DeviceError(obstacleIn(statuses));
       await untilIdle();
       // In photo mode the shutter would take a photo.
       await ask(REQUESTS.videoPresets);

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { t } from "../../text/i18n.js";
 
 // G, a quality letter, the chapter, then the recording's number.
 const CHAPTER_NAME = /^G[XHML](\d\d)(\d{4})\.(?:MP4|LRV)$/i;
@@ -28,7 +29,7 @@ const mediaListSchema = z.object({
  */
 export const readRecordings = (mediaList) => {
   const { data } = mediaListSchema.safeParse(mediaList);
-  if (!data) throw new Error("The camera's list of files could not be read.");
+  if (!data) throw new Error(t("video:errors.mediaList"));
 
   const recordings = new Map();
   for (const { d: folder, fs: files } of data.media) {

@@ -1,6 +1,6 @@
 // The camera's files, over HTTP on its own Wi-Fi.
 import { Buffer } from "buffer";
-import { deviceError } from "../deviceError.js";
+import { DeviceError } from "../deviceError.js";
 import { parseJsonObject, toText } from "../protocols/bytes.js";
 import { readRecordings } from "./mediaList.js";
 
@@ -31,7 +31,7 @@ const createWriter = (append) => {
     add: (bytes) => {
       if (failure) throw failure;
       if ((unwrittenBytes += bytes.length) > MAX_UNWRITTEN_BYTES)
-        throw deviceError("cameraTransfer");
+        throw new DeviceError("cameraTransfer");
       pieces.push(Buffer.from(bytes));
       if ((heldBytes += bytes.length) >= WRITE_BYTES) flush();
     },
@@ -48,7 +48,7 @@ export const openMediaServer = (link) => {
 
   const listRecordings = async () => {
     const { status, body } = await link.httpGet(address, "/gopro/media/list");
-    if (status !== 200) throw deviceError("cameraBusy");
+    if (status !== 200) throw new DeviceError("cameraBusy");
     return readRecordings(parseJsonObject(toText(body)));
   };
 
@@ -63,8 +63,8 @@ export const openMediaServer = (link) => {
       const writer = createWriter(append);
       let position;
       const onBody = (bytes, { status }) => {
-        if (signal?.aborted) throw deviceError("dropped");
-        if (status !== 200 && status !== 206) throw deviceError("cameraTransfer");
+        if (signal?.aborted) throw new DeviceError("dropped");
+        if (status !== 200 && status !== 206) throw new DeviceError("cameraTransfer");
         position ??= status === 206 ? asked : 0;
         const fresh = bytes.subarray(have - position, Math.max(0, sizeBytes - position));
         position += bytes.length;
@@ -75,12 +75,12 @@ export const openMediaServer = (link) => {
       try {
         await link.httpGet(address, `/videos/DCIM/${folder}/${name}`, { headers, onBody });
       } catch (error) {
-        throw deviceError("cameraTransfer", error);
+        throw new DeviceError("cameraTransfer", error);
       } finally {
         // A failed write is reported in its own words.
         await writer.finish();
       }
-      if (have === asked) throw deviceError("cameraTransfer");
+      if (have === asked) throw new DeviceError("cameraTransfer");
     }
   };
 

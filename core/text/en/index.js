@@ -1,8 +1,10 @@
+import account from "./account.json" with { type: "json" };
 import analysis from "./analysis.json" with { type: "json" };
 import cloud from "./cloud.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
 import devices from "./devices.json" with { type: "json" };
 import home from "./home.json" with { type: "json" };
+import logs from "./logs.json" with { type: "json" };
 import recording from "./recording.json" with { type: "json" };
 import streaming from "./streaming.json" with { type: "json" };
 import summary from "./summary.json" with { type: "json" };
@@ -11,11 +13,13 @@ import tracks from "./tracks.json" with { type: "json" };
 import video from "./video.json" with { type: "json" };
 
 export const en = {
+  account,
   analysis,
   cloud,
   common,
   devices,
   home,
+  logs,
   recording,
   streaming,
   summary,

@@ -1,3 +1,4 @@
+import { t } from "../../text/i18n.js";
 import { GATE_WIDTH_M, lineCentre } from "../../utils/geo.js";
 import { clearanceM, corneringLevel, gateAt, measureLap } from "./lapShape.js";
 
@@ -52,7 +53,7 @@ const outlineFrom = ({ plane, x, y, count }, start) => {
 /** What a closed loop `[{tMs, lat, lon}]` says of its track. The outline begins at the line. */
 export const learnCircuit = (loop) => {
   const shape = measureLap(loop);
-  if (!shape) throw new Error("The loop is too short to learn a circuit from");
+  if (!shape) throw new Error(t("tracks:faults.loopTooShort"));
   const start = findStart(shape);
   const startLine = gateAt(shape, start);
   return {

@@ -1,3 +1,4 @@
+import { referenceLap } from "../../model/lap.js";
 import { repeat } from "../jobs.js";
 import { markLap, timesAtKnots } from "./alignment.js";
 import { valueAtKnot } from "./course.js";
@@ -49,7 +50,7 @@ export const createReferenceKeeper = (book, onChange) => {
 
   const wantedLap = () => {
     const best = kept.find((lap) => lap.invalidReason === null) ?? null;
-    return outside && (outside.pinned || !best || outside.timeMs <= best.timeMs) ? outside : best;
+    return referenceLap(outside, best);
   };
 
   function* startCourse(lap, wanted = lap) {

@@ -14,14 +14,8 @@ const SIGN_IN_FIELDS = { user: AS_TYPED, password: SECRET };
 
 /** Why a device could not be saved. */
 export const SaveError = ({ error }) => {
-  const { t } = useTranslation("devices");
   if (!error) return null;
-  return (
-    <Banner
-      tone="danger"
-      message={error.problem ? t(`problems.${error.problem}`) : error.message}
-    />
-  );
+  return <Banner tone="danger" message={error.message} />;
 };
 
 /** Names a device and says how to reach it. Closing the sheet keeps what was typed. */

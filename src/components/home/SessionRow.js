@@ -27,7 +27,7 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }) {
     >
       <Row wrap>
         <AppText variant="secondary">
-          {[t("laps", { count: lapCount }), vehicleName ?? options.ownerHandle]
+          {[t("laps", { count: lapCount }), options.ownerHandle, vehicleName]
             .filter(Boolean)
             .join(" · ")}
         </AppText>

@@ -28,7 +28,7 @@ const waitingFor = (live) => {
   if (live.inPit) return "pit";
   if (!live.hasStartLine) return "circuit";
   if (live.lapElapsedMs === null) return "line";
-  return live.hasReference ? "match" : "reference";
+  return live.refLapMs === null ? "reference" : "match";
 };
 
 const NoDelta = ({ size }) => {

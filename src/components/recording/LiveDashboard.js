@@ -1,6 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TOUCH_SIZE } from "../../constants/theme.js";
+import { ScreenBoundary } from "../shell/ScreenBoundary.js";
 import { SessionCamera } from "../video/SessionCamera.js";
 import { DeltaBar } from "./DeltaBar.js";
 import { GpsMark } from "./GpsMark.js";
@@ -80,7 +81,9 @@ export const LiveDashboard = (props) => {
       : { bottom: padding.paddingBottom };
   return (
     <View style={[styles.page, padding]}>
-      <Layout {...props} width={width - 2 * side} height={height} />
+      <ScreenBoundary wayOut={<HoldToStopButton onStop={props.onStop} />}>
+        <Layout {...props} width={width - 2 * side} height={height} />
+      </ScreenBoundary>
       {/* Outside both layouts, so that turning the phone does not cut the film. */}
       <View style={[styles.camera, { left: side }, cameraPlace]}>
         <SessionCamera />

@@ -6,7 +6,7 @@ import { useReferenceSessions, useValidLaps } from "../../hooks/recording/useRef
 import { Badge, Button, EmptyState, ListRow, QueryView, SheetModal } from "../common/index.js";
 
 const describeSession = ({ startedAt, vehicleName, options }) =>
-  [options.sharedBy, vehicleName, formatDateTime(startedAt)].filter(Boolean).join(" · ");
+  [options.ownerHandle, vehicleName, formatDateTime(startedAt)].filter(Boolean).join(" · ");
 
 const Rows = ({ query, renderRow, empty }) => (
   <QueryView query={query}>

@@ -87,13 +87,7 @@ export const CameraImportModal = ({ session, camera, onClose }) => {
 
   return (
     <SheetModal visible title={camera.name} onClose={onClose}>
-      {error && (
-        <Banner
-          tone="danger"
-          title={t("clips.addFailed")}
-          message={error.problem ? t(`devices:problems.${error.problem}`) : error.message}
-        />
-      )}
+      {error && <Banner tone="danger" title={t("clips.addFailed")} message={error.message} />}
       {content()}
     </SheetModal>
   );

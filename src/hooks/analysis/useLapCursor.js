@@ -4,6 +4,7 @@ import { channelGraphs, deltaGraph } from "../../../core/analysis/graphs.js";
 import { valueAt } from "../../../core/analysis/series.js";
 import { usePalette, useUnits } from "../../contexts/PreferencesContext.js";
 import { listClips } from "../../services/logbook/clips.js";
+import { showsLap } from "../../services/video/clipTimeline.js";
 import { useLogbookQuery } from "../common/useLogbook.js";
 
 const MAP_POINTS = 600;
@@ -22,9 +23,7 @@ const useFilmedIndex = (traces) => {
   const laps = traces.map(({ lap }) => lap);
   const { data } = useLogbookQuery(["clips"], ["filmedLap", { laps }], async (db) => {
     const clips = await Promise.all(laps.map((lap) => listClips(db, lap.sessionId)));
-    const shows = ({ startMs, timeMs }, { offsetMs, durationMs }) =>
-      offsetMs < startMs + timeMs && offsetMs + (durationMs ?? Infinity) > startMs;
-    return laps.findIndex((lap, index) => clips[index].some((clip) => shows(lap, clip)));
+    return laps.findIndex((lap, index) => clips[index].some((clip) => showsLap(clip, lap)));
   });
   return data ?? -1;
 };

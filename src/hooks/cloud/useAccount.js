@@ -1,4 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
+import { useObserved } from "../../contexts/useObserved.js";
 import { useSetting } from "../../contexts/useSetting.js";
 import { account, addressOptions, serverUrl } from "../../services/cloud/cloudService.js";
 import { serverAddressSchema } from "../../services/cloud/serverAddress.js";
@@ -7,7 +8,7 @@ import { cloudSync } from "../../services/cloud/transferService.js";
 const addressSchema = serverAddressSchema(addressOptions);
 
 /** `{id, handle}`, or null when signed out. */
-export const useSignedInUser = () => useSetting(account)[0]?.user ?? null;
+export const useSignedInUser = () => useObserved(account)?.user ?? null;
 
 export const useServerAddress = () => ({
   address: useSetting(serverUrl)[0],

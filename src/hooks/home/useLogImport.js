@@ -1,18 +1,11 @@
 import { useTranslation } from "react-i18next";
-import { checkLogSize } from "../../../core/logFormats/readLog.js";
-import { deleteFile, pickFile, readBytes } from "../../services/files/fileService";
+import { pickFile } from "../../services/files/fileService";
+import { takePickedBytes } from "../../services/files/pickedLog.js";
 import { importLog } from "../../services/logbook/importLog.js";
 import { showError, showNotice } from "../../services/noticeService.js";
 import { useLogbookMutation } from "../common/useLogbook.js";
 
-const importFile = async (db, file) => {
-  try {
-    checkLogSize(file.size ?? 0);
-    return await importLog(db, await readBytes(file));
-  } finally {
-    await deleteFile(file);
-  }
-};
+const importFile = async (db, file) => importLog(db, await takePickedBytes(file));
 
 /**
  * `pickAndImport()` asks for another logger's file and saves it as a session. It shows any failure

@@ -1,22 +1,16 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { checkLogSize, readLog } from "../../../core/logFormats/readLog.js";
-import { deleteFile, pickFile, readBytes } from "../../services/files/fileService";
+import { readLog } from "../../../core/logFormats/readLog.js";
+import { pickFile } from "../../services/files/fileService";
+import { takePickedBytes } from "../../services/files/pickedLog.js";
 import { showError } from "../../services/noticeService.js";
-import { lastSetup, sessionControl } from "../../services/recording/recordingService.js";
+import { startReplay } from "../../services/recording/recordingService.js";
 import { readTrackFile, visitsTrack } from "../../services/recording/replayFiles.js";
 import { useSessionStart } from "./useSessionStart.js";
 
 const usePickedFile = (read) => {
   const { mutate, reset, data, error, variables, isPending } = useMutation({
-    mutationFn: async (file) => {
-      try {
-        checkLogSize(file.size ?? 0);
-        return read(await readBytes(file));
-      } finally {
-        await deleteFile(file);
-      }
-    },
+    mutationFn: async (file) => read(await takePickedBytes(file)),
     meta: { showsOwnError: true },
     gcTime: 0,
   });
@@ -30,14 +24,9 @@ export const useReplaySetup = () => {
   const trackFile = usePickedFile(readTrackFile);
   const [speed, setSpeed] = useState(1);
   const track = trackFile.content ?? log.content?.track ?? null;
-  const { mutate, isPending } = useSessionStart(() => {
-    const { voice, splitMode } = lastSetup.get();
-    return sessionControl.startReplay({
-      log: log.content,
-      track,
-      options: { voice, splitMode, speed },
-    });
-  });
+  const { mutate, isPending } = useSessionStart(() =>
+    startReplay({ log: log.content, track, speed }),
+  );
 
   return {
     log,

@@ -2,10 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useSelector } from "react-redux";
 import { findUnfinishedSession } from "../../services/logbook/sessions.js";
-import {
-  requirePreciseLocation,
-  sessionControl,
-} from "../../services/recording/recordingService.js";
+import { resumeSession, sessionControl } from "../../services/recording/recordingService.js";
 import { canResume } from "../../services/recording/sessionControl.js";
 import { useLogbookQuery } from "../common/useLogbook.js";
 import { useSessionStart } from "./useSessionStart.js";
@@ -13,18 +10,14 @@ import { useSessionStart } from "./useSessionStart.js";
 /** The session that a kill or a reload cut off, if any, and the two ways to deal with it. */
 export const useUnfinishedSession = () => {
   const navigation = useNavigation();
-  const status = useSelector((state) => state.session.status);
-  const savedId = useSelector((state) => state.session.savedId);
+  const { status, current, savedId } = useSelector((state) => state.session);
   const { data } = useLogbookQuery(
     ["sessions", "laps"],
     "unfinishedSession",
     findUnfinishedSession,
   );
 
-  const resume = useSessionStart(async () => {
-    if (data.kind === "live") await requirePreciseLocation();
-    await sessionControl.resume(data);
-  });
+  const resume = useSessionStart(() => resumeSession(data));
   const close = useMutation({
     mutationFn: sessionControl.closeUnfinished,
     onSuccess: (_, { id }) => navigation.navigate("SessionSummary", { sessionId: id }),
@@ -34,7 +27,7 @@ export const useUnfinishedSession = () => {
   const isOffered = data && data.id !== savedId && (status === "idle" || resume.isPending);
   return {
     session: isOffered ? data : null,
-    isRunning: status === "running" || status === "unsaved",
+    isRunning: current !== null,
     canResume: Boolean(data) && canResume(data),
     resume: () => resume.mutate(),
     isResuming: resume.isPending,

@@ -7,9 +7,7 @@ import { JetBrainsMono_700Bold } from "@expo-google-fonts/jetbrains-mono/700Bold
 import { useQuery } from "@tanstack/react-query";
 import { loadAsync } from "expo-font";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
-import { upgradeLogbook } from "../../services/logbook/createLogbook.js";
-import { db } from "../../services/logbook/database.js";
-import { restoreSettings } from "../../services/settingsService.js";
+import { startApp } from "../../store/startApp.js";
 
 preventAutoHideAsync();
 
@@ -22,9 +20,8 @@ const FONT_FILES = {
   ...MaterialCommunityIcons.font,
 };
 
-const startUp = () =>
-  Promise.all([loadAsync(FONT_FILES), restoreSettings(), upgradeLogbook(db)]).finally(hideAsync);
+const startUp = () => Promise.all([loadAsync(FONT_FILES), startApp()]).finally(hideAsync);
 
-/** Loads fonts and settings and opens the logbook, behind the splash screen. */
+/** Waits for the fonts and the services, behind the splash screen. */
 export const useStartUp = () =>
   useQuery({ queryKey: ["startUp"], queryFn: startUp, staleTime: Infinity });

@@ -1,8 +1,8 @@
 import { debrief } from "../../../core/analysis/debrief.js";
 import { listGaps } from "../../services/logbook/gaps.js";
 import { listLaps, overruleLap } from "../../services/logbook/laps.js";
-import { deleteSession, getSession } from "../../services/logbook/sessions.js";
-import { deleteSessionMedia } from "../../services/video/sessionMedia.js";
+import { getSession } from "../../services/logbook/sessions.js";
+import { deleteSessionWithMedia } from "../../services/video/sessionMedia.js";
 import { useLogbookMutation, useLogbookQuery } from "../common/useLogbook.js";
 
 const readSummary = async (db, sessionId) => {
@@ -21,10 +21,4 @@ export const useLapRuling = () =>
   useLogbookMutation((db, { lapId, valid }) => overruleLap(db, lapId, valid));
 
 export const useSessionDeletion = (sessionId, onSuccess) =>
-  useLogbookMutation(
-    async (db) => {
-      await deleteSessionMedia(db, sessionId);
-      await deleteSession(db, sessionId);
-    },
-    { onSuccess },
-  );
+  useLogbookMutation((db) => deleteSessionWithMedia(db, sessionId), { onSuccess });

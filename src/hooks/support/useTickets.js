@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { useObserved } from "../../contexts/useObserved.js";
 import { useSetting } from "../../contexts/useSetting.js";
 import { account, serverUrl } from "../../services/cloud/cloudService.js";
 import { outbox } from "../../services/support/supportService.js";
@@ -25,7 +26,7 @@ const useAnswerPolling = (scope, refetchInterval) =>
   });
 
 export const useTickets = () => {
-  const [signedIn] = useSetting(account);
+  const signedIn = useObserved(account);
   const userId = signedIn?.user.id;
   useAnswerPolling("account", LIST_POLL_MS);
   return useLogbookQuery(TICKET_TABLES, ["tickets", userId], (db) => listTickets(db, userId));

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
+import { problemOf } from "../../../core/devices/deviceError.js";
 import { currentPosition } from "../../services/devices/phone/phoneLocation.js";
 import { detailsFormSchema, newTrackFormSchema } from "../../services/tracks/trackForm.js";
 
@@ -20,8 +21,8 @@ export const useTrackForm = (track, onDone) => {
     mutationFn: currentPosition,
     onSuccess: ({ lat, lon }) =>
       setValue("location", `${lat.toFixed(6)}, ${lon.toFixed(6)}`, { shouldValidate: true }),
-    onError: ({ problem = "noFix" }) =>
-      setError("location", { message: `tracks:position.${problem}` }),
+    onError: (error) =>
+      setError("location", { message: `tracks:position.${problemOf(error, "noFix")}` }),
   });
   // A catalogue venue keeps its country code unless the country is typed over.
   const submit = handleSubmit(({ country: typed, ...details }) =>

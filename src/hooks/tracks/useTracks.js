@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
-import { MAX_QUERY_LENGTH, trackLocation } from "../../../core/tracks/trackRows.js";
+import { trackLocation } from "../../../core/model/track.js";
+import { MAX_QUERY_LENGTH } from "../../../core/tracks/trackRows.js";
 import { distanceM } from "../../../core/utils/geo.js";
 import { currentPosition } from "../../services/devices/phone/phoneLocation.js";
 import { getTrack, listTracks } from "../../services/logbook/tracks.js";
@@ -12,7 +13,7 @@ const POSITION_FRESH_MS = 30_000;
 export const useTrack = (id) =>
   useLogbookQuery(["tracks"], ["track", id], (db) => id && getTrack(db, id));
 
-/** Where the phone is, read once `enabled`. An error's `problem` says why that is not known. */
+/** Where the phone is, read once `enabled`. An error's `code` says why that is not known. */
 export const usePhonePosition = (enabled) =>
   useQuery({
     queryKey: ["phonePosition"],

@@ -2,12 +2,13 @@ import { useMutation } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { useUnits } from "../../contexts/PreferencesContext.js";
+import { useObserved } from "../../contexts/useObserved.js";
 import { account, traffic } from "../../services/cloud/cloudService.js";
 import { deleteFile, shareFile } from "../../services/files/fileService";
 import { showNotice } from "../../services/noticeService.js";
 import { deleteExport, listExports } from "../../services/video/exports.js";
 import { buildOverlay } from "../../services/video/overlayData.js";
-import { exporter } from "../../services/video/videoService.js";
+import { exporter, whyExportWaits } from "../../services/video/videoService.js";
 import { useLogbookMutation, useLogbookQuery } from "../common/useLogbook.js";
 
 const titleOf = (t, session, laps) => {
@@ -19,7 +20,7 @@ const titleOf = (t, session, laps) => {
 export const useExport = (session) => {
   const { t } = useTranslation("video");
   const units = useUnits();
-  const running = useSyncExternalStore(exporter.progress.subscribe, exporter.progress.get);
+  const running = useObserved(exporter.progress);
 
   const job = useLogbookMutation(async (db, { plan, gauges, approved }) => {
     const { state, error } = await exporter.start({
@@ -44,14 +45,9 @@ export const useExport = (session) => {
 };
 
 /** Whether the user is signed in, and the data policy's reason, if any, to hold `plan` back. */
-export const useExportGate = ({ uploadBytes, mostDownloadBytes }) => ({
-  isSignedIn: useSyncExternalStore(account.subscribe, account.get) !== null,
-  heldBecause: useSyncExternalStore(
-    traffic.subscribe,
-    () =>
-      (uploadBytes > 0 && traffic.check({ kind: "video", bytes: uploadBytes }).reason) ||
-      traffic.check({ kind: "export", bytes: mostDownloadBytes }).reason,
-  ),
+export const useExportGate = (plan) => ({
+  isSignedIn: useObserved(account) !== null,
+  heldBecause: useSyncExternalStore(traffic.subscribe, () => whyExportWaits(plan)),
 });
 
 export const useExportHistory = (sessionId) => {

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { GAUGES } from "../../../core/api/exportRequest.js";
+import { fastestFirst } from "../../../core/model/lap.js";
 import { filmedLaps, planExport } from "../../services/video/exportPlan.js";
 
 /** The user's choices for an export, starting from the best filmed lap. Null if no lap was filmed. */
@@ -13,7 +14,7 @@ export const useExportDraft = (sessionVideo) => {
   if (!laps.length) return null;
 
   const numbered = (wanted) => laps.find(({ number }) => number === wanted);
-  const fastest = [...laps].sort((a, b) => b.valid - a.valid || a.timeMs - b.timeMs)[0];
+  const fastest = [...laps].sort(fastestFirst)[0];
   const firstLap = numbered(range.first) ?? fastest;
   const lastLap = (range.last > firstLap.number && numbered(range.last)) || firstLap;
   const plan = planExport({ ...sessionVideo, firstLap, lastLap });

@@ -1,18 +1,14 @@
 import { useCallback, useEffect, useState, useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
+import { useSelector } from "react-redux";
+import { usesPhoneCamera } from "../../../core/model/session.js";
 import { logDiagnostic } from "../../services/diagnosticLog.js";
 import * as files from "../../services/files/fileService";
 import { showNotice } from "../../services/noticeService.js";
-import { wantsPhoneCamera } from "../../services/recording/setupSchema.js";
-import { runningSession, sessionEvents } from "../../services/runningSession.js";
+import { sessionEvents } from "../../services/runningSession.js";
 import { filmSession } from "../../services/video/phoneFilming.js";
 import { clipLibrary } from "../../services/video/videoService.js";
-
-const followSession = (listener) => {
-  sessionEvents.on("started", listener).on("stopped", listener);
-  return () => sessionEvents.off("started", listener).off("stopped", listener);
-};
 
 const followAppState = (listener) => {
   const subscription = AppState.addEventListener("change", listener);
@@ -21,12 +17,12 @@ const followAppState = (listener) => {
 
 /** The running session if it is to be filmed now. No phone lets an app film from the background. */
 export const useSessionToFilm = () => {
-  const session = useSyncExternalStore(followSession, runningSession);
+  const session = useSelector((state) => state.session.current);
   const isInFront = useSyncExternalStore(
     followAppState,
     () => AppState.currentState !== "background",
   );
-  return isInFront && wantsPhoneCamera(session) ? session : null;
+  return isInFront && session && usesPhoneCamera(session) ? session : null;
 };
 
 /** Films `session` for as long as it is mounted. Whatever goes wrong, timing is not touched. */

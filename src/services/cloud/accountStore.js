@@ -1,3 +1,4 @@
+import { t } from "../../../core/text/i18n.js";
 import { createObservable } from "../../utils/observable.js";
 import { ApiError } from "./apiError.js";
 
@@ -18,7 +19,7 @@ export const createAccountStore = ({ secretStore, serverUrl }) => {
     forget,
     required: () => {
       if (get()) return get();
-      throw new ApiError("signed_out", "Sign in on the Cloud tab first.");
+      throw new ApiError("signed_out", t("cloud:errors.signedOut"));
     },
     load: async () => {
       const saved = JSON.parse(await secretStore.read(KEY));

@@ -1,4 +1,5 @@
 import { strFromU8, strToU8 } from "fflate";
+import { t } from "../../../core/text/i18n.js";
 import { ApiError, blockedError } from "./apiError.js";
 import { addressProblem } from "./serverAddress.js";
 
@@ -25,7 +26,7 @@ const parseJson = (bytes) => {
 
 const refusalOf = ({ status, headers }, bytes) => {
   const { code, message, ...details } = parseJson(bytes) ?? {};
-  return new ApiError(code ?? "refused", message ?? `The server answered with error ${status}.`, {
+  return new ApiError(code ?? "refused", message ?? t("cloud:errors.status", { status }), {
     ...details,
     status,
     retryAfterMs: Number(headers.get("retry-after")) * 1000 || 0,
@@ -48,10 +49,10 @@ export const createApiClient = (dependencies) => {
       const response = await fetch(url, { ...init, signal: controller.signal });
       return { response, bytes: new Uint8Array(await response.arrayBuffer()) };
     } catch {
-      if (signal?.aborted) throw new ApiError("cancelled", "Cancelled.");
+      if (signal?.aborted) throw new ApiError("cancelled", t("common:errors.cancelled"));
       throw controller.signal.aborted
-        ? new ApiError("timeout", "The server took too long to answer. Try again.")
-        : new ApiError("offline", "The server could not be reached. Check your connection.");
+        ? new ApiError("timeout", t("cloud:errors.timeout"))
+        : new ApiError("offline", t("cloud:errors.offline"));
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener("abort", abort);
@@ -64,7 +65,7 @@ export const createApiClient = (dependencies) => {
     await ready();
     const problem = addressProblem(serverUrl.get(), dependencies);
     if (problem) throw new ApiError("noServer", problem);
-    if (signal?.aborted) throw new ApiError("cancelled", "Cancelled.");
+    if (signal?.aborted) throw new ApiError("cancelled", t("common:errors.cancelled"));
 
     const { bytes: body, type } = encodeBody(options.body);
     const token = account.get()?.token;
@@ -110,10 +111,7 @@ export const createApiClient = (dependencies) => {
     const { bytes } = await send(method, path, options);
     const reply = bytes.length === 0 ? null : parseJson(bytes);
     if (reply !== undefined) return reply;
-    throw new ApiError(
-      "bad_reply",
-      "That reply was not from a Lap Timer server. This Wi-Fi may want you to sign in first.",
-    );
+    throw new ApiError("bad_reply", t("cloud:errors.badReply"));
   };
 
   return { send, request };

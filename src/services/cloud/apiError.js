@@ -1,6 +1,8 @@
+import { t } from "../../../core/text/i18n.js";
+
 /**
  * A call that failed. `status` is absent when no reply came: then `code` is "offline", "timeout",
- * "cancelled", "noServer", or "blocked" with the data policy's `reason`.
+ * "cancelled", "noServer", or "blocked" by the data policy.
  */
 export class ApiError extends Error {
   constructor(code, message, details = {}) {
@@ -9,15 +11,7 @@ export class ApiError extends Error {
   }
 }
 
-const BLOCKED = {
-  mobileDataPaused: "Mobile data is paused. Join Wi-Fi, or resume it under Data use.",
-  needsUnmetered: "This waits for an unmetered network. You can change that under Data use.",
-  overCap: "This would pass your monthly mobile data cap. You can raise it under Data use.",
-  askNetwork: "Say whether this network is metered, under Data use.",
-  sessionRunning: "This waits until the session ends.",
-};
-
-export const blockedError = (reason) => new ApiError("blocked", BLOCKED[reason], { reason });
+export const blockedError = (reason) => new ApiError("blocked", t(`cloud:blocked.${reason}`));
 
 /** Whether the same call may work later with nothing changed by the user. */
 export const isTemporary = ({ code, status }) =>

@@ -1,3 +1,4 @@
+import { t } from "../../../core/text/i18n.js";
 import { mediaRef } from "../files/mediaFiles.js";
 import { fileDownload, fileUpload } from "./transfers/fileTransfers.js";
 
@@ -52,7 +53,7 @@ export const createClipSync = ({ db, api, account, transfers, storage }) => {
         .selectAll()
         .where("id", "=", clipId)
         .executeTakeFirst();
-      if (!clip) throw new Error("That video is no longer on this phone.");
+      if (!clip) throw new Error(t("cloud:errors.videoGone"));
       const id = `clip:${clipId}`;
       if (await isArchived(clip)) return id;
       const { sessionId, fileUri: ref } = clip;

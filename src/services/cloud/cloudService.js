@@ -4,7 +4,7 @@ import { DEFAULT_POLICY } from "../../constants/dataUse.js";
 import { createObservable } from "../../utils/observable.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import { db } from "../logbook/database.js";
-import { runningSession, sessionEvents } from "../runningSession.js";
+import { sessionRunning } from "../runningSession.js";
 import { secretStore } from "../secretStore";
 import { defineSetting } from "../settingsService.js";
 import { createAccountStore } from "./accountStore.js";
@@ -23,10 +23,6 @@ export const dataPolicy = defineSetting("dataPolicy", DEFAULT_POLICY);
 export const onDeviceWifi = createObservable(false);
 export const network = createNetworkMonitor(onDeviceWifi);
 export const account = createAccountStore({ secretStore, serverUrl });
-
-export const sessionRunning = createObservable(runningSession() !== null);
-sessionEvents.on("started", () => sessionRunning.set(true));
-sessionEvents.on("stopped", () => sessionRunning.set(false));
 
 export const noteFailure = (event) => (error) =>
   logDiagnostic("cloud", event, { code: error.code, status: error.status });

@@ -12,6 +12,15 @@ export const networkCost = (network, policy) => {
   return network.costKnown ? "unmetered" : "unasked";
 };
 
+/** `cost` is the user's answer: "metered", "unmetered", or undefined to forget it. */
+export const withNetworkCost = (policy, id, cost) => {
+  // An answer for a network with no name is of no use once another is given.
+  const kept = Object.entries(policy.networks).filter(
+    ([known]) => known !== id && !known.startsWith("unnamed:"),
+  );
+  return { ...policy, networks: Object.fromEntries(cost ? [...kept, [id, cost]] : kept) };
+};
+
 const mobileDataRefusal = ({ kind, bytes }, { policy, mobileBytesUsed }) => {
   if (policy.mobileDataPaused) return "mobileDataPaused";
   const rule = policy.rules[kind];

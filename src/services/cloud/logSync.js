@@ -1,5 +1,6 @@
 import { summariseSession } from "../../../core/api/logSummary.js";
 import { packLog, unpackLog } from "../../../core/logFormats/logArchive.js";
+import { t } from "../../../core/text/i18n.js";
 import { getSession, updateSession } from "../logbook/sessions.js";
 import { keepDownloadedLog, localSessionId, readSessionLog } from "./logbookLogs.js";
 import { fileDownload, fileUpload } from "./transfers/fileTransfers.js";
@@ -57,7 +58,7 @@ export const createLogSync = ({ db, account, transfers, storage, clipSync }) => 
     if (pending) await transfers.cancel(id);
 
     const session = await getSession(db, sessionId);
-    if (session?.state !== "saved") throw new Error("Only a saved session can be uploaded.");
+    if (session?.state !== "saved") throw new Error(t("cloud:errors.notSaved"));
     const log = await readSessionLog(db, session);
     // The queue sends a copy, since laps may be edited while it is under way.
     const bytes = packLog(log);

@@ -10,6 +10,22 @@ export const monthOf = (epochMs) => {
 export const listUsage = (db) =>
   db.selectFrom("dataUsage").selectAll().orderBy("month", "desc").execute();
 
+/** The ledger by month, this month first. */
+export const listUsageByMonth = async (db) => {
+  const rows = await listUsage(db);
+  const months = new Set([monthOf(Date.now()), ...rows.map(({ month }) => month)]);
+  return [...months].map((month) => {
+    const kinds = rows.filter((row) => row.month === month);
+    const total = (column) => kinds.reduce((sum, row) => sum + row[column], 0);
+    return {
+      month,
+      kinds,
+      mobileBytes: total("mobileBytes"),
+      unmeteredBytes: total("unmeteredBytes"),
+    };
+  });
+};
+
 const addUsage = (db, rows) =>
   db
     .insertInto("dataUsage")

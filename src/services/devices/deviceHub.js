@@ -1,5 +1,5 @@
 import { EventEmitter } from "eventemitter3";
-import { deviceError } from "../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../core/devices/deviceError.js";
 import { PROTOCOLS } from "../../../core/devices/protocolTable.js";
 import { createSimulatedDevice } from "../../../core/devices/simulators/simulatedDevice.js";
 import { MAX_DEVICES, PHONE_ID } from "./deviceRecords.js";
@@ -35,7 +35,7 @@ export const createDeviceHub = ({ store, transports, clock, log, playback }) => 
   const networks = createWifiNetworks(transports.wifi, () => events.emit("wifi"));
 
   const entryFor = (id) => {
-    if (!entries.has(id)) throw deviceError("forgotten");
+    if (!entries.has(id)) throw new DeviceError("forgotten");
     return entries.get(id);
   };
 
@@ -88,8 +88,8 @@ export const createDeviceHub = ({ store, transports, clock, log, playback }) => 
       ({ address, options }) =>
         address === details.address && (options.ssid ?? "") === (details.options.ssid ?? ""),
     );
-    if (twin) throw deviceError("alreadyAdded");
-    if (entries.size > MAX_DEVICES) throw deviceError("tooMany");
+    if (twin) throw new DeviceError("alreadyAdded");
+    if (entries.size > MAX_DEVICES) throw new DeviceError("tooMany");
     const record = {
       ...details,
       id: transports.newId(),

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { PROTOCOLS } from "../../../core/devices/protocolTable.js";
+import { t } from "../../../core/text/i18n.js";
 
 export const PHONE_ID = "phone";
 export const MAX_DEVICES = 20;
@@ -42,7 +43,7 @@ export const simulatedRecord = (protocol) => {
   const { label, ble, wifi } = PROTOCOLS[protocol];
   return {
     protocol,
-    name: `Simulated ${label}`,
+    name: t("devices:names.simulated", { label }),
     transport: ble ? "ble" : "wifi",
     address: ble ? `simulated-${protocol}` : `127.0.0.1:${wifi.port}`,
     options: { simulated: true, ...(ble ? { httpAddress: "127.0.0.1:8080" } : { ssid: label }) },

@@ -1,4 +1,5 @@
 import { createClock } from "../../../core/devices/clock.js";
+import { PROTOCOLS } from "../../../core/devices/protocolTable.js";
 import { createLazyPlayback } from "../../../core/devices/simulators/playback.js";
 import { simulatedFixes } from "../../../core/devices/simulators/simulatedDrive.js";
 import { t } from "../../../core/text/i18n.js";
@@ -59,5 +60,23 @@ export const onDeviceWifiChange = (listener) => {
   let last = isOnDeviceWifi();
   const review = () => last !== isOnDeviceWifi() && listener((last = !last));
   deviceHub.events.on("wifi", review).on("status", review);
-  return () => void deviceHub.events.off("wifi", review).off("status", review);
+};
+
+// Passwords stay out of the store.
+const forDisplay = ({ options: { ssid, simulated }, ...record }) => ({
+  ...record,
+  model: PROTOCOLS[record.protocol].label,
+  options: { ssid, simulated },
+});
+
+/** Loads the paired devices, and reports their list and their status from then on. */
+export const startDevices = ({ onDevicesListed, onDevicesMeasured }) => {
+  const list = (error) =>
+    onDevicesListed({
+      records: deviceHub.records().map(forDisplay),
+      snapshots: deviceHub.snapshots(),
+      loadError: error?.message ?? null,
+    });
+  deviceHub.events.on("records", list).on("status", () => onDevicesMeasured(deviceHub.snapshots()));
+  deviceHub.load().then(() => list(), list);
 };

@@ -1,4 +1,4 @@
-import { deviceError } from "../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../core/devices/deviceError.js";
 import { createHttpClient } from "./transports/httpClient.js";
 
 /**
@@ -27,7 +27,7 @@ export const createLink = ({ record, transports, clock, onEnd, onBytes, ...super
   /** `promise`, unless `ms` pass or the link ends first. */
   const within = (ms, promise, problem = "noAnswer") =>
     new Promise((resolve, reject) => {
-      const stopTimer = clock.after(ms, () => settle(reject)(deviceError(problem)));
+      const stopTimer = clock.after(ms, () => settle(reject)(new DeviceError(problem)));
       const abort = () => settle(reject)(endedBy);
       const settle = (finish) => (value) => {
         stopTimer();

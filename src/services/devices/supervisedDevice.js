@@ -1,5 +1,5 @@
 import { EventEmitter } from "eventemitter3";
-import { deviceError, problemOf } from "../../../core/devices/deviceError.js";
+import { DeviceError, problemOf } from "../../../core/devices/deviceError.js";
 import { createLink } from "./link.js";
 import { createReadings } from "./readings.js";
 
@@ -39,7 +39,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
     if (clock.now() < excusedUntilMs) readings.start();
     const isDead = clock.now() > Math.max(heardAtMs + DEAD_AFTER_MS, excusedUntilMs);
     if (isDead && !protocol.mayBeSilent) {
-      link.fail(deviceError("silent"));
+      link.fail(new DeviceError("silent"));
     } else setState(...readings.verdict());
   };
 
@@ -81,9 +81,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
         }
         link = controls = null;
         // A radio still connecting or closing would undo the next attempt.
-        closing = Promise.allSettled([error.problem !== "noAnswer" && opening, closed]).then(
-          () => {},
-        );
+        closing = Promise.allSettled([error.code !== "noAnswer" && opening, closed]).then(() => {});
         if (!isWanted) return;
         const waitMs = wasOpen ? RETRY_MS : startedAtMs + RETRY_MS - clock.now();
         stopRetry = clock.after(Math.max(0, waitMs), () => attempt(false));
@@ -132,7 +130,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
     disconnect: () => {
       isWanted = false;
       stopRetry?.();
-      link?.fail(deviceError("dropped"));
+      link?.fail(new DeviceError("dropped"));
       setState("disconnected");
     },
     status: () => state.status,

@@ -1,4 +1,4 @@
-import { deviceError } from "../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../core/devices/deviceError.js";
 
 /** Shares the phone's one Wi-Fi connection among devices, and knows whose network it is on. */
 export const createWifiNetworks = (wifi, onChange) => {
@@ -27,7 +27,8 @@ export const createWifiNetworks = (wifi, onChange) => {
       if (!ssid) return;
       // A device whose network could not be joined does not stand in the way of another.
       const claims = [...users].filter(([user]) => !refusals.has(user)).map(([, name]) => name);
-      if ([...joined, ...claims].some((other) => other !== ssid)) throw deviceError("wifiClash");
+      if ([...joined, ...claims].some((other) => other !== ssid))
+        throw new DeviceError("wifiClash");
       const isNewUser = !users.has(id);
       users.set(id, ssid);
       const currentSsid = await wifi.currentSsid();
@@ -39,7 +40,7 @@ export const createWifiNetworks = (wifi, onChange) => {
       if (isFirst || isNewUser || (joined.has(ssid) && !wifi.rejoinsByItself)) {
         refusals.delete(id);
         await join({ ssid, password: wifiPassword }).catch((error) => refusals.set(id, error));
-      } else if (currentSsid && !refusals.has(id)) throw deviceError("wrongNetwork");
+      } else if (currentSsid && !refusals.has(id)) throw new DeviceError("wrongNetwork");
       if (refusals.has(id)) throw refusals.get(id);
       if (!users.has(id)) await leave(ssid);
     },

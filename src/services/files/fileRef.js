@@ -1,3 +1,5 @@
+import { t } from "../../../core/text/i18n.js";
+
 const STORED_NAME = /^\w[\w.-]{0,119}$/;
 
 /**
@@ -6,13 +8,13 @@ const STORED_NAME = /^\w[\w.-]{0,119}$/;
  */
 export const checkedRef = (ref) => {
   if (typeof ref !== "string" || !STORED_NAME.test(ref)) {
-    throw new Error(`"${ref}" is not the name of a stored file.`);
+    throw new Error(t("common:errors.notAFile", { ref }));
   }
   return ref;
 };
 
 export const missingFileError = () =>
-  Object.assign(new Error("The file is no longer on this device."), { code: "fileMissing" });
+  Object.assign(new Error(t("common:errors.fileMissing")), { code: "fileMissing" });
 
 /** A title, such as a track's name, made fit to be a file's name on every system. */
 export const safeFileName = (name) =>

@@ -1,3 +1,5 @@
+import { t } from "../../../core/text/i18n.js";
+
 // Every video file is named after its session, so that unfinished ones can be found too.
 const PREFIX = "video-";
 
@@ -13,7 +15,10 @@ export const ensureRoom = async (files, neededBytes = 0, reserveBytes = MIN_FREE
   if (freeBytes - neededBytes >= reserveBytes) return;
   const megabytes = (bytes) => `${Math.round(bytes / 1e6)} MB`;
   throw new Error(
-    `Not enough storage: ${megabytes(freeBytes)} is free and ${megabytes(reserveBytes + neededBytes)} is needed. Free some space and try again.`,
+    t("video:errors.noRoom", {
+      freeBytes: megabytes(freeBytes),
+      neededBytes: megabytes(reserveBytes + neededBytes),
+    }),
   );
 };
 

@@ -1,20 +1,21 @@
 import { compareLaps, MAX_LAPS } from "../../../core/analysis/comparison.js";
-import { MARGIN_MS } from "../../../core/analysis/lapCut.js";
+import { fastestFirst, lapRange } from "../../../core/model/lap.js";
+import { SESSION_KINDS } from "../../../core/model/session.js";
 import { getLap, listLaps } from "./laps.js";
 import { listReferenceSessions } from "./references.js";
 import { readChannels, readFixes } from "./samples.js";
-import { getSession, listSessions, OWN_KINDS } from "./sessions.js";
+import { getSession, listSessions } from "./sessions.js";
 
 /** Sessions that have a lap to analyse, the driver's and teammates', newest first. */
 export const listSessionsWithLaps = async (db) => {
-  const sessions = await listSessions(db, { kinds: [...OWN_KINDS, "shared"] });
+  const sessions = await listSessions(db, { kinds: SESSION_KINDS });
   return sessions.filter(({ lapCount }) => lapCount > 0);
 };
 
 /** A session's two fastest laps. A teammate's best is set against the driver's own best there. */
 const suggestLaps = async (db, session) => {
   const laps = await listLaps(db, session.id);
-  laps.sort((a, b) => b.valid - a.valid || a.timeMs - b.timeMs);
+  laps.sort(fastestFirst);
   const isTeammates = session.kind === "shared" && session.track?.startLine;
   const atTrack = isTeammates ? await listReferenceSessions(db, session.track) : [];
   const own = atTrack.find(({ kind }) => kind !== "shared");
@@ -42,7 +43,7 @@ export const findChosenLaps = async (db, { sessionId, lapIds = [] }) => {
 /** Reads only the samples of the chosen laps, however long their sessions, and compares them. */
 export const openComparison = async (db, chosen) => {
   const withSamples = async ({ lap, session }) => {
-    const range = { fromMs: lap.startMs - MARGIN_MS, toMs: lap.startMs + lap.timeMs + MARGIN_MS };
+    const range = lapRange(lap);
     const fixes = await readFixes(db, session.id, range);
     return { lap, session, fixes, channels: await readChannels(db, session.id, range) };
   };

@@ -1,5 +1,6 @@
 import { writeCsv } from "../../../core/logFormats/writeCsv.js";
 import { writeVbo } from "../../../core/logFormats/writeVbo.js";
+import { t } from "../../../core/text/i18n.js";
 import { readChannels, readFixes } from "./samples.js";
 import { getSession } from "./sessions.js";
 
@@ -13,7 +14,7 @@ export const EXPORT_FORMATS = Object.keys(FORMATS);
 export const exportLog = async (db, sessionId, format) => {
   const session = await getSession(db, sessionId);
   const fixes = await readFixes(db, sessionId);
-  if (fixes.length === 0) throw new Error("This session has no GPS positions to export.");
+  if (fixes.length === 0) throw new Error(t("logs:errors.nothingToExport"));
   const channels = await readChannels(db, sessionId);
   const { write, mimeType } = FORMATS[format];
   const started = new Date(session.startedAt).toISOString().slice(0, 16).replace(/[T:]/g, "-");

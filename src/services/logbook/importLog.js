@@ -1,7 +1,9 @@
 import { CHANNEL_STREAM, FIX_STREAM, toBlocks } from "../../../core/logFormats/blocks.js";
 import { readLog } from "../../../core/logFormats/readLog.js";
 import { firstSampleMs, isEpochMs, startClockAt } from "../../../core/logFormats/samples.js";
-import { MAX_TRACK_NAME_LENGTH } from "../../../core/model/track.js";
+import { lapRange, samplesIn } from "../../../core/model/lap.js";
+import { fitsLayoutLength, MAX_TRACK_NAME_LENGTH } from "../../../core/model/track.js";
+import { t } from "../../../core/text/i18n.js";
 import { timeLaps } from "../../../core/timing/lapTimer.js";
 import { distanceM } from "../../../core/utils/geo.js";
 import { replaceLaps } from "./laps.js";
@@ -11,25 +13,23 @@ import { suggestTrack } from "./tracks.js";
 import { atomically } from "./writes.js";
 
 const MOST_LATE_SHARE = 0.1;
-const SAME_LAYOUT_SHARE = 0.1;
 
 // A receiver repeats or delays the odd fix. Many of them mean that the rows were reordered.
 const inTimeOrder = (samples) => {
   let latestMs = -Infinity;
   const kept = samples.filter(({ tMs }) => (latestMs = Math.max(latestMs, tMs)) === tMs);
   if (samples.length - kept.length > MOST_LATE_SHARE * samples.length) {
-    throw new Error("The times in the file run backwards. Sort its rows by time, oldest first.");
+    throw new Error(t("logs:errors.backwards"));
   }
   return kept;
 };
 
-// Layouts of a venue often share a start line, but not a length.
 const fitsTrack = ({ laps }, { lengthM }, fixes) => {
   const lap = laps.find(({ valid }) => valid);
   if (!lap || !lengthM) return Boolean(lap);
-  const path = fixes.filter(({ tMs }) => tMs >= lap.startMs && tMs <= lap.startMs + lap.timeMs);
+  const path = samplesIn(fixes, lapRange(lap, 0));
   const drivenM = path.reduce((sum, fix, i) => sum + distanceM(path[i - 1] ?? fix, fix), 0);
-  return Math.abs(drivenM - lengthM) <= SAME_LAYOUT_SHARE * lengthM;
+  return fitsLayoutLength(drivenM, lengthM);
 };
 
 /** Times a log on the known track at its place, else on its own start line, else on a learned one. */

@@ -1,8 +1,7 @@
+import { bestLap } from "../../../core/model/lap.js";
+import { RECORD_KINDS } from "../../../core/model/session.js";
 import { newId } from "../../utils/ids.js";
 import { atomically, insertRows } from "./writes.js";
-
-// Demos, replays and teammates' logs never hold a driver's record.
-const RECORD_KINDS = ["live", "imported"];
 
 const toRow = (sessionId, lap) => ({
   id: lap.id ?? newId(),
@@ -42,11 +41,9 @@ export const listLaps = async (db, sessionId) => {
     .where("sessionId", "=", sessionId)
     .orderBy("number")
     .execute();
-  const best = rows.reduce(
-    (fastest, row) => (row.valid && !(fastest?.timeMs <= row.timeMs) ? row : fastest),
-    null,
-  );
-  return rows.map((row) => ({ ...fromRow(row), isBest: row === best }));
+  const laps = rows.map(fromRow);
+  const best = bestLap(laps);
+  return laps.map((lap) => ({ ...lap, isBest: lap === best }));
 };
 
 export const getLap = async (db, id) => {

@@ -1,4 +1,5 @@
 import { usersOf } from "../../../core/analysis/mathChannels.js";
+import { t } from "../../../core/text/i18n.js";
 
 export const listMathChannels = (db) =>
   db.selectFrom("mathChannels").selectAll().orderBy("name").execute();
@@ -14,7 +15,7 @@ export const saveMathChannel = (db, channel) =>
 export const deleteMathChannel = async (db, { id, name }) => {
   const users = usersOf(name, await listMathChannels(db));
   if (users.length > 0) {
-    throw new Error(`"${name}" is used by ${users.join(", ")}. Change or delete that first.`);
+    throw new Error(t("analysis:errors.inUse", { name, users: users.join(", ") }));
   }
   await db.deleteFrom("mathChannels").where("id", "=", id).execute();
 };

@@ -1,13 +1,18 @@
 import { sql } from "kysely";
-import { trackLocation } from "../../../core/tracks/trackRows.js";
+import { lapRange, referenceLap } from "../../../core/model/lap.js";
+import { fitsLayoutLength, SAME_VENUE_M, trackLocation } from "../../../core/model/track.js";
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { findAllTimeBest, getLap } from "./laps.js";
 import { readFixes } from "./samples.js";
+import { VEHICLE_NAME } from "./sessions.js";
+import { findVehicle } from "./vehicles.js";
 
-/** Fixes from just outside a lap let its ends be placed exactly. */
-const MARGIN_MS = 3000;
-const SAME_VENUE_M = 2500;
-const SAME_LAYOUT_SHARE = 0.06;
+/** The driver's record on a track in the vehicle of that name, or null. */
+export const findRecord = async (db, trackId, vehicleName) => {
+  const vehicle = await findVehicle(db, vehicleName);
+  const isNewVehicle = !vehicle && vehicleName.trim() !== "";
+  return isNewVehicle ? null : findAllTimeBest(db, { trackId, vehicleId: vehicle?.id });
+};
 
 const chosenLap = (db, { trackId, vehicleId, options: { reference, referenceLapId } }) => {
   if (reference === "lap") return getLap(db, referenceLapId);
@@ -22,11 +27,10 @@ const chosenLap = (db, { trackId, vehicleId, options: { reference, referenceLapI
 export const loadReference = async (db, session, ownBest = null) => {
   const chosen = await chosenLap(db, session);
   const pinned = Boolean(chosen) && session.options.reference === "lap";
-  const lap = pinned || !ownBest || chosen?.timeMs <= ownBest.timeMs ? chosen : ownBest;
+  const lap = referenceLap(chosen && { ...chosen, pinned }, ownBest);
   if (!lap) return null;
   const { sessionId, startMs, timeMs } = lap;
-  const range = { fromMs: startMs - MARGIN_MS, toMs: startMs + timeMs + MARGIN_MS };
-  return { fixes: await readFixes(db, sessionId, range), startMs, timeMs, pinned };
+  return { fixes: await readFixes(db, sessionId, lapRange(lap)), startMs, timeMs, pinned };
 };
 
 // A teammate's or an imported log has its own copy of the track, under another id or none.
@@ -34,9 +38,7 @@ const isOnTrack = (track, { trackId, startLine, lengthM }) => {
   if (trackId !== null && trackId === track.id) return true;
   if (!startLine) return false;
   const isNear = distanceM(lineCentre(JSON.parse(startLine)), trackLocation(track)) < SAME_VENUE_M;
-  const isOtherLayout =
-    lengthM > 0 && track.lengthM > 0 && Math.abs(lengthM / track.lengthM - 1) > SAME_LAYOUT_SHARE;
-  return isNear && !isOtherLayout;
+  return isNear && fitsLayoutLength(lengthM, track.lengthM);
 };
 
 /** Sessions with valid laps on `track`, teammates' included, fastest first. */
@@ -51,7 +53,7 @@ export const listReferenceSessions = async (db, track) => {
       "kind",
       "startedAt",
       "options",
-      "vehicles.name as vehicleName",
+      VEHICLE_NAME,
       fn.min("timeMs").as("bestLapMs"),
       sql`json_extract(track, '$.startLine')`.as("startLine"),
       sql`json_extract(track, '$.lengthM')`.as("lengthM"),

@@ -1,9 +1,12 @@
+import { sql } from "kysely";
+import { OWN_KINDS, sessionOptionsSchema } from "../../../core/model/session.js";
 import { newId } from "../../utils/ids.js";
 
 const JSON_FIELDS = ["track", "deviceIds", "options"];
 
 const toRow = (fields) => {
   const row = { ...fields };
+  if ("options" in row) row.options = sessionOptionsSchema.parse(row.options);
   for (const name of JSON_FIELDS) if (name in row) row[name] = JSON.stringify(row[name] ?? null);
   if ("liveStream" in row) row.liveStream = Number(Boolean(row.liveStream));
   if ("track" in fields && !("trackId" in fields)) row.trackId = fields.track?.id ?? null;
@@ -16,6 +19,11 @@ const fromRow = (row) => {
   return session;
 };
 
+/** A teammate's car is not one of this phone's vehicles, so their log carries its name. */
+export const VEHICLE_NAME = sql`coalesce(vehicles.name, json_extract(options, '$.vehicleName'))`.as(
+  "vehicleName",
+);
+
 const described = (db) =>
   db
     .selectFrom("sessions")
@@ -24,7 +32,7 @@ const described = (db) =>
     .select(({ selectFrom }) => {
       const laps = selectFrom("laps").whereRef("laps.sessionId", "=", "sessions.id");
       return [
-        "vehicles.name as vehicleName",
+        VEHICLE_NAME,
         laps.select(({ fn }) => fn.countAll().as("count")).as("lapCount"),
         laps
           .where("valid", "=", 1)
@@ -39,7 +47,7 @@ export const getSession = async (db, id) => {
   return row ? fromRow(row) : null;
 };
 
-/** `options` is the recorder's own JSON. `trackId` follows `track.id` unless it is given. */
+/** `trackId` follows `track.id` unless it is given. */
 export const createSession = async (db, fields) => {
   const session = {
     id: newId(),
@@ -58,8 +66,6 @@ export const createSession = async (db, fields) => {
 
 export const updateSession = (db, id, changes) =>
   db.updateTable("sessions").set(toRow(changes)).where("id", "=", id).execute();
-
-export const OWN_KINDS = ["live", "demo", "replay", "imported"];
 
 /** Saved sessions, newest first. Teammates' logs come only when `kinds` names "shared". */
 export const listSessions = async (db, { kinds = OWN_KINDS, trackId, limit } = {}) => {

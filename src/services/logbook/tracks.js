@@ -1,16 +1,14 @@
-import { parseTrack } from "../../../core/model/track.js";
+import { parseTrack, SAME_VENUE_M, trackLocation } from "../../../core/model/track.js";
+import { t } from "../../../core/text/i18n.js";
 import { nearestOnOutline } from "../../../core/tracks/outline.js";
 import {
   nearestFirst,
   trackFromRow,
-  trackLocation,
   trackToRow,
   whereMatching,
 } from "../../../core/tracks/trackRows.js";
 import { distanceM } from "../../../core/utils/geo.js";
 
-// From a paddock to the track, and from an approximate catalogue position to the real one.
-export const AT_TRACK_M = 2500;
 const LAYOUTS_OF_A_VENUE = 12;
 
 const ownIds = (db) => db.selectFrom("tracks").select("id").where("origin", "=", "own");
@@ -41,9 +39,9 @@ export const getTrack = async (db, id) => {
 /** Saves the driver's version of a track, which needs an id. No catalogue refresh changes it. */
 export const saveTrack = async (db, input) => {
   const parsed = parseTrack(input);
-  if (!parsed.id) throw new Error("The track has no id");
+  if (!parsed.id) throw new Error(t("tracks:faults.noId"));
   const location = trackLocation(parsed);
-  if (!location) throw new Error("The track has no start line and no location");
+  if (!location) throw new Error(t("tracks:faults.noPlace"));
   const updatedAt = new Date().toISOString();
   const track = { source: "user", ...parsed, location, updatedAt };
   await db
@@ -63,7 +61,7 @@ const distanceToTrackM = (track, place) =>
 /** The track at `place`, or null. Of a venue's layouts: the last driven, else the best known. */
 export const suggestTrack = async (db, place) => {
   const nearest = await listTracks(db, { near: place, limit: LAYOUTS_OF_A_VENUE });
-  const here = nearest.filter((track) => distanceToTrackM(track, place) <= AT_TRACK_M);
+  const here = nearest.filter((track) => distanceToTrackM(track, place) <= SAME_VENUE_M);
   if (here.length === 0) return null;
   const lastDriven = await db
     .selectFrom("sessions")

@@ -1,4 +1,5 @@
 // What the driver is shown and told at a line. `tMs` is when the car passed it.
+import { referenceLap } from "../../../core/model/lap.js";
 
 const EVEN_MS = 50;
 
@@ -17,8 +18,7 @@ export const splitFlash = ({ index, tMs, gainMs, totalMs, even }, mode) => {
 
 /** Compares a finished lap with the one that it was driven against. */
 export const lapFlash = ({ number, startMs, timeMs, valid }, bestBefore, outside) => {
-  const rivals = outside?.pinned ? [outside] : [outside, bestBefore].filter(Boolean);
-  const isCompared = valid && rivals.length > 0;
+  const rival = referenceLap(outside, bestBefore);
   return {
     kind: "lap",
     number,
@@ -26,7 +26,7 @@ export const lapFlash = ({ number, startMs, timeMs, valid }, bestBefore, outside
     timeMs,
     valid,
     isBest: valid && bestBefore !== null && timeMs < bestBefore.timeMs,
-    differenceMs: isCompared ? timeMs - Math.min(...rivals.map((lap) => lap.timeMs)) : null,
+    differenceMs: valid && rival ? timeMs - rival.timeMs : null,
     even: false,
   };
 };

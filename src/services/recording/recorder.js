@@ -1,4 +1,5 @@
-import { createLapTimer, NO_GPS_MS } from "../../../core/timing/lapTimer.js";
+import { NO_GPS_MS } from "../../../core/model/frame.js";
+import { createLapTimer } from "../../../core/timing/lapTimer.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import { listLaps } from "../logbook/laps.js";
 import { loadReference } from "../logbook/references.js";

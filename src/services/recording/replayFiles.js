@@ -1,9 +1,7 @@
 import { Buffer } from "buffer";
-import { parseTrackJson } from "../../../core/model/track.js";
-import { trackLocation } from "../../../core/tracks/trackRows.js";
+import { parseTrackJson, SAME_VENUE_M, trackLocation } from "../../../core/model/track.js";
 import { distanceM } from "../../../core/utils/geo.js";
 
-const NEAR_TRACK_M = 3000;
 const FIXES_CHECKED = 500;
 
 export const readTrackFile = (bytes) => parseTrackJson(Buffer.from(bytes).toString());
@@ -12,5 +10,5 @@ export const readTrackFile = (bytes) => parseTrackJson(Buffer.from(bytes).toStri
 export const visitsTrack = ({ fixes }, track) => {
   const place = trackLocation(track);
   const step = Math.ceil(fixes.length / FIXES_CHECKED);
-  return fixes.some((fix, index) => index % step === 0 && distanceM(fix, place) < NEAR_TRACK_M);
+  return fixes.some((fix, index) => index % step === 0 && distanceM(fix, place) < SAME_VENUE_M);
 };

@@ -1,5 +1,4 @@
-const bestOf = (laps) =>
-  laps.reduce((best, lap) => (lap.valid && !(best?.timeMs <= lap.timeMs) ? lap : best), null);
+import { bestLap, lapEndMs } from "../../../core/model/lap.js";
 
 /**
  * A session's laps across restarts. A timer counts from 1 each time it is built, and after a
@@ -8,9 +7,9 @@ const bestOf = (laps) =>
 export const createScoreboard = (storedLaps) => {
   const laps = [...storedLaps];
   const last = storedLaps.at(-1);
-  const storedUntilMs = last ? last.startMs + last.timeMs : -Infinity;
+  const storedUntilMs = last ? lapEndMs(last) : -Infinity;
   let numberShift = null;
-  let best = bestOf(laps);
+  let best = bestLap(laps);
 
   /** The lap with its number in the session, or null if the logbook had it before the resume. */
   const add = (timed) => {
@@ -18,7 +17,7 @@ export const createScoreboard = (storedLaps) => {
     numberShift ??= (last?.number ?? 0) + 1 - timed.number;
     const lap = { ...timed, number: timed.number + numberShift };
     laps[lap.number - 1] = lap;
-    best = bestOf(laps);
+    best = bestLap(laps);
     return lap;
   };
 

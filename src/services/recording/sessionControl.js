@@ -1,4 +1,5 @@
 import EventEmitter from "eventemitter3";
+import { usesPhoneCamera } from "../../../core/model/session.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import { sampleExtent } from "../logbook/samples.js";
 import { createSession, deleteSession, updateSession } from "../logbook/sessions.js";
@@ -9,7 +10,6 @@ import { openPlaybackFeed } from "./playbackFeed.js";
 import { openRecorder } from "./recorder.js";
 import { startSessionRun } from "./sessionRun.js";
 import { saveProblemOf } from "./sessionSaver.js";
-import { wantsPhoneCamera } from "./setupSchema.js";
 
 /** A replay cannot go on without its file, which the app does not keep. */
 export const canResume = (session) => session.kind !== "replay";
@@ -18,18 +18,15 @@ const fromZero = (samples, zeroMs) =>
   samples.map((sample) => ({ ...sample, tMs: sample.tMs - zeroMs }));
 
 /**
- * Starts, stops and resumes sessions, one at a time. `changes` emits `state`, `display` and
- * `referenceRejected`. The state's `status` is idle, starting, running, saving or unsaved.
+ * Starts, stops and resumes sessions, one at a time, and keeps `state` (see runningSession.js).
+ * `changes` emits `display` and `referenceRejected`.
  */
-export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallClock }) => {
+export const createSessionControl = ({ db, state, events, openLiveFeed, voice, t, wallClock }) => {
   const changes = new EventEmitter();
-  let state = { status: "idle", current: null, savedId: null, problem: null };
   let run = null;
 
-  const change = (fields) => {
-    state = { ...state, ...fields };
-    changes.emit("state", state);
-  };
+  const change = (fields) => state.set({ ...state.get(), ...fields });
+  const isIn = (...statuses) => statuses.includes(state.get().status);
 
   const noteVoiceFailure = ({ code }) => logDiagnostic("recording", "voiceFailed", { code });
 
@@ -40,7 +37,7 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
   };
 
   const stop = async () => {
-    if (state.status !== "running" && state.status !== "unsaved") return;
+    if (!isIn("running", "unsaved")) return;
     change({ status: "saving" });
     try {
       await run.stop();
@@ -50,13 +47,13 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
       return;
     }
     logDiagnostic("recording", "stopped");
-    end(state.current.id);
+    end(state.get().current.id);
   };
 
   /** `source` is `{openFeed}`, with `fallbackReference` or `saveCorners` for the recorder. */
   const launch = async (session, source) => {
-    const { id, kind, options } = session;
-    const isFilming = wantsPhoneCamera(session);
+    const { id, kind, startedAt, options } = session;
+    const isFilming = usesPhoneCamera(options);
     if (options.voice) await voice.prepare({ isFilming }).catch(noteVoiceFailure);
     await updateSession(db, id, { state: "running" });
     run = await startSessionRun(
@@ -73,14 +70,13 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
       },
     );
     logDiagnostic("recording", "started", { kind });
-    const current = { id, kind, logOnly: Boolean(options.logOnly), speed: options.speed ?? null };
-    change({ status: "running", current });
+    change({ status: "running", current: { id, kind, startedAt, ...options } });
   };
 
   const exclusively =
     (start) =>
     async (...inputs) => {
-      if (state.status !== "idle") throw new Error(t("recording:errors.alreadyRunning"));
+      if (!isIn("idle")) throw new Error(t("recording:errors.alreadyRunning"));
       change({ status: "starting", savedId: null });
       try {
         await start(...inputs);
@@ -113,7 +109,6 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
 
   return {
     changes,
-    state: () => state,
     stop,
 
     startLive: exclusively(async ({ vehicleName, ...fields }) => {
@@ -153,12 +148,12 @@ export const createSessionControl = ({ db, events, openLiveFeed, voice, t, wallC
     },
 
     /** Gives up on what could not be written. The rest stays, as an unfinished session. */
-    leaveUnsaved: () => state.status === "unsaved" && end(null),
+    leaveUnsaved: () => isIn("unsaved") && end(null),
 
     setSpeed: (speed) => {
-      if (state.status !== "running") return;
+      if (!isIn("running")) return;
       run.setSpeed(speed);
-      change({ current: { ...state.current, speed } });
+      change({ current: { ...state.get().current, speed } });
     },
   };
 };

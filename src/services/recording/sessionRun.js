@@ -5,23 +5,6 @@ import { openRecorder } from "./recorder.js";
 const DISPLAY_EVERY_MS = 100;
 const FLASH_MS = { split: 2500, lap: 5000 };
 
-/** The part of a frame that the screen shows. */
-const displayOf = (frame) => ({
-  deltaMs: frame.deltaMs,
-  predictedMs: frame.predictedMs,
-  lapElapsedMs: frame.lapElapsedMs,
-  lapCount: frame.lapCount,
-  lastLapMs: frame.lastLapMs,
-  bestLapMs: frame.bestLapMs,
-  trend: frame.trend,
-  stintMs: frame.stintMs,
-  inPit: frame.inPit,
-  hasFix: frame.hasFix,
-  hasReference: frame.refLapMs !== null,
-  rateHz: frame.rateHz && Math.max(1, Math.round(frame.rateHz)),
-  quality: frame.quality,
-});
-
 /**
  * Runs one session: samples from `openFeed` go to the recorder, and what comes of them goes to
  * `events`, to the voice (`say`) and, ten times a second, to `onDisplay`.
@@ -86,8 +69,10 @@ export const startSessionRun = async ({ openFeed, ...setup }, app) => {
 
   const display = () => {
     recorder.saveIfDue();
+    const frame = recorder.frameAt(nowMs());
     onDisplay({
-      ...displayOf(recorder.frameAt(nowMs())),
+      ...frame,
+      rateHz: frame.rateHz && Math.max(1, Math.round(frame.rateHz)),
       flash: shown && wallClock() < shown.untilAt ? shown.flash : null,
       trackName: recorder.track()?.name ?? null,
       hasStartLine: Boolean(recorder.track()?.startLine),

@@ -1,14 +1,8 @@
 import { z } from "zod";
+import { driverChoicesSchema } from "../../../core/model/session.js";
 
-export const setupSchema = z.object({
+export const setupSchema = driverChoicesSchema.extend({
   vehicleName: z.string().trim().max(60, { error: "recording:setup.vehicleTooLong" }),
   deviceIds: z.array(z.string()),
-  voice: z.boolean(),
-  splitMode: z.enum(["corner", "total"]),
-  reference: z.enum(["sessionBest", "allTimeBest", "lap"]),
-  logOnly: z.boolean(),
-  camera: z.string(),
   liveStream: z.boolean(),
 });
-
-export const wantsPhoneCamera = (session) => ["back", "front"].includes(session?.options?.camera);

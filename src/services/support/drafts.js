@@ -2,6 +2,7 @@ import { strToU8 } from "fflate";
 import { NOT_A_PICTURE, pictureExtension, SIGNATURE_BYTES } from "../../../core/api/pictureType.js";
 import { TICKET_LIMITS, TICKET_TOPICS } from "../../../core/api/tickets.js";
 import { writeCsv } from "../../../core/logFormats/writeCsv.js";
+import { t } from "../../../core/text/i18n.js";
 import { formatBytes, formatDateTime } from "../../../core/utils/format.js";
 import { newId } from "../../utils/ids.js";
 import { readFixes } from "../logbook/samples.js";
@@ -14,7 +15,7 @@ const subjectOf = (report) => report.split(/\.\s|[\r\n]/)[0].slice(0, TICKET_LIM
 const checkSize = (what, size) => {
   if (size <= TICKET_LIMITS.attachmentBytes) return;
   const limit = formatBytes(TICKET_LIMITS.attachmentBytes);
-  throw new Error(`This ${what} is ${formatBytes(size)}, and a ticket takes ${limit} at most.`);
+  throw new Error(t("support:errors.tooLarge", { what, size: formatBytes(size), limit }));
 };
 
 /** Tickets being written. An attached file is a copy, so it outlives its session or picture. */
@@ -84,7 +85,7 @@ export const createDrafts = ({ db, files, accountEmail = () => null }) => {
 
     attachLog: async (ticketId, session) => {
       const fixes = await readFixes(db, session.id);
-      if (fixes.length === 0) throw new Error("That session has no GPS log. Choose another.");
+      if (fixes.length === 0) throw new Error(t("support:errors.noLog"));
       const bytes = strToU8(writeCsv({ ...session, fixes, channels: {} }));
       checkSize("log", bytes.length);
       const label = [session.track?.name, formatDateTime(session.startedAt)]

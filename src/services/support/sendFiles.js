@@ -1,4 +1,5 @@
 import { TICKET_LIMITS } from "../../../core/api/tickets.js";
+import { t } from "../../../core/text/i18n.js";
 import { canRetry } from "./sendText.js";
 import { updateFile } from "./ticketStore.js";
 
@@ -11,7 +12,7 @@ const sendFile = async ({ db, ticketApi, files, approvedRefs }, file, signal) =>
     const { received } = await ticketApi.sendChunk(file, file, { offset, bytes, approved, signal });
     // The server may once send us back, after its copy was deleted. More would be an endless upload.
     if (!Number.isInteger(received) || (received <= offset && ++setbacks > 1)) {
-      throw new Error("The server did not keep this file.");
+      throw new Error(t("support:errors.notKept"));
     }
     offset = received;
     await updateFile(db, file, { sentBytes: offset, problem: null });

@@ -2,11 +2,12 @@
 import { AppState } from "react-native";
 import { t } from "../../../core/text/i18n.js";
 import { subscribeToAll } from "../../utils/observable.js";
-import { account, api, serverUrl, sessionRunning, traffic } from "../cloud/cloudService.js";
+import { account, api, serverUrl, traffic } from "../cloud/cloudService.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import * as files from "../files/fileService";
 import { db } from "../logbook/database.js";
 import { showNotice } from "../noticeService.js";
+import { sessionRunning } from "../runningSession.js";
 import { createDrafts } from "./drafts.js";
 import { createOutbox } from "./outbox.js";
 
@@ -27,16 +28,10 @@ export const outbox = createOutbox({
   },
 });
 
-/** Runs the outbox until the returned function is called. */
 export const startSupport = () => {
   outbox.start();
-  const unsubscribe = subscribeToAll([traffic, serverUrl], outbox.retry);
-  const foreground = AppState.addEventListener("change", (state) => {
+  subscribeToAll([traffic, serverUrl], outbox.retry);
+  AppState.addEventListener("change", (state) => {
     if (state === "active") outbox.retry();
   });
-  return () => {
-    unsubscribe();
-    foreground.remove();
-    outbox.stop();
-  };
 };

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { trackSchema } from "../../../core/model/track.js";
-import { CATALOGUE_PAGE_SIZE, trackLocation, trackToRow } from "../../../core/tracks/trackRows.js";
+import { trackLocation, trackSchema } from "../../../core/model/track.js";
+import { t } from "../../../core/text/i18n.js";
+import { CATALOGUE_PAGE_SIZE, trackToRow } from "../../../core/tracks/trackRows.js";
 
 const pageSchema = z.array(z.looseObject({ updatedAt: z.string() }));
 
@@ -35,7 +36,7 @@ export const refreshCatalogue = async (db, { serverUrl, fetchTracks }) => {
   for (;;) {
     const reply = await fetchTracks({ updatedAfter, limit: CATALOGUE_PAGE_SIZE, packed: true });
     const page = pageSchema.safeParse(reply).data;
-    if (!page) throw new Error("The server's answer is not a list of tracks");
+    if (!page) throw new Error(t("tracks:faults.notAList"));
     const rows = readableTracks(page).map((track) => ({
       ...trackToRow({ ...track, source: "platform" }),
       origin: "catalogue",

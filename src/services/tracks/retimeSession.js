@@ -1,3 +1,4 @@
+import { lapEndMs } from "../../../core/model/lap.js";
 import { createLapTimer, createResults } from "../../../core/timing/lapTimer.js";
 import { overruleLap, replaceLaps } from "../logbook/laps.js";
 import { forEachFixBlock } from "../logbook/samples.js";
@@ -23,15 +24,13 @@ const timeAgain = async (db, sessionId, track) => {
   return results;
 };
 
-const endOf = ({ startMs, timeMs }) => startMs + timeMs;
-
 /** For each new lap, the old lap whose middle it holds. Both lists are in time order. */
 const predecessorsOf = (laps, oldLaps) => {
   const middleOf = ({ startMs, timeMs }) => startMs + timeMs / 2;
   let next = 0;
   return laps.map((lap) => {
     while (next < oldLaps.length && middleOf(oldLaps[next]) < lap.startMs) next++;
-    return next < oldLaps.length && middleOf(oldLaps[next]) < endOf(lap) ? oldLaps[next] : null;
+    return next < oldLaps.length && middleOf(oldLaps[next]) < lapEndMs(lap) ? oldLaps[next] : null;
   });
 };
 

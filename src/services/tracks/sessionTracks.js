@@ -1,3 +1,6 @@
+import { lapRange } from "../../../core/model/lap.js";
+import { fitsLayoutLength, SAME_VENUE_M } from "../../../core/model/track.js";
+import { t } from "../../../core/text/i18n.js";
 import { learnCircuit } from "../../../core/timing/circuit/learnCircuit.js";
 import { createLoopFinder } from "../../../core/timing/circuit/loopFinder.js";
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
@@ -5,23 +8,19 @@ import { newId } from "../../utils/ids.js";
 import { listLaps } from "../logbook/laps.js";
 import { forEachFixBlock, readFixes } from "../logbook/samples.js";
 import { getSession, listSessions, updateSession } from "../logbook/sessions.js";
-import { AT_TRACK_M, getTrack, saveTrack, suggestTrack } from "../logbook/tracks.js";
+import { getTrack, saveTrack, suggestTrack } from "../logbook/tracks.js";
 import { hasSameLines, missesOutline } from "./lineEditing.js";
 import { retimeSession } from "./retimeSession.js";
 
 // What a session teaches about its track, and how that reaches the saved track.
 
-const SAME_LENGTH = 0.06;
 const SHORTEST_LAP_MS = 10_000;
 
 /** The outline and length of a session's best lap, or nothing if it has none. */
 const shapeDriven = async (db, sessionId) => {
   const best = (await listLaps(db, sessionId)).find(({ isBest }) => isBest);
   if (!best) return {};
-  const fixes = await readFixes(db, sessionId, {
-    fromMs: best.startMs,
-    toMs: best.startMs + best.timeMs,
-  });
+  const fixes = await readFixes(db, sessionId, lapRange(best, 0));
   if (!(fixes.at(-1)?.tMs - fixes[0]?.tMs > SHORTEST_LAP_MS)) return {};
   const { outline, lengthM } = learnCircuit(fixes);
   return { outline, lengthM };
@@ -50,7 +49,7 @@ export const keepSessionFindings = async (db, sessionId) => {
 };
 
 const couldBeSameLayout = (known, driven) => {
-  if (known.lengthM && Math.abs(driven.lengthM / known.lengthM - 1) > SAME_LENGTH) return false;
+  if (!fitsLayoutLength(driven.lengthM, known.lengthM)) return false;
   return !known.startLine || Boolean(driven.outline && !missesOutline(driven, known.startLine));
 };
 
@@ -69,7 +68,7 @@ const offerAfterMissedLine = async (db, session, chosen) => {
   if (!circuit || !missesOutline(circuit, chosen.startLine)) return null;
   // A line that was placed with no outline to go by is the likelier fault.
   const isMisplaced =
-    !chosen.outline && distanceM(lineCentre(chosen.startLine), circuit.location) < AT_TRACK_M;
+    !chosen.outline && distanceM(lineCentre(chosen.startLine), circuit.location) < SAME_VENUE_M;
   const known = isMisplaced ? { ...chosen, startLine: null } : null;
   return { driven: circuit, known, wasLineMissed: true };
 };
@@ -104,7 +103,7 @@ export const saveAndRename = async (db, input) => {
 export const acceptTrackOffer = async (db, sessionId, { driven, known, name, wasLineMissed }) => {
   if (known?.startLine) {
     if (await retimeSession(db, sessionId, known)) return known;
-    throw new Error(`This session never crosses the start line of ${known.name}`);
+    throw new Error(t("tracks:faults.neverCrosses", { name: known.name }));
   }
   const { startLine, sectorLines, headingDeg, outline, lengthM, country } = driven;
   const identity = known ?? { id: newId(), name, country };

@@ -1,6 +1,7 @@
+import { t } from "../../../core/text/i18n.js";
 import { ApiError } from "../cloud/apiError.js";
 
-export const cancelled = () => new ApiError("cancelled", "Cancelled.");
+export const cancelled = () => new ApiError("cancelled", t("common:errors.cancelled"));
 
 export const rejectOnAbort = (signal) =>
   new Promise((_, reject) => {

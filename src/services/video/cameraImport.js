@@ -1,4 +1,5 @@
 // Copies a recording from an action camera into a session.
+import { t } from "../../../core/text/i18n.js";
 import { ensureRoom, mediaRef } from "../files/mediaFiles.js";
 import { listCameraStarts, listClips } from "../logbook/clips.js";
 
@@ -33,7 +34,7 @@ export const importRecording = async (
     const ref = mediaRef(session.id, `${file.name}-${file.sizeBytes}.mp4`);
     wanted.push({ file, ref, fromByte: (await files.fileSize(ref)) ?? 0 });
   }
-  if (!wanted.length) throw new Error("That recording is already in this session.");
+  if (!wanted.length) throw new Error(t("video:errors.alreadyCopied"));
 
   const totalBytes = wanted.reduce((sum, { file }) => sum + file.sizeBytes, 0);
   let storedBytes = wanted.reduce((sum, { fromByte }) => sum + fromByte, 0);

@@ -1,4 +1,4 @@
-import { deviceError } from "../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../core/devices/deviceError.js";
 
 /** Time for a sleeping camera to wake, or one out of reach to be tried again. */
 const CONNECT_MS = 20_000;
@@ -10,7 +10,7 @@ export const controlsOf = (device) =>
       clearTimeout(timer);
       stopListening();
       if (device.controls()) resolve(device.controls());
-      else reject(deviceError(device.snapshot().problem ?? "dropped"));
+      else reject(new DeviceError(device.snapshot().problem ?? "dropped"));
     };
     const timer = setTimeout(settle, CONNECT_MS);
     const stopListening = device.onStatus(() => device.controls() && settle());
@@ -36,7 +36,7 @@ export const createCameraVisit = (deviceHub, deviceId) => {
       try {
         return await work(await opening);
       } catch (error) {
-        if (error.problem) await leave();
+        if (error instanceof DeviceError) await leave();
         throw error;
       }
     },

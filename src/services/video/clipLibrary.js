@@ -1,5 +1,6 @@
 // Brings video files into a session, and takes them out again.
 import { readChapterName } from "../../../core/devices/gopro/mediaList.js";
+import { t } from "../../../core/text/i18n.js";
 import { ensureRoom, mediaRef } from "../files/mediaFiles.js";
 import { listClips } from "../logbook/clips.js";
 
@@ -29,7 +30,7 @@ export const createClipLibrary = ({ db, files, measureClip, newId }) => {
     const durationMs = Math.round(await measureClip(await files.playableUri(ref)));
     if (!durationMs) {
       await files.deleteFile(ref);
-      throw new Error(`"${name}" is not a video that this device can play, or it is cut off.`);
+      throw new Error(t("video:errors.notPlayable", { name }));
     }
     const takeId = takeIdOf(name);
     const siblings = (await listClips(db, sessionId)).filter((clip) => clip.takeId === takeId);
@@ -65,7 +66,7 @@ export const createClipLibrary = ({ db, files, measureClip, newId }) => {
     try {
       const clips = await listClips(db, sessionId);
       if (clips.some((clip) => clip.name === name && (isChapter || clip.sizeBytes === size))) {
-        throw new Error(`"${name}" is already in this session.`);
+        throw new Error(t("video:errors.alreadyAdded", { name }));
       }
       await ensureRoom(files);
       await files.storeFile(picked, ref);
@@ -84,7 +85,13 @@ export const createClipLibrary = ({ db, files, measureClip, newId }) => {
       mediaRef(sessionId, `${newId()}.${extensionOf(file.name)}`),
     );
     const placeAt = (durationMs) => endMs - durationMs;
-    return addStored({ sessionId, ref, name: "Phone camera", source: "phone", placeAt });
+    return addStored({
+      sessionId,
+      ref,
+      name: t("video:clipNames.phone"),
+      source: "phone",
+      placeAt,
+    });
   };
 
   /** Removes a take's clips and the exports made from them. Copies in the gallery stay. */

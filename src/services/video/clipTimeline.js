@@ -1,6 +1,7 @@
 // A clip's `offsetMs` is the session time of its first frame. Clips with one `takeId` are the
 // chapters of one recording, and follow each other with no gap.
 import { TICK_MS, totalDurationMs } from "../../../core/api/exportRequest.js";
+import { lapEndMs } from "../../../core/model/lap.js";
 
 const endOf = (clip) => clip.offsetMs + clip.durationMs;
 
@@ -38,3 +39,6 @@ export const footageOf = (take, fromMs, toMs) => {
   const startMs = parts[0].clip.offsetMs + parts[0].fromMs;
   return { startMs, durationMs: totalDurationMs(parts), parts };
 };
+
+export const showsLap = ({ offsetMs, durationMs }, lap) =>
+  offsetMs < lapEndMs(lap) && offsetMs + durationMs > lap.startMs;

@@ -6,9 +6,9 @@ import {
   RESULT_HOLD_MS,
   TICK_MS,
 } from "../../../core/api/exportRequest.js";
+import { bestLap, lapEndMs } from "../../../core/model/lap.js";
 import { footageOf } from "./clipTimeline.js";
 
-const lapEndMs = (lap) => lap.startMs + lap.timeMs;
 const bitRate = (take) => take.sizeBytes / take.durationMs;
 
 /** The take that shows most of the stretch, and of equals the one of best quality. */
@@ -26,9 +26,7 @@ export const filmedLaps = (takes, laps) =>
 
 /** The session's best lap. When that lap is exported alone it is compared with the next best. */
 const referenceFor = (laps, chosen) =>
-  laps
-    .filter((lap) => lap.valid && !(chosen.length === 1 && lap === chosen[0]))
-    .sort((a, b) => a.timeMs - b.timeMs)[0] ?? null;
+  bestLap(chosen.length === 1 ? laps.filter((lap) => lap !== chosen[0]) : laps);
 
 export const planExport = ({ takes, laps, firstLap, lastLap }) => {
   const chosen = laps.filter(({ number }) => number >= firstLap.number && number <= lastLap.number);

@@ -1,4 +1,5 @@
 // Takes one export at a time through upload, rendering, download and the gallery.
+import { t } from "../../../core/text/i18n.js";
 import { createObservable } from "../../utils/observable.js";
 import { isTemporary } from "../cloud/apiError.js";
 import { ensureRoom, mediaRef } from "../files/mediaFiles.js";
@@ -74,9 +75,7 @@ export const createExporter = ({
   const upload = async ({ footage, approved }, signal) => {
     const { available } = await api.request("GET", "/exports/support", { signal });
     if (!available) {
-      throw new Error(
-        "This server cannot render video because ffmpeg is not installed on it. Ask whoever runs it.",
-      );
+      throw new Error(t("video:errors.noFfmpeg"));
     }
     for (const { clip } of footage.parts) {
       // The user agreed to a size that left out the clips thought to be on the server.
@@ -159,7 +158,7 @@ export const createExporter = ({
     progress,
     /** Resolves to `{state, error}` when it ends. Rejects only if it could not start. */
     start: async (plan) => {
-      if (running) throw new Error("Another export is running. Wait for it, or cancel it.");
+      if (running) throw new Error(t("video:errors.anotherExport"));
       const id = newId();
       const abort = new AbortController();
       progress.set({ id, sessionId: plan.sessionId, step: "upload", fraction: 0, waiting: null });
@@ -184,7 +183,7 @@ export const createExporter = ({
         await files.deleteFile(resultRef(sessionId, id));
         await updateExport(db, id, {
           state: "failed",
-          error: "The app closed during the export. Export again.",
+          error: t("video:errors.appClosed"),
         });
         await removeFromServer(id);
       }

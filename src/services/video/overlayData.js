@@ -6,7 +6,9 @@ import {
   RESULT_HOLD_MS,
   TICK_MS,
 } from "../../../core/api/exportRequest.js";
-import { createLapTimer, NO_GPS_MS } from "../../../core/timing/lapTimer.js";
+import { NO_GPS_MS } from "../../../core/model/frame.js";
+import { lapEndMs, lapRange, samplesIn } from "../../../core/model/lap.js";
+import { createLapTimer } from "../../../core/timing/lapTimer.js";
 import { speedIn, speedUnit } from "../../../core/utils/format.js";
 import { distanceM, planeAround } from "../../../core/utils/geo.js";
 import { readFixes } from "../logbook/samples.js";
@@ -14,9 +16,6 @@ import { readFixes } from "../logbook/samples.js";
 /** The timer needs a run-up to see the line being crossed. */
 const RUN_UP_MS = 10_000;
 const TICKS_BETWEEN_PAUSES = 300;
-
-const readAround = (db, sessionId, startMs, lengthMs) =>
-  readFixes(db, sessionId, { fromMs: startMs - RUN_UP_MS, toMs: startMs + lengthMs + RUN_UP_MS });
 
 const sampled = (fixes, valueOf, times) =>
   Array.from(
@@ -44,7 +43,7 @@ const deltaGauge = async ({ db, session, reference, laps, fixes, times }) => {
   const timer = createLapTimer({
     track: session.track,
     reference: {
-      fixes: await readAround(db, session.id, startMs, timeMs),
+      fixes: await readFixes(db, session.id, lapRange(reference, RUN_UP_MS)),
       startMs,
       timeMs,
       pinned: true,
@@ -54,8 +53,8 @@ const deltaGauge = async ({ db, session, reference, laps, fixes, times }) => {
   let next = 0;
   for (const tMs of times) {
     while (fixes[next]?.tMs <= tMs) timer.addFix(fixes[next++]);
-    const ended = laps.findLast((lap) => lap.startMs + lap.timeMs <= tMs);
-    const isHeld = ended && tMs < ended.startMs + ended.timeMs + RESULT_HOLD_MS;
+    const ended = laps.findLast((lap) => lapEndMs(lap) <= tMs);
+    const isHeld = ended && tMs < lapEndMs(ended) + RESULT_HOLD_MS;
     const deltaMs = isHeld ? ended.timeMs - timeMs : timer.frameAt(tMs).deltaMs;
     valuesMs.push(deltaMs === null ? null : Math.round(deltaMs));
     // Lets the screen draw during a long export.
@@ -74,8 +73,7 @@ const lapTimeGauge = ({ laps, footage }) => ({
 });
 
 const mapGauge = ({ laps, fixes, times }) => {
-  const { startMs, timeMs } = laps.find(({ valid }) => valid) ?? laps[0];
-  const lapFixes = fixes.filter(({ tMs }) => tMs >= startMs && tMs <= startMs + timeMs);
+  const lapFixes = samplesIn(fixes, lapRange(laps.find(({ valid }) => valid) ?? laps[0], 0));
   if (lapFixes.length < 2) return { outline: [], places: [] };
 
   const plane = planeAround(lapFixes[0]);
@@ -111,9 +109,10 @@ export const buildOverlay = async (db, { session, plan, gauges, units }) => {
   const { footage, laps } = plan;
   const [startMs, endMs] = [
     laps[0].startMs,
-    Math.max(footage.startMs + footage.durationMs, laps.at(-1).startMs + laps.at(-1).timeMs),
+    Math.max(footage.startMs + footage.durationMs, lapEndMs(laps.at(-1))),
   ];
-  const fixes = await readAround(db, session.id, startMs, endMs - startMs);
+  const range = lapRange({ startMs, timeMs: endMs - startMs }, RUN_UP_MS);
+  const fixes = await readFixes(db, session.id, range);
   const times = Array.from(
     { length: Math.ceil(footage.durationMs / TICK_MS) },
     (_, tick) => footage.startMs + tick * TICK_MS,

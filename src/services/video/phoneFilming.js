@@ -1,3 +1,4 @@
+import { t } from "../../../core/text/i18n.js";
 import { ensureRoom, MIN_FREE_BYTES } from "../files/mediaFiles.js";
 import { followSessionClock } from "./sessionClock.js";
 
@@ -24,7 +25,7 @@ export const filmSession = ({ session, camera, library, files, sessionEvents }) 
     const endMs = clock.at(stoppedAt ?? Date.now());
     const failed = stoppedAt === null && Date.now() - startedAt < SHORTEST_HEALTHY_MS;
     await library.addFilmed(session.id, file, endMs);
-    if (failed) throw new Error("The camera stopped.");
+    if (failed) throw new Error(t("video:errors.cameraStopped"));
   };
 
   const film = async () => {

@@ -1,14 +1,15 @@
 import { transfers } from "../cloud/transferService.js";
 import * as files from "../files/fileService";
 import { deleteSessionFiles } from "../files/mediaFiles.js";
+import { deleteSession } from "../logbook/sessions.js";
 import { clipLibrary, exporter } from "./videoService.js";
 
-/** Removes a session's clips and exports, and their files. Call it before deleting the session. */
-export const deleteSessionMedia = async (db, sessionId) => {
+/** Deletes a session with its clips and exports, and their files. */
+export const deleteSessionWithMedia = async (db, sessionId) => {
   await exporter.cancel(sessionId);
   await transfers.cancelWhere((job) => job.kind === "video" && job.sessionId === sessionId);
   await deleteSessionFiles(files, sessionId);
-  await db.deleteFrom("clips").where("sessionId", "=", sessionId).execute();
+  await deleteSession(db, sessionId);
 };
 
 /** Removes one recording, after ending any export or upload that may be reading it. */

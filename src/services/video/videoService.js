@@ -1,6 +1,6 @@
 // The app's own clip library and exporter.
 import { newId } from "../../utils/ids.js";
-import { api } from "../cloud/cloudService.js";
+import { api, traffic } from "../cloud/cloudService.js";
 import { cloudSync } from "../cloud/transferService.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import * as files from "../files/fileService";
@@ -22,3 +22,8 @@ export const exporter = createExporter({
   onFailure: ({ code, status }, step) =>
     logDiagnostic("video", "exportFailed", { step, code, status }),
 });
+
+/** The data policy's reason to hold back an export of `plan`, or null. */
+export const whyExportWaits = ({ uploadBytes, mostDownloadBytes }) =>
+  (uploadBytes > 0 && traffic.check({ kind: "video", bytes: uploadBytes }).reason) ||
+  traffic.check({ kind: "export", bytes: mostDownloadBytes }).reason;

@@ -1,5 +1,6 @@
 import { test as base, expect } from "@playwright/test";
 import { startServer } from "../../support/server.js";
+import { watchLogbookWrites } from "./logbookWrites.js";
 
 /** Opens the app as on a first start, and puts the welcome sheet away. */
 export const openApp = async (page, url) => {
@@ -17,6 +18,7 @@ export const test = base.extend({
   },
   /** An uncaught error in the page fails the test. */
   page: async ({ page }, use) => {
+    await watchLogbookWrites(page);
     const errors = [];
     page.on("pageerror", (error) => errors.push(error.stack || error.message));
     await use(page);

@@ -2,10 +2,27 @@ import AxeBuilder from "@axe-core/playwright";
 import { expect, test } from "@playwright/test";
 import { TOUCH_SIZE } from "../../../src/constants/theme.js";
 
-const SETTLE_MS = 300;
 const RULES = {
   light: ["color-contrast", "button-name", "label", "aria-toggle-field-name", "nested-interactive"],
   dark: ["color-contrast"],
+};
+
+/** Runs in the page. Resolves once no control has moved, come or gone for a few frames. */
+const untilStill = async () => {
+  const STILL_FRAMES = 6;
+  const isEnding = (animation) => animation.effect.getComputedTiming().endTime < Infinity;
+  await Promise.allSettled(
+    document
+      .getAnimations()
+      .filter(isEnding)
+      .map(({ finished }) => finished),
+  );
+  for (let last, still = 0; still < STILL_FRAMES;) {
+    await new Promise(requestAnimationFrame);
+    const controls = [...document.querySelectorAll("button, input")];
+    const now = controls.map((control) => Math.round(control.getBoundingClientRect().y)).join();
+    [last, still] = [now, now === last ? still + 1 : 0];
+  }
 };
 
 /** Runs in the page. Names controls too small for a thumb, and text that its box cuts off. */
@@ -27,7 +44,7 @@ const findLayoutFaults = (touchSize) => {
 
 /** Checks the screen's contrast, labels and layout in both themes, and keeps a picture of each. */
 export const inspect = async (page, name) => {
-  await page.waitForTimeout(SETTLE_MS);
+  await page.evaluate(untilStill);
   const faults = await page.evaluate(findLayoutFaults, TOUCH_SIZE);
   for (const colorScheme of ["dark", "light"]) {
     await page.emulateMedia({ colorScheme });

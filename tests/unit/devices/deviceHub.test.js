@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { createClock } from "../../../core/devices/clock.js";
-import { deviceError } from "../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../core/devices/deviceError.js";
 import { rankScanResults } from "../../../core/devices/protocolTable.js";
 import { createPlayback } from "../../../core/devices/simulators/playback.js";
 import { createDeviceHub } from "../../../src/services/devices/deviceHub.js";
@@ -67,7 +67,7 @@ test("devices outlive a restart, with their passwords kept out of the database",
     options: { wifiPassword: "long secret" },
   });
   await expect(hub.add(wifiRecord("elm327", FORM))).rejects.toMatchObject({
-    problem: "alreadyAdded",
+    code: "alreadyAdded",
   });
   await hub.forget(id);
   expect([(await start()).records().length, vault.size]).toEqual([1, 0]);
@@ -112,7 +112,7 @@ test("a device's Wi-Fi is joined while it is held, kept between holders, and the
 
 test("a declined network is not asked for again at every retry", async () => {
   const { hub, wifi } = await setUp();
-  wifi.join.mockRejectedValue(deviceError("wifiDeclined"));
+  wifi.join.mockRejectedValue(new DeviceError("wifiDeclined"));
   const { device } = hub.hold(await hub.add(wifiRecord("elm327", FORM)));
   await pass(30_000);
   expect(wifi.join).toHaveBeenCalledTimes(1);

@@ -45,6 +45,6 @@ test("a closed port is told apart from a wrong network", async () => {
   const server = await serveSimulation(simulationOf("nmea", { clock }));
   await server.close();
   await expect(tcp.connect(`127.0.0.1:${server.port}`)).rejects.toMatchObject({
-    problem: "refused",
+    code: "refused",
   });
 });

@@ -116,7 +116,7 @@ describe("on a full disk", () => {
   test("Stop keeps what it could not write, and can be tried again", async () => {
     const rig = await driveUntilFull();
     await rig.control.stop();
-    expect(rig.control.state()).toMatchObject({ status: "unsaved", problem: "diskFull" });
+    expect(rig.state.get()).toMatchObject({ status: "unsaved", problem: "diskFull" });
     await freeDisk(rig.db);
     await rig.control.stop();
     expect(await getSession(rig.db, rig.sessionId)).toMatchObject({ state: "saved", lapCount: 5 });
@@ -127,7 +127,7 @@ describe("on a full disk", () => {
     const rig = await driveUntilFull();
     await rig.control.stop();
     rig.control.leaveUnsaved();
-    expect(rig.control.state()).toMatchObject({ status: "idle", savedId: null });
+    expect(rig.state.get()).toMatchObject({ status: "idle", savedId: null });
     expect(await findUnfinishedSession(rig.db)).toMatchObject({ id: rig.sessionId });
   });
 

@@ -36,7 +36,7 @@ test("a session stores every fix and lap, and tells its listeners in order", asy
     state: "saved",
     endedAt: Date.now(),
   });
-  expect(rig.control.state()).toMatchObject({ status: "idle", savedId: rig.sessionId });
+  expect(rig.state.get()).toMatchObject({ status: "idle", savedId: rig.sessionId });
   expect(rig.displays.length).toBeLessThanOrEqual(1 + drive.fixes.at(-1).tMs / 100);
   expect(jest.getTimerCount()).toBe(0);
 });
@@ -53,7 +53,7 @@ test("a second session cannot start while one runs", async () => {
   const rig = await openRig();
   await rig.start(drive.track);
   await expect(rig.start(drive.track)).rejects.toThrow("already running");
-  expect(rig.control.state().status).toBe("running");
+  expect(rig.state.get().status).toBe("running");
 });
 
 test("lost GPS is shown and marked, and other channels are logged through it", async () => {
@@ -99,11 +99,11 @@ test("with no track, the learned one is kept with the session", async () => {
 test("the demo has a delta on its first lap, stops by itself and sets no record", async () => {
   const rig = await openRig();
   await rig.control.startDemo({ driverSeed: 5, speed: 64 });
-  while (rig.control.state().status !== "idle") {
+  while (rig.state.get().status !== "idle") {
     jest.advanceTimersByTime(100);
     await settle();
   }
-  const session = await getSession(rig.db, rig.control.state().savedId);
+  const session = await getSession(rig.db, rig.state.get().savedId);
   expect(session).toMatchObject({ kind: "demo", lapCount: 4 });
   expect(rig.displays.some(({ lapCount, deltaMs }) => lapCount === 0 && deltaMs !== null)).toBe(
     true,

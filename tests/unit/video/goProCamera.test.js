@@ -167,7 +167,7 @@ describe("a GoPro in a session", () => {
     rig.start();
     await pass(5000);
     expect(rig.device.snapshot().problem).toBe(problem);
-    expect(rig.onProblem.mock.calls[0][1].problem).toBe(problem);
+    expect(rig.onProblem.mock.calls[0][1].code).toBe(problem);
     expect(rig.isRecording()).toBe(false);
   });
 });
@@ -259,7 +259,7 @@ describe("copying from a GoPro", () => {
       );
 
     try {
-      await expect(download()).rejects.toMatchObject({ problem: "cameraTransfer" });
+      await expect(download()).rejects.toMatchObject({ code: "cameraTransfer" });
       expect(await files.fileSize("clip")).toBe(1_500_000);
       await download();
       expect(video.equals(await files.readBytes("clip"))).toBe(true);

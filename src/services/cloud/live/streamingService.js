@@ -1,5 +1,7 @@
 import { Platform } from "react-native";
+import { t } from "../../../../core/text/i18n.js";
 import { logDiagnostic } from "../../diagnosticLog.js";
+import { showNotice } from "../../noticeService.js";
 import { sessionEvents } from "../../runningSession.js";
 import { account, addressOptions, api, serverUrl, traffic } from "../cloudService.js";
 import { addressProblem } from "../serverAddress.js";
@@ -28,13 +30,14 @@ const connect = (handlers) => {
   });
 };
 
-/** Streams each session that asks for it. `onRefused` hears why a stream ended for good. */
-export const followSessions = (onRefused) => {
+/** Streams each session that asks for it. */
+export const startStreaming = () => {
   let stream = null;
 
   const onState = (state) => {
     logDiagnostic("streaming", state);
-    if (state !== "live" && state !== "waiting") onRefused(state);
+    if (state !== "live" && state !== "waiting")
+      showNotice(t(`streaming:ended.${state}`), "danger");
   };
 
   const listeners = {
@@ -52,10 +55,5 @@ export const followSessions = (onRefused) => {
   };
 
   Object.entries(listeners).forEach((entry) => sessionEvents.on(...entry));
-  const stopWatchingAccount = account.subscribe((signedIn) => signedIn || stream?.abort());
-  return () => {
-    Object.entries(listeners).forEach((entry) => sessionEvents.off(...entry));
-    stopWatchingAccount();
-    stream?.abort();
-  };
+  account.subscribe((signedIn) => signedIn || stream?.abort());
 };

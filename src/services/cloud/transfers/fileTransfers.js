@@ -1,6 +1,7 @@
 // The two halves of moving a stored file, `job.payload.ref`, that handlers are built from.
 import { bytesToHex } from "@noble/hashes/utils.js";
 import { blockChecksum } from "../../../../core/api/checksum.js";
+import { t } from "../../../../core/text/i18n.js";
 import { ApiError } from "../apiError.js";
 
 // The server reads the whole file back before it answers for the last chunk.
@@ -12,7 +13,7 @@ const checksumOf = ({ files, sha256 }, job, signal) =>
     sizeBytes: job.totalBytes,
     sha256,
     read: (offset, length) => {
-      if (signal.aborted) throw new ApiError("cancelled", "Cancelled.");
+      if (signal.aborted) throw new ApiError("cancelled", t("common:errors.cancelled"));
       return files.readRange(job.payload.ref, offset, length);
     },
   });
@@ -22,7 +23,7 @@ export const fileUpload = (storage) => ({
   open: async (job, call, { signal, remember }) => {
     const { ref, beginPath, beginBody } = job.payload;
     if ((await storage.files.fileSize(ref)) !== job.totalBytes) {
-      throw new Error("The file is no longer on this phone. Cancel this upload.");
+      throw new Error(t("cloud:errors.fileGone"));
     }
     const checksum = job.payload.checksum ?? (await checksumOf(storage, job, signal));
     await remember({ checksum });
@@ -50,7 +51,7 @@ export const fileDownload = (storage) => {
         headers: { range: `bytes=${offset}-${offset + length - 1}` },
         expectedBytes: length,
       });
-      if (status !== 206) throw new ApiError("bad_reply", "The reply was not a part of the file.");
+      if (status !== 206) throw new ApiError("bad_reply", t("cloud:errors.notAPart"));
       await files.appendBytes(payload.ref, bytes);
       return offset + bytes.length;
     },
@@ -59,7 +60,7 @@ export const fileDownload = (storage) => {
       const { ref, checksum } = job.payload;
       if (!checksum || (await checksumOf(storage, job, signal)) === checksum) return;
       await files.deleteFile(ref);
-      throw new ApiError("bad_checksum", "The file arrived damaged, or has changed. Try again.");
+      throw new ApiError("bad_checksum", t("cloud:errors.damaged"));
     },
 
     discard: ({ payload }) => files.deleteFile(payload.ref),

@@ -1,4 +1,5 @@
 import EventEmitter from "eventemitter3";
+import { t } from "../../../../core/text/i18n.js";
 import { createObservable, subscribeToAll } from "../../../utils/observable.js";
 import { ApiError } from "../apiError.js";
 import { createJobStore } from "./jobStore.js";
@@ -146,7 +147,7 @@ export const createTransferQueue = (dependencies) => {
       connections.delete(id);
       await store.remove(id);
       await handlers.get(job.type)?.discard?.(job);
-      endings.emit(id, new ApiError("cancelled", "Cancelled."));
+      endings.emit(id, new ApiError("cancelled", t("common:errors.cancelled")));
     } finally {
       cancelling.delete(id);
     }

@@ -1,3 +1,4 @@
+import { t } from "../../../../core/text/i18n.js";
 import { MIN_CHUNK_BYTES, nextChunkBytes } from "./pacing.js";
 
 const CHUNK_TIMEOUT_MS = 30_000;
@@ -40,7 +41,7 @@ export const takeStep = async ({ job, handler, connection, signal, api, update, 
       const startedAt = now();
       const length = Math.min(connection.chunkBytes, job.totalBytes - job.offset);
       changes.offset = await handler.move(job, { offset: job.offset, length }, call, tools);
-      if (!(changes.offset > job.offset)) throw new Error("The server took none of the last part.");
+      if (!(changes.offset > job.offset)) throw new Error(t("cloud:errors.nothingTaken"));
       connection.chunkBytes = nextChunkBytes(connection.chunkBytes, now() - startedAt);
     } else {
       await handler.finish?.(job, call, tools);

@@ -1,4 +1,4 @@
-import { deviceError } from "../../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../../core/devices/deviceError.js";
 import { fixFromLocation } from "../../../../core/devices/protocols/locationFix.js";
 import { locationPermission, readLocation, requestLocationPermission } from "./phoneSensors";
 
@@ -8,12 +8,12 @@ const POSITION_TIMEOUT_MS = 15_000;
 
 /**
  * Where the phone is now, as a Fix. Asks for permission if need be; approximate is enough.
- * Rejects with `error.problem` locationDenied, locationOff or noFix.
+ * Rejects with `error.code` locationDenied, locationOff or noFix.
  */
 export const currentPosition = async () => {
   const { state } = await requestLocationPermission();
-  if (state === "servicesOff") throw deviceError("locationOff");
-  if (state !== "granted" && state !== "approximate") throw deviceError("locationDenied");
+  if (state === "servicesOff") throw new DeviceError("locationOff");
+  if (state !== "granted" && state !== "approximate") throw new DeviceError("locationDenied");
   const fix = await new Promise((resolve) => {
     const timer = setTimeout(resolve, POSITION_TIMEOUT_MS);
     readLocation()
@@ -21,6 +21,6 @@ export const currentPosition = async () => {
       .then(resolve)
       .finally(() => clearTimeout(timer));
   });
-  if (!fix) throw deviceError("noFix");
+  if (!fix) throw new DeviceError("noFix");
   return fix;
 };

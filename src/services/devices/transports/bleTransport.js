@@ -1,4 +1,4 @@
-import { deviceError } from "../../../../core/devices/deviceError.js";
+import { DeviceError, problemOf } from "../../../../core/devices/deviceError.js";
 import { NO_BYTES, toBytes, toText } from "../../../../core/devices/protocols/bytes.js";
 
 const CONNECT_MS = 4500;
@@ -21,8 +21,8 @@ const ERROR_PROBLEMS = {
 const NEEDS_BOND = [5, 15];
 
 const translate = (error, otherwise) => {
-  if (NEEDS_BOND.includes(error?.attErrorCode)) return deviceError("pairingRefused", error);
-  return deviceError(error?.problem ?? ERROR_PROBLEMS[error?.errorCode] ?? otherwise, error);
+  if (NEEDS_BOND.includes(error?.attErrorCode)) return new DeviceError("pairingRefused", error);
+  return new DeviceError(problemOf(error, ERROR_PROBLEMS[error?.errorCode] ?? otherwise), error);
 };
 
 const bytesOf = ({ value }) => (value ? toBytes(value, "base64") : NO_BYTES);
@@ -30,7 +30,7 @@ const bytesOf = ({ value }) => (value ? toBytes(value, "base64") : NO_BYTES);
 /** Bluetooth LE for devices, over a ble-plx manager. `isPermitted` may ask the user. */
 export const createBleTransport = ({ getManager, isPermitted }) => {
   const whenReady = async () => {
-    if (!(await isPermitted())) throw deviceError("bluetoothDenied");
+    if (!(await isPermitted())) throw new DeviceError("bluetoothDenied");
     const manager = getManager();
     // The state is Unknown for a moment after start-up, and while iOS asks for permission.
     const state = await new Promise((resolve) => {
@@ -40,7 +40,7 @@ export const createBleTransport = ({ getManager, isPermitted }) => {
         resolve(current);
       }, true);
     });
-    if (state !== "PoweredOn") throw deviceError(STATE_PROBLEMS[state]);
+    if (state !== "PoweredOn") throw new DeviceError(STATE_PROBLEMS[state]);
     return manager;
   };
 
@@ -79,7 +79,7 @@ export const createBleTransport = ({ getManager, isPermitted }) => {
 
     const find = (uuid) => {
       const characteristic = found.find((candidate) => candidate.uuid === uuid);
-      if (!characteristic) throw deviceError("wrongDevice");
+      if (!characteristic) throw new DeviceError("wrongDevice");
       return characteristic;
     };
 

@@ -1,5 +1,5 @@
 import { Buffer } from "buffer";
-import { deviceError } from "../../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../../core/devices/deviceError.js";
 import { toBytes } from "../../../../core/devices/protocols/bytes.js";
 import { createResponseParser } from "../../../../core/devices/protocols/httpResponse.js";
 
@@ -29,7 +29,7 @@ const exchange = async (link, connection, request, onBody) => {
       if ((bodyBytes += bytes.length) > MAX_BODY_BYTES) throw new Error("The reply is too large");
       return reply.chunks.push(Buffer.from(bytes));
     },
-    onEnd: (error) => finish(error && deviceError("wrongDevice", error)),
+    onEnd: (error) => finish(error && new DeviceError("wrongDevice", error)),
   });
   connection.onData = (bytes) => {
     heardAtMs = link.clock.now();
@@ -41,9 +41,9 @@ const exchange = async (link, connection, request, onBody) => {
   };
   connection.onDrop = (error) => (reply.head ? parser.closed() : finish(error));
 
-  const withdraw = link.onClose(() => finish(deviceError("dropped")));
+  const withdraw = link.onClose(() => finish(new DeviceError("dropped")));
   const stopWatching = link.clock.every(1000, () => {
-    if (link.clock.now() - heardAtMs >= SILENCE_MS) finish(deviceError("noAnswer"));
+    if (link.clock.now() - heardAtMs >= SILENCE_MS) finish(new DeviceError("noAnswer"));
   });
   connection.socket.write(request);
   reply.error = await outcome;
@@ -83,8 +83,7 @@ export const createHttpClient = (link) => {
     if (isReusable) idle.set(address, connection);
     else connection.socket.close();
     // The device may have closed an idle connection just as the request went out.
-    if (reused && !head && error.problem === "dropped")
-      return get(address, path, { headers, onBody });
+    if (reused && !head && error.code === "dropped") return get(address, path, { headers, onBody });
     if (error) throw error;
     return { ...head, body: Buffer.concat(chunks) };
   };

@@ -1,6 +1,6 @@
-import { deviceError } from "../../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../../core/devices/deviceError.js";
 
-const refuse = () => Promise.reject(deviceError("needsPhone"));
+const refuse = () => Promise.reject(new DeviceError("needsPhone"));
 
 /** A page has no sockets, and no Bluetooth that reconnects unattended. It offers the simulators. */
 export const hasRadios = false;

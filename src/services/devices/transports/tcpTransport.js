@@ -1,4 +1,4 @@
-import { deviceError } from "../../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../../core/devices/deviceError.js";
 
 const CONNECT_MS = 4000;
 
@@ -33,8 +33,8 @@ export const createTcpTransport = ({ createConnection, clock, asksForLocalNetwor
       const lose = (error) => {
         if (isClosed) return;
         close();
-        if (isOpen) onDrop(deviceError("dropped", error));
-        else reject(deviceError(problemFor(error, asksForLocalNetwork), error));
+        if (isOpen) onDrop(new DeviceError("dropped", error));
+        else reject(new DeviceError(problemFor(error, asksForLocalNetwork), error));
       };
       // While iOS shows its local network prompt, a connection neither opens nor fails.
       const stopTimer = clock.after(CONNECT_MS + 500, () => {

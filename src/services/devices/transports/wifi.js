@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 import WifiManager from "react-native-wifi-reborn";
-import { deviceError } from "../../../../core/devices/deviceError.js";
+import { DeviceError } from "../../../../core/devices/deviceError.js";
 
 const isAndroid = Platform.OS === "android";
 const PROBLEMS = {
@@ -28,7 +28,7 @@ export const wifi = {
     try {
       await WifiManager.connectToProtectedWifiSSID({ ssid, password: password || null });
     } catch (error) {
-      throw deviceError(PROBLEMS[error.code] ?? "wifiNotFound", error);
+      throw new DeviceError(PROBLEMS[error.code] ?? "wifiNotFound", error);
     } finally {
       await releaseProcess();
     }

@@ -1,6 +1,8 @@
 import EventEmitter from "eventemitter3";
 import { t } from "../../../../core/text/i18n.js";
 import { createSessionControl } from "../../../../src/services/recording/sessionControl.js";
+import { NO_SESSION } from "../../../../src/services/runningSession.js";
+import { createObservable } from "../../../../src/utils/observable.js";
 import { openTestLogbook } from "../../../support/logbook.js";
 
 const START = Date.UTC(2026, 4, 1, 10);
@@ -17,9 +19,11 @@ export const withFakeClock = () => {
 export const openRig = async (existingDb) => {
   const db = existingDb ?? (await openTestLogbook());
   const events = new EventEmitter();
-  const rig = { db, events, calls: [], displays: [], feed: null };
+  const state = createObservable(NO_SESSION);
+  const rig = { db, state, events, calls: [], displays: [], feed: null };
   rig.control = createSessionControl({
     db,
+    state,
     events,
     t,
     wallClock: () => Date.now(),
@@ -40,7 +44,7 @@ export const openRig = async (existingDb) => {
   rig.start = async (track, options = {}, fields = {}) => {
     await rig.control.startLive({ track, options, ...fields });
     rig.startedAt = Date.now();
-    rig.sessionId = rig.control.state().current.id;
+    rig.sessionId = rig.state.get().current.id;
   };
 
   /** Sends each fix at its own time. With `timers: false` none runs, as in Android's background. */

@@ -4,13 +4,13 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { sql } from "kysely";
-import { seededRandom } from "../../../core/timing/generated/random.js";
-import { generateDrive } from "../../../core/timing/generatedDrive.js";
-import { listLaps } from "../../../src/services/logbook/laps.js";
-import { readFixes } from "../../../src/services/logbook/samples.js";
-import { createSession, findUnfinishedSession } from "../../../src/services/logbook/sessions.js";
-import { openRecorder } from "../../../src/services/recording/recorder.js";
-import { openTestLogbook } from "../../support/logbook.js";
+import { seededRandom } from "../../core/timing/generated/random.js";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
+import { listLaps } from "../../src/services/logbook/laps.js";
+import { readFixes } from "../../src/services/logbook/samples.js";
+import { createSession, findUnfinishedSession } from "../../src/services/logbook/sessions.js";
+import { openRecorder } from "../../src/services/recording/recorder.js";
+import { openTestLogbook } from "../support/logbook.js";
 
 const KILLS = 100;
 const KILLS_PER_SESSION = 10;
@@ -29,7 +29,7 @@ afterAll(() => rmSync(folder, { recursive: true }));
 
 /** Kills a recording process once it has had `count` fixes. Gives the last one that it had. */
 const recordAndKill = async (file, sessionId, count) => {
-  const script = "tests/unit/recording/support/recordUntilKilled.js";
+  const script = "tests/support/recordUntilKilled.js";
   const child = spawn(process.execPath, ["--no-opt", script, file, sessionId, driveFile], {
     stdio: ["ignore", "pipe", "inherit"],
   });

@@ -2,10 +2,10 @@
 // each fix's time before the recorder gets it. Arguments: the logbook, the session, the drive.
 import { readFileSync, writeSync } from "node:fs";
 import { setImmediate } from "node:timers/promises";
-import { DurableSqliteDialect } from "../../../../server/database/sqliteDialect.js";
-import { createLogbook } from "../../../../src/services/logbook/createLogbook.js";
-import { getSession } from "../../../../src/services/logbook/sessions.js";
-import { openRecorder } from "../../../../src/services/recording/recorder.js";
+import { DurableSqliteDialect } from "../../server/database/sqliteDialect.js";
+import { createLogbook } from "../../src/services/logbook/createLogbook.js";
+import { getSession } from "../../src/services/logbook/sessions.js";
+import { openRecorder } from "../../src/services/recording/recorder.js";
 
 const [file, sessionId, driveFile] = process.argv.slice(2);
 const db = createLogbook(new DurableSqliteDialect(file));
