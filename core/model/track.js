@@ -3,6 +3,7 @@ import { t } from "../text/i18n.js";
 import { distanceM, lineCentre } from "../utils/geo.js";
 
 export const MAX_TRACK_NAME_LENGTH = 120;
+export const MAX_CORNER_NAME_LENGTH = 30;
 export const MAX_SECTOR_LINES = 200;
 const MAX_OUTLINE_POINTS = 5000;
 export const MAX_TRACK_LENGTH_M = 100_000;
@@ -37,10 +38,17 @@ const hasUsableWidth = ({ aLat, aLon, bLat, bLon }) => {
   return widthM >= LINE_WIDTH_M.min && widthM <= LINE_WIDTH_M.max;
 };
 
-/** A Line is a gate from a to b. The order of its ends means nothing. */
+/** A Line is a gate from a to b. The order of its ends means nothing. `name` is its corner's. */
 const lineSchema = z
   .object(
-    { aLat: latitude, aLon: longitude, bLat: latitude, bLon: longitude, headingDeg: heading },
+    {
+      aLat: latitude,
+      aLon: longitude,
+      bLat: latitude,
+      bLon: longitude,
+      headingDeg: heading,
+      name: text(MAX_CORNER_NAME_LENGTH).nullish(),
+    },
     { error: t("tracks:faults.line") },
   )
   .refine(hasUsableWidth, {
@@ -50,7 +58,10 @@ const lineSchema = z
 /**
  * @typedef {object} Track One layout of a venue.
  * @property {Line|null} startLine Null for a venue that has only a `location`.
+ * @property {boolean} [isLineLearned] The start line came from the driving, and is unofficial.
+ * @property {Line} [finishLine] Makes it a point-to-point course, on which each run is a Lap.
  * @property {Line[]} sectorLines In driving order.
+ * @property {Line[]} [cornerLines] The corner exits, where `sectorLines` are a few timing sectors.
  * @property {number} [headingDeg] The direction of travel at the start line, if it is known.
  * @property {{lat: number, lon: number}[]} [outline]
  */
@@ -63,7 +74,10 @@ export const trackSchema = z.object(
     countryName: text(60).nullish(),
     source: z.enum(["platform", "user"], { error: t("tracks:faults.source") }).optional(),
     startLine: lineSchema.nullable().default(null),
+    isLineLearned: z.boolean({ error: t("tracks:faults.flag") }).nullish(),
+    finishLine: lineSchema.nullish(),
     sectorLines: listOf(lineSchema, MAX_SECTOR_LINES).default([]),
+    cornerLines: listOf(lineSchema, MAX_SECTOR_LINES).nullish(),
     lengthM: numberFrom(0, MAX_TRACK_LENGTH_M).nullish(),
     updatedAt: text(40).nullish(),
     headingDeg: heading,
@@ -72,6 +86,10 @@ export const trackSchema = z.object(
   },
   { error: t("tracks:faults.object") },
 );
+
+/** The lines at which a gain or loss is called. */
+export const cornerLinesOf = (track) =>
+  track?.cornerLines?.length ? track.cornerLines : (track?.sectorLines ?? []);
 
 export const trackLocation = (track) =>
   track.startLine ? lineCentre(track.startLine) : (track.location ?? track.outline?.[0] ?? null);
