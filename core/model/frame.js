@@ -5,17 +5,22 @@ export const NO_GPS_MS = 3000;
 export const blankFrame = () => ({
   /** Time lost to the reference so far in this lap. A gain is negative. */
   deltaMs: null,
+  /** The delta's standard error. */
+  deltaErrorMs: null,
   predictedMs: null,
   /** Which way the delta is moving now. */
   trend: null,
   /** The reference lap's start and time. */
   refStartMs: null,
   refLapMs: null,
+  /** The reference's time at the car's place. */
+  refElapsedMs: null,
   /** The lap being driven, or 0 before the first crossing. */
   lapNumber: 0,
   lapElapsedMs: null,
   /** The car's place along the lap. */
   distM: null,
+  speedKph: null,
   lapCount: 0,
   lastLapMs: null,
   bestLapMs: null,

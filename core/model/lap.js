@@ -1,35 +1,53 @@
 import { z } from "zod";
 
 /**
- * @typedef {object} Lap From line to line. Times are whole ms on the session's clock.
+ * @typedef {object} Lap From line to line, or a run from start to finish. Times are whole ms on
+ * the session's clock.
  * @property {number} number From 1.
  * @property {number} startMs
  * @property {number} timeMs
  * @property {(number|null)[]} sectorMs Null where a sector line was missed.
+ * @property {(number|null)[]|null} cornerMs The same between the track's `cornerLines`, if any.
+ * @property {number|null} errorMs The standard error of `timeMs`, where it is known.
+ * @property {boolean} reversed Driven against the track's direction.
  * @property {boolean} valid The driver's ruling if there is one, else the timer's.
  * @property {boolean} [overruled] Whether the driver's ruling differs from the timer's.
  * @property {string|null} invalidReason Why the timer found it invalid.
- * @property {"in"|"out"|null} tag
+ * @property {"in"|"out"|"formation"|"standing"|null} tag To or from the pits; to or from the grid.
  */
 export const lapSchema = z.object({
   number: z.int(),
   startMs: z.int(),
   timeMs: z.int(),
   sectorMs: z.array(z.number().nullable()).default([]),
+  cornerMs: z.array(z.number().nullable()).nullable().default(null),
+  errorMs: z.int().min(0).nullable().default(null),
+  reversed: z.boolean().default(false),
   valid: z.boolean().default(true),
   overruled: z.boolean().default(false),
   invalidReason: z.string().max(500).nullable().default(null),
-  tag: z.enum(["in", "out"]).nullable().default(null),
+  tag: z.enum(["in", "out", "formation", "standing"]).nullable().default(null),
 });
 
 export const lapEndMs = ({ startMs, timeMs }) => startMs + timeMs;
 
-/** For sorting: valid laps before invalid ones, each by time. */
-export const fastestFirst = (a, b) => b.valid - a.valid || a.timeMs - b.timeMs;
+/** The times between the lines of `cornerLinesOf(track)`. */
+export const cornerTimesOf = (lap) => lap.cornerMs ?? lap.sectorMs;
 
-/** The fastest valid lap, the earliest of equals, or null. */
+/** For sorting: valid laps first, then those in the track's own direction, each by time. */
+export const fastestFirst = (a, b) =>
+  b.valid - a.valid || Boolean(a.reversed) - Boolean(b.reversed) || a.timeMs - b.timeMs;
+
+/** The fastest valid lap, the earliest of equals, or null. It is reversed only if they all are. */
 export const bestLap = (laps) =>
-  laps.reduce((best, lap) => (lap.valid && !(best?.timeMs <= lap.timeMs) ? lap : best), null);
+  laps.reduce(
+    (best, lap) => (lap.valid && (!best || fastestFirst(lap, best) < 0) ? lap : best),
+    null,
+  );
+
+/** The laps that ran the same way round as `lap`, and so can be compared with it. */
+export const lapsSameWayAs = (lap, laps) =>
+  laps.filter(({ reversed }) => Boolean(reversed) === Boolean(lap?.reversed));
 
 /** The lap to drive against. One from elsewhere holds until it is beaten, or for good if pinned. */
 export const referenceLap = (outside, ownBest) =>
