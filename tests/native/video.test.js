@@ -1,5 +1,6 @@
 import { act, render, renderHook } from "@testing-library/react-native";
 import { mockCamera } from "expo-camera";
+import { getDocumentAsync } from "expo-document-picker";
 import { mockDisk } from "expo-file-system";
 import { requestPermissionsAsync, saveToLibraryAsync } from "expo-media-library/legacy";
 import { shareAsync } from "expo-sharing";
@@ -8,60 +9,8 @@ import { useClipSeek } from "../../src/hooks/video/useClipSeek";
 import * as files from "../../src/services/files/fileService";
 import { saveToGallery } from "../../src/services/video/gallery";
 
-// Follows the types that expo-file-system publishes. It has no `bytes()`, so a whole read fails.
-jest.mock("expo-file-system", () => {
-  const mockDisk = { entries: new Map(), root: "file:///first", openHandles: 0 };
-  const { entries } = mockDisk;
-  class Directory {
-    constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join("/");
-    }
-    create() {}
-  }
-  class File extends Directory {
-    get exists() {
-      return entries.has(this.uri);
-    }
-    get size() {
-      return entries.get(this.uri).length;
-    }
-    create() {
-      entries.set(this.uri, []);
-    }
-    delete() {
-      entries.delete(this.uri);
-    }
-    async copy(to) {
-      entries.set(to.uri, entries.get(this.uri));
-    }
-    async move(to) {
-      await this.copy(to);
-      this.delete();
-    }
-    open(mode) {
-      const bytes = entries.get(this.uri);
-      mockDisk.openHandles += 1;
-      return {
-        offset: mode === "wa" ? bytes.length : 0,
-        size: bytes.length,
-        close: () => (mockDisk.openHandles -= 1),
-        readBytes(count) {
-          return Uint8Array.from(bytes.slice(this.offset, this.offset + count));
-        },
-        writeBytes(added) {
-          bytes.splice(this.offset, added.length, ...added);
-        },
-      };
-    }
-  }
-  const Paths = {
-    cache: "file:///cache",
-    get document() {
-      return mockDisk.root;
-    },
-  };
-  return { mockDisk, Directory, File, Paths, FileMode: { ReadOnly: "r", Append: "wa" } };
-});
+jest.mock("expo-file-system", () => require("./support/expoFileSystem.js"));
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-media-library/legacy", () => ({
   requestPermissionsAsync: jest.fn(),
@@ -79,6 +28,42 @@ jest.mock("expo-camera", () => {
     return null;
   };
   return { mockCamera, CameraView };
+});
+
+describe("a document from Android's picker", () => {
+  const uri = "content://media/document/video%3A7";
+  const pick = () => {
+    mockDisk.entries.clear();
+    mockDisk.entries.set(uri, [1, 2, 3]);
+    getDocumentAsync.mockResolvedValue({ assets: [{ name: "lap.mp4", size: 3, uri }] });
+    return files.pickFile();
+  };
+  const onDisk = () => [...mockDisk.entries.keys()];
+
+  test("is read by range and let go, and stays where it was", async () => {
+    const picked = await pick();
+    expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(false);
+    const parts = await Promise.all([0, 2].map((offset) => files.readRange(picked, offset, 2)));
+    expect(parts.map((part) => [...part])).toEqual([[1, 2], [3]]);
+    await files.deleteFile(picked);
+    await files.deleteFile(picked);
+    expect(onDisk()).toEqual([uri]);
+  });
+
+  test("is stored as a copy", async () => {
+    const picked = await pick();
+    await files.storeFile(picked, "kept.mp4");
+    await files.deleteFile(picked);
+    expect(onDisk()).toEqual([uri, "file:///first/files/kept.mp4"]);
+  });
+
+  test("leaves nothing behind when the disk fills", async () => {
+    const picked = await pick();
+    mockDisk.isFull = true;
+    await expect(files.storeFile(picked, "kept.mp4")).rejects.toThrow("ENOSPC");
+    mockDisk.isFull = false;
+    expect(onDisk()).toEqual([uri]);
+  });
 });
 
 describe("stored files", () => {

@@ -2,7 +2,7 @@
 // Appending to one file there would copy all of it each time, so every append is a new part.
 import { checkedRef, missingFileError, safeFileName } from "./fileRef.js";
 
-export { pickFile } from "./filePicker.js";
+export { pickFile, pickFiles } from "./filePicker.js";
 
 const DOWNLOAD_START_MS = 60_000;
 
@@ -99,11 +99,14 @@ export const freeBytes = async () => {
 };
 
 /** A download, which is the browser's share sheet. */
-export const shareFile = async ({ name, mimeType, content, ref }) => {
+export const shareFile = async ({ name, mimeType, content, ref, isTemporary = false }) => {
   const blob = new Blob([ref ? await existing(ref) : content], { type: mimeType });
   const link = document.createElement("a");
   link.href = URL.createObjectURL(blob);
   link.download = safeFileName(name);
   link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_START_MS);
+  setTimeout(() => {
+    URL.revokeObjectURL(link.href);
+    if (isTemporary) deleteFile(ref);
+  }, DOWNLOAD_START_MS);
 };

@@ -68,7 +68,7 @@ export const createClipLibrary = ({ db, files, measureClip, newId }) => {
       if (clips.some((clip) => clip.name === name && (isChapter || clip.sizeBytes === size))) {
         throw new Error(t("video:errors.alreadyAdded", { name }));
       }
-      await ensureRoom(files);
+      await ensureRoom(files, size);
       await files.storeFile(picked, ref);
     } catch (error) {
       await Promise.all([files.deleteFile(picked), files.deleteFile(ref)]);
