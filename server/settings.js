@@ -50,6 +50,7 @@ export const readSettings = (env) => {
   return {
     host: values.HOST,
     port: values.PORT,
+    publicUrl,
     dataDir: resolve(values.DATA_DIR),
     mediaDir: resolve(values.DATA_DIR, "media"),
     databaseUrl: values.DATABASE_URL,
@@ -60,6 +61,11 @@ export const readSettings = (env) => {
     platformApiUrl: values.PLATFORM_API_URL,
     platformStreamUrl: values.PLATFORM_STREAM_URL,
     platformAppName: values.PLATFORM_APP_NAME,
+    mail: {
+      smtpUrl: values.SMTP_URL,
+      from: values.SUPPORT_EMAIL ?? "support@localhost",
+      maildir: resolve(values.DATA_DIR, "Maildir"),
+    },
     tickets: {
       smtpUrl: values.SMTP_URL,
       imapUrl: values.IMAP_URL,

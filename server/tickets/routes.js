@@ -2,8 +2,9 @@ import { z } from "zod";
 import { ATTACHMENT_KINDS, SECRET_HEADER, TICKET_LIMITS } from "../../core/api/tickets.js";
 import { newReplySchema, newTicketSchema } from "../../core/api/ticketSchema.js";
 import { HttpError, notFound } from "../http/errors.js";
+import { removeFromMaildir } from "../mail/maildir.js";
+import { createMailer } from "../mail/mailer.js";
 import { deleteUserAttachments, receiveChunk } from "./attachments.js";
-import { removeFromMaildir } from "./mail/maildir.js";
 import { requeueMail } from "./mail/mailQueue.js";
 import { startMailService } from "./mail/mailService.js";
 import { spendQuota } from "./quotas.js";
@@ -41,7 +42,8 @@ const attachmentSchema = {
 export const ticketsRoutes = async (app) => {
   const { db, log } = app;
   const settings = app.settings.tickets;
-  const mail = await startMailService({ db, settings, log });
+  const mailer = createMailer(app.settings.mail, log);
+  const mail = await startMailService({ db, mailer, settings, log });
   app.addHook("onClose", mail.stop);
 
   const erase = async (column, value) =>

@@ -72,7 +72,7 @@ export const composeMail = async (db, settings, mail) => {
   const subject = `[${ticket.reference}] ${toSupport ? ticket.subject : "Your Lap Timer ticket"}`;
   return {
     ...threadHeaders(ticket, mail, supportEmail),
-    from: { name: toSupport ? "Lap Timer tickets" : "Lap Timer support", address: supportEmail },
+    fromName: toSupport ? "Lap Timer tickets" : "Lap Timer support",
     to: toSupport ? supportEmail : ticket.email,
     // With no mailbox to read, the only way for an answer to arrive is directly.
     replyTo: toSupport && !imapUrl ? ticket.email : supportEmail,
@@ -80,10 +80,6 @@ export const composeMail = async (db, settings, mail) => {
     date: new Date(mail.createdAt),
     text: `${[openingLine(ticket.reference), ...paragraphs].join("\n\n")}\n`,
     attachments,
-    headers: {
-      [OWN_MAIL_HEADER]: ticket.reference,
-      "Auto-Submitted": "auto-generated",
-      "X-Auto-Response-Suppress": "OOF, AutoReply",
-    },
+    headers: { [OWN_MAIL_HEADER]: ticket.reference },
   };
 };

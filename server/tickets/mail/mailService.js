@@ -4,21 +4,11 @@ import { cancelBackOff, createMailSender } from "./mailQueue.js";
 
 const LONGEST_IDLE_MS = 1000;
 
-// The mail libraries load on first use, so that they add nothing to the server's start.
-const lazyTransport = ({ smtpUrl, maildir }, log) => {
-  let transport;
-  return async (...args) => {
-    const { maildirTransport, smtpTransport } = await import("./transports.js");
-    transport ??= smtpUrl ? smtpTransport(smtpUrl) : maildirTransport(maildir, log);
-    return transport(...args);
-  };
-};
-
 /** Sends queued mail and reads support's mailbox, until stopped. */
-export const startMailService = async ({ db, settings, log }) => {
+export const startMailService = async ({ db, mailer, settings, log }) => {
   const { imapUrl, supportEmail, retryMs, pollMs } = settings;
-  const transport = lazyTransport(settings, log);
-  const deliver = async (mail) => transport(await composeMail(db, settings, mail), mail);
+  const deliver = async (mail) =>
+    mailer.send(await composeMail(db, settings, mail), `${mail.reference}.${mail.id}`);
 
   await cancelBackOff(db);
   const sender = startRepeatingJob({

@@ -27,7 +27,7 @@ test("with no SMTP, mail is kept in a Maildir, and the server and the ticket say
   expect(ticket.delivery).toBe("notEmailed");
   await deliveryBecomes(ticket, "notEmailed");
   await eventually(() => kept().length === 2);
-  await eventually(() => server.output().includes(`${ticket.reference} was not emailed`));
+  await eventually(() => server.output().match(`not emailed.*${ticket.reference}`));
 
   await ticket.call("DELETE");
   expect(kept()).toEqual([]);

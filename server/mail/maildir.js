@@ -4,17 +4,17 @@ import { join } from "node:path";
 
 const FOLDERS = ["tmp", "new", "cur"];
 
-/** The name comes from the mail, so writing it again after a kill leaves one copy. */
-export const writeToMaildir = async (maildir, reference, mailId, source) => {
+/** Writing under the same name again, as after a kill, leaves one copy. */
+export const writeToMaildir = async (maildir, name, source) => {
   for (const folder of FOLDERS)
     await mkdir(join(maildir, folder), { recursive: true, mode: 0o700 });
-  const [draft, kept] = FOLDERS.map((folder) => join(maildir, folder, `${reference}.${mailId}`));
+  const [draft, kept] = FOLDERS.map((folder) => join(maildir, folder, name));
   await writeFile(draft, source, { flush: true });
   await rename(draft, kept);
   return kept;
 };
 
-/** Removes the mail of the tickets, and the single mails, that `keys` names by reference or id. */
+/** Removes each mail that has one of `keys` among the dot-separated parts of its name. */
 export const removeFromMaildir = async (maildir, keys) => {
   const doomed = new Set(keys);
   for (const folder of FOLDERS.map((name) => join(maildir, name)).filter(existsSync)) {
