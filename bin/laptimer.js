@@ -39,6 +39,18 @@ program
   .argument("[file]", "a GeoJSON or JSON list of circuits")
   .action(load("importTracks"));
 
+program
+  .command("backup")
+  .description("copy the server's database and files; the server can keep running")
+  .argument("<folder>", "a new or empty folder")
+  .action(load("backup"));
+
+program
+  .command("restore")
+  .description("put a backup in place of a stopped server's data")
+  .argument("<folder>", "a folder that `backup` wrote")
+  .action(load("restore"));
+
 // A reader such as `head` may close the pipe before the output ends.
 process.stdout.on("error", () => process.exit());
 

@@ -7,6 +7,7 @@ import { openDatabase } from "./database/openDatabase.js";
 import { exportsRoutes } from "./exports/routes.js";
 import { guideRoutes } from "./guide/routes.js";
 import { MAX_JSON_BYTES, parseBodies } from "./http/bodies.js";
+import { compressJson } from "./http/compression.js";
 import { answerErrors } from "./http/errors.js";
 import { describeApi } from "./http/openApi.js";
 import { limitRates } from "./http/rateLimits.js";
@@ -48,6 +49,7 @@ export const buildServer = async (settings) => {
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
   parseBodies(app);
+  compressJson(app);
   identifyUsers(app);
   await limitRates(app);
   await describeApi(app);

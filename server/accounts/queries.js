@@ -59,7 +59,13 @@ export const findUserByToken = async (db, token) => {
   if (!row) return null;
   const { usedAt, ...user } = row;
   if (now - usedAt > DAY_MS) {
-    await db.updateTable("tokens").set({ usedAt: now }).where("hash", "=", hash).execute();
+    // On a full disk this fails, and the user must still get in to delete something.
+    await db
+      .updateTable("tokens")
+      .set({ usedAt: now })
+      .where("hash", "=", hash)
+      .execute()
+      .catch(() => {});
   }
   return user;
 };

@@ -6,6 +6,7 @@ import {
   signUpSchema,
 } from "../../core/api/accountRules.js";
 import { HttpError } from "../http/errors.js";
+import { clientAddress } from "../http/rateLimits.js";
 import { bearerToken } from "./identity.js";
 import { hashPassword, passwordMatches } from "./passwords.js";
 import {
@@ -26,12 +27,13 @@ const grantSchema = z.object({ token: z.string(), user: userSchema });
 export const accountsRoutes = async (app) => {
   const { db } = app;
   const onRequest = app.requireUser;
-  const byAddress = { rateLimit: { max: HASHES_PER_MINUTE, keyGenerator: ({ ip }) => ip } };
+  const byAddress = { rateLimit: { max: HASHES_PER_MINUTE, keyGenerator: clientAddress } };
 
   // Counted by handle and address together, so that nobody can lock another person out.
   const countGuess = app.createRateLimit({
     max: GUESSES_PER_MINUTE,
-    keyGenerator: ({ ip, body, user }) => `${ip} ${(body.handle ?? user.handle).toLowerCase()}`,
+    keyGenerator: ({ ip, body, user }) =>
+      `${clientAddress({ ip })} ${(body.handle ?? user.handle).toLowerCase()}`,
   });
 
   const userWithPassword = async (request, handle) => {

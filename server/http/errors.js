@@ -10,6 +10,9 @@ export class HttpError extends Error {
 
 export const notFound = (what) => new HttpError(404, "not_found", `${what} was not found.`);
 
+/** As the file system, SQLite and PostgreSQL each say it. */
+export const isDiskFull = ({ code }) => ["ENOSPC", "EDQUOT", "SQLITE_FULL", "53100"].includes(code);
+
 const codeOf = (status) => STATUS_CODES[status].toLowerCase().replaceAll(" ", "_");
 
 // Of the shapes that a body may have, the one with the fewest faults is the one that was meant.
@@ -36,7 +39,7 @@ const describe = (error, request) => {
     return [error.statusCode, { code: codeOf(error.statusCode), message: error.message }];
   }
   request.log.error(error);
-  if (error.code === "ENOSPC") {
+  if (isDiskFull(error)) {
     return [507, { code: "server_full", message: "The server's disk is full. Try again later." }];
   }
   return [500, { code: "server_error", message: "The server had a problem. Try again later." }];

@@ -19,6 +19,7 @@ export const describeOnBothDatabases = (title, suite, settings = {}) =>
         ...(postgres && { DATABASE_URL: postgres.url }),
       };
       Object.assign(server, await startServer(env));
+      server.postgres = postgres;
       server.settings = { ...env, DATA_DIR: server.dataDir };
       server.db = await openDatabase({ databaseUrl: postgres?.url, dataDir: server.dataDir });
     });

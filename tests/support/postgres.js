@@ -32,21 +32,30 @@ export const startPostgres = async () => {
     options,
   );
 
-  const child = spawn(program("postgres"), ["-D", data, "-k", dir, "-h", "", "-F"], options);
-  await new Promise((resolve, reject) => {
-    let output = "";
-    child.stderr.on("data", (text) => {
-      output += text;
-      if (output.includes("ready to accept connections")) resolve();
+  let child;
+  const start = async () => {
+    child = spawn(program("postgres"), ["-D", data, "-k", dir, "-h", "", "-F"], options);
+    await new Promise((resolve, reject) => {
+      let output = "";
+      child.stderr.on("data", (text) => {
+        output += text;
+        if (output.includes("ready to accept connections")) resolve();
+      });
+      child.on("close", () => reject(new Error(`PostgreSQL did not start: ${output}`)));
     });
-    child.on("close", () => reject(new Error(`PostgreSQL did not start: ${output}`)));
-  });
+  };
+  // An immediate shutdown, which cuts every connection as a crash would.
+  const kill = async () => {
+    child.kill("SIGQUIT");
+    await once(child, "exit");
+  };
+  await start();
 
   return {
     url: `postgres://laptimer@localhost/postgres?host=${encodeURIComponent(dir)}`,
+    restart: () => kill().then(start),
     stop: async () => {
-      child.kill("SIGINT");
-      await once(child, "exit");
+      await kill();
       rmSync(dir, { recursive: true, force: true });
     },
   };
