@@ -8,7 +8,12 @@ import { LIVE_COLORS } from "./liveLook.js";
 export const SpeedButton = ({ speed, onPress }) => {
   const { t } = useTranslation("recording");
   return (
-    <Touchable aria-label={t("live.speed", { speed })} onPress={onPress} style={styles.button}>
+    <Touchable
+      repeats
+      aria-label={t("live.speed", { speed })}
+      onPress={onPress}
+      style={styles.button}
+    >
       <LiveLabel color={LIVE_COLORS.text} maxFontSizeMultiplier={1.1}>
         {t("speed", { speed })}
       </LiveLabel>
