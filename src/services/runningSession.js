@@ -8,6 +8,9 @@ import { createObservable, derive } from "../utils/observable.js";
  *   fix     {sessionId, fix, frame}   fix.tMs counts from session.startedAt
  *   lap     {sessionId, lap}
  *   stopped {sessionId}               everything is in the logbook by then
+ *
+ * Those features emit `mark {name, source, isWorking}` to light their mark on the Live timer.
+ * `name` is "filming" or "streaming", and `source` tells one camera from another.
  */
 export const sessionEvents = new EventEmitter();
 
