@@ -1,5 +1,6 @@
 import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
+import { availableParallelism } from "node:os";
 import { createInterface } from "node:readline";
 import { promisify } from "node:util";
 import { AUDIO_KBPS, MAX_VIDEO_KBPS } from "../../core/api/exportRequest.js";
@@ -11,6 +12,14 @@ const MAX_INPUT_PIXELS = 8192 * 4608;
 const [MAX_LONG_SIDE, MAX_SHORT_SIDE] = [1920, 1080];
 const MAX_FPS = 60;
 const KEPT_ERROR_CHARACTERS = 2000;
+// Each decoding thread holds frames of its own, so large pictures get few threads.
+const DECODED_PIXELS = 40e6;
+const MOST_THREADS = Math.min(8, availableParallelism() + 1);
+const MAX_MEMORY_MB = 1500;
+
+// Our end of its input closes however this process ends, even by SIGKILL, and ffmpeg goes with it.
+const SUPERVISED_FFMPEG = `exec 3<&0; (read _ <&3; kill -9 0) >&- 2>&- &
+ulimit -d ${MAX_MEMORY_MB * 1000}; exec ffmpeg "$@"`;
 
 // An upload may be a playlist that names other files or addresses. Only containers that hold
 // their own media are opened, and only from disk.
@@ -59,6 +68,7 @@ export const probeClip = async (path, signal) => {
   return {
     width: even(width * scale),
     height: even(height * scale),
+    sourcePixels: video.width * video.height,
     hasSound: streams.some((stream) => stream.codec_type === "audio"),
   };
 };
@@ -67,7 +77,8 @@ const seconds = (ms) => (ms / 1000).toFixed(3);
 
 /** Joins `parts` ({path, fromMs, durationMs}) and draws `overlayFilter`, if any, over them. */
 export const renderArguments = ({ parts, format, overlayFilter, output }) => {
-  const { width, height, hasSound } = format;
+  const { width, height, hasSound, sourcePixels } = format;
+  const decoders = Math.min(MOST_THREADS, Math.floor(DECODED_PIXELS / sourcePixels) || 1);
   const scaled = parts.map((_, n) => `[${n}:v:0]scale=${width}:${height},setsar=1[v${n}]`);
   const pieces = parts.map((_, n) => `[v${n}]${hasSound ? `[${n}:a:0]` : ""}`).join("");
   const graph = [
@@ -77,9 +88,10 @@ export const renderArguments = ({ parts, format, overlayFilter, output }) => {
   ];
   return [
     ...parts.flatMap(({ path, fromMs, durationMs }) => [
-      ...["-ss", seconds(fromMs), "-t", seconds(durationMs)],
+      ...["-threads", String(decoders), "-ss", seconds(fromMs), "-t", seconds(durationMs)],
       ...onlyTheFile(path),
     ]),
+    ...["-threads", String(MOST_THREADS), "-filter_complex_threads", String(MOST_THREADS)],
     ...["-filter_complex", graph.join(";"), "-map", "[picture]"],
     ...(hasSound ? ["-map", "[sound]", "-c:a", "aac", "-b:a", `${AUDIO_KBPS}k`] : []),
     ...["-c:v", "libx264", "-preset", "veryfast", "-crf", "23", "-fpsmax", String(MAX_FPS)],
@@ -92,9 +104,10 @@ export const renderArguments = ({ parts, format, overlayFilter, output }) => {
 /** Gives the frames written. Settles only once ffmpeg has exited, so its files can be removed. */
 export const runFfmpeg = async (args, { cwd, signal, onRenderedMs }) => {
   signal?.throwIfAborted();
-  const child = spawn("ffmpeg", ["-v", "error", "-nostdin", "-y", "-progress", "pipe:1", ...args], {
+  const quietly = ["-v", "error", "-nostdin", "-y", "-progress", "pipe:1"];
+  const child = spawn("sh", ["-c", SUPERVISED_FFMPEG, "sh", ...quietly, ...args], {
     cwd,
-    stdio: ["ignore", "pipe", "pipe"],
+    detached: true,
   });
   const kill = () => child.kill("SIGKILL");
   signal?.addEventListener("abort", kill);
@@ -111,6 +124,11 @@ export const runFfmpeg = async (args, { cwd, signal, onRenderedMs }) => {
   const [code] = await once(child, "close");
   signal?.removeEventListener("abort", kill);
   signal?.throwIfAborted();
+  if (/allocate memory|get_buffer\(\) failed|malloc/.test(errors)) {
+    throw new RenderError(
+      `This needs over ${MAX_MEMORY_MB} MB to render. Use a smaller picture or fewer clips.`,
+    );
+  }
   if (code !== 0) throw new Error(`ffmpeg ended with ${code}: ${errors}`);
   return frames;
 };

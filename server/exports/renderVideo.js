@@ -15,7 +15,11 @@ export const RESULT_NAME = "result.mp4";
 export const renderVideo = async ({ parts, overlay }, { folder, signal, onProgress }) => {
   const formats = [];
   for (const { path } of parts) formats.push(await probeClip(path, signal));
-  const format = { ...formats[0], hasSound: formats.every(({ hasSound }) => hasSound) };
+  const format = {
+    ...formats[0],
+    hasSound: formats.every(({ hasSound }) => hasSound),
+    sourcePixels: formats.reduce((sum, { sourcePixels }) => sum + sourcePixels, 0),
+  };
   const durationMs = totalDurationMs(parts);
 
   // ffmpeg runs inside the folder, so that no path has to be escaped for its filter syntax.

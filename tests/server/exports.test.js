@@ -1,4 +1,4 @@
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -157,6 +157,16 @@ describeOnBothDatabases(
       await rendering();
       await user.call("DELETE", "/me/data");
       expect([ffmpegsOf(server), exportFiles()]).toEqual([[], []]);
+    });
+
+    test("a render does not outlive a killed server", async () => {
+      await begin(user, [await longPart(user)]);
+      await rendering();
+      const [pid] = ffmpegsOf(server);
+      await server.restart();
+      expect(String(spawnSync("ps", ["-o", "args=", "-p", pid]).stdout)).not.toContain(
+        "result.mp4",
+      );
     });
 
     test("a phone's upright clip stays upright, and a silent one needs no sound", async () => {
