@@ -51,6 +51,19 @@ program
   .argument("<folder>", "a folder that `backup` wrote")
   .action(load("restore"));
 
+program
+  .command("reset-password")
+  .description("print a code with which a user can choose a new password")
+  .argument("<user>", "a handle or an email address")
+  .action(load("resetPassword"));
+
+program
+  .command("mail")
+  .description("check the mail settings")
+  .command("check")
+  .description("send a message to the support address, read it back, and name what is wrong")
+  .action(load("checkMail"));
+
 // A reader such as `head` may close the pipe before the output ends.
 process.stdout.on("error", () => process.exit());
 

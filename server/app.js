@@ -11,6 +11,7 @@ import { compressJson } from "./http/compression.js";
 import { answerErrors } from "./http/errors.js";
 import { describeApi } from "./http/openApi.js";
 import { limitRates } from "./http/rateLimits.js";
+import { createMailer } from "./mail/mailer.js";
 import { mediaUpkeep } from "./media/routes.js";
 import { sessionsRoutes } from "./sessions/routes.js";
 import { streamingRoutes } from "./streaming/routes.js";
@@ -44,6 +45,7 @@ export const buildServer = async (settings) => {
   });
   app.decorate("settings", settings);
   app.decorate("db", db);
+  app.decorate("mailer", createMailer(settings.mail, app.log));
   app.addHook("onClose", () => db.destroy());
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

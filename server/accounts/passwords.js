@@ -14,8 +14,15 @@ export const hashPassword = async (password) => {
   return ["scrypt", COST.N, COST.r, COST.p, salt, key.toString("base64url")].join("$");
 };
 
-export const passwordMatches = async (password, stored) => {
+const passwordMatches = async (password, stored) => {
   const [, N, r, p, salt, key] = stored.split("$");
   const derived = await derive(password, salt, { N: Number(N), r: Number(r), p: Number(p) });
   return timingSafeEqual(derived, Buffer.from(key, "base64url"));
+};
+
+/** The first of `users` with this password. With no users it takes as long, so it reveals none. */
+export const findByPassword = async (users, password) => {
+  if (users.length === 0) await hashPassword(password);
+  for (const user of users) if (await passwordMatches(password, user.passwordHash)) return user;
+  return null;
 };

@@ -2,9 +2,10 @@ import { createHash, randomBytes, randomUUID } from "node:crypto";
 
 const DAY_MS = 86_400_000;
 const TOKEN_IDLE_MS = 365 * DAY_MS;
+const ACCOUNTS_OF_AN_ADDRESS = 5;
 
 // A token is 256 random bits, so a fast hash is enough.
-const hashOf = (token) => createHash("sha256").update(token).digest("hex");
+export const hashOf = (token) => createHash("sha256").update(token).digest("hex");
 
 /** The new user, or undefined when the handle is taken in any letter case. */
 export const insertUser = (db, { handle, email, passwordHash }) =>
@@ -28,6 +29,18 @@ export const findUserByHandle = (db, handle) =>
     .select(["id", "handle", "passwordHash"])
     .where("handleKey", "=", handle.toLowerCase())
     .executeTakeFirst();
+
+/** The accounts that a handle or an email address names. An address may have several. */
+export const findUsersByName = (db, name) =>
+  db
+    .selectFrom("users")
+    .select(["id", "handle", "email", "passwordHash"])
+    .where(({ eb, fn }) =>
+      eb(name.includes("@") ? fn("lower", ["email"]) : "handleKey", "=", name.toLowerCase()),
+    )
+    .orderBy("createdAt")
+    .limit(ACCOUNTS_OF_AN_ADDRESS)
+    .execute();
 
 /** Makes the user's other transactions wait for this one, on both databases. */
 export const lockUser = (trx, userId) =>
@@ -73,10 +86,11 @@ export const findUserByToken = async (db, token) => {
 export const endToken = (db, token) =>
   db.deleteFrom("tokens").where("hash", "=", hashOf(token)).execute();
 
-/** Also signs the user out everywhere but on the phone that holds `keptToken`. */
-export const replacePassword = (db, { userId, passwordHash, keptToken }) =>
+/** Also ends every reset code, and every token but `keptToken`. */
+export const replacePassword = (db, { userId, passwordHash, keptToken = "" }) =>
   db.transaction().execute(async (trx) => {
     await trx.updateTable("users").set({ passwordHash }).where("id", "=", userId).execute();
+    await trx.deleteFrom("resetCodes").where("userId", "=", userId).execute();
     await trx
       .deleteFrom("tokens")
       .where("userId", "=", userId)

@@ -2,21 +2,24 @@ import { z } from "zod";
 import {
   changePasswordSchema,
   deleteAccountSchema,
+  forgotPasswordSchema,
+  resetPasswordSchema,
   signInSchema,
   signUpSchema,
 } from "../../core/api/accountRules.js";
 import { HttpError } from "../http/errors.js";
 import { clientAddress } from "../http/rateLimits.js";
 import { bearerToken } from "./identity.js";
-import { hashPassword, passwordMatches } from "./passwords.js";
+import { findByPassword, hashPassword } from "./passwords.js";
 import {
   deleteUser,
   endToken,
-  findUserByHandle,
+  findUsersByName,
   insertUser,
   issueToken,
   replacePassword,
 } from "./queries.js";
+import { mailResetCodes, redeemResetCode } from "./resetCodes.js";
 
 const HASHES_PER_MINUTE = 120;
 const GUESSES_PER_MINUTE = 10;
@@ -36,14 +39,16 @@ export const accountsRoutes = async (app) => {
       `${clientAddress({ ip })} ${(body.handle ?? user.handle).toLowerCase()}`,
   });
 
-  const userWithPassword = async (request, handle) => {
+  const usersToGuessAt = async (request, name) => {
     const { isExceeded, ttlInSeconds } = await countGuess(request);
     if (isExceeded) {
       throw new HttpError(429, "rate_limited", `Too many tries. Wait ${ttlInSeconds} seconds.`);
     }
-    const user = await findUserByHandle(db, handle);
-    return user && (await passwordMatches(request.body.password, user.passwordHash)) ? user : null;
+    return findUsersByName(db, name);
   };
+
+  const userWithPassword = async (request, name) =>
+    findByPassword(await usersToGuessAt(request, name), request.body.password);
 
   const confirmPassword = async (request) => {
     if (await userWithPassword(request, request.user.handle)) return;
@@ -70,11 +75,51 @@ export const accountsRoutes = async (app) => {
 
   app.post("/auth/signin", {
     config: byAddress,
-    schema: { summary: "Get a token", body: signInSchema, response: { 200: grantSchema } },
+    schema: {
+      summary: "Get a token. `handle` may be an email address",
+      body: signInSchema,
+      response: { 200: grantSchema },
+    },
     handler: async (request) => {
       const user = await userWithPassword(request, request.body.handle);
       if (!user) throw new HttpError(401, "wrong_sign_in", "The handle or password is wrong.");
       return grant(user);
+    },
+  });
+
+  app.post("/auth/forgot", {
+    config: { rateLimit: { max: GUESSES_PER_MINUTE, keyGenerator: clientAddress } },
+    schema: { summary: "Have a reset code emailed", body: forgotPasswordSchema },
+    handler: async ({ body, log }, reply) => {
+      if (!app.mailer.isSetUp) {
+        throw new HttpError(
+          501,
+          "no_mail",
+          "This server sends no email. Ask whoever runs it for a code.",
+        );
+      }
+      // Not awaited, so that neither the answer nor its delay says whether the account exists.
+      mailResetCodes(app, body.handle).catch((error) => log.error(error));
+      return reply.code(202).send();
+    },
+  });
+
+  app.post("/auth/reset", {
+    config: byAddress,
+    schema: {
+      summary: "Set a password with a reset code, and end all tokens",
+      body: resetPasswordSchema,
+    },
+    handler: async (request, reply) => {
+      const { handle, code, newPassword } = request.body;
+      const user = await redeemResetCode(db, await usersToGuessAt(request, handle), code);
+      if (!user) {
+        throw new HttpError(403, "wrong_code", "That code is wrong, used or out of date.", {
+          field: "code",
+        });
+      }
+      await replacePassword(db, { userId: user.id, passwordHash: await hashPassword(newPassword) });
+      return reply.code(204).send();
     },
   });
 

@@ -1,16 +1,18 @@
-import * as accounts from "./001_accounts.js";
-import * as sharing from "./002_sharing.js";
-import * as tracks from "./003_tracks.js";
-import * as streaming from "./004_streaming.js";
-import * as tickets from "./005_tickets.js";
-import * as exports from "./006_exports.js";
+import * as migration001 from "./001_accounts.js";
+import * as migration002 from "./002_sharing.js";
+import * as migration003 from "./003_tracks.js";
+import * as migration004 from "./004_streaming.js";
+import * as migration005 from "./005_tickets.js";
+import * as migration006 from "./006_exports.js";
+import * as migration010 from "./010_passwordResets.js";
 
 // A released migration never changes. A new schema gets a new number.
 export const migrations = {
-  "001_accounts": accounts,
-  "002_sharing": sharing,
-  "003_tracks": tracks,
-  "004_streaming": streaming,
-  "005_tickets": tickets,
-  "006_exports": exports,
+  "001_accounts": migration001,
+  "002_sharing": migration002,
+  "003_tracks": migration003,
+  "004_streaming": migration004,
+  "005_tickets": migration005,
+  "006_exports": migration006,
+  "010_passwordResets": migration010,
 };

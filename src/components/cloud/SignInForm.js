@@ -2,20 +2,22 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { signInSchema, signUpSchema } from "../../../core/api/accountRules.js";
 import { useAccountActions } from "../../hooks/cloud/useAccount.js";
-import { ChoiceRow } from "../common/index.js";
+import { Button, ChoiceRow } from "../common/index.js";
+import { PasswordResetModal } from "./PasswordResetModal.js";
 import { ServerForm } from "./ServerForm.js";
 
 export const SignInForm = ({ onDone }) => {
   const { t } = useTranslation("cloud");
   const { signIn, signUp } = useAccountActions();
   const [isNew, setNew] = useState(false);
+  const [isResetting, setResetting] = useState(false);
   const hint = (key) => (isNew ? t(key) : undefined);
 
   const fields = [
     {
       name: "handle",
       input: "handle",
-      label: t("account.handle"),
+      label: t(isNew ? "account.handle" : "account:handleOrEmail"),
       hint: hint("account.handleHint"),
     },
     isNew && { name: "email", input: "email", label: t("account.email") },
@@ -44,6 +46,14 @@ export const SignInForm = ({ onDone }) => {
         submitLabel={t(isNew ? "account.signUp" : "account.signIn")}
         onDone={onDone}
       />
+      {!isNew && (
+        <Button
+          variant="plain"
+          label={t("account:reset.open")}
+          onPress={() => setResetting(true)}
+        />
+      )}
+      {isResetting && <PasswordResetModal onDone={onDone} onClose={() => setResetting(false)} />}
     </>
   );
 };

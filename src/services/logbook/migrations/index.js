@@ -1,18 +1,20 @@
-import * as sessions from "./001_sessions.js";
-import * as tracks from "./002_tracks.js";
-import * as devices from "./003_devices.js";
-import * as cloud from "./004_cloud.js";
-import * as support from "./005_support.js";
-import * as analysis from "./006_analysis.js";
-import * as video from "./007_video.js";
+import * as migration001 from "./001_sessions.js";
+import * as migration002 from "./002_tracks.js";
+import * as migration003 from "./003_devices.js";
+import * as migration004 from "./004_cloud.js";
+import * as migration005 from "./005_support.js";
+import * as migration006 from "./006_analysis.js";
+import * as migration007 from "./007_video.js";
+import * as migration008 from "./008_laps.js";
 
 // A released migration never changes. A new schema gets a new number.
 export const migrations = {
-  "001_sessions": sessions,
-  "002_tracks": tracks,
-  "003_devices": devices,
-  "004_cloud": cloud,
-  "005_support": support,
-  "006_analysis": analysis,
-  "007_video": video,
+  "001_sessions": migration001,
+  "002_tracks": migration002,
+  "003_devices": migration003,
+  "004_cloud": migration004,
+  "005_support": migration005,
+  "006_analysis": migration006,
+  "007_video": migration007,
+  "008_laps": migration008,
 };
