@@ -36,6 +36,7 @@ export const startStreaming = () => {
 
   const onState = (state) => {
     logDiagnostic("streaming", state);
+    sessionEvents.emit("mark", { name: "streaming", isWorking: state === "live" });
     if (state !== "live" && state !== "waiting")
       showNotice(t(`streaming:ended.${state}`), "danger");
   };
@@ -45,6 +46,7 @@ export const startStreaming = () => {
       stream?.abort();
       stream = null;
       if (!session.liveStream) return;
+      onState("waiting");
       const own = createLiveStream({ session, connect, traffic, now: Date.now, onState });
       const timer = setInterval(() => (own.isOver() ? clearInterval(timer) : own.turn()), TURN_MS);
       stream = own;
