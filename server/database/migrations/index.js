@@ -4,6 +4,7 @@ import * as migration003 from "./003_tracks.js";
 import * as migration004 from "./004_streaming.js";
 import * as migration005 from "./005_tickets.js";
 import * as migration006 from "./006_exports.js";
+import * as migration008 from "./008_backup.js";
 import * as migration010 from "./010_passwordResets.js";
 
 // A released migration never changes. A new schema gets a new number.
@@ -14,5 +15,6 @@ export const migrations = {
   "004_streaming": migration004,
   "005_tickets": migration005,
   "006_exports": migration006,
+  "008_backup": migration008,
   "010_passwordResets": migration010,
 };
