@@ -10,6 +10,7 @@ const TRANSPILED = [
   "immer",
   "@noble",
   "standard-navigation",
+  "stemmer",
 ];
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSPILED.join("|")})`];
 

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatLapTime } from "../../../core/utils/format.js";
 import { AppText, Button, Card, IconSquare } from "../common/index.js";
+import { UnofficialBadge } from "../tracks/UnofficialBadge.js";
 
 /** Home's large card: the last session's best lap, and the way to the next one. */
 export const StartCard = ({ lastSession, onStart }) => {
@@ -10,7 +11,7 @@ export const StartCard = ({ lastSession, onStart }) => {
   return (
     <Card size="hero" style={styles.card}>
       {hasTime ? (
-        <View>
+        <View style={styles.result}>
           <AppText variant="secondary" centered>
             {t("lastSession")}
           </AppText>
@@ -20,6 +21,9 @@ export const StartCard = ({ lastSession, onStart }) => {
           <AppText variant="strong" centered numberOfLines={2}>
             {lastSession.track?.name}
           </AppText>
+          <View>
+            <UnofficialBadge track={lastSession.track} />
+          </View>
         </View>
       ) : (
         <View style={styles.pitch}>
@@ -39,5 +43,6 @@ export const StartCard = ({ lastSession, onStart }) => {
 
 const styles = StyleSheet.create({
   card: { padding: 20, gap: 16 },
+  result: { alignItems: "center", gap: 2 },
   pitch: { alignItems: "center", gap: 8 },
 });
