@@ -62,6 +62,7 @@ program
   .description("check the mail settings")
   .command("check")
   .description("send a message to the support address, read it back, and name what is wrong")
+  .option("--wait <seconds>", "how long to wait for the message", "60")
   .action(load("checkMail"));
 
 // A reader such as `head` may close the pipe before the output ends.

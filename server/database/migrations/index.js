@@ -5,6 +5,7 @@ import * as migration004 from "./004_streaming.js";
 import * as migration005 from "./005_tickets.js";
 import * as migration006 from "./006_exports.js";
 import * as migration008 from "./008_backup.js";
+import * as migration009 from "./009_tickets.js";
 import * as migration010 from "./010_passwordResets.js";
 
 // A released migration never changes. A new schema gets a new number.
@@ -16,5 +17,6 @@ export const migrations = {
   "005_tickets": migration005,
   "006_exports": migration006,
   "008_backup": migration008,
+  "009_tickets": migration009,
   "010_passwordResets": migration010,
 };
