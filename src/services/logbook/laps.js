@@ -10,6 +10,9 @@ const toRow = (sessionId, lap) => ({
   startMs: Math.round(lap.startMs),
   timeMs: Math.round(lap.timeMs),
   sectorMs: JSON.stringify(lap.sectorMs ?? []),
+  cornerMs: lap.cornerMs ? JSON.stringify(lap.cornerMs) : null,
+  errorMs: lap.errorMs ?? null,
+  reversed: Number(lap.reversed ?? false),
   timedValid: Number(lap.overruled ? !lap.valid : lap.valid),
   invalidReason: lap.invalidReason ?? null,
   tag: lap.tag ?? null,
@@ -19,6 +22,8 @@ const toRow = (sessionId, lap) => ({
 const fromRow = ({ timedValid, overruledValid, ...row }) => ({
   ...row,
   sectorMs: JSON.parse(row.sectorMs),
+  cornerMs: JSON.parse(row.cornerMs),
+  reversed: Boolean(row.reversed),
   valid: Boolean(row.valid),
   overruled: overruledValid !== null && overruledValid !== timedValid,
 });
@@ -66,7 +71,7 @@ export const overruleLap = (db, id, valid) =>
     .where("id", "=", id)
     .execute();
 
-/** The driver's fastest valid lap of a track in a vehicle, with its session's start, or null. */
+/** The driver's fastest valid forward lap of a track in a vehicle, with its session's start, or null. */
 export const findAllTimeBest = async (db, { trackId, vehicleId }) => {
   const row = await db
     .selectFrom("laps")
@@ -75,6 +80,7 @@ export const findAllTimeBest = async (db, { trackId, vehicleId }) => {
     .select("startedAt")
     .where("trackId", "=", trackId)
     .where("valid", "=", 1)
+    .where("reversed", "=", 0)
     .where("kind", "in", RECORD_KINDS)
     .where("vehicleId", vehicleId ? "=" : "is", vehicleId ?? null)
     .orderBy("timeMs")
