@@ -4,6 +4,7 @@ import * as migration003 from "./003_tracks.js";
 import * as migration004 from "./004_streaming.js";
 import * as migration005 from "./005_tickets.js";
 import * as migration006 from "./006_exports.js";
+import * as migration007 from "./007_catalogue.js";
 import * as migration008 from "./008_backup.js";
 import * as migration009 from "./009_tickets.js";
 import * as migration010 from "./010_passwordResets.js";
@@ -16,6 +17,7 @@ export const migrations = {
   "004_streaming": migration004,
   "005_tickets": migration005,
   "006_exports": migration006,
+  "007_catalogue": migration007,
   "008_backup": migration008,
   "009_tickets": migration009,
   "010_passwordResets": migration010,

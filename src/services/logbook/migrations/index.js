@@ -6,6 +6,7 @@ import * as migration005 from "./005_support.js";
 import * as migration006 from "./006_analysis.js";
 import * as migration007 from "./007_video.js";
 import * as migration008 from "./008_laps.js";
+import * as migration009 from "./009_catalogue.js";
 import * as migration010 from "./010_backup.js";
 
 // A released migration never changes. A new schema gets a new number.
@@ -18,5 +19,6 @@ export const migrations = {
   "006_analysis": migration006,
   "007_video": migration007,
   "008_laps": migration008,
+  "009_catalogue": migration009,
   "010_backup": migration010,
 };
