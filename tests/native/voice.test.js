@@ -1,6 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import * as Speech from "expo-speech";
-import { prepareVoice, say } from "../../src/services/recording/voice.js";
+import { hush, prepareVoice, say } from "../../src/services/recording/voice.js";
 
 jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
 jest.mock("expo-audio", () => ({
@@ -52,6 +52,19 @@ test("the words wait for the tone, with no timer, and the clip ends with them", 
   expect(rising.playing).toBe(true);
   Speech.speak.mock.calls[0][1].onDone();
   expect(rising.playing).toBe(false);
+});
+
+test("a tone with no words gives the music back at once", async () => {
+  await say({ tone: "rising" });
+  rising.reach(0.3);
+  expect([rising.playing, Speech.speak.mock.calls]).toEqual([false, []]);
+});
+
+test("a hushed call never reaches its words", async () => {
+  await say({ tone: "rising", text: "minus two tenths" });
+  await hush();
+  rising.reach(0.3);
+  expect([rising.playing, Speech.speak.mock.calls]).toEqual([false, []]);
 });
 
 test("a new call replaces the one before instead of queueing behind it", async () => {

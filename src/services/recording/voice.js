@@ -7,6 +7,7 @@ const CLIPS = {
   rising: require("../../assets/tones/rising.mp3"),
   falling: require("../../assets/tones/falling.mp3"),
   level: require("../../assets/tones/level.mp3"),
+  alarm: require("../../assets/tones/alarm.mp3"),
 };
 const TONE_SECONDS = 0.28;
 const HELD_UP_MS = 2000;
@@ -39,11 +40,17 @@ export const prepareVoice = async ({ isFilming = false } = {}) => {
   });
 };
 
-/** Plays the tone and then speaks, cutting off the call before. Needs `prepareVoice` first. */
+/** Cuts off the call that is playing. */
+export const hush = () => {
+  cancelCall();
+  return Speech.stop();
+};
+
+/** Plays the tone and then any `text`, cutting off the call before. Needs `prepareVoice` first. */
 export const say = async ({ tone, text, language }) => {
   cancelCall();
   const player = players[tone];
-  const askedAt = Date.now();
+  const askedAt = performance.now();
   let current = true;
   let progress = null;
   const finish = () => {
@@ -61,7 +68,7 @@ export const say = async ({ tone, text, language }) => {
     if (currentTime < TONE_SECONDS) return;
     progress.remove();
     // A phone call can hold the tone back, and the words would then be about the wrong corner.
-    if (Date.now() - askedAt > HELD_UP_MS) finish();
+    if (!text || performance.now() - askedAt > HELD_UP_MS) finish();
     else Speech.speak(text, { language, onDone: finish, onError: finish });
   });
   player.play();
