@@ -1,8 +1,13 @@
 /**
  * Time and timers for everything that supervises a device. Android stops JavaScript timers in the
  * background but still delivers positions and bytes, so each of those calls `catchUp`.
+ *
+ * `now` is steady: setting the phone's clock does not move it, and it stands still while the phone
+ * sleeps. `wallNow` is the opposite in both.
  */
 export const createClock = () => {
+  const originMs = Date.now() - performance.now();
+  const now = () => Math.round(originMs + performance.now());
   const waiting = new Set();
   let nextDueMs = Infinity;
 
@@ -14,7 +19,7 @@ export const createClock = () => {
 
   /** Runs `action` once. Returns a function that cancels it. */
   const after = (ms, action) => {
-    const timer = { action, dueMs: Date.now() + ms, handle: setTimeout(() => fire(timer), ms) };
+    const timer = { action, dueMs: now() + ms, handle: setTimeout(() => fire(timer), ms) };
     waiting.add(timer);
     nextDueMs = Math.min(nextDueMs, timer.dueMs);
     return () => void cancel(timer);
@@ -30,7 +35,7 @@ export const createClock = () => {
   };
 
   const catchUp = () => {
-    const nowMs = Date.now();
+    const nowMs = now();
     if (nowMs <= nextDueMs) return;
     nextDueMs = Infinity;
     for (const timer of [...waiting]) {
@@ -39,5 +44,5 @@ export const createClock = () => {
     }
   };
 
-  return { now: () => Date.now(), after, every, catchUp };
+  return { now, wallNow: () => Date.now(), after, every, catchUp };
 };

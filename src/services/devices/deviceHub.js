@@ -96,7 +96,7 @@ export const createDeviceHub = ({ store, transports, clock, log, playback }) => 
       type: PROTOCOLS[details.protocol].type,
       lastStatus: "disconnected",
       rateHz: 0,
-      addedAt: clock.now(),
+      addedAt: clock.wallNow(),
     };
     await store.save(record);
     register(record);

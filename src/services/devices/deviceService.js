@@ -27,28 +27,21 @@ export const deviceHub = createDeviceHub({
   playback: createLazyPlayback(simulatedFixes, clock),
 });
 
-// In turn, so that a quick Stop cannot overtake the start and leave the service running.
-let backgroundTurn = Promise.resolve();
-const inBackgroundTurn = (change) => {
-  backgroundTurn = backgroundTurn
-    .then(change)
-    .catch((error) => logDiagnostic("device phone", "backgroundFailed", { code: error.code }));
-};
-
 /**
- * One position source and every channel of a session's devices, on one epoch-ms clock, until
- * `close`. Calls `onFix`, `onChannels`, `onGap({deviceId, fromMs, toMs})` and
+ * One position source and every channel of a session's devices, until `close`. Their clock, `now`,
+ * starts at the wall clock's epoch ms and is not moved when that is set.
+ * Calls `onFix`, `onChannels`, `onGap({deviceId, fromMs, toMs})` and
  * `onStatus({positionSourceId, devices})`.
  */
 export const openSessionFeed = (options) => {
   const feed = openFeed({ hub: deviceHub, clock }, options);
   const notice = t("devices:backgroundNotice", { returnObjects: true });
-  inBackgroundTurn(() => phone.startBackgroundLocation(notice));
+  phone.startBackgroundLocation(notice);
   return {
     now: feed.now,
     close: () => {
       feed.close();
-      inBackgroundTurn(phone.stopBackgroundLocation);
+      phone.stopBackgroundLocation();
     },
   };
 };

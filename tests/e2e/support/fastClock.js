@@ -1,3 +1,5 @@
+import { tieSteadyClockToDate } from "./steadyClock.js";
+
 /** Runs in the page. Playwright's own clock steps too slowly through a 25 Hz device's timers. */
 const installInPage = () => {
   const [realNow, realTimeout] = [Date.now, window.setTimeout];
@@ -9,6 +11,7 @@ const installInPage = () => {
 
 /** Call before the page loads. Gives a function that makes time pass `rate` times as fast. */
 export const installFastClock = async (page) => {
+  await page.addInitScript(tieSteadyClockToDate);
   await page.addInitScript(installInPage);
   return (rate) => page.evaluate((value) => window.setClockRate(value), rate);
 };

@@ -1,3 +1,5 @@
+import { tieSteadyClockToDate } from "./steadyClock.js";
+
 // Runs in the page. The wall clock moves only when the test drives, so every figure is exact.
 const installInPage = () => {
   const watchers = new Map();
@@ -33,6 +35,7 @@ export const installPhoneGps = async (page, fixes) => {
   const [{ lat, lon }] = fixes;
   await page.context().grantPermissions(["geolocation"]);
   await page.context().setGeolocation({ latitude: lat, longitude: lon });
+  await page.addInitScript(tieSteadyClockToDate);
   await page.addInitScript(installInPage);
   let drivenMs = -1;
 

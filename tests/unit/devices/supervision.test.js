@@ -93,7 +93,7 @@ test("timers that the system has stopped run when a sample arrives", async () =>
   const [due, later] = [jest.fn(), jest.fn()];
   clock.after(5000, due);
   clock.after(9000, later);
-  jest.setSystemTime(Date.now() + 6000);
+  jest.spyOn(performance, "now").mockReturnValueOnce(6000);
   clock.catchUp();
   expect([due.mock.calls.length, later.mock.calls.length]).toEqual([1, 0]);
   await pass(10_000);

@@ -17,7 +17,7 @@ const sourcesFor = (records, deviceIds) => {
 
 /** Holds a session's devices, and feeds `listeners` from them, until `close`. */
 export const openFeed = ({ hub, clock }, { deviceIds, ...listeners }) => {
-  const feed = createSessionFeed({ clock, ...listeners });
+  const feed = createSessionFeed({ clock, wallClock: clock.wallNow, ...listeners });
   let holds = [];
   let isClosed = false;
   const start = () => {

@@ -1,5 +1,7 @@
 import { createPositionSelector } from "./positionSelector.js";
-import { createSessionClock, createSourceClock } from "./sourceClock.js";
+import { createSessionClock } from "./sessionClock.js";
+import { createSourceClock } from "./sourceClock.js";
+import { createJumpWatch } from "./wallClockSteps.js";
 
 // Who is believed when two devices give a position, or the same channel.
 const PREFERENCE = ["gnss", "logger", "carwifi", "obd", "phone"];
@@ -7,12 +9,14 @@ const CHANNEL_HELD_MS = 3000;
 const MAX_CHANNELS = 256;
 
 /** Merges the samples of the devices given to `add` onto one clock, and marks their dropouts. */
-export const createSessionFeed = ({ clock, onFix, onChannels, onGap, onStatus }) => {
-  const sessionClock = createSessionClock(clock);
+export const createSessionFeed = ({ clock, wallClock = clock.now, ...listeners }) => {
+  const { onFix, onChannels, onGap, onStatus } = listeners;
+  const sessionClock = createSessionClock(clock, wallClock());
   const members = new Map();
   const channelOwners = new Map();
   let positionSourceId = null;
   let lastRowMs = -Infinity;
+  let fixAgeMs = 0;
 
   const announce = () =>
     onStatus?.({
@@ -25,9 +29,9 @@ export const createSessionFeed = ({ clock, onFix, onChannels, onGap, onStatus })
     });
 
   const selector = createPositionSelector({
-    clock,
+    clock: sessionClock,
     onFix: (fix) => {
-      sessionClock.follow(fix.tMs);
+      sessionClock.follow(fix.tMs + fixAgeMs);
       onFix(fix);
     },
     onSwitch: (id) => {
@@ -46,7 +50,7 @@ export const createSessionFeed = ({ clock, onFix, onChannels, onGap, onStatus })
       (kept ??= {})[name] = channels[name];
     }
     if (!kept) return;
-    // Steering the clock, or a slower link, must not put a row before the last one.
+    // A slower link must not put a row before the last one.
     lastRowMs = lastRowMs - tMs < CHANNEL_HELD_MS ? Math.max(lastRowMs, tMs) : tMs;
     onChannels({ tMs: lastRowMs, channels: kept });
   };
@@ -57,23 +61,33 @@ export const createSessionFeed = ({ clock, onFix, onChannels, onGap, onStatus })
     onGap({ deviceId: member.device.id, fromMs: member.heardAtMs, toMs });
   };
 
-  const receive = (member, { fix, channels, tMs: deviceMs = fix?.tMs }) => {
-    const nowMs = sessionClock.now();
-    const peerOffsetMs = members.get(positionSourceId)?.clock.offsetMs;
+  const receive = (member, sample) => {
+    const { fix, channels, tMs: deviceMs = fix?.tMs, ageMs = 0 } = sample;
     // Until it has a position, a receiver's clock may be anything.
-    const isTimed = deviceMs !== undefined && (fix || member.clock.offsetMs !== null);
-    const tMs = isTimed ? member.clock.map(deviceMs, nowMs, peerOffsetMs) : nowMs;
-    endGap(member, tMs ?? nowMs);
-    member.heardAtMs = tMs ?? nowMs;
-    if (fix && tMs !== null) selector.add(member.device.id, member.rank, { ...fix, tMs });
-    if (channels) passChannels(member.rank, tMs ?? nowMs, channels);
+    const isTimed = deviceMs !== undefined && (fix || member.clock.offsetMs() !== null);
+    const mappedMs = isTimed
+      ? member.clock.map(deviceMs, sample, members.get(positionSourceId)?.clock.offsetMs())
+      : null;
+    const tMs = mappedMs ?? sessionClock.now() - ageMs;
+    endGap(member, tMs);
+    member.heardAtMs = tMs;
+    if (fix && mappedMs !== null) {
+      fixAgeMs = ageMs;
+      selector.add(member.device.id, member.rank, { ...fix, tMs });
+    }
+    if (channels) passChannels(member.rank, tMs, channels);
   };
 
   return {
     now: sessionClock.now,
     add: (device) => {
       const rank = PREFERENCE.indexOf(device.type) * 100 + members.size;
-      const member = { device, rank, clock: createSourceClock(), heardAtMs: null, isDown: false };
+      const sourceClock = createSourceClock({
+        sessionClock,
+        wall: createJumpWatch(clock, wallClock),
+        mayFollowWall: device.type === "phone",
+      });
+      const member = { device, rank, clock: sourceClock, heardAtMs: null, isDown: false };
       member.stops = [
         device.subscribe((sample) => receive(member, sample)),
         device.onStatus((status) => {

@@ -1,32 +1,16 @@
-import { EventEmitter } from "eventemitter3";
 import * as Location from "expo-location";
-import { Accelerometer, Gyroscope } from "expo-sensors";
-import * as TaskManager from "expo-task-manager";
-import { RADIANS_PER_DEGREE } from "../../../../core/utils/geo.js";
+import { AppState, Platform } from "react-native";
+import { backgroundFixes, EVERY_FIX, isBackgroundRunning } from "./backgroundLocation.js";
+import { withAndroidUnknowns, withoutRepeats } from "./locationStream.js";
+import { askUnlessHeld } from "./permissionPrompts.js";
 
-const BACKGROUND_TASK = "session-location";
-const MOTION_INTERVAL_MS = 50;
-// Any lower accuracy makes Android hold back fixes until the phone has moved 25 m or more.
-const EVERY_FIX = {
-  accuracy: Location.Accuracy.BestForNavigation,
-  distanceInterval: 0,
-  timeInterval: 100,
-};
+export { startBackgroundLocation, stopBackgroundLocation } from "./backgroundLocation.js";
+export { watchMotion } from "./phoneMotion.js";
 
-const background = new EventEmitter();
-let isBackgroundWanted = false;
-
-const stopBackgroundTask = async () => {
-  if (await Location.hasStartedLocationUpdatesAsync(BACKGROUND_TASK)) {
-    await Location.stopLocationUpdatesAsync(BACKGROUND_TASK);
-  }
-};
-
-TaskManager.defineTask(BACKGROUND_TASK, async ({ data }) => {
-  // The system restarts the task of an app that it killed; with no session it only drains the battery.
-  if (!isBackgroundWanted) return stopBackgroundTask();
-  data?.locations.forEach((location) => background.emit("location", location));
-});
+const isAndroid = Platform.OS === "android";
+// GPS needs none of Google's "Location Accuracy", and refusing its dialog would end the request.
+const NO_DIALOG = { mayShowUserSettingsDialog: false };
+const BACKLOG_FIRST_MS = 1500;
 
 const describe = async ({ granted, status, canAskAgain, ios, android }) => {
   if (!granted) return { state: status === "denied" ? "denied" : "undetermined", canAskAgain };
@@ -39,54 +23,34 @@ const describe = async ({ granted, status, canAskAgain, ios, android }) => {
 export const locationPermission = async () =>
   describe(await Location.getForegroundPermissionsAsync());
 
-export const requestLocationPermission = async () =>
-  describe(await Location.requestForegroundPermissionsAsync());
+export const requestLocationPermission = async () => {
+  const isHeld = async () =>
+    ["granted", "servicesOff"].includes((await locationPermission()).state);
+  await askUnlessHeld(isHeld, Location.requestForegroundPermissionsAsync);
+  return locationPermission();
+};
 
+// A lower accuracy leaves GPS out on Android, and finds nothing without "Location Accuracy".
 export const readLocation = () =>
-  Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+  Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High, ...NO_DIALOG });
 
-/** A location may arrive twice: from the prompt foreground watch, and from the background task. */
+/** Joins the prompt foreground watch and the background task into one stream. */
 export const watchLocation = async (onLocation) => {
-  const watch = await Location.watchPositionAsync(EVERY_FIX, onLocation);
-  background.on("location", onLocation);
+  const take = withoutRepeats(isAndroid ? withAndroidUnknowns(onLocation) : onLocation);
+  // Android's watch starts again with the app, and would overtake the fixes that the task still holds.
+  let returnedAtMs = -Infinity;
+  const isBacklogFirst = () =>
+    isAndroid && isBackgroundRunning() && performance.now() - returnedAtMs < BACKLOG_FIRST_MS;
+
+  const watch = await Location.watchPositionAsync(
+    { ...EVERY_FIX, ...NO_DIALOG, timeInterval: 100 },
+    (location) => isBacklogFirst() || take(location),
+  );
+  const returns = AppState.addEventListener("change", () => (returnedAtMs = performance.now()));
+  backgroundFixes.on("location", take);
   return () => {
     watch.remove();
-    background.off("location", onLocation);
+    returns.remove();
+    backgroundFixes.off("location", take);
   };
-};
-
-/** Keeps the app and its locations running behind a phone call or a locked screen. */
-export const startBackgroundLocation = (notice) => {
-  isBackgroundWanted = true;
-  return Location.startLocationUpdatesAsync(BACKGROUND_TASK, {
-    ...EVERY_FIX,
-    activityType: Location.ActivityType.OtherNavigation,
-    pausesUpdatesAutomatically: false,
-    showsBackgroundLocationIndicator: true,
-    foregroundService: { notificationTitle: notice.title, notificationBody: notice.body },
-  });
-};
-
-export const stopBackgroundLocation = () => {
-  isBackgroundWanted = false;
-  return stopBackgroundTask();
-};
-
-export const watchMotion = (onChannels) => {
-  let rotation = null;
-  Accelerometer.setUpdateInterval(MOTION_INTERVAL_MS);
-  Gyroscope.setUpdateInterval(MOTION_INTERVAL_MS);
-  const watches = [
-    Gyroscope.addListener(({ x, y, z }) => {
-      rotation = {
-        phoneXDps: x / RADIANS_PER_DEGREE,
-        phoneYDps: y / RADIANS_PER_DEGREE,
-        phoneZDps: z / RADIANS_PER_DEGREE,
-      };
-    }),
-    Accelerometer.addListener(({ x, y, z }) =>
-      onChannels({ phoneXG: x, phoneYG: y, phoneZG: z, ...rotation }),
-    ),
-  ];
-  return () => watches.forEach((watch) => watch.remove());
 };

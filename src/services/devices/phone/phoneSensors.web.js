@@ -31,14 +31,11 @@ export const watchLocation = async (onLocation) => {
 export const startBackgroundLocation = async () => {};
 export const stopBackgroundLocation = async () => {};
 
-export const watchMotion = (onChannels) => {
-  const listener = ({ accelerationIncludingGravity: force }) => {
+export const watchMotion = (rows) => {
+  const listener = ({ timeStamp, accelerationIncludingGravity: force, rotationRate: turn }) => {
     if (typeof force?.x !== "number") return;
-    onChannels({
-      phoneXG: force.x / STANDARD_GRAVITY,
-      phoneYG: force.y / STANDARD_GRAVITY,
-      phoneZG: force.z / STANDARD_GRAVITY,
-    });
+    rows.addForce(timeStamp, ...[force.x, force.y, force.z].map((axis) => axis / STANDARD_GRAVITY));
+    if (typeof turn?.alpha === "number") rows.addRotation(turn.alpha, turn.beta, turn.gamma);
   };
   window.addEventListener("devicemotion", listener);
   return () => window.removeEventListener("devicemotion", listener);
