@@ -19,7 +19,7 @@ const blocksIn = (db, sessionId, { stream, fromMs, toMs }) =>
     .$if(Number.isFinite(toMs), (query) => query.where("firstMs", "<=", toMs));
 
 // In a browser expo-sqlite returns a blob as a view that the next row overwrites, so read it as text.
-const fetchBlocks = async (query) => {
+export const fetchBlocks = async (query) => {
   const rows = await query
     .select(["stream", "firstMs", "lastMs", "count"])
     .select(({ fn }) => fn("hex", ["bytes"]).as("hex"))
