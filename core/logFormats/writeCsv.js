@@ -1,40 +1,29 @@
-import Papa from "papaparse";
-import { FIX_COLUMNS, LINE_FIELDS } from "./readCsv.js";
+import { csvLine, writeSessionNotes } from "./sessionNotes.js";
 
-const lineRow = (label, line) => [label, ...LINE_FIELDS.map((field) => line[field])];
-
-const preambleOf = ({ startedAt, track }) => [
-  ["# startedAt", new Date(startedAt).toISOString()],
-  ...(track?.startLine
-    ? [
-        ["# track", track.name],
-        ["# lengthM", track.lengthM],
-        ["# headingDeg", track.headingDeg],
-        lineRow("# startLine", track.startLine),
-        ...track.sectorLines.map((line) => lineRow("# sectorLine", line)),
-      ]
-    : []),
-];
+const FIX_COLUMNS = ["tMs", "lat", "lon", "speedKph", "heading", "accuracyM"];
+const NO_FIX = {};
 
 /**
- * A session as the app's own CSV: one row for each time at which anything was measured.
- * `channels` is `{name: {tMs, values}}`.
+ * Writes a session `{startedAt, track, laps}` as the app's own CSV. Gives its `head` lines, and
+ * `lineOf({tMs, fix, channels})` for each time at which anything was measured.
  */
-export const writeCsv = ({ startedAt, track, fixes, channels }) => {
-  const names = Object.keys(channels).filter((name) => !FIX_COLUMNS.includes(name));
-  const header = [...FIX_COLUMNS, ...names];
-  const rows = new Map(fixes.map((fix) => [fix.tMs, header.map((field) => fix[field])]));
-  names.forEach((name, offset) => {
-    channels[name].tMs.forEach((tMs, index) => {
-      if (!rows.has(tMs))
-        rows.set(
-          tMs,
-          header.map((_, column) => (column === 0 ? tMs : null)),
-        );
-      rows.get(tMs)[FIX_COLUMNS.length + offset] = channels[name].values[index];
-    });
-  });
-  const top = Papa.unparse([...preambleOf({ startedAt, track }), header], { escapeFormulae: true });
-  const body = [...rows.values()].sort((a, b) => a[0] - b[0]).map((cells) => cells.join(","));
-  return [top, ...body, ""].join("\r\n");
+export const createCsvWriter = (session, channelNames) => {
+  const names = channelNames.filter((name) => !FIX_COLUMNS.includes(name));
+  return {
+    head: [...writeSessionNotes(session), csvLine([...FIX_COLUMNS, ...names])],
+    lineOf: ({ tMs, fix, channels }) => {
+      const { lat, lon, speedKph, heading, accuracyM } = fix ?? NO_FIX;
+      const cells = [tMs, lat, lon, speedKph, heading, accuracyM];
+      for (let i = 0; i < names.length; i++) cells.push(channels?.[names[i]]);
+      return cells.join(",");
+    },
+  };
+};
+
+export const textOfLines = (lines) => (lines.length > 0 ? `${lines.join("\r\n")}\r\n` : "");
+
+/** A session's `fixes` as one text. */
+export const writeCsv = ({ fixes, ...session }) => {
+  const { head, lineOf } = createCsvWriter(session, []);
+  return textOfLines(head.concat(fixes.map((fix) => lineOf({ tMs: fix.tMs, fix }))));
 };

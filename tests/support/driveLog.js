@@ -1,8 +1,8 @@
-import { writeCsv } from "../../core/logFormats/writeCsv.js";
+import { createCsvWriter, textOfLines } from "../../core/logFormats/writeCsv.js";
 
 const DRIVE_STARTED_AT = Date.UTC(2025, 5, 1, 10);
 
-/** A generated drive as a session to export, with an engine that follows the road speed. */
+/** A generated drive as a session, with an engine that follows the road speed. */
 export const sessionOfDrive = ({ track, fixes }, startedAt = DRIVE_STARTED_AT) => ({
   startedAt,
   track,
@@ -15,5 +15,12 @@ export const sessionOfDrive = ({ track, fixes }, startedAt = DRIVE_STARTED_AT) =
   },
 });
 
-export const csvOfDrive = (drive, startedAt) =>
-  Buffer.from(writeCsv(sessionOfDrive(drive, startedAt)));
+export const csvOfDrive = (drive, startedAt) => {
+  const { fixes, channels, ...session } = sessionOfDrive(drive, startedAt);
+  const { head, lineOf } = createCsvWriter(session, ["rpm"]);
+  const rows = fixes.flatMap((fix, i) => [
+    { tMs: fix.tMs, fix },
+    { tMs: channels.rpm.tMs[i], channels: { rpm: channels.rpm.values[i] } },
+  ]);
+  return Buffer.from(textOfLines(head.concat(rows.map(lineOf))));
+};

@@ -23,10 +23,14 @@ export const HomeTiles = () => {
       key: "import",
       icon: "file-import",
       tone: "warning",
-      busy: isImporting,
+      label: isImporting && t("logs:import.running"),
       onPress: () => pickAndImport(),
     },
     { key: "help", icon: "lifebuoy", tone: "danger", ...opens("Help") },
   ];
-  return <TileGrid tiles={tiles.map((tile) => ({ ...tile, label: t(`tiles.${tile.key}`) }))} />;
+  return (
+    <TileGrid
+      tiles={tiles.map((tile) => ({ ...tile, label: tile.label || t(`tiles.${tile.key}`) }))}
+    />
+  );
 };

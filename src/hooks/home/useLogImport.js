@@ -1,24 +1,25 @@
-import { useTranslation } from "react-i18next";
-import { pickFile } from "../../services/files/fileService";
-import { takePickedBytes } from "../../services/files/pickedLog.js";
-import { importLog } from "../../services/logbook/importLog.js";
-import { showError, showNotice } from "../../services/noticeService.js";
-import { useLogbookMutation } from "../common/useLogbook.js";
+import { useNavigation } from "@react-navigation/native";
+import { useSyncExternalStore } from "react";
+import { pickFiles } from "../../services/files/fileService";
+import { importBatch } from "../../services/logFileService.js";
+import { showError } from "../../services/noticeService.js";
 
-const importFile = async (db, file) => importLog(db, await takePickedBytes(file));
+const isRunning = () => importBatch.state.get().phase === "running";
 
 /**
- * `pickAndImport()` asks for another logger's file and saves it as a session. It shows any failure
- * itself, and calls `onImported(sessionId)` on success.
+ * `pickAndImport()` asks for other loggers' files and opens the Import screen, or returns to it
+ * while an import runs. `onImported(sessionId)` is called to show one of the new sessions.
  */
-export const useLogImport = ({ onImported } = {}) => {
-  const { t } = useTranslation("analysis");
-  const { mutate, isPending } = useLogbookMutation(importFile, {
-    onSuccess: ({ id, lapCount }) => {
-      showNotice(t("import.done", { count: lapCount }), lapCount > 0 ? "success" : "info");
-      onImported?.(id);
-    },
-  });
-  const pickAndImport = () => pickFile().then((file) => file && mutate(file), showError);
-  return { pickAndImport, isImporting: isPending };
+export const useLogImport = ({ onImported }) => {
+  const navigation = useNavigation();
+  const isImporting = useSyncExternalStore(importBatch.state.subscribe, isRunning);
+  const pick = async () => {
+    if (!isRunning()) {
+      const files = await pickFiles();
+      if (files.length === 0) return;
+      importBatch.pick(files, onImported);
+    }
+    navigation.navigate("Import");
+  };
+  return { pickAndImport: () => pick().catch(showError), isImporting };
 };

@@ -1,16 +1,18 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
-import { readLog } from "../../../core/logFormats/readLog.js";
-import { pickFile } from "../../services/files/fileService";
-import { takePickedBytes } from "../../services/files/pickedLog.js";
+import { deleteFile, pickFile } from "../../services/files/fileService";
+import { openPickedFile } from "../../services/files/pickedLog.js";
 import { showError } from "../../services/noticeService.js";
 import { startReplay } from "../../services/recording/recordingService.js";
-import { readTrackFile, visitsTrack } from "../../services/recording/replayFiles.js";
+import { readLogFile, readTrackFile, visitsTrack } from "../../services/recording/replayFiles.js";
 import { useSessionStart } from "./useSessionStart.js";
 
 const usePickedFile = (read) => {
   const { mutate, reset, data, error, variables, isPending } = useMutation({
-    mutationFn: async (file) => read(await takePickedBytes(file)),
+    mutationFn: (file) =>
+      openPickedFile(file)
+        .then(read)
+        .finally(() => deleteFile(file)),
     meta: { showsOwnError: true },
     gcTime: 0,
   });
@@ -20,7 +22,7 @@ const usePickedFile = (read) => {
 
 /** The files and the speed of a replay, and the way to start it. */
 export const useReplaySetup = () => {
-  const log = usePickedFile(readLog);
+  const log = usePickedFile(readLogFile);
   const trackFile = usePickedFile(readTrackFile);
   const [speed, setSpeed] = useState(1);
   const track = trackFile.content ?? log.content?.track ?? null;

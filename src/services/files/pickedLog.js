@@ -1,12 +1,8 @@
-import { checkLogSize } from "../../../core/logFormats/readLog.js";
-import { deleteFile, readBytes } from "./fileService";
+import { fileSize, readRange } from "./fileService";
 
-/** The bytes of a picked file. The app's copy of it is deleted, whatever happens. */
-export const takePickedBytes = async (file) => {
-  try {
-    checkLogSize(file.size ?? 0);
-    return await readBytes(file);
-  } finally {
-    await deleteFile(file);
-  }
-};
+/** A picked file as the readers of logs take it. */
+export const openPickedFile = async (picked) => ({
+  name: picked.name,
+  size: await fileSize(picked),
+  readRange: (offset, length) => readRange(picked, offset, length),
+});

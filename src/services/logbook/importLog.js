@@ -1,81 +1,114 @@
-import { CHANNEL_STREAM, FIX_STREAM, toBlocks } from "../../../core/logFormats/blocks.js";
-import { readLog } from "../../../core/logFormats/readLog.js";
-import { firstSampleMs, isEpochMs, startClockAt } from "../../../core/logFormats/samples.js";
-import { lapRange, samplesIn } from "../../../core/model/lap.js";
-import { fitsLayoutLength, MAX_TRACK_NAME_LENGTH } from "../../../core/model/track.js";
+import { CHANNEL_STREAM, FIX_STREAM } from "../../../core/logFormats/blocks.js";
+import { isEpochMs } from "../../../core/logFormats/dates.js";
+import { createLogTiming } from "../../../core/logFormats/logTiming.js";
+import { openLog } from "../../../core/logFormats/readLog.js";
+import { fileOfBytes, runReaderAsync } from "../../../core/logFormats/source.js";
 import { t } from "../../../core/text/i18n.js";
-import { timeLaps } from "../../../core/timing/lapTimer.js";
-import { distanceM } from "../../../core/utils/geo.js";
+import { distanceM, lineCentre } from "../../../core/utils/geo.js";
+import { createPacer } from "../../utils/pacer.js";
+import { findSameDrive } from "./importedBefore.js";
+import { importSamples } from "./importSamples.js";
 import { replaceLaps } from "./laps.js";
-import { insertBlocks } from "./samples.js";
-import { createSession } from "./sessions.js";
+import { createSession, deleteSession, updateSession } from "./sessions.js";
+import { forEachStoredRows } from "./storedRows.js";
 import { suggestTrack } from "./tracks.js";
+import { vehicleNamed } from "./vehicles.js";
 import { atomically } from "./writes.js";
 
-const MOST_LATE_SHARE = 0.1;
+const READING_SHARE = 0.7;
+const ROWS_A_STEP = 50;
+const SAME_LINE_M = 1;
 
-// A receiver repeats or delays the odd fix. Many of them mean that the rows were reordered.
-const inTimeOrder = (samples) => {
-  let latestMs = -Infinity;
-  const kept = samples.filter(({ tMs }) => (latestMs = Math.max(latestMs, tMs)) === tMs);
-  if (samples.length - kept.length > MOST_LATE_SHARE * samples.length) {
-    throw new Error(t("logs:errors.backwards"));
-  }
-  return kept;
-};
-
-const fitsTrack = ({ laps }, { lengthM }, fixes) => {
-  const lap = laps.find(({ valid }) => valid);
-  if (!lap || !lengthM) return Boolean(lap);
-  const path = samplesIn(fixes, lapRange(lap, 0));
-  const drivenM = path.reduce((sum, fix, i) => sum + distanceM(path[i - 1] ?? fix, fix), 0);
-  return fitsLayoutLength(drivenM, lengthM);
-};
-
-/** Times a log on the known track at its place, else on its own start line, else on a learned one. */
-const timeLog = async (db, { fixes, track, venue }) => {
-  const known = await suggestTrack(db, fixes[fixes.length >> 1]);
-  if (known?.startLine) {
-    const timed = timeLaps(fixes, known);
-    if (fitsTrack(timed, known, fixes)) return { ...timed, isNewTrack: false };
-  }
-  const name = track?.name ?? venue?.slice(0, MAX_TRACK_NAME_LENGTH);
-  const timed = timeLaps(fixes, { country: "", source: "user", ...track, ...(name && { name }) });
-  if (!timed.track.startLine) return { laps: [], track: known, isNewTrack: false };
-  // A catalogue venue may have a place and no line. The log then supplies the line.
-  const isAtVenue = known && !known.startLine && fitsTrack(timed, known, fixes);
-  const { id, country, source } = known ?? {};
-  const identity = isAtVenue ? { id, name: known.name, country, source } : {};
-  return { laps: timed.laps, track: { ...timed.track, ...identity }, isNewTrack: true };
-};
-
-/** Saves a logger's file as a session of kind "imported": all of it, or on any failure none. */
-export const importLog = async (db, bytes, nowMs = Date.now()) => {
-  const read = readLog(bytes);
-  const log = {
-    ...read,
-    fixes: inTimeOrder(read.fixes),
-    channelRows: inTimeOrder(read.channelRows),
-  };
-  const zeroMs = Math.floor(firstSampleMs(log));
-  const fileStartedAt = log.startedAt === null ? zeroMs : log.startedAt + zeroMs;
-  const startedAt = isEpochMs(fileStartedAt) ? fileStartedAt : nowMs;
-  startClockAt(log, zeroMs);
-
-  const { track, laps, isNewTrack } = await timeLog(db, log);
-  const blocks = [...toBlocks(FIX_STREAM, log.fixes), ...toBlocks(CHANNEL_STREAM, log.channelRows)];
-  const id = await atomically(db, async (transaction) => {
-    const session = await createSession(transaction, {
-      kind: "imported",
-      state: "saved",
-      track,
-      startedAt,
-      endedAt: startedAt + Math.round(log.fixes.at(-1).tMs),
-      options: { trackLearned: isNewTrack },
-    });
-    await insertBlocks(transaction, session.id, blocks);
-    await replaceLaps(transaction, session.id, laps);
-    return session.id;
+// From the stored samples, so that timing the session again, or its export, gives the same laps.
+const timeSession = async (db, sessionId, timing, { hasMotion, pace, onShare }) => {
+  const streams = hasMotion ? [FIX_STREAM, CHANNEL_STREAM] : [FIX_STREAM];
+  await forEachStoredRows(db, sessionId, streams, async (rows, share) => {
+    for (let i = 0; i < rows.length; i++) {
+      if (i % ROWS_A_STEP === 0) await pace();
+      if (rows[i].channels) timing.addChannels(rows[i]);
+      if (rows[i].fix) timing.addFix(rows[i].fix);
+    }
+    onShare(share);
   });
-  return { id, lapCount: laps.length };
+  return timing.finish();
 };
+
+const isOnOtherLine = (own, used) =>
+  own?.startLine &&
+  used?.startLine &&
+  distanceM(lineCentre(own.startLine), lineCentre(used.startLine)) > SAME_LINE_M;
+
+/**
+ * Saves a logger's file, `{size, name, readRange}` or its bytes, as a session. Gives `{id,
+ * lapCount, notes}`, or `{id, isDuplicate}` for a drive that is already there. A session that
+ * `isGuest` is someone else's, and holds no record. A failed or aborted import leaves nothing.
+ */
+export const importLog = async (db, source, choices = {}) => {
+  const { vehicleName, isGuest, driverName, signal, onProgress = () => {} } = choices;
+  const file = source.readRange ? source : fileOfBytes(source);
+  const pace = createPacer(signal);
+  const readRange = async (offset, length) => {
+    await pace();
+    return file.readRange(offset, length);
+  };
+
+  const log = await runReaderAsync(openLog(file), readRange);
+  const datedAt = (log.startedAt ?? 0) + Math.floor(log.firstMs);
+  const startedAt = isEpochMs(datedAt) ? datedAt : Date.now();
+  // One transaction would hold up a running session's saves, so the session is hidden instead.
+  const kind = isGuest ? "guest" : "imported";
+  const { id } = await createSession(db, { kind, state: "importing", startedAt });
+  let isSaved = false;
+  try {
+    let readBytes = 0;
+    const { path, hasMotion, notes } = await importSamples(db, id, log, {
+      pace,
+      readRange: (offset, length) => {
+        onProgress(READING_SHARE * Math.min(1, (readBytes += length) / file.size));
+        return readRange(offset, length);
+      },
+    });
+    const earlierId = await findSameDrive(db, path, startedAt);
+    if (earlierId) return { id: earlierId, isDuplicate: true };
+
+    const known = await suggestTrack(db, path[path.length >> 1]);
+    const given = log.track ?? (log.venue && { name: log.venue });
+    const layout = known?.startLine ? known : given;
+    const rulings = log.rulings.map((lap) => ({ ...lap, startMs: lap.startMs - log.firstMs }));
+    const { track, laps } = await timeSession(db, id, createLogTiming(layout, rulings), {
+      hasMotion,
+      pace,
+      onShare: (share) => onProgress(READING_SHARE + (1 - READING_SHARE) * share),
+    });
+    if (isOnOtherLine(log.track, track))
+      notes.push(t("logs:notes.savedLine", { name: track.name }));
+    if (startedAt !== datedAt) notes.push(t("logs:notes.undated"));
+
+    await pace();
+    await atomically(db, async (transaction) => {
+      await replaceLaps(transaction, id, laps);
+      await updateSession(transaction, id, {
+        state: "saved",
+        track,
+        // A guest's car is not one of this phone's vehicles.
+        vehicleId: isGuest ? null : ((await vehicleNamed(transaction, vehicleName))?.id ?? null),
+        endedAt: startedAt + Math.round(path.at(-1).tMs),
+        options: {
+          trackLearned: Boolean(track?.startLine) && !(layout?.id && layout.startLine),
+          ...(isGuest && {
+            driverName: driverName?.trim() ?? "",
+            vehicleName: vehicleName?.trim() || null,
+          }),
+        },
+      });
+    });
+    isSaved = true;
+    return { id, lapCount: laps.length, notes };
+  } finally {
+    if (!isSaved) await deleteSession(db, id);
+  }
+};
+
+/** Removes what an import had stored when the app was killed. */
+export const deleteUnfinishedImports = (db) =>
+  db.deleteFrom("sessions").where("state", "=", "importing").execute();

@@ -1,3 +1,5 @@
+import { clamp } from "../../../core/timing/numbers.js";
+
 const STEP_MS = 20;
 /** A throttled tab or a busy phone slows the playback down instead of skipping ahead. */
 const LONGEST_STEP_MS = 250;
@@ -21,17 +23,22 @@ export const openPlaybackFeed = (
   let steppedAt = Date.now();
   let rate = speed;
 
-  const onSessionClock = (sample) => ({ ...sample, tMs: startedAt + sample.tMs });
+  const play = (sample, send) => {
+    playedMs = Math.max(playedMs, sample.tMs);
+    send({ ...sample, tMs: startedAt + sample.tMs });
+  };
+  const playRowsUpTo = (tMs) => {
+    while (channelRows[nextRow]?.tMs <= tMs) play(channelRows[nextRow++], onChannels);
+  };
 
   const step = () => {
-    const targetMs = playedMs + Math.min(Date.now() - steppedAt, LONGEST_STEP_MS) * rate;
+    const targetMs = playedMs + clamp(Date.now() - steppedAt, 0, LONGEST_STEP_MS) * rate;
     steppedAt = Date.now();
-    while (channelRows[nextRow]?.tMs <= targetMs)
-      onChannels(onSessionClock(channelRows[nextRow++]));
     while (fixes[nextFix]?.tMs <= targetMs) {
-      playedMs = Math.max(playedMs, fixes[nextFix].tMs);
-      onFix(onSessionClock(fixes[nextFix++]));
+      playRowsUpTo(fixes[nextFix].tMs);
+      play(fixes[nextFix++], onFix);
     }
+    playRowsUpTo(targetMs);
     playedMs = targetMs;
     if (nextFix === fixes.length) {
       clearInterval(timer);

@@ -1,9 +1,22 @@
+import { expect } from "@playwright/test";
 import { button, openTab, pickWith } from "./controls.js";
+
+/** Imports one log. From Home, it ends on the session's summary. */
+export const importFile = async (page, file) => {
+  await pickWith(button(page, /Import a log/), file);
+  await button(page, "Import 1 file").click();
+  // The Import screen stays only if it has something to say about the file.
+  const outcome = button(page, /Imported( \d+ lap|, but)|already in your sessions/);
+  await expect(async () => {
+    if (await outcome.isVisible()) await outcome.click({ timeout: 1000 });
+    expect(await page.getByText("Import", { exact: true }).isVisible()).toBe(false);
+  }).toPass({ intervals: [100] });
+};
 
 /** Imports a log from the empty Analysis tab, which then shows its two best laps. */
 export const importIntoAnalysis = async (page, file) => {
   await openTab(page, "Analysis");
-  await pickWith(button(page, "Import a log"), file);
+  await importFile(page, file);
 };
 
 /** From Session summary, adds a clip and ends on the Video screen. */
