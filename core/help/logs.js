@@ -1,6 +1,6 @@
 import { FORMAT_NAMES } from "../logFormats/formats/index.js";
 
-export const LOG_PAGES = [
+export const logPages = [
   {
     id: "log-files",
     title: "Importing and exporting logs",
