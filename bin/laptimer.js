@@ -7,6 +7,11 @@ const load =
   async (...args) =>
     (await import(`./commands/${name}.js`))[name](...args);
 
+const logFormats = async () =>
+  process.argv.includes("replay")
+    ? (await import("../core/logFormats/formats/index.js")).FORMAT_NAMES
+    : "";
+
 program.name("laptimer").description("Predictive lap timer: server and tools");
 
 program
@@ -17,7 +22,7 @@ program
 program
   .command("replay")
   .description("run a log through the app's timing code and print its laps")
-  .argument("<log>", "a CSV, VBO, NMEA or UBX log")
+  .argument("<log>", `a log: ${await logFormats()}`)
   .option("--track <file>", "a Track as JSON (default: the log's own line, or a learned one)")
   .option("--json", "print laps and display frames as JSON lines")
   .action(load("replay"));

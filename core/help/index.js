@@ -1,6 +1,7 @@
 import { cloudPages } from "./cloud.js";
 import { devicePages } from "./devices.js";
 import { drivingPages } from "./driving.js";
+import { logPages } from "./logs.js";
 import { reviewPages } from "./review.js";
 import { startPages } from "./start.js";
 import { supportPages } from "./support.js";
@@ -15,7 +16,7 @@ export const HELP_GROUPS = [
   { title: "Before you drive", topic: "other", pages: startPages },
   { title: "On track", topic: "timing", pages: drivingPages },
   { title: "Devices", topic: "devices", pages: devicePages },
-  { title: "After the session", topic: "analysis", pages: reviewPages },
+  { title: "After the session", topic: "analysis", pages: [...reviewPages, ...logPages] },
   { title: "Cloud and your data", topic: "cloud", pages: cloudPages },
   { title: "Support", topic: "other", pages: supportPages },
 ];

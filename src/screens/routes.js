@@ -9,6 +9,7 @@ import { ExportVideoScreen } from "./ExportVideoScreen.js";
 import { HelpPageScreen } from "./HelpPageScreen.js";
 import { HelpScreen } from "./HelpScreen.js";
 import { HomeScreen } from "./HomeScreen.js";
+import { ImportScreen } from "./ImportScreen.js";
 import { LiveTimerScreen } from "./LiveTimerScreen.js";
 import { MathChannelsScreen } from "./MathChannelsScreen.js";
 import { ReplayScreen } from "./ReplayScreen.js";
@@ -36,6 +37,7 @@ export const STACK_ROUTES = {
   SessionSummary: { component: SessionSummaryScreen },
   TrackDetail: { component: TrackDetailScreen },
   SessionSetup: { component: SessionSetupScreen },
+  Import: { component: ImportScreen },
   Replay: { component: ReplayScreen },
   // A stray swipe must not leave the timer.
   LiveTimer: { component: LiveTimerScreen, options: { gestureEnabled: false, animation: "fade" } },

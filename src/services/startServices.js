@@ -4,6 +4,7 @@ import { startDevices } from "./devices/deviceService.js";
 import { upgradeLogbook } from "./logbook/createLogbook.js";
 import { db } from "./logbook/database.js";
 import { keepReadersFresh } from "./logbook/refreshReaders.js";
+import { clearUnfinishedLogFiles } from "./logFileService.js";
 import { followDisplay } from "./recording/recordingService.js";
 import { sessionState } from "./runningSession.js";
 import { restoreSettings } from "./settingsService.js";
@@ -23,4 +24,5 @@ export const startServices = async ({ onSession, onDisplay, ...deviceListeners }
   startSupport();
   startTracks();
   startVideo();
+  clearUnfinishedLogFiles().catch(() => {}); // The next start tries again.
 };

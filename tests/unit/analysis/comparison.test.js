@@ -93,11 +93,9 @@ describe("in the logbook", () => {
   test("a teammate's log opens against the driver's own best", async () => {
     expect(await findChosenLaps(db, { lapIds: ["deleted"] })).toEqual([]);
     await saveTrack(db, drive.track);
-    const [own, shared] = [
-      await importLog(db, csvOfDrive(drive)),
-      await importLog(db, csvOfDrive(drive)),
-    ];
+    const shared = await importLog(db, csvOfDrive(drive));
     await updateSession(db, shared.id, { kind: "shared" });
+    const own = await importLog(db, csvOfDrive(drive));
     const chosen = await findChosenLaps(db, { sessionId: shared.id });
     expect(chosen.map(({ session }) => session.id)).toEqual([own.id, shared.id]);
   });
