@@ -6,6 +6,7 @@ export const MAX_TRACK_NAME_LENGTH = 120;
 export const MAX_CORNER_NAME_LENGTH = 30;
 export const MAX_SECTOR_LINES = 200;
 const MAX_OUTLINE_POINTS = 5000;
+export const MAX_MERGED_IDS = 50;
 export const MAX_TRACK_LENGTH_M = 100_000;
 const MAX_TRACK_FILE_CHARS = 1_000_000;
 const LINE_WIDTH_M = { min: 1, max: 1000 };
@@ -63,13 +64,18 @@ const lineSchema = z
  * @property {Line[]} sectorLines In driving order.
  * @property {Line[]} [cornerLines] The corner exits, where `sectorLines` are a few timing sectors.
  * @property {number} [headingDeg] The direction of travel at the start line, if it is known.
- * @property {{lat: number, lon: number}[]} [outline]
+ * @property {{lat: number, lon: number}[]} [outline] Closed, unless there is a `finishLine`.
+ * @property {string} [alsoKnownAs] Other names, with "; " between them.
+ * @property {string[]} [mergedIds] The ids of the entries that a catalogue track stands for.
+ * @property {{lines?: string, outline?: string}} [credits] The data set that each came from.
  */
 export const trackSchema = z.object(
   {
     id: text(200).nullish(),
     name: text(MAX_TRACK_NAME_LENGTH).min(1, { error: t("tracks:faults.empty") }),
     alsoKnownAs: text(MAX_TRACK_NAME_LENGTH).nullish(),
+    mergedIds: listOf(text(200), MAX_MERGED_IDS).nullish(),
+    town: text(MAX_TRACK_NAME_LENGTH).nullish(),
     country: text(60).nullish(),
     countryName: text(60).nullish(),
     source: z.enum(["platform", "user"], { error: t("tracks:faults.source") }).optional(),
@@ -83,6 +89,10 @@ export const trackSchema = z.object(
     headingDeg: heading,
     location: pointSchema.nullish(),
     outline: listOf(pointSchema, MAX_OUTLINE_POINTS).nullish(),
+    credits: z
+      .object({ lines: text(40), outline: text(40) }, { error: t("tracks:faults.object") })
+      .partial()
+      .nullish(),
   },
   { error: t("tracks:faults.object") },
 );
@@ -90,6 +100,11 @@ export const trackSchema = z.object(
 /** The lines at which a gain or loss is called. */
 export const cornerLinesOf = (track) =>
   track?.cornerLines?.length ? track.cornerLines : (track?.sectorLines ?? []);
+
+/** The direction of travel at the start line, or null if nobody knows it. */
+export const startHeadingOf = (track) => track.headingDeg ?? track.startLine?.headingDeg ?? null;
+
+export const namesOf = ({ name, alsoKnownAs }) => [name, ...(alsoKnownAs?.split("; ") ?? [])];
 
 export const trackLocation = (track) =>
   track.startLine ? lineCentre(track.startLine) : (track.location ?? track.outline?.[0] ?? null);

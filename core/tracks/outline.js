@@ -1,4 +1,4 @@
-import { compassHeading, distanceM, lineCentre, planeAround } from "../utils/geo.js";
+import { compassHeading, distanceM, lineCentre, planeAround, wrapDegrees } from "../utils/geo.js";
 
 // Packed outlines keep positions to about a metre.
 const UNITS_PER_DEGREE = 1e5;
@@ -21,8 +21,14 @@ export const unpackOutline = (steps) => {
   return outline;
 };
 
-export const outlineLengthM = (outline) =>
-  outline.reduce((sum, point, index) => sum + distanceM(outline.at(index - 1), point), 0);
+export const outlineLengthM = (outline, isOpen = false) =>
+  outline.reduce(
+    (sum, point, index) => (isOpen && !index ? 0 : sum + distanceM(outline.at(index - 1), point)),
+    0,
+  );
+
+export const isOpposite = (headingDeg, otherDeg) =>
+  Math.abs(wrapDegrees(headingDeg - otherDeg)) > 90;
 
 /** The point of the segment `from`-`to` that is nearest to `point`, all as `{x, y}`. */
 const footOnSegment = (point, from, to) => {
@@ -34,15 +40,15 @@ const footOnSegment = (point, from, to) => {
 };
 
 /**
- * Where a closed outline passes nearest to `place`: `{point, awayM, headingDeg, progress}`, with
+ * Where an outline passes nearest to `place`: `{point, awayM, headingDeg, progress}`, with
  * `progress` counted in outline points. Null if there is no outline.
  */
-export const nearestOnOutline = (outline, place) => {
+export const nearestOnOutline = (outline, place, isOpen = false) => {
   const plane = planeAround(place);
   const points = (outline ?? []).map(({ lat, lon }) => plane.toXY(lat, lon));
   let nearest = null;
   points.forEach((from, index) => {
-    const to = points[(index + 1) % points.length];
+    const to = points[index + 1] ?? (isOpen ? from : points[0]);
     if (from.x === to.x && from.y === to.y) return;
     const { x, y, share, awayM } = footOnSegment({ x: 0, y: 0 }, from, to);
     if (nearest && awayM >= nearest.awayM) return;
@@ -53,8 +59,8 @@ export const nearestOnOutline = (outline, place) => {
 };
 
 /** `lines` in the order in which the outline meets them after `startLine`. */
-export const orderAlongOutline = (outline, startLine, lines) => {
-  const progressOf = (line) => nearestOnOutline(outline, lineCentre(line)).progress;
+export const orderAlongOutline = (outline, startLine, lines, isOpen = false) => {
+  const progressOf = (line) => nearestOnOutline(outline, lineCentre(line), isOpen).progress;
   const start = progressOf(startLine);
   return lines
     .map((line) => ({ line, after: (progressOf(line) - start + outline.length) % outline.length }))

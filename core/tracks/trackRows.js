@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { trackLocation } from "../model/track.js";
 import { RADIANS_PER_DEGREE } from "../utils/geo.js";
 import { packOutline, unpackOutline } from "./outline.js";
-import { searchWords } from "./searchText.js";
+import { searchTextOf, searchWords } from "./searchText.js";
 
 // How a track is stored and searched. The phone's table and the server's share these columns.
 
@@ -25,9 +25,8 @@ export const unpackTrack = ({ outlineSteps, ...track }) =>
 
 export const trackToRow = (track) => ({
   id: track.id,
-  searchText: searchWords(
-    [track.name, track.alsoKnownAs, track.countryName, track.country].join(" "),
-  ).join(" "),
+  searchText: searchTextOf(track),
+  lengthM: Math.round(track.lengthM ?? 0),
   ...onUnitSphere(trackLocation(track)),
   updatedAt: track.updatedAt,
   packed: JSON.stringify(packTrack(track)),
@@ -35,13 +34,29 @@ export const trackToRow = (track) => ({
 
 export const trackFromRow = ({ packed }) => unpackTrack(JSON.parse(packed));
 
+const wordsOf = (query) => searchWords(query.slice(0, MAX_QUERY_LENGTH));
+const holds = (text) => sql`('| ' || "searchText" || ' ') like ${`%${text}%`}`;
+
+// Inside other words, "uk" would find Suzuka.
+const isShort = (word) => /^[a-z0-9]{1,3}$/.test(word);
+
 export const whereMatching = (select, query) =>
-  searchWords(query.slice(0, MAX_QUERY_LENGTH)).reduce(
-    (narrowed, word) => narrowed.where("searchText", "like", `%${word}%`),
+  wordsOf(query).reduce(
+    (narrowed, word) => narrowed.where(holds(isShort(word) ? ` ${word}` : word)),
     select,
   );
 
-export const nearestFirst = (select, place) => {
+/** How well a row answers `query`: a point for each word begun, each whole word, a whole name. */
+export const relevanceTo = (query) => {
+  const words = wordsOf(query);
+  const signs = [`| ${words.join(" ")} |`, ...words.flatMap((word) => [` ${word}`, ` ${word} `])];
+  return sql.join(
+    signs.map((sign) => sql`cast(${holds(sign)} as integer)`),
+    sql` + `,
+  );
+};
+
+export const nearnessTo = (place) => {
   const { x, y, z } = onUnitSphere(place);
-  return select.orderBy(sql`x * ${x} + y * ${y} + z * ${z}`, "desc");
+  return sql`x * ${x} + y * ${y} + z * ${z}`;
 };

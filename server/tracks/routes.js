@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { MAX_QUERY_LENGTH, unpackTrack } from "../../core/tracks/trackRows.js";
-import { addBuiltInTracks } from "./builtInTracks.js";
+import { installCatalogue } from "./installCatalogue.js";
 import { findTracks } from "./queries.js";
 
 // A form with nothing typed in sends "?q=&lat=&lon=".
@@ -8,11 +8,12 @@ const optional = (schema) => z.preprocess((value) => value || undefined, schema.
 
 const querystring = z
   .object({
-    q: optional(z.string().max(MAX_QUERY_LENGTH)).describe("Words of a name or a country"),
+    q: optional(z.string().max(MAX_QUERY_LENGTH)).describe("A name, town or country"),
     lat: optional(z.coerce.number().min(-90).max(90)).describe("With lon: nearest first"),
     lon: optional(z.coerce.number().min(-180).max(180)),
     limit: optional(z.coerce.number().int().min(1).max(100_000)),
     updatedAfter: optional(z.iso.datetime({ precision: 3 })).describe("Later changes, in order"),
+    exceptEdition: optional(z.string().regex(/^\w{1,40}$/)).describe("Leave out that bundled list"),
     packed: optional(z.stringbool()).describe("Send outlineSteps in place of outline"),
   })
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), {
@@ -20,7 +21,7 @@ const querystring = z
   });
 
 export const tracksRoutes = async (app) => {
-  await addBuiltInTracks(app.db);
+  await installCatalogue(app.db);
 
   app.get(
     "/tracks",

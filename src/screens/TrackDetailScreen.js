@@ -10,17 +10,21 @@ import {
 import { DiscardModal, LeaveGuard } from "../components/tracks/LeaveGuard.js";
 import { LineEditPanel } from "../components/tracks/LineEditPanel.js";
 import { MapPage } from "../components/tracks/MapPage.js";
-import { NewTrackForm, TrackDetailsModal } from "../components/tracks/TrackForm.js";
+import {
+  CornerNameModal,
+  NewTrackForm,
+  TrackDetailsModal,
+} from "../components/tracks/TrackForm.js";
 import { TrackInfoPanel } from "../components/tracks/TrackInfoPanel.js";
 import { useTrackActions } from "../hooks/tracks/useTrackActions.js";
-import { useTrackDraft } from "../hooks/tracks/useTrackDraft.js";
+import { useTrackEditor } from "../hooks/tracks/useTrackEditor.js";
 import { useTrack } from "../hooks/tracks/useTracks.js";
 
 export const TrackDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation("tracks");
   const trackId = route.params?.trackId;
   const saved = useTrack(trackId);
-  const draft = useTrackDraft();
+  const draft = useTrackEditor(saved.data, route.params?.opensEditor);
   const actions = useTrackActions(saved.data);
   const [modal, setModal] = useState(null);
   const closeModal = () => setModal(null);
@@ -38,13 +42,17 @@ export const TrackDetailScreen = ({ navigation, route }) => {
   }
 
   const isEditing = draft.track !== null;
+  const show = ({ id }) => {
+    navigation.setParams({ trackId: id, opensEditor: false });
+    draft.end();
+  };
+  // An unchanged copy would only cut a catalogue track off from updates.
   const save = () =>
-    actions.save.mutate(track, {
-      onSuccess: ({ id }) => {
-        navigation.setParams({ trackId: id });
-        draft.end();
-      },
-    });
+    draft.isChanged ? actions.save.mutate(track, { onSuccess: show }) : draft.end();
+  const closingAfter = (change) => (value) => {
+    change(value);
+    closeModal();
+  };
   const cancel = () => {
     if (!trackId) navigation.goBack();
     else if (draft.isChanged) setModal("discard");
@@ -90,6 +98,7 @@ export const TrackDetailScreen = ({ navigation, route }) => {
           <LineEditPanel
             draft={draft}
             isSaving={actions.save.isPending}
+            onName={() => setModal("corner")}
             onSave={save}
             onCancel={cancel}
           />
@@ -98,6 +107,7 @@ export const TrackDetailScreen = ({ navigation, route }) => {
             track={track}
             actions={actions}
             onEdit={() => draft.begin(track)}
+            onAdopt={() => actions.adopt.mutate(undefined, { onSuccess: show })}
             onDrive={() => navigation.navigate("SessionSetup", { trackId })}
           />
         )}
@@ -106,10 +116,14 @@ export const TrackDetailScreen = ({ navigation, route }) => {
         <TrackDetailsModal
           track={track}
           onClose={closeModal}
-          onDone={(details) => {
-            draft.setDetails(details);
-            closeModal();
-          }}
+          onDone={closingAfter(draft.setDetails)}
+        />
+      )}
+      {modal === "corner" && (
+        <CornerNameModal
+          line={draft.line}
+          onClose={closeModal}
+          onDone={closingAfter(draft.nameSelected)}
         />
       )}
       <ConfirmModal

@@ -17,38 +17,6 @@ import { usePhonePosition, useTrackSearch } from "../hooks/tracks/useTracks.js";
 
 const VIEWS = ["all", "nearby", "mine"];
 
-const NoTracks = ({ isSearching, isMine, catalogue, onAdd }) => {
-  const { t } = useTranslation("tracks");
-  if (isSearching || isMine) {
-    const kind = isSearching ? "noMatch" : "noneOwn";
-    return (
-      <EmptyState
-        icon="go-kart-track"
-        title={t(`empty.${kind}`)}
-        message={t(`empty.${kind}Advice`)}
-      >
-        <Button label={t("add")} variant="secondary" onPress={onAdd} />
-      </EmptyState>
-    );
-  }
-  if (!catalogue.isError)
-    return <EmptyState icon="cloud-download" title={t("catalogue.loading")} />;
-  return (
-    <EmptyState
-      icon="cloud-off-outline"
-      title={t("catalogue.missing")}
-      message={`${catalogue.error.message} ${t("catalogue.missingAdvice")}`}
-    >
-      <Button
-        label={t("common:retry")}
-        variant="secondary"
-        busy={catalogue.isFetching}
-        onPress={() => catalogue.refetch()}
-      />
-    </EmptyState>
-  );
-};
-
 export const TracksScreen = ({ navigation }) => {
   const { t } = useTranslation("tracks");
   const [view, setView] = useState("all");
@@ -65,15 +33,17 @@ export const TracksScreen = ({ navigation }) => {
   );
   const add = () => navigation.navigate("TrackDetail");
 
+  const emptiness = search.query.trim() ? "noMatch" : "noneOwn";
   const empty = (
     <QueryView query={search.results}>
       {() => (
-        <NoTracks
-          isSearching={search.query.trim() !== ""}
-          isMine={view === "mine"}
-          catalogue={catalogue}
-          onAdd={add}
-        />
+        <EmptyState
+          icon="go-kart-track"
+          title={t(`empty.${emptiness}`)}
+          message={t(`empty.${emptiness}Advice`)}
+        >
+          <Button label={t("add")} variant="secondary" onPress={add} />
+        </EmptyState>
       )}
     </QueryView>
   );

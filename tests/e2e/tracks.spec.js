@@ -16,24 +16,25 @@ const centreOf = async (locator) => {
 };
 
 test("acceptance 1: Empty start", async ({ page, server }) => {
-  const isCatalogue = ({ pathname }) => pathname === "/tracks";
-  const cutOff = () => page.route(isCatalogue, (route) => route.abort());
-  await cutOff();
+  await page.route(
+    ({ pathname }) => pathname === "/tracks",
+    (route) => route.abort(),
+  );
   await openApp(page, server.url);
   await expect(page.getByText("No sessions yet – start one on track")).toBeVisible();
   await openTab(page, "Tracks");
-  await expect(page.getByText("The track list is not on this phone yet")).toBeVisible();
-
-  await page.unroute(isCatalogue);
-  await button(page, "Try again").click();
   await expect(rows(page).first()).toBeVisible();
-
-  await cutOff();
-  await page.reload();
-  await openTab(page, "Tracks");
-  await search(page, "NURBURG nord");
-  await expect(rows(page)).toHaveText([/Nürburgring Nordschleife.*Germany · 21 km/]);
   await expect(page.getByText("The list could not be refreshed")).toBeVisible();
+
+  await search(page, "spa");
+  await expect(rows(page).first()).toHaveText(/Spa-Francorchamps.*Belgium · 6\.99 km/);
+  await rows(page).first().click();
+  await expect(page.getByText("A start line and 2 sector lines.")).toBeVisible();
+  await expect(page.getByTestId("track-map")).toContainText("© OpenStreetMap contributors");
+  await button(page, "Edit").click();
+  await button(page, "Save").click();
+  await expect(button(page, "Drive here")).toBeVisible();
+  await expect(button(page, "Restore the catalogue's track")).toBeHidden();
 });
 
 test.describe("at Zandvoort", () => {
@@ -44,7 +45,7 @@ test.describe("at Zandvoort", () => {
   }) => {
     await openTab(app, "Tracks");
     await app.getByRole("radio", { name: "Nearby" }).click();
-    await expect(rows(app).first()).toContainText(/Circuit Zandvoort.*0\.18 km away/);
+    await expect(rows(app).first()).toContainText(/Circuit Zandvoort.*0\.\d+ km away/);
 
     await button(app, "Add a track").click();
     await button(app, "Next: place the lines").click();

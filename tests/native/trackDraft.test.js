@@ -7,7 +7,7 @@ const { track } = generateDrive({ laps: 1, rateHz: 1 });
 test("a tap that reaches an earlier render's callback acts on the draft as it is now", () => {
   const { result } = renderHook(useTrackDraft);
   act(() => result.current.begin({ ...track, sectorLines: [] }));
-  act(() => result.current.select(0));
+  act(() => result.current.select({ field: "startLine", index: 0 }));
   const { placeSelected } = result.current;
 
   act(() => result.current.reshapeSelected({ widenM: 5 }));
@@ -17,5 +17,5 @@ test("a tap that reaches an earlier render's callback acts on the draft as it is
 
   expect(result.current.track.startLine).toEqual(widened);
   expect(result.current.track.sectorLines).toHaveLength(1);
-  expect(result.current.selected).toBe(1);
+  expect(result.current.selected).toEqual({ field: "sectorLines", index: 0 });
 });

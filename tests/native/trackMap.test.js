@@ -36,7 +36,8 @@ test("iOS shows the platform's map, and Android with no Google key never mounts 
 
 test("the platform's map is fitted once it is ready, and reports taps and drags as places", () => {
   const [onPress, onLineDrag] = [jest.fn(), jest.fn()];
-  const line = { number: 2, centre: track.location, ends: track.outline.slice(0, 2) };
+  const address = { field: "sectorLines", index: 1 };
+  const line = { key: "second", address, centre: track.location, ends: track.outline.slice(0, 2) };
   const scene = {
     places: track.outline,
     outline: track.outline,
@@ -59,7 +60,7 @@ test("the platform's map is fitted once it is ready, and reports taps and drags 
   fireEvent(map, "press", { nativeEvent: { action: "marker-press" } });
   expect(onPress.mock.calls).toEqual([[{ lat: 1, lon: 2 }]]);
   fireEvent(screen.UNSAFE_getByType("Marker"), "dragEnd", at(3, 4));
-  expect(onLineDrag).toHaveBeenCalledWith(2, { lat: 3, lon: 4 });
+  expect(onLineDrag).toHaveBeenCalledWith(address, { lat: 3, lon: 4 });
 });
 
 test("the drawn map fits the track, and moves a dot without drawing the track again", () => {

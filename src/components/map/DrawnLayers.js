@@ -31,7 +31,7 @@ const gridData = ({ left, top, scale }, { width, height }, cellM) => {
 
 /** Everything on the drawn map that stays still while the dots move. */
 export const DrawnLayers = memo(function DrawnLayers(props) {
-  const { plane, view, size, cellM, outline, paths, lines, pin, numbered } = props;
+  const { plane, view, size, cellM, outline, isOpen, paths, lines, pin, numbered } = props;
   const theme = usePalette();
   const { left, top, scale } = view;
   const pinAt = pin && toScreen(plane, view, pin);
@@ -43,7 +43,7 @@ export const DrawnLayers = memo(function DrawnLayers(props) {
           <Stroke
             plane={plane}
             points={outline}
-            isClosed
+            isClosed={!isOpen}
             stroke={theme.muted}
             strokeOpacity={paths.length > 0 ? 0.25 : 0.7}
             strokeWidth={Math.max(5 / scale, ROAD_WIDTH_M)}
@@ -54,7 +54,7 @@ export const DrawnLayers = memo(function DrawnLayers(props) {
         ))}
       </G>
       {lines.map((line) => (
-        <Gate key={line.number} {...{ plane, view, line }} shortest={numbered ? 38 : 14} />
+        <Gate key={line.key} {...{ plane, view, line }} shortest={numbered ? 38 : 14} />
       ))}
       {pinAt && (
         <Circle cx={pinAt.x} cy={pinAt.y} r={26} fill={theme.tones.info.fill} opacity={0.2} />

@@ -19,9 +19,9 @@ const MapButtons = ({ padding, cellM, onZoom, onFit }) => {
     <View style={[styles.buttons, { bottom: padding.bottom - 16, right: padding.right - 8 }]}>
       <AppText variant="caption">{t("map.grid", { metres: cellM })}</AppText>
       <View style={[styles.pill, { backgroundColor: theme.card, borderColor: theme.border }]}>
-        <IconButton icon="minus" label={t("map.zoomOut")} onPress={() => onZoom(0.5)} />
+        <IconButton repeats icon="minus" label={t("map.zoomOut")} onPress={() => onZoom(0.5)} />
         <IconButton icon="fit-to-screen-outline" label={t("map.fit")} onPress={onFit} />
-        <IconButton icon="plus" label={t("map.zoomIn")} onPress={() => onZoom(2)} />
+        <IconButton repeats icon="plus" label={t("map.zoomIn")} onPress={() => onZoom(2)} />
       </View>
     </View>
   );
@@ -64,10 +64,12 @@ const Canvas = ({ size, places, padding, dots, interactive, ...scene }) => {
   const cellM = interactive
     ? (CELLS_M.find((metres) => metres * view.scale >= SMALLEST_CELL) ?? CELLS_M.at(-1))
     : null;
-  const { outline, paths, pin } = scene;
+  const { outline, isOpen, paths, pin } = scene;
   const layers = (
     <View collapsable={false} style={StyleSheet.absoluteFill}>
-      <DrawnLayers {...{ plane, view, size, cellM, outline, paths, lines, pin, numbered }} />
+      <DrawnLayers
+        {...{ plane, view, size, cellM, outline, isOpen, paths, lines, pin, numbered }}
+      />
     </View>
   );
   const selected = lines.find(({ isSelected }) => isSelected);
@@ -81,11 +83,11 @@ const Canvas = ({ size, places, padding, dots, interactive, ...scene }) => {
       {numbered &&
         lines.map((line) => (
           <LineHandle
-            key={line.number}
+            key={line.key}
             line={line}
             at={toScreen(plane, view, line.centre)}
-            onPress={onLinePress && (() => onLinePress(line.number))}
-            onDrop={onLineDrag && ((to) => onLineDrag(line.number, fromScreen(plane, view, to)))}
+            onPress={onLinePress && (() => onLinePress(line.address))}
+            onDrop={onLineDrag && ((to) => onLineDrag(line.address, fromScreen(plane, view, to)))}
           />
         ))}
       {dots.map((dot) => {

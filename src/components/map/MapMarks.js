@@ -7,18 +7,25 @@ export const BADGE_TARGET = 44;
 
 export const CarDot = ({ color }) => <View style={[styles.dot, { backgroundColor: color }]} />;
 
-/** A line's number, or the flag of the start line, in the middle of a thumb-sized target. */
-export const LineBadge = ({ line: { number, color, isSelected } }) => {
+/** A line's number, or its flag, in a thumb-sized target. An arrow shows the direction of travel. */
+export const LineBadge = ({ line: { icon, mark, color, headingDeg, isSelected } }) => {
   const theme = usePalette();
   const ring = isSelected && { borderColor: theme.text, ...styles.selected };
   return (
     <View style={styles.target}>
+      {Number.isFinite(headingDeg) && (
+        <View
+          style={[styles.target, styles.arrow, { transform: [{ rotate: `${headingDeg}deg` }] }]}
+        >
+          <Icon name="triangle" size={10} color={theme.text} />
+        </View>
+      )}
       <View style={[styles.badge, { backgroundColor: color }, ring]}>
-        {number === 0 ? (
-          <Icon name="flag-checkered" size={14} color="black" />
+        {icon ? (
+          <Icon name={icon} size={14} color="black" />
         ) : (
           <AppText allowFontScaling={false} style={styles.number}>
-            {number}
+            {mark}
           </AppText>
         )}
       </View>
@@ -37,6 +44,7 @@ const styles = StyleSheet.create({
     borderColor: "white",
   },
   target: { width: BADGE_TARGET, height: BADGE_TARGET, ...centred },
+  arrow: { position: "absolute", justifyContent: "flex-start" },
   badge: { width: 20, height: 20, borderRadius: 10, ...centred },
   selected: { width: 28, height: 28, borderRadius: 14, borderWidth: 3 },
   number: { color: "black", fontSize: 12, lineHeight: 14 },

@@ -28,7 +28,7 @@ const Stroke = memo(function Stroke({ points, isClosed, color, width }) {
 /** The platform's own map, with aerial pictures to place lines by. */
 export const TiledMap = (props) => {
   const { places, padding, outline, paths, lines, dots, pin, interactive, numbered } = props;
-  const { onPress, onLinePress, onLineDrag } = props;
+  const { isOpen, onPress, onLinePress, onLineDrag } = props;
   const theme = usePalette();
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
@@ -59,24 +59,26 @@ export const TiledMap = (props) => {
       onPanDrag={() => (pannedPlaces.current = corners)}
       onPress={(event) => event.nativeEvent.action !== "marker-press" && onPress?.(placeOf(event))}
     >
-      {outline?.length > 1 && <Stroke points={outline} isClosed color="#FFFFFFB0" width={5} />}
+      {outline?.length > 1 && (
+        <Stroke points={outline} isClosed={!isOpen} color="#FFFFFFB0" width={5} />
+      )}
       {paths.map(({ id, points, color }) => (
         <Stroke key={id} points={points} color={color} width={3} />
       ))}
-      {lines.map(({ number, ends, color }) => (
-        <Stroke key={number} points={ends} color={color} width={4} />
+      {lines.map(({ key, ends, color }) => (
+        <Stroke key={key} points={ends} color={color} width={4} />
       ))}
       {numbered &&
         lines.map((line) => (
           <Marker
-            key={`${line.number} ${line.isSelected}`}
+            key={`${line.key} ${line.isSelected} ${line.headingDeg}`}
             accessibilityLabel={line.label}
             coordinate={toCoordinate(line.centre)}
             anchor={CENTRE}
             draggable={Boolean(onLineDrag)}
             stopPropagation
-            onPress={() => onLinePress?.(line.number)}
-            onDragEnd={(event) => onLineDrag(line.number, placeOf(event))}
+            onPress={() => onLinePress?.(line.address)}
+            onDragEnd={(event) => onLineDrag(line.address, placeOf(event))}
           >
             <LineBadge line={line} />
           </Marker>

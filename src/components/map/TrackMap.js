@@ -1,30 +1,32 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { startHeadingOf } from "../../../core/model/track.js";
+import { endsOf, isSameAddress, linesOf, pathOf } from "../../../core/tracks/trackLines.js";
 import { lineCentre } from "../../../core/utils/geo.js";
 import { usePalette } from "../../contexts/PreferencesContext.js";
+import { DataCredit } from "./DataCredit.js";
+import { lineLook } from "./lineLook.js";
 import { MapSurface } from "./MapSurface";
 
 const NONE = [];
 const MARGIN = 24;
+const CREDIT_HEIGHT = 10;
 
-const gatesOf = (startLine, sectorLines) =>
-  [startLine, ...sectorLines]
-    .map((line, number) => line && { number, line })
-    .filter(Boolean)
-    .map(({ number, line }) => ({
-      number,
-      centre: lineCentre(line),
-      ends: [
-        { lat: line.aLat, lon: line.aLon },
-        { lat: line.bLat, lon: line.bLon },
-      ],
-    }));
+const gatesOf = (track) =>
+  linesOf(track).map(({ line, ...address }) => ({
+    key: `${address.field} ${address.index}`,
+    address,
+    centre: lineCentre(line),
+    ends: endsOf(line),
+    headingDeg: line === track.startLine ? startHeadingOf(track) : null,
+    ...lineLook(track, { line, ...address }),
+  }));
 
 /**
  * A track's outline and lines, with racing `paths` `[{id, color, points: [{lat, lon}]}]` and `dots`
  * `[{id, color, lat, lon}]`. Dots are cheap to move while `track` and `paths` keep their identity.
- * Lines are numbered from the start line, 0. `insets` keeps the track clear of floating cards.
+ * Lines go by their address in the track. `insets` keeps the track clear of floating cards.
  */
 export const TrackMap = ({
   track,
@@ -42,8 +44,9 @@ export const TrackMap = ({
 }) => {
   const { t } = useTranslation("tracks");
   const theme = usePalette();
-  const { outline, location, startLine, sectorLines } = track ?? {};
-  const gates = useMemo(() => gatesOf(startLine, sectorLines ?? NONE), [startLine, sectorLines]);
+  const { location, credits, guide } = track ?? {};
+  const { points: outline, isOpen } = pathOf(track ?? {});
+  const gates = useMemo(() => (track ? gatesOf(track) : NONE), [track]);
 
   const drawnPlaces = useMemo(
     () => (outline ?? NONE).concat(...paths.map(({ points }) => points)),
@@ -62,7 +65,7 @@ export const TrackMap = ({
   const { top = 0, bottom = 0, left = 0, right = 0 } = insets ?? {};
   const padding = useMemo(
     () => ({
-      top: top + MARGIN,
+      top: top + MARGIN + CREDIT_HEIGHT,
       bottom: bottom + MARGIN,
       left: left + MARGIN,
       right: right + MARGIN,
@@ -73,11 +76,10 @@ export const TrackMap = ({
     () =>
       gates.map((gate) => ({
         ...gate,
-        label: gate.number === 0 ? t("startLine") : t("sectorLine", { number: gate.number }),
-        isSelected: gate.number === selectedLine,
-        color: gate.number === 0 ? theme.tones.success.fill : theme.tones.warning.fill,
+        isSelected: isSameAddress(gate.address, selectedLine),
+        color: theme.tones[gate.tone].fill,
       })),
-    [gates, selectedLine, theme, t],
+    [gates, selectedLine, theme],
   );
 
   return (
@@ -88,15 +90,23 @@ export const TrackMap = ({
     >
       {places && (
         <MapSurface
-          {...{ places, padding, outline, paths, lines, dots, interactive, numbered }}
+          {...{ places, padding, outline, isOpen, paths, lines, dots, interactive, numbered }}
           {...{ onPress, onLinePress, onLineDrag }}
           pin={drawnPlaces.length === 0 && fittedGates.length === 0 ? location : null}
         />
       )}
+      <View style={[styles.credit, { top: top + 4, left: left + 8, right: right + 8 }]}>
+        <DataCredit
+          dataSets={[credits?.lines, credits?.outline, guide?.credit]}
+          style={[styles.creditText, { backgroundColor: theme.card }]}
+        />
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   frame: { minHeight: 120, overflow: "hidden" },
+  credit: { position: "absolute", alignItems: "center", pointerEvents: "none" },
+  creditText: { paddingHorizontal: 6, borderRadius: 6, overflow: "hidden" },
 });

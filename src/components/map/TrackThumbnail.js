@@ -4,7 +4,7 @@ import { usePalette } from "../../contexts/PreferencesContext.js";
 import { Icon } from "../common/index.js";
 import { boundsOf, pathData } from "./mapView.js";
 
-const Shape = ({ outline, size, color }) => {
+const Shape = ({ track: { outline, finishLine }, size, color }) => {
   const { plane, x, y, widthM, heightM } = boundsOf(outline);
   const spanM = 1.25 * Math.max(widthM, heightM);
   return (
@@ -14,7 +14,7 @@ const Shape = ({ outline, size, color }) => {
       viewBox={`${x - spanM / 2} ${-y - spanM / 2} ${spanM} ${spanM}`}
     >
       <Path
-        d={pathData(plane, outline, true)}
+        d={pathData(plane, outline, !finishLine)}
         fill="none"
         stroke={color}
         strokeWidth={(2 * spanM) / size}
@@ -32,7 +32,7 @@ export const TrackThumbnail = ({ track, size = 52 }) => {
       style={[styles.tile, { width: size, height: size, backgroundColor: theme.tones.info.tint }]}
     >
       {track?.outline?.length > 2 ? (
-        <Shape outline={track.outline} size={size} color={theme.tones.info.text} />
+        <Shape track={track} size={size} color={theme.tones.info.text} />
       ) : (
         <Icon name={track?.startLine ? "flag-checkered" : "map-marker-outline"} size={size / 2.2} />
       )}

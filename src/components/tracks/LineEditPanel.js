@@ -1,7 +1,14 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, Button, IconButton, Row } from "../common/index.js";
+import { lineLook } from "../map/lineLook.js";
 
+const PLACING = {
+  startLine: "placeStart",
+  finishLine: "placeFinish",
+  sectorLines: "placeSector",
+  cornerLines: "placeSector",
+};
 const RESHAPES = [
   { key: "turnLeft", icon: "rotate-left", how: { turnDeg: -15 } },
   { key: "turnRight", icon: "rotate-right", how: { turnDeg: 15 } },
@@ -9,53 +16,76 @@ const RESHAPES = [
   { key: "widen", icon: "arrow-expand-horizontal", how: { widenM: 5 } },
 ];
 
-const Prompt = ({ draft: { selected, widthM, isOffTrack } }) => {
+const Prompt = ({ draft: { track, selected, line, widthM, isOffTrack, hasNoPath } }) => {
   const { t } = useTranslation("tracks");
-  const name = selected === 0 ? t("startLine") : t("sectorLine", { number: selected });
-  const placing = selected === 0 ? "placeStart" : "placeSector";
-  const step = selected === null ? "choose" : widthM ? "move" : placing;
+  const name = selected && lineLook(track, { ...selected, line }).label;
+  const step = line ? "move" : (PLACING[selected?.field] ?? "choose");
+  const warning = isOffTrack ? "edit.offTrack" : hasNoPath && !line && "edit.noPath";
   return (
     <View aria-live="polite" style={styles.prompt}>
       <AppText variant="strong">{t(`edit.${step}.title`, { name, widthM })}</AppText>
-      <AppText variant="secondary" tone={isOffTrack ? "warning" : "muted"}>
-        {t(isOffTrack ? "edit.offTrack" : `edit.${step}.hint`)}
+      <AppText variant="secondary" tone={warning ? "warning" : "muted"}>
+        {t(warning || `edit.${step}.hint`)}
       </AppText>
     </View>
   );
 };
 
 // Every step has the same rows, so the panel keeps its height and the map stays where it is.
-export const LineEditPanel = ({ draft, isSaving, onSave, onCancel }) => {
+export const LineEditPanel = ({ draft, isSaving, onName, onSave, onCancel }) => {
   const { t } = useTranslation("tracks");
-  const hasLine = draft.widthM !== null;
+  const { track, line, selected } = draft;
+  const isCorner = Boolean(line) && Array.isArray(track[selected.field]);
   return (
     <>
       <Prompt draft={draft} />
       <Row wrap style={styles.tools}>
         {RESHAPES.map(({ key, icon, how }) => (
           <IconButton
+            repeats
             key={key}
             icon={icon}
             label={t(`edit.${key}`)}
-            disabled={!hasLine}
+            disabled={!line}
             onPress={() => draft.reshapeSelected(how)}
           />
         ))}
         <IconButton
+          icon="tag-text-outline"
+          label={t("edit.name")}
+          disabled={!isCorner}
+          onPress={onName}
+        />
+        <IconButton
           icon="trash-can-outline"
           tone="danger"
           label={t("edit.remove")}
-          disabled={!hasLine}
+          disabled={!line}
           onPress={draft.removeSelected}
         />
       </Row>
+      <Row wrap style={styles.tools}>
+        {[
+          ["addSector", draft.canAddSector],
+          ["addFinish", track.startLine && !track.finishLine],
+          ["reverse", track.startLine],
+        ].map(([action, isPossible]) => (
+          <Button
+            repeats
+            key={action}
+            label={t(`edit.${action}`)}
+            variant="plain"
+            disabled={!isPossible}
+            onPress={draft[action]}
+            style={styles.slim}
+          />
+        ))}
+      </Row>
       <Row wrap>
-        <Button label={t("common:cancel")} variant="plain" onPress={onCancel} style={styles.slim} />
         <Button
-          label={t("edit.addSector")}
+          label={t("common:cancel")}
           variant="secondary"
-          disabled={!draft.canAddSector}
-          onPress={draft.addSector}
+          onPress={onCancel}
           style={styles.grow}
         />
         <Button label={t("common:save")} busy={isSaving} onPress={onSave} style={styles.grow} />
@@ -66,7 +96,7 @@ export const LineEditPanel = ({ draft, isSaving, onSave, onCancel }) => {
 
 const styles = StyleSheet.create({
   prompt: { minHeight: 60, gap: 2 },
-  tools: { justifyContent: "space-between" },
+  tools: { justifyContent: "space-between", gap: 0, marginVertical: -4 },
   slim: { paddingHorizontal: 8 },
   grow: { flexGrow: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { formatDistance } from "../../../core/utils/format.js";
 import { useUnits } from "../../contexts/PreferencesContext.js";
 import { AppText, Badge, ListRow, Row, TextField } from "../common/index.js";
+import { DataCredit } from "../map/DataCredit.js";
 import { TrackThumbnail } from "../map/TrackThumbnail.js";
 import { trackFacts } from "./trackFacts.js";
 
@@ -38,6 +39,12 @@ export const trackListProps = ({ results, loadMore }, onPress) => ({
   data: results.data,
   keyExtractor: ({ track }) => track.id,
   renderItem: ({ item }) => <TrackRow {...item} onPress={onPress} />,
+  ListFooterComponent: (
+    <DataCredit
+      centered
+      dataSets={results.data?.map(({ track }) => track.credits?.outline) ?? []}
+    />
+  ),
   onEndReached: loadMore,
   windowSize: 7,
   keyboardDismissMode: "on-drag",
@@ -46,16 +53,19 @@ export const trackListProps = ({ results, loadMore }, onPress) => ({
 export const TrackSearchField = ({ search }) => {
   const { t } = useTranslation("tracks");
   return (
-    <TextField
-      hideLabel
-      label={t("search")}
-      placeholder={t("searchHint")}
-      inputMode="search"
-      autoCapitalize="none"
-      autoCorrect={false}
-      clearButtonMode="while-editing"
-      {...search.field}
-    />
+    <>
+      <TextField
+        hideLabel
+        label={t("search")}
+        placeholder={t("searchHint")}
+        inputMode="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        {...search.field}
+      />
+      {search.results.isPending && <AppText variant="caption">{t("catalogue.loading")}</AppText>}
+    </>
   );
 };
 

@@ -1,41 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
 import { useUnits } from "../../contexts/PreferencesContext.js";
 import { useTrackChoice } from "../../hooks/tracks/useTrackChoice.js";
-import { useTrackSearch } from "../../hooks/tracks/useTracks.js";
-import { AppText, Badge, EmptyState, ListRow, QueryView, SheetModal } from "../common/index.js";
+import { AppText, Badge, ListRow } from "../common/index.js";
 import { TrackThumbnail } from "../map/TrackThumbnail.js";
+import { TrackChoiceModal } from "./TrackChoiceModal.js";
 import { trackFacts } from "./trackFacts.js";
-import { TrackSearchField, trackListProps } from "./TrackList.js";
-
-const Choices = ({ near, onChoose }) => {
-  const { t } = useTranslation("tracks");
-  const search = useTrackSearch({ near });
-  return (
-    <>
-      <TrackSearchField search={search} />
-      <FlatList
-        {...trackListProps(search, onChoose)}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <ListRow
-            icon="auto-fix"
-            title={t("picker.learn")}
-            subtitle={t("picker.learnHint")}
-            onPress={() => onChoose(null)}
-          />
-        }
-        ListEmptyComponent={
-          <QueryView query={search.results}>
-            {() => <EmptyState title={t("empty.noMatch")} message={t("picker.noMatch")} />}
-          </QueryView>
-        }
-      />
-    </>
-  );
-};
+import { UnofficialBadge } from "./UnofficialBadge.js";
 
 /** The track of a new session. A `value` of null means that the app learns it from the driving. */
 export const TrackPicker = ({ value, onChange, initialTrackId }) => {
@@ -55,26 +26,18 @@ export const TrackPicker = ({ value, onChange, initialTrackId }) => {
         onPress={() => setOpen(true)}
       >
         {value && !value.startLine && <AppText variant="caption">{t("picker.noLine")}</AppText>}
+        <UnofficialBadge track={value} />
         {value && isSuggested && (
           <Badge tone="info" icon="crosshairs-gps" label={t("picker.here")} />
         )}
       </ListRow>
-      <SheetModal
+      <TrackChoiceModal
         visible={isOpen}
-        title={t("picker.title")}
-        scroll={false}
+        near={near}
+        noTrack={{ title: t("picker.learn"), subtitle: t("picker.learnHint") }}
+        onChoose={choose}
         onClose={() => setOpen(false)}
-      >
-        <Choices
-          near={near}
-          onChoose={(track) => {
-            choose(track);
-            setOpen(false);
-          }}
-        />
-      </SheetModal>
+      />
     </>
   );
 };
-
-const styles = StyleSheet.create({ list: { gap: 12 } });

@@ -1,5 +1,15 @@
+import { t } from "../../../core/text/i18n.js";
 import { formatDistance } from "../../../core/utils/format.js";
 
-/** "Italy · 5.79 km", leaving out what is not known. */
-export const trackFacts = ({ countryName, country, lengthM }, units) =>
-  [countryName || country, lengthM && formatDistance(lengthM, units)].filter(Boolean).join(" · ");
+const joined = (parts, separator) => parts.filter(Boolean).join(separator);
+
+/** "Monza, Italy · 5.79 km", leaving out what is not known. */
+export const trackFacts = ({ town, countryName, country, lengthM, finishLine }, units) =>
+  joined(
+    [
+      joined([town, countryName || country], ", "),
+      lengthM && formatDistance(lengthM, units),
+      finishLine && t("tracks:names.pointToPoint"),
+    ],
+    " · ",
+  );

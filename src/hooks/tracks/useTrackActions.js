@@ -1,9 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { timesAlike } from "../../../core/tracks/trackLines.js";
 import { deleteTrack, getTrack } from "../../services/logbook/tracks.js";
 import { showNotice } from "../../services/noticeService.js";
 import { listStaleSessions, retimeStaleSessions } from "../../services/tracks/retimeSession.js";
 import { saveAndRename } from "../../services/tracks/sessionTracks.js";
+import { adoptListedLine, findListedLine } from "../../services/tracks/trackOffers.js";
 import { useLogbookMutation, useLogbookQuery } from "../common/useLogbook.js";
 
 /** Saving, deleting and re-timing a track. `track` is the saved one, or null for a new one. */
@@ -18,7 +20,18 @@ export const useTrackActions = (track) => {
     },
     onSettled: () => setProgress(null),
   });
-  const save = useLogbookMutation(saveAndRename, { onSuccess: (saved) => retime.mutate(saved) });
+  const save = useLogbookMutation(saveAndRename, {
+    onSuccess: (saved) => timesAlike(saved, track) || retime.mutate(saved),
+  });
+  const { data: listed } = useLogbookQuery(
+    ["tracks"],
+    ["listedLine", track?.id, track?.updatedAt],
+    (db) => findListedLine(db, track),
+    { enabled: Boolean(track) },
+  );
+  const adopt = useLogbookMutation((db) => adoptListedLine(db, track, listed), {
+    onSuccess: (adopted) => retime.mutate(adopted),
+  });
   const remove = useLogbookMutation(
     async (db) => {
       await deleteTrack(db, track.id);
@@ -28,7 +41,7 @@ export const useTrackActions = (track) => {
   );
   const stale = useLogbookQuery(
     ["sessions"],
-    ["staleSessions", track?.id, track?.updatedAt],
+    ["staleSessions", track],
     async (db) => (await listStaleSessions(db, track)).length,
     { enabled: Boolean(track) && !retime.isPending },
   );
@@ -36,6 +49,8 @@ export const useTrackActions = (track) => {
   return {
     save,
     remove,
+    listed,
+    adopt,
     retime: () => retime.mutate(track),
     progress,
     staleCount: stale.data ?? 0,

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { getTrack, suggestTrack } from "../../services/logbook/tracks.js";
-import { useLogbookQuery } from "../common/useLogbook.js";
-import { usePhonePosition } from "./useTracks.js";
+import { useLocationAccess } from "../recording/useLocationAccess.js";
+import { usePhonePosition, useTracksQuery } from "./useTracks.js";
 
 /** Proposes the named track, or else the one that the phone is at, until the driver chooses. */
 export const useTrackChoice = ({ initialTrackId, onChange }) => {
   const [hasChosen, setHasChosen] = useState(false);
-  const position = usePhonePosition(!initialTrackId);
-  const { data: proposed } = useLogbookQuery(
-    ["tracks"],
+  const { state: permission } = useLocationAccess();
+  const position = usePhonePosition(Boolean(permission) && !initialTrackId, permission);
+  const { data: proposed } = useTracksQuery(
     ["proposedTrack", initialTrackId ?? position.data],
     (db) => (initialTrackId ? getTrack(db, initialTrackId) : suggestTrack(db, position.data)),
     { enabled: Boolean(initialTrackId ?? position.data), gcTime: 0 },

@@ -1,22 +1,32 @@
 import { useState } from "react";
-import { MAX_SECTOR_LINES } from "../../../core/model/track.js";
+import { cornerLinesOf, MAX_SECTOR_LINES } from "../../../core/model/track.js";
 import {
-  lineOf,
+  FINISH,
+  lineAt,
   lineWidthM,
-  missesOutline,
+  missesPath,
+  nameLine,
+  nextCornerOf,
   placeLine,
+  relocate,
   removeLine,
   reshapeLine,
+  reverseDirection,
+  START,
 } from "../../services/tracks/lineEditing.js";
 import { newId } from "../../utils/ids.js";
 
 // The selection may be a line that is still to be placed; the next tap on the map places it.
-const begun = (track) => ({ track, selected: track.startLine ? null : 0, isChanged: false });
+const begun = (track) => ({
+  track,
+  selected: track.startLine && !track.isLineLearned ? null : START,
+  isChanged: false,
+});
 const changed = (track, selected) => ({ track, selected, isChanged: true });
 
-const withLineAt = ({ track }, number, place) => {
-  const placed = placeLine(track, number, place);
-  return changed(placed.track, placed.number);
+const withLineAt = ({ track }, address, place) => {
+  const placed = placeLine(track, address, place);
+  return changed(placed.track, placed.address);
 };
 
 /** Unsaved changes to a track. `track` is null while nothing is being edited. */
@@ -28,34 +38,48 @@ export const useTrackDraft = () => {
     (step) =>
     (...args) =>
       setDraft((newest) => newest && step(newest, ...args));
-  const line = selected === null ? null : lineOf(track, selected);
+  const editSelected = (change) =>
+    edit((now, how) => changed(change(now.track, now.selected, how), now.selected));
+  const line = selected && lineAt(track, selected);
 
   return {
     track,
     selected,
+    /** The selected line, unless it has no place yet. */
+    line,
     isChanged,
-    /** Null when no line is selected, or the selected one has no place yet. */
-    widthM: line ? Math.round(lineWidthM(line)) : null,
-    isOffTrack: Boolean(line) && missesOutline(track, line),
-    canAddSector: Boolean(track?.startLine) && track.sectorLines.length < MAX_SECTOR_LINES,
+    widthM: line && Math.round(lineWidthM(line)),
+    isOffTrack: Boolean(line) && missesPath(track, line),
+    canAddSector: Boolean(track?.startLine) && cornerLinesOf(track).length < MAX_SECTOR_LINES,
     begin: (saved) => setDraft(begun(saved)),
     beginNew: (details) =>
       setDraft(
-        changed({ id: newId(), source: "user", startLine: null, sectorLines: [], ...details }, 0),
+        changed(
+          { id: newId(), source: "user", startLine: null, sectorLines: [], ...details },
+          START,
+        ),
       ),
     end: () => setDraft(null),
-    setDetails: edit((now, details) => changed({ ...now.track, ...details }, now.selected)),
-    select: edit((now, number) => ({ ...now, selected: number })),
-    addSector: edit((now) => ({ ...now, selected: now.track.sectorLines.length + 1 })),
+    setGuide: edit((now, guide) => ({ ...now, track: { ...now.track, guide } })),
+    setDetails: edit((now, { location, ...details }) =>
+      changed(
+        { ...(location ? relocate(now.track, location) : now.track), ...details },
+        now.selected,
+      ),
+    ),
+    select: edit((now, address) => ({ ...now, selected: address })),
+    addSector: edit((now) => ({ ...now, selected: nextCornerOf(now.track) })),
+    addFinish: edit((now) => ({ ...now, selected: FINISH })),
+    reverse: edit((now) => changed(reverseDirection(now.track), null)),
     moveLine: edit(withLineAt),
     placeSelected: edit((now, place) =>
-      now.selected === null ? now : withLineAt(now, now.selected, place),
+      now.selected ? withLineAt(now, now.selected, place) : now,
     ),
-    reshapeSelected: edit((now, how) =>
-      changed(reshapeLine(now.track, now.selected, how), now.selected),
-    ),
-    removeSelected: edit((now) =>
-      changed(removeLine(now.track, now.selected), now.selected === 0 ? 0 : null),
-    ),
+    reshapeSelected: editSelected(reshapeLine),
+    nameSelected: editSelected(nameLine),
+    removeSelected: edit((now) => {
+      const rest = removeLine(now.track, now.selected);
+      return changed(rest, rest.startLine ? null : START);
+    }),
   };
 };

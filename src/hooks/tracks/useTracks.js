@@ -5,18 +5,22 @@ import { MAX_QUERY_LENGTH } from "../../../core/tracks/trackRows.js";
 import { distanceM } from "../../../core/utils/geo.js";
 import { currentPosition } from "../../services/devices/phone/phoneLocation.js";
 import { getTrack, listTracks } from "../../services/logbook/tracks.js";
+import { catalogueReady } from "../../services/tracks/trackService.js";
 import { useLogbookQuery } from "../common/useLogbook.js";
 
 const PAGE_SIZE = 40;
 const POSITION_FRESH_MS = 30_000;
 
-export const useTrack = (id) =>
-  useLogbookQuery(["tracks"], ["track", id], (db) => id && getTrack(db, id));
+/** Reads tracks, once the bundled catalogue is among them. */
+export const useTracksQuery = (key, read, options) =>
+  useLogbookQuery(["tracks"], key, (db) => catalogueReady().then(() => read(db)), options);
 
-/** Where the phone is, read once `enabled`. An error's `code` says why that is not known. */
-export const usePhonePosition = (enabled) =>
+export const useTrack = (id) => useTracksQuery(["track", id], (db) => id && getTrack(db, id));
+
+/** Where the phone is, read once `enabled`, and again when the `permission` changes. */
+export const usePhonePosition = (enabled, permission) =>
   useQuery({
-    queryKey: ["phonePosition"],
+    queryKey: ["phonePosition", permission],
     queryFn: async () => {
       const { lat, lon } = await currentPosition();
       return { lat, lon };
@@ -33,8 +37,7 @@ export const useTrackSearch = ({ near, ownOnly }) => {
   const [grown, setGrown] = useState(null);
   const limit = grown?.search === search ? grown.limit : PAGE_SIZE;
 
-  const results = useLogbookQuery(
-    ["tracks"],
+  const results = useTracksQuery(
     ["trackSearch", search, limit],
     async (db) =>
       (await listTracks(db, { query, near, ownOnly, limit })).map((track) => ({

@@ -1,84 +1,162 @@
+import { sql } from "kysely";
+import { RECORD_KINDS } from "../../../core/model/session.js";
 import { parseTrack, SAME_VENUE_M, trackLocation } from "../../../core/model/track.js";
 import { t } from "../../../core/text/i18n.js";
+import { withFindings } from "../../../core/tracks/findings.js";
 import { nearestOnOutline } from "../../../core/tracks/outline.js";
 import {
-  nearestFirst,
+  nearnessTo,
+  relevanceTo,
   trackFromRow,
   trackToRow,
   whereMatching,
 } from "../../../core/tracks/trackRows.js";
 import { distanceM } from "../../../core/utils/geo.js";
+import { atomically } from "./writes.js";
 
-const LAYOUTS_OF_A_VENUE = 12;
+// A track has up to one row of each origin: "bundled" with the app, the server's "catalogue", what
+// driving has "learned", and the driver's "own" version.
 
-const ownIds = (db) => db.selectFrom("tracks").select("id").where("origin", "=", "own");
+const DRIVERS_ORIGINS = ["own", "learned"];
+const LAYOUTS_OF_A_VENUE = 16;
 
-/** Each track once: the driver's version where there is one, else the catalogue's. */
-const shownTracks = (db) =>
-  db
-    .selectFrom("tracks")
-    .where((eb) => eb.or([eb("origin", "=", "own"), eb("id", "not in", ownIds(db))]));
+/** The server's version, unless that is an older server's, which lacks the line. */
+const listedVersion = ({ bundled, catalogue }) =>
+  bundled?.startLine && !catalogue?.startLine ? bundled : (catalogue ?? bundled);
 
-/** `isOwn` marks a track that the driver made, or a catalogue venue that they changed. */
-const fromRow = (row) => ({ ...trackFromRow(row), isOwn: row.origin === "own" });
+/** `isOwn` marks a track that is not the catalogue's, or that the driver has changed. */
+const shownVersion = (versions) => {
+  const { own, learned } = versions;
+  const listed = listedVersion(versions);
+  const track = own ?? listed;
+  const shown = track && learned ? withFindings(track, learned) : (track ?? learned);
+  return { ...shown, isOwn: Boolean(own) || !listed };
+};
 
-/** Tracks that match every word of `query`, by name or nearest to `near` first. */
+const readVersions = async (db, ids) => {
+  const versions = new Map(ids.map((id) => [id, null]));
+  const select = db.selectFrom("tracks").select(["id", "origin", "packed"]);
+  for (const row of await select.where("id", "in", ids).execute()) {
+    versions.set(row.id, { ...versions.get(row.id), [row.origin]: trackFromRow(row) });
+  }
+  return [...versions.values()].filter(Boolean);
+};
+
+/** Tracks that match every word of `query`: best match first, then nearest to `near`. */
 export const listTracks = async (db, { query = "", near, ownOnly = false, limit }) => {
-  let select = whereMatching(shownTracks(db), query).select(["packed", "origin"]);
-  if (ownOnly) select = select.where("origin", "=", "own");
-  if (near) select = nearestFirst(select, near);
-  const rows = await select.orderBy("searchText").limit(limit).execute();
-  return rows.map(fromRow);
+  let select = whereMatching(db.selectFrom("tracks"), query).select("id").groupBy("id");
+  if (ownOnly) {
+    const driversIds = db.selectFrom("tracks").select("id").where("origin", "in", DRIVERS_ORIGINS);
+    select = select.where("id", "in", driversIds);
+  }
+  const greatestFirst = [
+    query && relevanceTo(query),
+    near && nearnessTo(near),
+    query && sql`lengthM`,
+  ];
+  for (const measure of greatestFirst.filter(Boolean)) {
+    select = select.orderBy(sql`max(${measure})`, "desc");
+  }
+  const rows = await select
+    .orderBy(sql`min(searchText)`)
+    .limit(limit)
+    .execute();
+  const ids = rows.map(({ id }) => id);
+  return (await readVersions(db, ids)).map(shownVersion);
+};
+
+/** The catalogue's version of a track, also by the id of an entry that was merged into it. */
+export const getListedTrack = async (db, id) => {
+  const [versions] = await readVersions(db, [id]);
+  if (versions && listedVersion(versions)) return listedVersion(versions);
+  const rows = await db
+    .selectFrom("tracks")
+    .select("packed")
+    .where("origin", "not in", DRIVERS_ORIGINS)
+    .where(sql`instr(packed, ${JSON.stringify(id)})`, ">", 0)
+    .execute();
+  return rows.map(trackFromRow).find(({ mergedIds }) => mergedIds?.includes(id)) ?? null;
 };
 
 export const getTrack = async (db, id) => {
-  const row = await shownTracks(db).selectAll().where("id", "=", id).executeTakeFirst();
-  return row ? fromRow(row) : null;
+  const [versions] = await readVersions(db, [id]);
+  if (versions) return shownVersion(versions);
+  const merged = await getListedTrack(db, id);
+  return merged && getTrack(db, merged.id);
 };
 
-/** Saves the driver's version of a track, which needs an id. No catalogue refresh changes it. */
-export const saveTrack = async (db, input) => {
+const writeVersion = async (db, input, origin) => {
   const parsed = parseTrack(input);
   if (!parsed.id) throw new Error(t("tracks:faults.noId"));
   const location = trackLocation(parsed);
   if (!location) throw new Error(t("tracks:faults.noPlace"));
-  const updatedAt = new Date().toISOString();
-  const track = { source: "user", ...parsed, location, updatedAt };
+  const track = { source: "user", ...parsed, location, updatedAt: new Date().toISOString() };
   await db
     .replaceInto("tracks")
-    .values({ ...trackToRow(track), origin: "own" })
+    .values({ ...trackToRow(track), origin })
     .execute();
-  return { ...track, isOwn: true };
+  return track;
 };
 
+const deleteVersions = (db, id, origins) =>
+  db.deleteFrom("tracks").where("id", "=", id).where("origin", "in", origins).execute();
+
+/** Keeps a track as it was driven, for `withFindings`. */
+export const saveFindings = (db, track) => writeVersion(db, track, "learned");
+
+export const forgetFindings = (db, id) => deleteVersions(db, id, ["learned"]);
+
+/** Saves the driver's version of a track, which needs an id. No catalogue refresh changes it. */
+export const saveTrack = (db, input) =>
+  atomically(db, async (transaction) => {
+    const track = await writeVersion(transaction, input, "own");
+    await forgetFindings(transaction, track.id);
+    return { ...track, isOwn: true };
+  });
+
 /** Deletes the driver's version. A catalogue venue goes back to the catalogue's; sessions stay. */
-export const deleteTrack = (db, id) =>
-  db.deleteFrom("tracks").where("id", "=", id).where("origin", "=", "own").execute();
+export const deleteTrack = (db, id) => deleteVersions(db, id, DRIVERS_ORIGINS);
 
+// A long circuit with no outline reaches far from its start line.
 const distanceToTrackM = (track, place) =>
-  nearestOnOutline(track.outline, place)?.awayM ?? distanceM(trackLocation(track), place);
+  nearestOnOutline(track.outline, place)?.awayM ??
+  distanceM(trackLocation(track), place) - (track.lengthM ?? 0) / 4;
 
-/** The track at `place`, or null. Of a venue's layouts: the last driven, else the best known. */
-export const suggestTrack = async (db, place) => {
+export const isAtVenueOf = (track, place) => distanceToTrackM(track, place) <= SAME_VENUE_M;
+
+/** The layouts of the venue at `place`, nearest first. */
+export const listLayoutsAt = async (db, place) => {
   const nearest = await listTracks(db, { near: place, limit: LAYOUTS_OF_A_VENUE });
-  const here = nearest.filter((track) => distanceToTrackM(track, place) <= SAME_VENUE_M);
+  return nearest.filter((track) => isAtVenueOf(track, place));
+};
+
+// From one paddock, the start lines of a circuit's layouts are all about as near.
+const SAME_PADDOCK_M = 300;
+
+const mainLayout = (layouts, place) => {
+  const awayM = (track) => distanceM(trackLocation(track), place);
+  return layouts
+    .filter((track) => awayM(track) <= awayM(layouts[0]) + SAME_PADDOCK_M)
+    .sort((a, b) => (b.lengthM ?? 0) - (a.lengthM ?? 0))[0];
+};
+
+/** The track at `place`, or null. Of a venue's layouts: the last driven, else the main one. */
+export const suggestTrack = async (db, place) => {
+  const here = await listLayoutsAt(db, place);
   if (here.length === 0) return null;
+  const ids = here.map(({ id }) => id);
   const lastDriven = await db
     .selectFrom("sessions")
     .select("trackId")
-    .where("kind", "=", "live")
-    .where(
-      "trackId",
-      "in",
-      here.map(({ id }) => id),
-    )
+    .where("kind", "in", RECORD_KINDS)
+    .where("trackId", "in", ids)
     .orderBy("startedAt", "desc")
     .limit(1)
     .executeTakeFirst();
+  const timed = here.filter(({ startLine }) => startLine);
   return (
     here.find(({ id }) => id === lastDriven?.trackId) ??
     here.find(({ isOwn }) => isOwn) ??
-    here.find(({ startLine }) => startLine) ??
-    here[0]
+    mainLayout(timed.length > 0 ? timed : here, place)
   );
 };

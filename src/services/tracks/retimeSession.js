@@ -1,27 +1,30 @@
 import { lapEndMs } from "../../../core/model/lap.js";
-import { createLapTimer, createResults } from "../../../core/timing/lapTimer.js";
+import { timesAlike } from "../../../core/tracks/trackLines.js";
 import { overruleLap, replaceLaps } from "../logbook/laps.js";
-import { forEachFixBlock } from "../logbook/samples.js";
+import { keepFindings } from "../logbook/layouts.js";
+import { createPacedTimer } from "../logbook/pacedTimer.js";
+import { forEachFixBlock, readChannels } from "../logbook/samples.js";
 import { listSessions, updateSession } from "../logbook/sessions.js";
+import { getTrack } from "../logbook/tracks.js";
 import { atomically } from "../logbook/writes.js";
-import { hasSameLines } from "./lineEditing.js";
 
-const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
-const FIXES_BETWEEN_PAUSES = 1000;
+const STRETCH_MS = 120_000;
 
 const timeAgain = async (db, sessionId, track) => {
-  const timer = createLapTimer({ track });
-  const { add, results } = createResults(track);
-  let sincePause = 0;
+  const timer = createPacedTimer(track);
+  const stretch = [];
+  let fromMs = -Infinity;
+  const timeStretch = async () => {
+    const toMs = stretch.at(-1).tMs;
+    await timer.add(stretch.splice(0), await readChannels(db, sessionId, { fromMs, toMs }));
+    fromMs = toMs + 1;
+  };
   await forEachFixBlock(db, sessionId, async (fixes) => {
-    for (const fix of fixes) timer.addFix(fix).forEach(add);
-    sincePause += fixes.length;
-    if (sincePause < FIXES_BETWEEN_PAUSES) return;
-    sincePause = 0;
-    await letScreenDraw();
+    stretch.push(...fixes);
+    if (stretch.at(-1).tMs - stretch[0].tMs >= STRETCH_MS) await timeStretch();
   });
-  timer.finish().forEach(add);
-  return results;
+  if (stretch.length > 0) await timeStretch();
+  return timer.finish();
 };
 
 /** For each new lap, the old lap whose middle it holds. Both lists are in time order. */
@@ -61,19 +64,11 @@ export const retimeSession = async (db, sessionId, track) => {
   });
 };
 
-// A track with no sector lines leaves each session the corner exits that it found.
-const isTimedOn = (track, session) =>
-  Boolean(session.track) &&
-  hasSameLines(
-    track,
-    track.sectorLines.length ? session.track : { ...session.track, sectorLines: [] },
-  );
-
 /** The saved sessions of `track` whose laps were timed on other lines than it has now. */
 export const listStaleSessions = async (db, track) => {
   if (!track.startLine) return [];
   const sessions = await listSessions(db, { trackId: track.id });
-  return sessions.filter((session) => !isTimedOn(track, session));
+  return sessions.filter((session) => !timesAlike(track, session.track));
 };
 
 /** Brings a track's sessions onto its lines. Each is saved whole, so a run can be cut off safely. */
@@ -82,7 +77,10 @@ export const retimeStaleSessions = async (db, track, onProgress) => {
   let retimed = 0;
   for (const [index, { id }] of sessions.entries()) {
     onProgress?.({ done: index, total: sessions.length });
-    if (await retimeSession(db, id, track)) retimed++;
+    // The first session may find corner exits, which the rest then share.
+    if (!(await retimeSession(db, id, retimed ? await getTrack(db, track.id) : track))) continue;
+    await keepFindings(db, id);
+    retimed++;
   }
   return { retimed, missed: sessions.length - retimed };
 };

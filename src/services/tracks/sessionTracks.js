@@ -1,115 +1,117 @@
-import { lapRange } from "../../../core/model/lap.js";
-import { fitsLayoutLength, SAME_VENUE_M } from "../../../core/model/track.js";
+import { FIX_STREAM } from "../../../core/logFormats/blocks.js";
+import { bestLap, lapRange } from "../../../core/model/lap.js";
 import { t } from "../../../core/text/i18n.js";
-import { learnCircuit } from "../../../core/timing/circuit/learnCircuit.js";
-import { createLoopFinder } from "../../../core/timing/circuit/loopFinder.js";
-import { distanceM, lineCentre } from "../../../core/utils/geo.js";
-import { newId } from "../../utils/ids.js";
+import { createThinner, sampleOf } from "../../../core/tracks/drivenShape.js";
+import { timesAlike } from "../../../core/tracks/trackLines.js";
 import { listLaps } from "../logbook/laps.js";
-import { forEachFixBlock, readFixes } from "../logbook/samples.js";
+import { findLaps, keepFindings, linesDriven, newLayout, pickLayout } from "../logbook/layouts.js";
+import { forEachFixBlock, readFixes, sampleExtent } from "../logbook/samples.js";
 import { getSession, listSessions, updateSession } from "../logbook/sessions.js";
-import { getTrack, saveTrack, suggestTrack } from "../logbook/tracks.js";
-import { hasSameLines, missesOutline } from "./lineEditing.js";
+import {
+  forgetFindings,
+  getTrack,
+  isAtVenueOf,
+  listLayoutsAt,
+  saveTrack,
+} from "../logbook/tracks.js";
 import { retimeSession } from "./retimeSession.js";
 
-// What a session teaches about its track, and how that reaches the saved track.
+// Which track a session is filed under.
 
-const SHORTEST_LAP_MS = 10_000;
+const AROUND_BEST_LAP_MS = 10 * 60_000;
 
-/** The outline and length of a session's best lap, or nothing if it has none. */
-const shapeDriven = async (db, sessionId) => {
-  const best = (await listLaps(db, sessionId)).find(({ isBest }) => isBest);
-  if (!best) return {};
-  const fixes = await readFixes(db, sessionId, lapRange(best, 0));
-  if (!(fixes.at(-1)?.tMs - fixes[0]?.tMs > SHORTEST_LAP_MS)) return {};
-  const { outline, lengthM } = learnCircuit(fixes);
-  return { outline, lengthM };
+/** A session's fixes, thinned: those around its best lap, or with no such lap all of them. */
+export const readDrive = async (db, sessionId) => {
+  const best = bestLap(await listLaps(db, sessionId));
+  const [fixes, isKept] = [[], createThinner()];
+  const range = best ? lapRange(best, AROUND_BEST_LAP_MS) : {};
+  await forEachFixBlock(db, sessionId, (block) => fixes.push(...block.filter(isKept)), range);
+  return fixes;
 };
 
-const withShape = async (db, sessionId, track) => {
-  if (track.outline?.length) return track;
-  const { outline, lengthM } = await shapeDriven(db, sessionId);
-  return { ...track, outline, lengthM: track.lengthM || lengthM };
-};
-
-/**
- * After a drive on a saved line, gives the track the corner exits and the outline that it lacked,
- * so that every later session has the same sectors.
- */
-export const keepSessionFindings = async (db, sessionId) => {
-  const session = await getSession(db, sessionId);
-  const stored =
-    session?.kind === "live" && session.trackId && (await getTrack(db, session.trackId));
-  if (!stored?.startLine) return;
-  const startOnly = (track) => ({ ...track, sectorLines: [] });
-  if (!hasSameLines(startOnly(stored), startOnly(session.track))) return;
-  const sectorLines = stored.sectorLines.length ? stored.sectorLines : session.track.sectorLines;
-  const track = await withShape(db, sessionId, { ...stored, sectorLines });
-  if (track.outline !== stored.outline || !hasSameLines(track, stored)) await saveTrack(db, track);
-};
-
-const couldBeSameLayout = (known, driven) => {
-  if (!fitsLayoutLength(driven.lengthM, known.lengthM)) return false;
-  return !known.startLine || Boolean(driven.outline && !missesOutline(driven, known.startLine));
-};
-
-const firstCircuitDriven = async (db, sessionId) => {
-  const finder = createLoopFinder();
-  let loop = null;
-  await forEachFixBlock(db, sessionId, (fixes) => {
-    for (const fix of fixes) loop ??= finder.addFix(fix);
-  });
-  return loop && { ...learnCircuit(loop), sectorLines: [] };
-};
-
-/** The car lapped, but not through the start line: it is misplaced, or this was another layout. */
-const offerAfterMissedLine = async (db, session, chosen) => {
-  const circuit = await firstCircuitDriven(db, session.id);
-  if (!circuit || !missesOutline(circuit, chosen.startLine)) return null;
-  // A line that was placed with no outline to go by is the likelier fault.
-  const isMisplaced =
-    !chosen.outline && distanceM(lineCentre(chosen.startLine), circuit.location) < SAME_VENUE_M;
-  const known = isMisplaced ? { ...chosen, startLine: null } : null;
-  return { driven: circuit, known, wasLineMissed: true };
-};
-
-/**
- * For a session that is not on a saved line: `{driven, known}`, the track that it was driven on and
- * the saved track or venue, if any, that this seems to be. Otherwise null.
- */
-export const findTrackOffer = async (db, session) => {
-  if (!session.track?.startLine || ["demo", "shared"].includes(session.kind)) return null;
-  const chosen = session.trackId ? await getTrack(db, session.trackId) : null;
-  if (chosen?.startLine) {
-    return session.lapCount === 0 ? offerAfterMissedLine(db, session, chosen) : null;
+/** Where the car was halfway through a session, or null if it has no fixes. */
+export const placeOfSession = async (db, sessionId) => {
+  const { firstMs, lastMs } = await sampleExtent(db, sessionId, FIX_STREAM);
+  for (const tMs of [(firstMs + lastMs) / 2, lastMs]) {
+    const [fix] = await readFixes(db, sessionId, lapRange({ startMs: tMs, timeMs: 0 }));
+    if (fix) return { lat: fix.lat, lon: fix.lon };
   }
-  const driven = await withShape(db, session.id, session.track);
-  if (chosen) return { driven, known: chosen };
-  const nearby = await suggestTrack(db, lineCentre(driven.startLine));
-  return { driven, known: nearby && couldBeSameLayout(nearby, driven) ? nearby : null };
+  return null;
 };
 
-/** Saves a track, and shows its sessions under the name that it has now. */
+export const isSessionAt = async (db, sessionId, track) => {
+  const place = await placeOfSession(db, sessionId);
+  return place !== null && isAtVenueOf(track, place);
+};
+
+/** `track`, with the lines that a session found where it has none. */
+const asTimed = (track, timed) => ({
+  ...track,
+  headingDeg: track.headingDeg ?? timed.headingDeg,
+  sectorLines: track.sectorLines.length > 0 ? track.sectorLines : timed.sectorLines,
+  cornerLines: track.cornerLines ?? timed.cornerLines,
+});
+
+/** False, with nothing changed, if the session would lose all its laps. */
+export const putOnTrack = async (db, session, track) => {
+  if (timesAlike(track, session.track)) {
+    await updateSession(db, session.id, { track: asTimed(track, session.track) });
+  } else if (!(await retimeSession(db, session.id, track))) {
+    return false;
+  }
+  await keepFindings(db, session.id);
+  return true;
+};
+
+/** With no outline to place it on, a line that gave no lap is more likely wrong than the track. */
+export const isLineInDoubt = (session, track) =>
+  session.lapCount === 0 && Boolean(track?.isOwn && track.startLine) && !track.outline;
+
+/** Files a session that has ended under the layout that was driven, and keeps what it taught. */
+export const fileSession = async (db, sessionId) => {
+  const session = await getSession(db, sessionId);
+  if (!session || session.kind === "demo") return;
+  const chosen = session.trackId && (await getTrack(db, session.trackId));
+  // A replay is there to show the times of the track file that it was given.
+  if (session.kind === "replay" && !chosen && !session.track?.isLineLearned) return;
+  const track = await pickLayout(db, await readDrive(db, sessionId), session.track);
+  if (!track || (isLineInDoubt(session, chosen) && track.isLineLearned)) return;
+  await putOnTrack(db, session, track);
+};
+
+/** `venue`, or else a new track, with the line and the shape of a session's own laps. */
+export const trackFromDrive = async (db, session, venue) => {
+  const sample = sampleOf(await readDrive(db, session.id));
+  const driven = await findLaps(sample, session.track?.startLine ? [session.track] : []);
+  if (!driven) return null;
+  const lines = linesDriven(driven);
+  return venue ? { ...venue, ...lines } : newLayout(lines, await listLayoutsAt(db, sample[0]));
+};
+
+/** Re-times a session on `target`, or with none on a new track made from its drive. */
+export const moveSession = async (db, sessionId, target) => {
+  const session = await getSession(db, sessionId);
+  if (target && !(await isSessionAt(db, sessionId, target))) {
+    throw new Error(t("tracks:faults.elsewhere", { name: target.name }));
+  }
+  const track = target?.startLine ? target : await trackFromDrive(db, session, target);
+  if (!track) throw new Error(t("tracks:faults.noLoop"));
+  if (!(await putOnTrack(db, session, track)))
+    throw new Error(t("tracks:faults.neverCrosses", { name: track.name }));
+  // What this session alone taught the track that it has left was not about that track.
+  const left = session.trackId && (await listSessions(db, { trackId: session.trackId, limit: 1 }));
+  if (left?.length === 0) await forgetFindings(db, session.trackId);
+  return getSession(db, sessionId);
+};
+
+/** Saves a track, and shows its sessions under the names that it and its corners have now. */
 export const saveAndRename = async (db, input) => {
   const track = await saveTrack(db, input);
-  for (const session of await listSessions(db, { trackId: track.id })) {
-    if (session.track.name === track.name) continue;
-    await updateSession(db, session.id, { track: { ...session.track, name: track.name } });
+  for (const { id, track: timed } of await listSessions(db, { trackId: track.id })) {
+    const renamed = timesAlike(track, timed)
+      ? asTimed(track, timed)
+      : { ...timed, name: track.name };
+    await updateSession(db, id, { track: renamed, trackId: track.id });
   }
-  return track;
-};
-
-/** Files the session under `known`, or with no `known` under a new track called `name`. */
-export const acceptTrackOffer = async (db, sessionId, { driven, known, name, wasLineMissed }) => {
-  if (known?.startLine) {
-    if (await retimeSession(db, sessionId, known)) return known;
-    throw new Error(t("tracks:faults.neverCrosses", { name: known.name }));
-  }
-  const { startLine, sectorLines, headingDeg, outline, lengthM, country } = driven;
-  const identity = known ?? { id: newId(), name, country };
-  const shape = { startLine, sectorLines, headingDeg, outline, lengthM };
-  const track = await saveTrack(db, { ...identity, ...shape });
-  if (wasLineMissed) await retimeSession(db, sessionId, track);
-  else await updateSession(db, sessionId, { track });
   return track;
 };

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  MAX_CORNER_NAME_LENGTH,
   MAX_TRACK_LENGTH_M,
   MAX_TRACK_NAME_LENGTH,
   pointSchema,
@@ -37,10 +38,14 @@ export const detailsFormSchema = z.object({
     ),
 });
 
-export const newTrackFormSchema = detailsFormSchema.extend({
+export const locatedFormSchema = detailsFormSchema.extend({
   location: z
     .string()
     .max(80, "tracks:errors.coordinates")
     .transform(parseCoordinates)
     .refine(Boolean, "tracks:errors.coordinates"),
+});
+
+export const cornerFormSchema = z.object({
+  name: z.string().trim().max(MAX_CORNER_NAME_LENGTH, "tracks:errors.tooLong"),
 });

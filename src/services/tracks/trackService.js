@@ -1,14 +1,26 @@
-import { subscribeToAll } from "../../utils/observable.js";
+import { createObservable, subscribeToAll } from "../../utils/observable.js";
 import { blockedError } from "../cloud/apiError.js";
 import { api, cloudReady, network, serverUrl } from "../cloud/cloudService.js";
 import { db } from "../logbook/database.js";
 import { showError } from "../noticeService.js";
 import { queryClient } from "../queryClient.js";
 import { sessionEvents, sessionRunning } from "../runningSession.js";
-import { refreshCatalogue } from "./catalogueCache.js";
-import { keepSessionFindings } from "./sessionTracks.js";
+import { installBundledTracks, refreshCatalogue } from "./catalogueCache.js";
+import { fileSession } from "./sessionTracks.js";
 
 const FRESH_MS = 6 * 3_600_000;
+const AFTER_FIRST_SCREEN_MS = 1500;
+
+// Required only when it is needed, so that a start-up does not build the catalogue in memory.
+const loadBundledTracks = () => require("../../../core/tracks/bundledTracks.js").bundledTracks();
+
+/** Resolves once the logbook holds the catalogue that came with the app. */
+export const catalogueReady = () =>
+  queryClient.ensureQueryData({
+    queryKey: ["bundledTracks"],
+    queryFn: () => installBundledTracks(db, loadBundledTracks).then(() => true),
+    gcTime: Infinity,
+  });
 
 const fetchTracks = async (query) => {
   // Storing a page holds up the thread that times the laps.
@@ -17,7 +29,7 @@ const fetchTracks = async (query) => {
 };
 
 const refresh = async () => {
-  await cloudReady();
+  await Promise.all([cloudReady(), catalogueReady()]);
   return refreshCatalogue(db, { serverUrl: serverUrl.get(), fetchTracks });
 };
 
@@ -32,11 +44,22 @@ export const catalogueQuery = (address) => ({
 const refreshIfDue = () =>
   sessionRunning.get() || queryClient.prefetchQuery(catalogueQuery(serverUrl.get()));
 
-/** Fetches the catalogue before the driver is out of coverage, and lets tracks learn from drives. */
+/** The id of the session whose layout is being worked out, or null. */
+export const sessionBeingFiled = createObservable(null);
+
+const file = async ({ sessionId }) => {
+  sessionBeingFiled.set(sessionId);
+  await catalogueReady()
+    .then(() => fileSession(db, sessionId))
+    .catch(showError);
+  sessionBeingFiled.set(null);
+};
+
+/** Keeps the catalogue fresh, and files each session under the layout that was driven. */
 export const startTracks = () => {
-  refreshIfDue();
-  subscribeToAll([serverUrl, network, sessionRunning], refreshIfDue);
-  sessionEvents.on("stopped", ({ sessionId }) =>
-    keepSessionFindings(db, sessionId).catch(showError),
-  );
+  setTimeout(() => {
+    refreshIfDue();
+    subscribeToAll([serverUrl, network, sessionRunning], refreshIfDue);
+  }, AFTER_FIRST_SCREEN_MS);
+  sessionEvents.on("stopped", file);
 };

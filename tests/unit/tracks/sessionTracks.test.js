@@ -1,147 +1,169 @@
-import { FIX_STREAM, toBlocks } from "../../../core/logFormats/blocks.js";
+import { cornerLinesOf } from "../../../core/model/track.js";
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
-import { timeLaps } from "../../../core/timing/lapTimer.js";
-import { listLaps, overruleLap, replaceLaps } from "../../../src/services/logbook/laps.js";
-import { insertBlocks } from "../../../src/services/logbook/samples.js";
-import { createSession, getSession } from "../../../src/services/logbook/sessions.js";
-import { getTrack, saveTrack } from "../../../src/services/logbook/tracks.js";
-import { refreshCatalogue } from "../../../src/services/tracks/catalogueCache.js";
-import { placeLine } from "../../../src/services/tracks/lineEditing.js";
+import { lineAcross, planeAround } from "../../../core/utils/geo.js";
+import { findAllTimeBest } from "../../../src/services/logbook/laps.js";
+import { getSession } from "../../../src/services/logbook/sessions.js";
 import {
-  listStaleSessions,
-  retimeStaleSessions,
-} from "../../../src/services/tracks/retimeSession.js";
-import {
-  acceptTrackOffer,
-  findTrackOffer,
-  keepSessionFindings,
-  saveAndRename,
-} from "../../../src/services/tracks/sessionTracks.js";
+  getTrack,
+  listTracks,
+  saveTrack,
+  suggestTrack,
+} from "../../../src/services/logbook/tracks.js";
+import { placeLine, START } from "../../../src/services/tracks/lineEditing.js";
+import { listStaleSessions } from "../../../src/services/tracks/retimeSession.js";
+import { fileSession, moveSession } from "../../../src/services/tracks/sessionTracks.js";
+import { acceptTrackOffer, findTrackOffer } from "../../../src/services/tracks/trackOffers.js";
 import { openTestLogbook } from "../../support/logbook.js";
+import { publishTracks, storeDrive } from "../../support/trackSessions.js";
 
-const { track, fixes, truth } = generateDrive({ laps: 4, rateHz: 5 });
+const { track, fixes } = generateDrive({ laps: 3, rateHz: 2, sectors: 3 });
+const { startLine, sectorLines, location, lengthM, outline } = track;
+const RING = { id: "ring", name: "Ring", startLine };
+const FAR_AWAY = { lat: 38.16, lon: -122.45 };
+
+/** Another layout through the same start line. */
+const shorterFixes = fixes.map((fix) => {
+  const plane = planeAround(location);
+  const { x, y } = plane.toXY(fix.lat, fix.lon);
+  return { ...fix, ...plane.toLatLon(0.7 * x, 0.7 * y), speedKph: 0.7 * fix.speedKph };
+});
 
 let db;
 beforeEach(async () => (db = await openTestLogbook()));
 afterEach(() => db.destroy());
 
-const drive = async (chosen, kind = "live") => {
-  const timed = timeLaps(fixes, chosen);
-  const { id } = await createSession(db, {
-    track: timed.track,
-    kind,
-    startedAt: 0,
-    state: "saved",
-  });
-  await insertBlocks(db, id, toBlocks(FIX_STREAM, fixes));
-  await replaceLaps(db, id, timed.laps);
+const drive = async (chosenId, driven = fixes, kind) => {
+  const { id } = await storeDrive(db, driven, chosenId && (await getTrack(db, chosenId)), kind);
+  await fileSession(db, id);
   return getSession(db, id);
 };
+const accept = async (session, kind) => {
+  const offer = await findTrackOffer(db, session);
+  expect(offer.kind).toBe(kind);
+  await acceptTrackOffer(db, session, offer);
+  return getSession(db, session.id);
+};
 
-describe("re-timing", () => {
-  test("a moved line gives new times, and laps keep their ids and the driver's ruling", async () => {
-    const { id } = await drive(track);
-    const before = await listLaps(db, id);
-    await overruleLap(db, before[1].id, false);
-
-    const point = Math.round(0.3 * track.outline.length);
-    const moved = await saveTrack(db, placeLine(track, 0, track.outline[point]).track);
-    expect(await retimeStaleSessions(db, moved)).toEqual({ retimed: 1, missed: 0 });
-
-    const after = await listLaps(db, id);
-    const share = point / track.outline.length;
-    expect(after.map((lap) => lap.id)).toEqual(before.slice(0, 3).map((lap) => lap.id));
-    expect(after.map(({ valid, overruled }) => [valid, overruled])).toEqual([
-      [true, false],
-      [false, true],
-      [true, false],
-    ]);
-    for (const { number, timeMs } of after) {
-      const trueMs = truth.timeAt(number + 1, share) - truth.timeAt(number, share);
-      expect(Math.abs(timeMs - trueMs)).toBeLessThan(50);
-    }
-    expect((await getSession(db, id)).track.startLine).toEqual(moved.startLine);
-    expect(await listStaleSessions(db, moved)).toEqual([]);
+describe("what a session teaches", () => {
+  test("a learned track is kept unasked, suggested next time, and joined by later drives", async () => {
+    const { trackId, bestLapMs } = await drive(null);
+    expect(await suggestTrack(db, fixes[0])).toMatchObject({ id: trackId });
+    expect((await findAllTimeBest(db, { trackId })).timeMs).toBe(bestLapMs);
+    expect((await drive(null, fixes.slice(40))).trackId).toBe(trackId);
   });
 
-  test("a line that the car never crossed costs no laps", async () => {
-    const { id } = await drive(track);
-    const before = await listLaps(db, id);
-    const astray = placeLine(track, 0, { lat: 47.3, lon: 14.75 }).track;
-    expect(await retimeStaleSessions(db, astray)).toEqual({ retimed: 0, missed: 1 });
-    expect(await listLaps(db, id)).toEqual(before);
+  test("a catalogue track gains corner exits and an outline once, and still gets updates", async () => {
+    await publishTracks(db, RING);
+    const session = await drive("ring");
+    const taught = await getTrack(db, "ring");
+    expect(taught.sectorLines.length).toBeGreaterThan(2);
+    expect(taught).toMatchObject({ isOwn: false, sectorLines: session.track.sectorLines });
+    expect(taught.lengthM / lengthM).toBeCloseTo(1, 1);
+    await drive("ring");
+    expect(await getTrack(db, "ring")).toEqual(taught);
+    expect(await listStaleSessions(db, taught)).toEqual([]);
+
+    await publishTracks(db, { ...RING, name: "New ring", sectorLines });
+    const updated = await getTrack(db, "ring");
+    expect(updated).toMatchObject({ name: "New ring", sectorLines });
+    expect(cornerLinesOf(updated)).toEqual(taught.sectorLines);
   });
 
-  test("a new name reaches old sessions, and re-times none", async () => {
-    const { id } = await drive(track);
-    const renamed = await saveAndRename(db, { ...track, name: "Airfield" });
-    expect((await getSession(db, id)).track.name).toBe("Airfield");
-    expect(await listStaleSessions(db, renamed)).toEqual([]);
+  test("sector lines that were placed blind are put in driving order", async () => {
+    await saveTrack(db, { ...RING, sectorLines: sectorLines.toReversed() });
+    await drive("ring");
+    expect((await getTrack(db, "ring")).sectorLines).toEqual(sectorLines);
+  });
+
+  test("a demo teaches nothing", async () => {
+    await drive(null, fixes, "demo");
+    expect(await listTracks(db, { limit: 5 })).toEqual([]);
   });
 });
 
-describe("what a session teaches", () => {
-  test("a lone start line gains corner exits, an outline and a length, once", async () => {
-    const bare = await saveTrack(db, { id: "bare", name: "Bare", startLine: track.startLine });
-    const session = await drive(bare);
-    await keepSessionFindings(db, session.id);
-    const taught = await getTrack(db, "bare");
-    expect(taught.sectorLines.length).toBeGreaterThan(2);
-    expect(taught.sectorLines).toEqual(session.track.sectorLines);
-    expect(taught.lengthM / track.lengthM).toBeCloseTo(1, 1);
-    expect(await findTrackOffer(db, session)).toBeNull();
-
-    await keepSessionFindings(db, (await drive(taught)).id);
-    expect(await getTrack(db, "bare")).toEqual(taught);
-  });
-
-  test("a learned track is saved on request, and the next unplanned drive can join it", async () => {
-    const first = await drive(null);
-    const offer = await findTrackOffer(db, first);
-    expect(offer.known).toBeNull();
-    const saved = await acceptTrackOffer(db, first.id, { ...offer, name: "Airfield" });
-    expect(await findTrackOffer(db, await getSession(db, first.id))).toBeNull();
-
-    const second = await drive(null);
-    await acceptTrackOffer(db, second.id, await findTrackOffer(db, second));
-    expect(await getSession(db, second.id)).toMatchObject({
-      trackId: saved.id,
-      track: { name: "Airfield" },
+describe("the layout is told from the driving", () => {
+  test("by its length, whichever was chosen", async () => {
+    await publishTracks(db, { ...RING, lengthM }, { ...RING, id: "club", lengthM: 0.7 * lengthM });
+    expect((await drive("club")).trackId).toBe("ring");
+    expect((await getTrack(db, "club")).sectorLines).toEqual([]);
+    expect(await drive(null, shorterFixes)).toMatchObject({
+      trackId: "club",
+      track: { startLine },
     });
   });
 
-  test("a venue with no line is offered the learned one, unless its length is another", async () => {
-    const serve = (lengthM, updatedAt) =>
-      refreshCatalogue(db, {
-        serverUrl: "server",
-        fetchTracks: async () => [
-          { id: "ring", name: "Ring", location: track.location, lengthM, updatedAt },
-        ],
-      });
+  test("one that is not listed becomes a track of its own, on the venue's line", async () => {
+    await publishTracks(db, { ...RING, outline, sectorLines });
+    const { trackId, track: timed, lapCount } = await drive("ring", shorterFixes);
+    expect(timed).toMatchObject({ name: expect.stringMatching(/^Ring \(\d\.\d km\)$/), startLine });
+    expect(lapCount).toBe(3);
+    expect((await drive(trackId)).trackId).toBe("ring");
+    expect((await drive("ring", shorterFixes)).trackId).toBe(trackId);
+  });
+
+  test("a venue with no line takes the learned one, if its length fits", async () => {
+    await publishTracks(db, { id: "ring", name: "Ring", location, lengthM });
+    expect((await drive("ring", shorterFixes)).trackId).not.toBe("ring");
     const session = await drive(null);
-    await serve(2 * track.lengthM, "2025");
-    expect((await findTrackOffer(db, session)).known).toBeNull();
-
-    await serve(track.lengthM, "2026");
-    await acceptTrackOffer(db, session.id, await findTrackOffer(db, session));
-    await serve(track.lengthM, "2027");
     expect(await getTrack(db, "ring")).toMatchObject({
-      name: "Ring",
       startLine: session.track.startLine,
+      isOwn: false,
     });
+  });
+
+  test("a drive is never filed under a track on another continent", async () => {
+    await publishTracks(db, { id: "far", name: "Far", location: FAR_AWAY });
+    const session = await drive("far");
+    expect(session.track.name).toBe("New track");
+    const far = await getTrack(db, "far");
+    expect(far.startLine).toBeNull();
+    await expect(moveSession(db, session.id, far)).rejects.toThrow("not driven at Far");
+  });
+});
+
+describe("moving a session", () => {
+  test("one with no laps is timed on the track that it is moved to", async () => {
+    const { id, lapCount } = await storeDrive(db, fixes, {
+      name: "Far",
+      startLine: lineAcross(FAR_AWAY, 0),
+    });
+    expect(lapCount).toBe(0);
+    expect(await moveSession(db, id, await saveTrack(db, RING))).toMatchObject({
+      trackId: "ring",
+      lapCount: 3,
+    });
+  });
+
+  test("the layout that it leaves forgets what it alone taught", async () => {
+    await publishTracks(db, RING);
+    const moved = await moveSession(db, (await drive("ring")).id, null);
+    expect((await getTrack(db, moved.trackId)).isOwn).toBe(true);
+    expect((await getTrack(db, "ring")).outline).toBeUndefined();
+  });
+});
+
+describe("the summary's offers", () => {
+  test("the driver's line gives way to the catalogue's only on a yes, and corners stay", async () => {
+    const own = placeLine({ ...track, id: "mine" }, START, outline[10]).track;
+    await saveTrack(db, { ...own, isLineLearned: true });
+    await publishTracks(db, { ...RING, outline });
+    const session = await drive("mine");
+    expect(session).toMatchObject({ trackId: "mine", track: { startLine: own.startLine } });
+
+    expect(await accept(session, "listed")).toMatchObject({
+      trackId: "ring",
+      lapCount: 3,
+      track: { startLine, sectorLines },
+    });
+    expect(await getTrack(db, "mine")).toBeNull();
   });
 
   test("laps that missed a misplaced start line are timed on a learned one", async () => {
-    const astray = placeLine({ ...track, outline: null }, 0, { lat: 47.21, lon: 14.76 }).track;
-    const session = await drive(await saveTrack(db, astray));
+    await saveTrack(db, { ...RING, startLine: lineAcross({ lat: 47.21, lon: 14.76 }, 0) });
+    const session = await drive("ring");
     expect(session.lapCount).toBe(0);
-    await acceptTrackOffer(db, session.id, await findTrackOffer(db, session));
-    const { trackId, lapCount } = await getSession(db, session.id);
-    expect(trackId).toBe(track.id);
-    expect(lapCount).toBeGreaterThanOrEqual(3);
-  });
-
-  test("a demo offers nothing", async () => {
-    expect(await findTrackOffer(db, await drive(track, "demo"))).toBeNull();
+    const { trackId, lapCount } = await accept(session, "misplaced");
+    expect(trackId).toBe("ring");
+    expect(lapCount).toBeGreaterThanOrEqual(2);
   });
 });

@@ -1,0 +1,1 @@
+export const CATALOGUE_EDITION = "d876651c23b1";

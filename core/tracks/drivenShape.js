@@ -1,0 +1,98 @@
+import { bestLap, lapRange, lapsSameWayAs, samplesIn } from "../model/lap.js";
+import { fitsLayoutLength, startHeadingOf } from "../model/track.js";
+import { distanceM, lineCentre } from "../utils/geo.js";
+import { isOpposite, nearestOnOutline, outlineLengthM, simplifyOutline } from "./outline.js";
+import { endsOf } from "./trackLines.js";
+
+// A shape is the path of one lap or run, in driving order: `{outline, lengthM, isOpen}`.
+
+const SAMPLE = { intervalMs: 450, mostFixes: 2400 };
+const OUTLINE_TOLERANCE_M = 1.5;
+const MOST_SHAPES = 3;
+// How far a lap may lie from its layout's outline: the road's width, and a phone's drift.
+const STRAY_M = { shareOfLap: 0.012, least: 18, most: 40 };
+const MOST_STRAYING = 0.05;
+const COMPARED_POINTS = 60;
+
+/** Returns a filter that keeps about two fixes a second, which is enough to know a layout by. */
+export const createThinner = () => {
+  let keptMs = -Infinity;
+  return ({ tMs }) => {
+    if (tMs - keptMs < SAMPLE.intervalMs) return false;
+    keptMs = tMs;
+    return true;
+  };
+};
+
+/** A drive, thinned, and if it is long cut to the part around the middle of its time in motion. */
+export const sampleOf = (fixes) => {
+  const thinned = fixes.filter(createThinner());
+  if (thinned.length <= SAMPLE.mostFixes) return thinned;
+  const moving = [];
+  for (let index = 20; index < thinned.length; index += 20) {
+    if (distanceM(thinned[index - 20], thinned[index]) > 50) moving.push(index);
+  }
+  const middle = moving[moving.length >> 1] ?? 0;
+  const last = Math.min(thinned.length, Math.max(SAMPLE.mostFixes, middle + SAMPLE.mostFixes / 2));
+  return thinned.slice(last - SAMPLE.mostFixes, last);
+};
+
+export const shapeOf = (fixes, isOpen) => {
+  if (fixes.length < 3) return null;
+  const points = fixes.map(({ lat, lon }) => ({ lat, lon }));
+  const outline = simplifyOutline(points, OUTLINE_TOLERANCE_M);
+  return { outline, lengthM: Math.round(outlineLengthM(outline, isOpen)), isOpen };
+};
+
+/** The laps that say most about a layout: the quickest valid ones, or with none, the quickest. */
+export const tellingLaps = (laps) => {
+  const best = bestLap(laps);
+  const usable = best ? lapsSameWayAs(best, laps).filter(({ valid }) => valid) : [...laps];
+  return usable.sort((a, b) => a.timeMs - b.timeMs).slice(0, MOST_SHAPES);
+};
+
+export const shapesOf = (fixes, { laps, track }) =>
+  tellingLaps(laps)
+    .map((lap) => shapeOf(samplesIn(fixes, lapRange(lap, 0)), Boolean(track.finishLine)))
+    .filter(Boolean);
+
+const strayLimitM = ({ lengthM }) =>
+  Math.min(STRAY_M.most, Math.max(STRAY_M.least, STRAY_M.shareOfLap * lengthM));
+
+/** The heading with which a shape passes through `line`, or null if it does not. */
+export const headingThrough = (shape, line) => {
+  const nearest = nearestOnOutline(shape.outline, lineCentre(line), shape.isOpen);
+  const reachM = distanceM(...endsOf(line)) / 2 + STRAY_M.least;
+  return nearest?.awayM <= reachM ? Math.round(nearest.headingDeg) % 360 : null;
+};
+
+const liesAlong = (points, outline, limitM) => {
+  const stride = Math.ceil(points.length / COMPARED_POINTS);
+  const compared = points.filter((_, index) => index % stride === 0);
+  const straying = compared.filter((point) => nearestOnOutline(outline, point)?.awayM > limitM);
+  return straying.length <= MOST_STRAYING * compared.length;
+};
+
+export const followsOutline = (shape, outline) =>
+  liesAlong(shape.outline, outline, strayLimitM(shape)) &&
+  liesAlong(outline, shape.outline, strayLimitM(shape));
+
+export const FIT = { none: 0, startLine: 1, length: 2, outline: 3 };
+
+/** By what a shape is known to be a lap of `track`, as one of FIT. */
+export const fitOf = (shape, track) => {
+  const isPassed = (line) => headingThrough(shape, line) !== null;
+  if (shape.isOpen !== Boolean(track.finishLine)) return FIT.none;
+  if (![track.startLine, track.finishLine].filter(Boolean).every(isPassed)) return FIT.none;
+  if (track.outline) return followsOutline(shape, track.outline) ? FIT.outline : FIT.none;
+  // A length that the driver typed, or a sector line that they placed blind, may be wrong.
+  if (track.isOwn) return FIT.length;
+  if (!fitsLayoutLength(shape.lengthM, track.lengthM)) return FIT.none;
+  if (!track.sectorLines.every(isPassed)) return FIT.none;
+  return track.lengthM ? FIT.length : FIT.startLine;
+};
+
+export const runsAgainst = (shape, track) => {
+  const headings = [headingThrough(shape, track.startLine), startHeadingOf(track)];
+  return !headings.includes(null) && isOpposite(...headings);
+};

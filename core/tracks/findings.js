@@ -1,0 +1,27 @@
+import { cornerLinesOf, startHeadingOf } from "../model/track.js";
+import { orderAlongOutline } from "./outline.js";
+import { hasSameEnds } from "./trackLines.js";
+
+/**
+ * `track`, with what it lacks filled in from `learned`: the track as a drive there was timed, with
+ * that drive's outline. Kept apart like this, findings never stand in the way of an update.
+ */
+export const withFindings = (track, learned) => {
+  const shaped = track.outline
+    ? track
+    : { ...track, outline: learned.outline, lengthM: track.lengthM ?? learned.lengthM };
+  if (!track.startLine) {
+    const { startLine, finishLine, isLineLearned, headingDeg, sectorLines, lengthM } = learned;
+    return { ...shaped, startLine, finishLine, isLineLearned, headingDeg, sectorLines, lengthM };
+  }
+  if (!learned.outline) return track;
+  const inOrder = (lines) =>
+    orderAlongOutline(learned.outline, track.startLine, lines, Boolean(learned.finishLine));
+  const headingDeg =
+    startHeadingOf(track) ?? (hasSameEnds(track, learned) ? learned.headingDeg : null);
+  if (track.sectorLines.length === 0) {
+    return { ...shaped, headingDeg, sectorLines: inOrder(cornerLinesOf(learned)) };
+  }
+  const cornerLines = track.cornerLines ?? (learned.cornerLines && inOrder(learned.cornerLines));
+  return { ...shaped, headingDeg, sectorLines: inOrder(track.sectorLines), cornerLines };
+};

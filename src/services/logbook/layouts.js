@@ -1,0 +1,158 @@
+import { lapRange } from "../../../core/model/lap.js";
+import { fitsLayoutLength, startHeadingOf, trackLocation } from "../../../core/model/track.js";
+import { t } from "../../../core/text/i18n.js";
+import {
+  createThinner,
+  FIT,
+  fitOf,
+  followsOutline,
+  headingThrough,
+  runsAgainst,
+  sampleOf,
+  shapeOf,
+  shapesOf,
+  tellingLaps,
+} from "../../../core/tracks/drivenShape.js";
+import { distinctName, venueName } from "../../../core/tracks/layoutName.js";
+import { nearestOnOutline } from "../../../core/tracks/outline.js";
+import { hasSameEnds, linesOf } from "../../../core/tracks/trackLines.js";
+import { distanceM, lineCentre } from "../../../core/utils/geo.js";
+import { newId } from "../../utils/ids.js";
+import { listLaps } from "./laps.js";
+import { createPacedTimer } from "./pacedTimer.js";
+import { readFixes } from "./samples.js";
+import { getSession } from "./sessions.js";
+import { getTrack, listLayoutsAt, saveFindings } from "./tracks.js";
+
+// Which layout a drive was on, and what it teaches. Live sessions and imports both come here.
+
+const NEAR_LINE_M = 100;
+// A venue with no line is listed at its gate or its paddock.
+const NEAR_VENUE_M = 1000;
+
+const linesAlone = ({ startLine, finishLine, headingDeg, isLineLearned }) => ({
+  ...{ startLine, finishLine, headingDeg, isLineLearned },
+  sectorLines: [],
+});
+
+/** `{track, shapes}` of the laps at the first of `tracks` that has any, else at a learned line. */
+export const findLaps = async (sample, tracks) => {
+  const isPassed = ({ startLine }) => {
+    const centre = lineCentre(startLine);
+    return sample.some((fix) => distanceM(fix, centre) < NEAR_LINE_M);
+  };
+  for (const track of [...tracks.filter(isPassed), null]) {
+    const timer = createPacedTimer(track && linesAlone(track));
+    await timer.add(sample);
+    const timed = timer.finish();
+    const shapes = shapesOf(sample, timed);
+    if (shapes.length > 0)
+      return { track: track ?? { ...timed.track, isLineLearned: true }, shapes };
+  }
+  return null;
+};
+
+/** The layout that the laps fit best. The driver's choice stands unless another is surer. */
+const bestFitting = (shapes, layouts, chosen) => {
+  const scored = layouts.map((track) => {
+    const fit = Math.max(...shapes.map((shape) => fitOf(shape, track)));
+    const sureness = track === chosen ? (fit === FIT.startLine ? fit : FIT.outline) + 0.5 : fit;
+    return { track, fit, sureness, isAgainst: runsAgainst(shapes[0], track) };
+  });
+  return scored
+    .filter(({ fit }) => fit > FIT.none)
+    .sort(
+      (a, b) =>
+        a.isAgainst - b.isAgainst || b.sureness - a.sureness || b.track.isOwn - a.track.isOwn,
+    )[0]?.track;
+};
+
+/** The lines and the shape of laps that `findLaps` found, as fields of a Track. */
+export const linesDriven = ({ track, shapes: [{ outline, lengthM }] }) => ({
+  ...linesAlone(track),
+  ...{ outline, lengthM },
+});
+
+const isBeside = ({ outline }, track) =>
+  nearestOnOutline(outline, trackLocation(track)).awayM < NEAR_VENUE_M;
+
+/** A track that is not among the `layouts` at its place. With no `name` it takes their venue's. */
+export const newLayout = (lines, layouts, name) => {
+  const neighbour =
+    layouts.find((track) => hasSameEnds(track, lines)) ??
+    layouts.find((track) => isBeside(lines, track));
+  const { town, country = "", countryName } = neighbour ?? {};
+  const track = { id: newId(), source: "user", town, country, countryName, ...lines };
+  track.name = name ?? (neighbour ? venueName(neighbour) : t("tracks:names.new"));
+  const taken = neighbour && !name ? [track, ...layouts] : layouts;
+  return { ...track, name: distinctName(track, taken) };
+};
+
+/**
+ * The Track to time a drive on: the known layout that its laps fit, or else a new one, which
+ * `keepFindings` saves. `given` is what the drive came with: the driver's choice, a learned line, or
+ * a file's line or name. Null if the drive holds no lap.
+ */
+export const pickLayout = async (db, fixes, given = null) => {
+  const sample = sampleOf(fixes);
+  if (sample.length === 0) return null;
+  const here = await listLayoutsAt(db, sample[sample.length >> 1]);
+  const chosen = here.find(({ id }) => id === given?.id);
+  const circuitsFirst = (a, b) => Boolean(a.finishLine) - Boolean(b.finishLine);
+  const layouts = here.sort((a, b) => (b === chosen) - (a === chosen) || circuitsFirst(a, b));
+  const timed = layouts.filter(({ startLine }) => startLine);
+  const brought = given?.startLine && !chosen?.startLine ? [given] : [];
+
+  // A line from a file is tried first, and a learned one only where no real line is crossed.
+  const driven = await findLaps(
+    sample,
+    given?.isLineLearned ? [...timed, ...brought] : [...brought, ...timed],
+  );
+  if (!driven) return null;
+  const fitting = bestFitting(driven.shapes, timed, chosen);
+  if (fitting) return fitting;
+
+  const lines = linesDriven(driven);
+  if (driven.track === given) lines.sectorLines = given.sectorLines ?? [];
+  const venue = layouts.find(
+    (track) =>
+      !track.startLine && fitsLayoutLength(lines.lengthM, track.lengthM) && isBeside(lines, track),
+  );
+  const isNamed = !given?.id && given?.name !== t("tracks:names.new");
+  return venue
+    ? { ...venue, ...lines }
+    : newLayout(lines, layouts, isNamed ? given?.name : undefined);
+};
+
+/** The path of a session's best lap, in its track's own direction, or null. */
+const shapeOfSession = async (db, { id, track }) => {
+  const [lap] = tellingLaps(await listLaps(db, id));
+  if (!lap?.valid) return null;
+  const fixes = (await readFixes(db, id, lapRange(lap, 0))).filter(createThinner());
+  return shapeOf(lap.reversed ? fixes.reverse() : fixes, Boolean(track.finishLine));
+};
+
+const lacksFindings = (stored, timed) =>
+  !stored.outline ||
+  startHeadingOf(stored) === null ||
+  linesOf(stored).length < linesOf(timed).length;
+
+/**
+ * Keeps what a session's track was missing: a start line, corner exits, an outline, or the whole
+ * track. What one drive has taught stays, so that every later session has the same sectors.
+ */
+export const keepFindings = async (db, sessionId) => {
+  const session = await getSession(db, sessionId);
+  if (!session?.trackId || session.lapCount === 0) return;
+  const timed = { ...session.track, id: session.trackId };
+  const stored = await getTrack(db, timed.id);
+  if (stored?.startLine && !(hasSameEnds(stored, timed) && lacksFindings(stored, timed))) return;
+
+  const shape = await shapeOfSession(db, session);
+  if (stored?.startLine && !(shape && followsOutline(shape, stored.outline ?? shape.outline)))
+    return;
+  const headingDeg = startHeadingOf(timed) ?? (shape && headingThrough(shape, timed.startLine));
+  // Corner exits stay as such if the catalogue later gains timing sectors.
+  const cornerLines = stored?.sectorLines.length === 0 ? timed.sectorLines : timed.cornerLines;
+  await saveFindings(db, { ...timed, ...shape, headingDeg, cornerLines });
+};
