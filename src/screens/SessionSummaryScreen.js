@@ -13,7 +13,7 @@ import { LapTimesCard } from "../components/summary/LapTimesCard.js";
 import { PaceCard } from "../components/summary/PaceCard.js";
 import { SessionActions } from "../components/summary/SessionActions.js";
 import { StintList } from "../components/summary/StintList.js";
-import { SaveTrackCard } from "../components/tracks/SaveTrackCard.js";
+import { SessionTrackCard } from "../components/tracks/SessionTrackCard.js";
 import { useSessionSummary } from "../hooks/summary/useSessionSummary.js";
 
 const VIEWS = ["laps", "debrief"];
@@ -59,7 +59,7 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
         <EmptyState icon="flag-checkered" title={t("noLaps")} message={t("noLapsWhy")} />
       )}
       {hasTimes && <PaceCard figures={figures} lapCount={laps.length} />}
-      <SaveTrackCard session={session} />
+      <SessionTrackCard session={session} />
       <GapsBanner gaps={gaps} />
       <UploadCard sessionId={session.id} />
       {hasTimes && (

@@ -11,6 +11,7 @@ import {
   Section,
 } from "../components/common/index.js";
 import { VehicleModal } from "../components/settings/VehicleModal.js";
+import { TrackCredits } from "../components/tracks/TrackCredits.js";
 import { usePreferences } from "../hooks/settings/usePreferences.js";
 import { useVehicles } from "../hooks/settings/useVehicles.js";
 
@@ -54,6 +55,7 @@ export const SettingsScreen = ({ navigation }) => {
         </QueryView>
         <AppText variant="secondary">{t("noVehicles")}</AppText>
       </Section>
+      <TrackCredits />
       <AppText variant="caption" centered>
         {t("version", { version: Constants.expoConfig?.version })}
       </AppText>

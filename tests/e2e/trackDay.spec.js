@@ -100,7 +100,7 @@ test("a whole track day", async ({ page, context, server }, testInfo) => {
     await expect(text(page, /gaps? in the data/)).toBeVisible();
     await inspect(page, "summary-new-track");
     await page.getByLabel("Track name").fill("Club circuit");
-    await button(page, "Save track").click();
+    await button(page, "Save name").click();
     await expect(page.getByRole("heading", { name: "Club circuit" })).toBeVisible();
     await page.getByRole("radio", { name: "Debrief" }).click();
     await page.getByTestId("costly-corner").first().scrollIntoViewIfNeeded();
