@@ -29,6 +29,8 @@ export const ticketFormSchema = z.object({
 
 export const newTicketSchema = ticketFormSchema.partial({ topic: true, email: true }).extend({
   id: id.optional(),
+  /** The account that wrote it, or null for none. Left out, it is whoever is signed in. */
+  accountId: id.nullish(),
   diagnostics: text(
     "diagnostics",
     TICKET_LIMITS.diagnosticsChars,
@@ -41,3 +43,8 @@ export const newTicketSchema = ticketFormSchema.partial({ topic: true, email: tr
 export const replyFormSchema = z.object({ body });
 
 export const newReplySchema = replyFormSchema.extend({ id: id.optional() });
+
+/** Tickets to look at in one call, each with the version that the caller has. */
+export const ticketNewsSchema = z
+  .array(z.object({ reference: z.string(), secret: z.string(), known: z.string().nullish() }))
+  .max(TICKET_LIMITS.newsAtOnce);

@@ -51,23 +51,15 @@ export const receiveChunk = (db, reference, { kind, offset, size, bytes }) =>
   });
 
 /** The file under a name of our choosing, never the sender's. */
-export const readAttachment = async (db, reference, kind) => {
+const readAttachment = async (db, reference, kind) => {
   const chunks = await chunksOf(db, reference, kind).select("bytes").orderBy("start").execute();
   const content = Buffer.concat(chunks.map((chunk) => chunk.bytes));
   const extension = kind === "log" ? "csv" : pictureExtension(content);
   return { filename: `${reference}-${kind}.${extension}`, content };
 };
 
-/** Deletes the files on a user's tickets with their mail, and gives the ids of that mail. */
-export const deleteUserAttachments = (db, userId) =>
-  db.transaction().execute(async (trx) => {
-    const own = trx.selectFrom("tickets").select("reference").where("userId", "=", userId);
-    await trx.deleteFrom("ticketChunks").where("reference", "in", own).execute();
-    const mails = await trx
-      .deleteFrom("ticketMails")
-      .where("reference", "in", own)
-      .where("kind", "=", "file")
-      .returning("id")
-      .execute();
-    return mails.map((mail) => mail.id);
-  });
+export const createAttachments = ({ db }) => ({
+  read: ({ reference }, kind) => readAttachment(db, reference, kind),
+  remove: ({ reference }) =>
+    db.deleteFrom("ticketChunks").where("reference", "=", reference).execute(),
+});

@@ -1,162 +1,144 @@
 import { z } from "zod";
-import { ATTACHMENT_KINDS, SECRET_HEADER, TICKET_LIMITS } from "../../core/api/tickets.js";
-import { newReplySchema, newTicketSchema } from "../../core/api/ticketSchema.js";
-import { HttpError, notFound } from "../http/errors.js";
-import { removeFromMaildir } from "../mail/maildir.js";
-import { createMailer } from "../mail/mailer.js";
-import { deleteUserAttachments, receiveChunk } from "./attachments.js";
-import { requeueMail } from "./mail/mailQueue.js";
+import { newReplySchema, newTicketSchema, ticketNewsSchema } from "../../core/api/ticketSchema.js";
+import { startRepeatingJob } from "../../core/utils/repeatingJob.js";
+import { HttpError } from "../http/errors.js";
+import { clientAddress } from "../http/rateLimits.js";
+import { deletableTicket, findByName, ownTicket } from "./access.js";
+import { attachmentRoutes } from "./attachmentRoutes.js";
+import { createAttachments } from "./attachments.js";
+import { createEraser } from "./erasing.js";
+import { resendMail } from "./mail/mailQueue.js";
 import { startMailService } from "./mail/mailService.js";
 import { spendQuota } from "./quotas.js";
-import {
-  addMessage,
-  createTicket,
-  deleteTickets,
-  describeTicket,
-  findTicket,
-  listUserTickets,
-  setStatus,
-} from "./tickets.js";
+import { addMessage, createTicket, listUserTickets, setStatus } from "./tickets.js";
+import { describeTicket } from "./ticketView.js";
 import { isSameSecret } from "./tokens.js";
 
 const TEXT_BODY_BYTES = 256 * 1024;
 const RESENDS_PER_HOUR = 10;
-const REFERENCE = /^[A-Z0-9-]+$/;
+const EXPIRE_EVERY_MS = 3_600_000;
 
-const attachmentSchema = {
-  summary: "Upload the next chunk of a ticket's file",
-  params: z.object({ reference: z.string(), kind: z.enum(ATTACHMENT_KINDS) }),
-  querystring: z.object({
-    offset: z.coerce.number().int().min(0),
-    size: z.coerce
-      .number()
-      .int()
-      .positive()
-      .max(
-        TICKET_LIMITS.attachmentBytes,
-        `A file may be ${TICKET_LIMITS.attachmentBytes / 1e6} MB at most.`,
-      ),
-  }),
+/** The account to file a new ticket under. One that waited must not go under the next to sign in. */
+const writerOf = ({ user, body: { accountId = user?.id } }) => {
+  if (!accountId) return null;
+  if (accountId === user?.id) return user;
+  throw user
+    ? new HttpError(403, "other_account", "This ticket was written under another account.")
+    : new HttpError(401, "signed_out", "Sign in to send this ticket.");
 };
 
 export const ticketsRoutes = async (app) => {
-  const { db, log } = app;
-  const settings = app.settings.tickets;
-  const mailer = createMailer(app.settings.mail, log);
-  const mail = await startMailService({ db, mailer, settings, log });
+  const { db, log, mailer, settings } = app;
+  const limits = settings.tickets;
+  const attachments = createAttachments(app);
+  const mail = await startMailService({ db, mailer, attachments, settings, log });
   app.addHook("onClose", mail.stop);
 
-  const erase = async (column, value) =>
-    removeFromMaildir(settings.maildir, await deleteTickets(db, column, value));
-  app.onEraseUserData(async ({ userId, deletingAccount }) => {
-    if (deletingAccount) await erase("userId", userId);
-    else await removeFromMaildir(settings.maildir, await deleteUserAttachments(db, userId));
+  const { eraseTickets, eraseExtras, eraseExpired } = createEraser(app, attachments);
+  app.onEraseUserData(({ userId, deletingAccount }) =>
+    (deletingAccount ? eraseTickets : eraseExtras)((eb) => eb("userId", "=", userId)),
+  );
+  const expiry = startRepeatingJob({
+    job: eraseExpired,
+    waitMs: () => Math.min(EXPIRE_EVERY_MS, limits.anonymousKeptMs),
+    onError: (error) => log.error(error),
   });
-
-  // Someone else's ticket and a missing one get the same answer.
-  const ownTicket = async ({ params: { reference }, headers, user }) => {
-    const ticket = REFERENCE.test(reference) && (await findTicket(db, "reference", reference));
-    const isOwn =
-      ticket &&
-      ((user && user.id === ticket.userId) || isSameSecret(headers[SECRET_HEADER], ticket.secret));
-    if (!isOwn) throw notFound("That ticket");
-    return ticket;
-  };
+  app.addHook("onClose", expiry.stop);
 
   /** A handler that changes the sender's own ticket, and answers with the ticket as it then is. */
   const changing = (change) => async (request) => {
-    await change(await ownTicket(request), request);
+    await change(await ownTicket(db, request), request);
     mail.sendSoon();
-    return describeTicket(db, await ownTicket(request));
+    return describeTicket(db, await ownTicket(db, request));
   };
 
-  app.post(
-    "/tickets",
-    { schema: { summary: "Send a ticket", body: newTicketSchema }, bodyLimit: TEXT_BODY_BYTES },
-    async ({ body, user, ip }, reply) => {
-      const email = body.email ?? user?.email;
+  app.post("/tickets", {
+    schema: { summary: "Send a ticket", body: newTicketSchema },
+    bodyLimit: TEXT_BODY_BYTES,
+    handler: async (request, reply) => {
+      const writer = writerOf(request);
+      const email = request.body.email ?? writer?.email;
       if (!email) {
         const message = "Give an email address for the answer, or sign in.";
         throw new HttpError(400, "invalid", message, { field: "email" });
       }
-      const { reference, secret } = await createTicket(db, settings, {
-        ...body,
+      const { reference, secret } = await createTicket(db, limits, {
+        ...request.body,
         email,
-        userId: user?.id,
-        client: ip,
+        userId: writer?.id,
+        client: clientAddress(request),
       });
       mail.sendSoon();
-      return reply
-        .code(201)
-        .send({ reference, secret, ...(!settings.smtpUrl && { delivery: "notEmailed" }) });
+      const delivery = mailer.isSetUp ? "queued" : "notEmailed";
+      return reply.code(201).send({ reference, secret, delivery });
     },
-  );
+  });
 
-  app.get(
-    "/tickets",
-    { onRequest: app.requireUser, schema: { summary: "Your tickets, with their secrets" } },
-    ({ user }) => listUserTickets(db, user.id),
-  );
+  app.get("/tickets", {
+    onRequest: app.requireUser,
+    schema: { summary: "Your tickets, with their secrets" },
+    handler: ({ user }) => listUserTickets(db, user.id),
+  });
 
-  app.get(
-    "/tickets/:reference",
-    {
-      schema: {
-        summary: "A ticket and its conversation",
-        querystring: z.object({ known: z.string().optional() }),
-      },
+  app.post("/tickets/news", {
+    schema: { summary: "Those of some tickets that have changed or gone", body: ticketNewsSchema },
+    bodyLimit: TEXT_BODY_BYTES,
+    handler: async ({ body }) => {
+      const news = [];
+      for (const { reference, secret, known } of body) {
+        const ticket = await findByName(db, "reference", reference);
+        const view =
+          ticket && isSameSecret(secret, ticket.secret) && (await describeTicket(db, ticket));
+        if (!view) news.push({ reference, gone: true });
+        else if (view.version !== known) news.push(view);
+      }
+      return news;
     },
-    async (request, reply) => {
-      const view = await describeTicket(db, await ownTicket(request));
+  });
+
+  app.get("/tickets/:reference", {
+    schema: {
+      summary: "A ticket and its conversation",
+      querystring: z.object({ known: z.string().optional() }),
+    },
+    handler: async (request, reply) => {
+      const view = await describeTicket(db, await ownTicket(db, request));
       reply.header("cache-control", "no-store");
       return view.version === request.query.known ? reply.code(204).send() : view;
     },
-  );
+  });
 
-  app.post(
-    "/tickets/:reference/messages",
-    { schema: { summary: "Reply to a ticket", body: newReplySchema }, bodyLimit: TEXT_BODY_BYTES },
-    changing((ticket, { body }) => addMessage(db, ticket, { ...body, author: "user" })),
-  );
+  app.post("/tickets/:reference/messages", {
+    schema: { summary: "Reply to a ticket", body: newReplySchema },
+    bodyLimit: TEXT_BODY_BYTES,
+    handler: changing((ticket, { body }) =>
+      addMessage(db, ticket, { ...body, author: "user" }, limits),
+    ),
+  });
 
-  app.post(
-    "/tickets/:reference/close",
-    { schema: { summary: "Close a ticket" } },
-    changing(({ reference }) => setStatus(db, reference, "closed")),
-  );
+  app.post("/tickets/:reference/close", {
+    schema: { summary: "Close a ticket" },
+    handler: changing(({ reference }) => setStatus(db, reference, "closed")),
+  });
 
-  app.post(
-    "/tickets/:reference/resend",
-    { schema: { summary: "Queue a ticket's undelivered mail again" } },
-    changing(({ reference }) =>
+  app.post("/tickets/:reference/resend", {
+    schema: { summary: "Queue a ticket's undelivered mail again" },
+    handler: changing(({ reference }) =>
       db.transaction().execute(async (trx) => {
         await spendQuota(trx, `resends:${reference}`, RESENDS_PER_HOUR, "resends of this ticket");
-        await requeueMail(trx, reference);
+        await resendMail(trx, reference);
       }),
     ),
-  );
+  });
 
-  app.delete(
-    "/tickets/:reference",
-    { schema: { summary: "Delete a ticket" } },
-    async (request, reply) => {
-      await erase("reference", (await ownTicket(request)).reference);
+  app.delete("/tickets/:reference", {
+    schema: { summary: "Delete a ticket, named by its reference or its id" },
+    handler: async (request, reply) => {
+      const { reference } = await deletableTicket(db, request);
+      await eraseTickets((eb) => eb("reference", "=", reference));
       return reply.code(204).send();
     },
-  );
+  });
 
-  app.put(
-    "/tickets/:reference/attachments/:kind",
-    { schema: attachmentSchema, bodyLimit: TICKET_LIMITS.chunkBytes },
-    async (request) => {
-      const { reference } = await ownTicket(request);
-      const { body: bytes, params, query } = request;
-      if (!Buffer.isBuffer(bytes) || bytes.length === 0) {
-        throw new HttpError(400, "invalid", "Send the chunk's bytes as application/octet-stream.");
-      }
-      const received = await receiveChunk(db, reference, { ...query, kind: params.kind, bytes });
-      mail.sendSoon();
-      return { received };
-    },
-  );
+  attachmentRoutes(app, attachments);
 };

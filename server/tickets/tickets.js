@@ -1,14 +1,23 @@
 import { randomUUID } from "node:crypto";
-import { HttpError } from "../http/errors.js";
+import { ticketFingerprint } from "../../core/api/ticketFingerprint.js";
+import { HttpError, notFound } from "../http/errors.js";
 import { queueMail } from "./mail/mailQueue.js";
-import { addressKey, spendQuota } from "./quotas.js";
-import { digest, newReference, newToken } from "./tokens.js";
+import { addressKey, spendQuota, spendTextSpace } from "./quotas.js";
+import { newReference, newToken } from "./tokens.js";
 
 const REPLIES_PER_HOUR = 30;
 const MAX_MESSAGES = 200;
 
 export const findTicket = (db, column, value) =>
   db.selectFrom("tickets").selectAll().where(column, "=", value).executeTakeFirst();
+
+export const listMessages = (db, reference) =>
+  db
+    .selectFrom("ticketMessages")
+    .select(["id", "author", "body", "createdAt"])
+    .where("reference", "=", reference)
+    .orderBy("position")
+    .execute();
 
 export const setStatus = (db, reference, status) =>
   db.updateTable("tickets").set({ status }).where("reference", "=", reference).execute();
@@ -17,7 +26,7 @@ export const setStatus = (db, reference, status) =>
 export const createTicket = (db, limits, { id = randomUUID(), userId, client, ...input }) =>
   db.transaction().execute(async (trx) => {
     const { subject, body, email } = input;
-    const fingerprint = digest(subject, body, email);
+    const fingerprint = ticketFingerprint(input);
     const ticket = await trx
       .insertInto("tickets")
       .values({
@@ -35,6 +44,7 @@ export const createTicket = (db, limits, { id = randomUUID(), userId, client, ..
         promisedFiles: JSON.stringify(input.attachments ?? []),
         status: "open",
         createdAt: Date.now(),
+        activeAt: Date.now(),
       })
       .onConflict((conflict) => conflict.column("id").doNothing())
       .returningAll()
@@ -54,6 +64,7 @@ export const createTicket = (db, limits, { id = randomUUID(), userId, client, ..
     const { reference, createdAt } = ticket;
     await spendQuota(trx, addressKey(email), limits.perAddress, "tickets from this address");
     await spendQuota(trx, `client:${client}`, limits.perClient, "tickets from this connection");
+    await spendTextSpace(trx, limits, ticket, body + (input.diagnostics ?? ""));
     await trx
       .insertInto("ticketMessages")
       .values({ reference, id, position: 0, author: "user", body, createdAt })
@@ -64,15 +75,17 @@ export const createTicket = (db, limits, { id = randomUUID(), userId, client, ..
   });
 
 /** Adds to the conversation and mails the other side, once for each message id. */
-export const addMessage = (db, ticket, { id = randomUUID(), author, body }) =>
+export const addMessage = (db, ticket, { id = randomUUID(), author, body }, limits) =>
   db.transaction().execute(async (trx) => {
     const { reference } = ticket;
     // This write locks the ticket's row, so that instances add their messages one after another.
-    await trx
+    const isStillThere = await trx
       .updateTable("tickets")
-      .set({ topic: ticket.topic })
+      .set({ activeAt: Date.now() })
       .where("reference", "=", reference)
-      .execute();
+      .returning("reference")
+      .executeTakeFirst();
+    if (!isStillThere) throw notFound("That ticket");
     const earlier = await trx
       .selectFrom("ticketMessages")
       .select("id")
@@ -90,6 +103,7 @@ export const addMessage = (db, ticket, { id = randomUUID(), author, body }) =>
         );
       }
       await spendQuota(trx, `replies:${reference}`, REPLIES_PER_HOUR, "replies to this ticket");
+      await spendTextSpace(trx, limits, ticket, body);
     }
     await trx
       .insertInto("ticketMessages")
@@ -100,29 +114,6 @@ export const addMessage = (db, ticket, { id = randomUUID(), author, body }) =>
     await queueMail(trx, { reference, audience, kind: isAnswer ? "answer" : "reply", about: id });
   });
 
-// The worst state among the mails to support speaks for the ticket.
-const DELIVERY_WORST_FIRST = ["failed", "notEmailed", "queued", "emailed"];
-
-/** What the sender may see of a ticket. `version` changes whenever any of it does. */
-export const describeTicket = async (db, ticket) => {
-  const { id, reference, subject, topic, email, status, createdAt } = ticket;
-  const messages = await db
-    .selectFrom("ticketMessages")
-    .select(["id", "author", "body", "createdAt"])
-    .where("reference", "=", reference)
-    .orderBy("position")
-    .execute();
-  const mails = await db
-    .selectFrom("ticketMails")
-    .select("state")
-    .where("reference", "=", reference)
-    .where("audience", "=", "support")
-    .execute();
-  const delivery = DELIVERY_WORST_FIRST.find((state) => mails.some((mail) => mail.state === state));
-  const view = { id, reference, subject, topic, email, status, delivery, createdAt, messages };
-  return { ...view, version: digest(view) };
-};
-
 export const listUserTickets = (db, userId) =>
   db
     .selectFrom("tickets")
@@ -130,13 +121,3 @@ export const listUserTickets = (db, userId) =>
     .where("userId", "=", userId)
     .orderBy("createdAt", "desc")
     .execute();
-
-/** Deletes tickets with their messages, files and waiting mail, and gives their references. */
-export const deleteTickets = async (db, column, value) => {
-  const rows = await db
-    .deleteFrom("tickets")
-    .where(column, "=", value)
-    .returning("reference")
-    .execute();
-  return rows.map((row) => row.reference);
-};

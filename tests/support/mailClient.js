@@ -21,3 +21,22 @@ export const writeReply = (original, { answer, from = SUPPORT_EMAIL, ...fields }
     ].join("\n\n"),
     ...fields,
   });
+
+/** What a mail server sends back about a mail that it took and could not deliver (RFC 3464). */
+export const writeDeliveryReport = (original, action, status) =>
+  [
+    "From: MAILER-DAEMON@provider.test",
+    'Content-Type: multipart/report; report-type=delivery-status; boundary="part"',
+    "",
+    "--part",
+    "Content-Type: message/delivery-status",
+    "",
+    `Final-Recipient: rfc822; ${original.recipients[0]}`,
+    `Action: ${action}`,
+    `Status: ${status}`,
+    "--part",
+    "Content-Type: message/rfc822",
+    "",
+    original.source,
+    "--part--",
+  ].join("\r\n");

@@ -1,9 +1,15 @@
 import { simpleParser } from "mailparser";
 import { HttpError } from "../../http/errors.js";
-import { addMessage, findTicket } from "../tickets.js";
+import { addMessage, findTicket, listMessages } from "../tickets.js";
 import { digest } from "../tokens.js";
-import { replyText } from "./replyText.js";
-import { OWN_MAIL_HEADER, tokensIn } from "./threading.js";
+import { isDeliveryReport, takeDeliveryReport } from "./bounces.js";
+import { queueMail } from "./mailQueue.js";
+import { HELD_BECAUSE, quotableTexts } from "./mailWording.js";
+import { idOfMail, judgeReply, senderOf } from "./replyAuthor.js";
+import { replyBody } from "./replyBody.js";
+import { ancestorsOf, OWN_MAIL_HEADER, ownIdsIn } from "./threading.js";
+
+const MAX_TOKENS = 10;
 
 // Header lines that mark a mail as written by a machine: RFC 3834, RFC 6522 and common practice.
 const AUTOMATIC = [
@@ -16,51 +22,64 @@ const AUTOMATIC = [
   /^from:.*\b(mailer-daemon|postmaster)@/is,
 ];
 
-const parse = (source) =>
-  simpleParser(source, { skipTextToHtml: true, skipImageLinks: true, skipTextLinks: true });
+const isAutomatic = ({ headerLines }) =>
+  headerLines.some(({ line }) => AUTOMATIC.some((sign) => sign.test(line)));
 
-const findThread = async (db, mail, supportEmail) => {
-  const from = mail.from?.value[0]?.address?.toLowerCase();
-  const isFromSupport = from === supportEmail.toLowerCase();
-  for (const token of tokensIn(mail)) {
-    const ticket = await findTicket(db, "supportToken", token);
-    // A driver whom support copied in has support's token, and is still the driver.
-    const isFromDriver = !isFromSupport && from && from === ticket?.email.toLowerCase();
-    if (ticket) return { ticket, author: isFromDriver ? "user" : "support" };
-    const own = await findTicket(db, "userToken", token);
-    if (own && !isFromSupport) return { ticket: own, author: "user" };
+const parse = (source) =>
+  simpleParser(source, {
+    skipHtmlToText: true,
+    skipTextToHtml: true,
+    skipImageLinks: true,
+    skipTextLinks: true,
+  });
+
+const findThread = async (db, mail) => {
+  const tokens = new Set(ancestorsOf(mail).flatMap((id) => ownIdsIn(id).map(({ token }) => token)));
+  for (const token of [...tokens].slice(0, MAX_TOKENS)) {
+    for (const side of ["support", "user"]) {
+      const ticket = await findTicket(db, `${side}Token`, token);
+      if (ticket) return { ticket, side, messages: await listMessages(db, ticket.reference) };
+    }
   }
   return null;
 };
 
 /**
- * Adds a mail to its ticket, if a person wrote it in reply to one of ours. The rest of the
- * mailbox is never downloaded. Only a fault worth retrying, such as the database's, is thrown.
+ * Adds a mail to its ticket, if it is the driver's reply or an answer meant for the driver. Apart
+ * from delivery reports, the rest of the mailbox is never downloaded. Only a fault worth retrying,
+ * such as the database's, is thrown.
  */
-export const takeIncomingMail = async ({ db, supportEmail, log }, { headers, download }) => {
-  const skip = (error) => log.warn(`A mail in the support mailbox was skipped: ${error.message}`);
-  const head = await parse(headers).catch(skip);
-  if (!head || head.headerLines.some(({ line }) => AUTOMATIC.some((sign) => sign.test(line))))
-    return;
-  const thread = await findThread(db, head, supportEmail);
+export const takeIncomingMail = async ({ db, settings, log }, { headers, download }) => {
+  const head = await parse(headers).catch((error) =>
+    log.warn(`A mail in the support mailbox was skipped: ${error.message}`),
+  );
+  if (!head) return;
+  if (isDeliveryReport(head)) return takeDeliveryReport({ db, log }, await download());
+  const thread = !isAutomatic(head) && (await findThread(db, head));
   if (!thread) return;
 
-  const mail = await parse(await download()).catch(skip);
-  if (!mail) return;
-  const { ticket, author } = thread;
-  const hasFiles = mail.attachments.some((file) => !file.related);
-  const body = [
-    replyText(mail.text ?? "", ticket.reference),
-    hasFiles &&
-      "[This mail had attachments. They are in support's mailbox and were not passed on.]",
-  ]
-    .filter(Boolean)
-    .join("\n\n");
-  if (!body) return;
+  const { ticket, messages } = thread;
+  const { reference } = ticket;
+  const id = idOfMail(head.messageId ?? headers.toString());
+  const { author, held } = judgeReply(head, thread, settings.mail);
+  const leaveOut = (reason) =>
+    log.warn(`A mail from ${senderOf(head)} about ${reference} was not passed on. ${reason}`);
+  /** Tells support too, unless the mail was plainly not meant as an answer. */
+  const holdBack = async (about) => {
+    leaveOut(HELD_BECAUSE[about]);
+    if (about === "discussion" || author === "user") return;
+    await queueMail(db, { id: digest(id), reference, audience: "support", kind: "held", about });
+  };
+  if (held) return holdBack(held);
 
-  const id = `mail-${digest(head.messageId ?? headers.toString())}`;
-  await addMessage(db, ticket, { id, author, body }).catch((error) => {
+  const earlier = { reference, texts: quotableTexts(ticket, messages, settings.mail) };
+  const body = await parse(await download())
+    .then((mail) => replyBody(mail, earlier))
+    .catch((error) => log.warn(`A mail about ${reference} could not be read: ${error.message}`));
+  if (!body) return holdBack("noText");
+
+  await addMessage(db, ticket, { id, author, body }, settings.tickets).catch((error) => {
     if (!(error instanceof HttpError)) throw error;
-    skip(error);
+    leaveOut(error.message);
   });
 };

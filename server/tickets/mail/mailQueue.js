@@ -1,83 +1,52 @@
 import { randomBytes } from "node:crypto";
 
-const AT_ONCE = 4;
-const LONGEST_WAIT_MS = 15 * 60_000;
-// A sender renews its lease while it works, so a lease runs out only when the sender has died.
-const LEASE_MS = 15_000;
+// A mail server takes a message in a second or two. One that hangs says nothing for minutes.
+const LATE_AFTER_MS = 10_000;
+const FILE_LATE_AFTER_MS = 120_000;
 
-export const queueMail = (trx, mail) =>
+export const queueMail = (trx, { id = randomBytes(8).toString("hex"), ...mail }) =>
   trx
     .insertInto("ticketMails")
-    .values({ ...mail, id: randomBytes(8).toString("hex"), state: "queued", createdAt: Date.now() })
+    .values({ ...mail, id, state: "queued", createdAt: Date.now(), dueAt: Date.now() })
+    .onConflict((conflict) => conflict.column("id").doNothing())
     .execute();
 
-/** Queues again the mail to support that was refused, or only kept for want of a mail server. */
-export const requeueMail = (db, reference) =>
+export const listMails = (db, reference) =>
+  db
+    .selectFrom("ticketMails")
+    .selectAll()
+    .where("reference", "=", reference)
+    .orderBy("createdAt")
+    .orderBy("id")
+    .execute();
+
+/**
+ * Where a mail stands, as its ticket shows it. One that is still being tried, after a failure or a
+ * long silence, has failed with the problem "delayed".
+ */
+export const deliveryOf = ({ kind, state, problem, attempts, dueAt }) => {
+  if (state === "failed") return { delivery: "failed", problem: problem ?? "refused" };
+  const isLate = Date.now() - dueAt > (kind === "file" ? FILE_LATE_AFTER_MS : LATE_AFTER_MS);
+  const isDelayed = state === "queued" && (attempts > 0 || isLate);
+  return isDelayed ? { delivery: "failed", problem: "delayed" } : { delivery: state };
+};
+
+/** Ending the lease also breaks off a try that hangs. */
+export const requeueMail = (db, { id }) =>
   db
     .updateTable("ticketMails")
-    .set({ state: "queued", attempts: 0, dueAt: 0 })
-    .where("reference", "=", reference)
-    .where("audience", "=", "support")
-    .where("state", "in", ["failed", "notEmailed"])
+    .set({ state: "queued", problem: null, attempts: 0, dueAt: Date.now(), leasedUntil: 0 })
+    .where("id", "=", id)
+    .where("state", "!=", "emailed")
     .execute();
 
-export const cancelBackOff = (db) =>
-  db.updateTable("ticketMails").set({ dueAt: 0 }).where("state", "=", "queued").execute();
-
-// A wrong SMTP password is the operator's to fix, and says nothing about this mail.
-const isPermanent = (error) => error.responseCode >= 500 && error.code !== "EAUTH";
-
-const isReady = (eb) =>
-  eb.and([
-    eb("state", "=", "queued"),
-    eb("dueAt", "<=", Date.now()),
-    eb("leasedUntil", "<=", Date.now()),
-  ]);
-
-/** `deliver(mail)` gives the mail's final state, or throws. */
-export const createMailSender = ({ db, deliver, retryMs, log }) => {
-  const change = (id, values) => db.updateTable("ticketMails").set(values).where("id", "=", id);
-  const lease = (id) => change(id, { leasedUntil: Date.now() + LEASE_MS });
-
-  const attempt = async (mail) => {
-    try {
-      return { state: await deliver(mail) };
-    } catch (error) {
-      const outcome = isPermanent(error) ? "was refused" : "will be tried again";
-      log.warn(`Mail for ticket ${mail.reference} ${outcome}: ${error.message}`);
-      if (isPermanent(error)) return { state: "failed" };
-      const waitMs = Math.min(retryMs * 2 ** mail.attempts, LONGEST_WAIT_MS);
-      return { attempts: mail.attempts + 1, dueAt: Date.now() + Math.round(waitMs) };
-    }
-  };
-
-  const claimAndSend = async ({ id }) => {
-    // Of several instances that saw this mail, only one finds it still ready.
-    const mail = await lease(id).where(isReady).returningAll().executeTakeFirst();
-    if (!mail) return;
-    const renewal = setInterval(
-      () =>
-        lease(id)
-          .execute()
-          .catch((error) => log.error(error)),
-      LEASE_MS / 5,
-    );
-    const result = await attempt(mail);
-    clearInterval(renewal);
-    await change(id, { ...result, leasedUntil: 0 }).execute();
-  };
-
-  return async (signal) => {
-    while (!signal.aborted) {
-      const ready = await db
-        .selectFrom("ticketMails")
-        .select("id")
-        .where(isReady)
-        .orderBy("createdAt")
-        .limit(AT_ONCE)
-        .execute();
-      if (ready.length === 0) return;
-      await Promise.all(ready.map(claimAndSend));
-    }
-  };
+/** Tries again the mail to support that failed, or was only kept for want of a mail server. */
+export const resendMail = async (db, reference) => {
+  for (const mail of await listMails(db, reference)) {
+    const isUndelivered = ["failed", "notEmailed"].includes(deliveryOf(mail).delivery);
+    if (mail.audience === "support" && isUndelivered) await requeueMail(db, mail);
+  }
 };
+
+export const cancelBackOff = (db) =>
+  db.updateTable("ticketMails").set({ dueAt: Date.now() }).where("state", "=", "queued").execute();

@@ -1,37 +1,41 @@
 import { startRepeatingJob } from "../../../core/utils/repeatingJob.js";
+import { explainMailError } from "../../mail/mailErrors.js";
+import { providerWarnings } from "../../mail/providerWarnings.js";
 import { composeMail } from "./composeMail.js";
-import { cancelBackOff, createMailSender } from "./mailQueue.js";
+import { cancelBackOff } from "./mailQueue.js";
+import { startMailSender } from "./mailSender.js";
 
-const LONGEST_IDLE_MS = 1000;
+const startMailReader = ({ db, settings, log, onRead }) => {
+  let visit;
+  const job = async (signal) => {
+    // The mail libraries load on first use, so that they add nothing to the server's start.
+    const { createMailbox } = await import("../../mail/mailbox.js");
+    const { readNewMail } = await import("./newMail.js");
+    const { takeIncomingMail } = await import("./incomingMail.js");
+    const take = (mail) => takeIncomingMail({ db, settings, log }, mail);
+    visit ??= createMailbox(settings.mail);
+    await visit((client, url) => readNewMail({ db, client, url, take }, signal));
+    onRead();
+  };
+  return startRepeatingJob({
+    job,
+    waitMs: () => settings.mail.pollMs,
+    onError: (error) =>
+      log.warn(`The support mailbox was not read: ${explainMailError(error, "IMAP_URL")}`),
+  });
+};
 
 /** Sends queued mail and reads support's mailbox, until stopped. */
-export const startMailService = async ({ db, mailer, settings, log }) => {
-  const { imapUrl, supportEmail, retryMs, pollMs } = settings;
-  const deliver = async (mail) =>
-    mailer.send(await composeMail(db, settings, mail), `${mail.reference}.${mail.id}`);
+export const startMailService = async ({ db, mailer, attachments, settings, log }) => {
+  for (const warning of providerWarnings(settings.mail)) log.warn(warning);
+  const deliver = async (mail, signal) => {
+    const message = await composeMail({ db, attachments, settings: settings.mail }, mail);
+    return mailer.send({ ...message, signal }, `${mail.reference}.${mail.id}`);
+  };
 
   await cancelBackOff(db);
-  const sender = startRepeatingJob({
-    job: createMailSender({ db, deliver, retryMs, log }),
-    waitMs: () => Math.min(retryMs, LONGEST_IDLE_MS),
-    onError: (error) => log.error(error),
-  });
-
-  const readMailbox = async (signal) => {
-    const { readNewMail } = await import("./mailbox.js");
-    const { takeIncomingMail } = await import("./incomingMail.js");
-    const take = (mail) => takeIncomingMail({ db, supportEmail, log }, mail);
-    await readNewMail({ db, imapUrl, take }, signal);
-    sender.wake();
-  };
+  const sender = startMailSender({ db, deliver, retryMs: settings.mail.retryMs, log });
   const reader =
-    imapUrl &&
-    startRepeatingJob({
-      job: readMailbox,
-      waitMs: () => pollMs,
-      onError: (error) =>
-        log.warn(`The support mailbox was not read: ${error.responseText ?? error.message}`),
-    });
-
+    settings.mail.imapUrl && startMailReader({ db, settings, log, onRead: sender.wake });
   return { sendSoon: sender.wake, stop: () => Promise.all([reader?.stop(), sender.stop()]) };
 };

@@ -1,9 +1,24 @@
 import { simpleParser } from "mailparser";
 import { describeOnBothDatabases } from "../../support/databases.js";
 import { startDovecot } from "../../support/dovecot.js";
-import { SUPPORT_EMAIL, writeMail, writeReply } from "../../support/mailClient.js";
+import {
+  SUPPORT_EMAIL,
+  writeDeliveryReport,
+  writeMail,
+  writeReply,
+} from "../../support/mailClient.js";
 import { startSmtp } from "../../support/smtp.js";
-import { eventually, mailAbout, mailSettings, postTicket } from "../../support/tickets.js";
+import {
+  deliveryBecomes,
+  eventually,
+  mailAbout,
+  mailsAbout,
+  mailSettings,
+  postTicket,
+} from "../../support/tickets.js";
+
+const COLLEAGUE = "engineer@laptimer.test";
+const STAFF = "desk@laptimer.test";
 
 let smtp;
 let dovecot;
@@ -83,6 +98,69 @@ const suite = (server) => {
     await dovecot.deliver(await writeReply(relayed, { text: undefined, html }));
     expect(await repliesUpTo(ticket, "Fixed & done")).toEqual([["support", "Fixed & done"]]);
   });
+
+  test("an answer with only HTML beside its picture arrives, and says what was left behind", async () => {
+    const { ticket, mail } = await openTicket();
+    const html =
+      '<h2>Try this</h2><p>Move <a href="https://example.com/a">the line</a>.</p><img src="cid:a">';
+    const attachments = [{ filename: "line.png", cid: "a", content: Buffer.alloc(50_000) }];
+    await dovecot.deliver(await writeReply(mail, { text: undefined, html, attachments }));
+    const { text } = await mailAbout(smtp, ticket, ticket.email, 1);
+    expect(text).toContain(
+      "Try this\n\nMove the line [https://example.com/a].\n\n[This mail had attach",
+    );
+  });
+
+  test("what colleagues write to each other never reaches the driver", async () => {
+    const { ticket, mail } = await openTicket();
+    const reply = async (original, fields) => {
+      const source = await writeReply(original, { answer: "Between us", ...fields });
+      if (fields.to !== COLLEAGUE) await dovecot.deliver(source);
+      return simpleParser(source);
+    };
+    const forward = (original) =>
+      reply(original, { to: COLLEAGUE, subject: `Fwd: ${mail.subject}` });
+    const receipt = await mailAbout(smtp, ticket, ticket.email);
+    const driversMail = await reply(receipt, { from: "at.work@example.com", answer: "Any news?" });
+
+    await reply(await forward(mail), { from: COLLEAGUE, subject: "Changed" });
+    await reply(await forward(mail), { from: STAFF, subject: "Changed" });
+    await reply(await forward(driversMail), { from: COLLEAGUE, subject: "Changed" });
+    await reply(mail, { subject: `Fwd: ${mail.subject}` });
+    await reply(mail, { from: COLLEAGUE });
+    await reply(mail, { cc: COLLEAGUE });
+    await reply(mail, { answer: "" });
+    const answer = await reply(mail, { from: STAFF, answer: "Move the line." });
+    await reply(answer, { cc: ticket.email, answer: "And save." });
+
+    expect(await repliesUpTo(ticket, "And save.")).toEqual([
+      ["user", "Any news?"],
+      ["support", "Move the line."],
+      ["support", "And save."],
+    ]);
+    expect(smtp.mails.filter(({ text }) => text.includes("Between us"))).toEqual([]);
+    for (const reason of [
+      "listed in SUPPORT_STAFF",
+      "addressed to someone else",
+      "no readable text",
+    ]) {
+      await eventually(() => mailsAbout(smtp, ticket).some(({ text }) => text.includes(reason)));
+    }
+    expect(server.output().split(`${ticket.reference} was not passed on`)).toHaveLength(7 + 1);
+  });
+
+  test("a report of failed delivery marks the address refused, and a warning of delay does not", async () => {
+    const { ticket, mail } = await openTicket();
+    const receipt = await mailAbout(smtp, ticket, ticket.email);
+    await deliveryBecomes(ticket, "emailed");
+    await dovecot.deliver(writeDeliveryReport(mail, "delayed", "4.4.1"));
+    await dovecot.deliver(writeDeliveryReport(receipt, "failed", "5.1.1"));
+    await eventually(async () => (await ticket.read()).addressRefused);
+    expect((await ticket.read()).delivery).toBe("emailed");
+  });
 };
 
-describeOnBothDatabases("support's mailbox", suite, () => mailSettings(smtp, dovecot));
+describeOnBothDatabases("support's mailbox", suite, () => ({
+  ...mailSettings(smtp, dovecot),
+  SUPPORT_STAFF: `other@laptimer.test, ${STAFF.toUpperCase()}`,
+}));
