@@ -36,15 +36,17 @@ const linesAlone = ({ startLine, finishLine, headingDeg, isLineLearned }) => ({
 });
 
 /** `{track, shapes}` of the laps at the first of `tracks` that has any, else at a learned line. */
-export const findLaps = async (sample, tracks) => {
+export const findLaps = async (sample, tracks, fewestValid = 0) => {
   const isPassed = ({ startLine }) => {
     const centre = lineCentre(startLine);
     return sample.some((fix) => distanceM(fix, centre) < NEAR_LINE_M);
   };
-  for (const track of [...tracks.filter(isPassed), null]) {
+  const isFirstOnLine = (track) => track === tracks.find((other) => hasSameEnds(track, other));
+  for (const track of [...tracks.filter(isFirstOnLine).filter(isPassed), null]) {
     const timer = createPacedTimer(track && linesAlone(track));
-    await timer.add(sample);
+    await timer.add(sample.map((fix) => ({ fix })));
     const timed = timer.finish();
+    if (timed.laps.filter(({ valid }) => valid).length < fewestValid) continue;
     const shapes = shapesOf(sample, timed);
     if (shapes.length > 0)
       return { track: track ?? { ...timed.track, isLineLearned: true }, shapes };
@@ -91,9 +93,9 @@ export const newLayout = (lines, layouts, name) => {
 /**
  * The Track to time a drive on: the known layout that its laps fit, or else a new one, which
  * `keepFindings` saves. `given` is what the drive came with: the driver's choice, a learned line, or
- * a file's line or name. Null if the drive holds no lap.
+ * a file's line or name. Null if the drive holds no lap, or under `fewestValid` valid ones.
  */
-export const pickLayout = async (db, fixes, given = null) => {
+export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
   const sample = sampleOf(fixes);
   if (sample.length === 0) return null;
   const here = await listLayoutsAt(db, sample[sample.length >> 1]);
@@ -107,6 +109,7 @@ export const pickLayout = async (db, fixes, given = null) => {
   const driven = await findLaps(
     sample,
     given?.isLineLearned ? [...timed, ...brought] : [...brought, ...timed],
+    fewestValid,
   );
   if (!driven) return null;
   const fitting = bestFitting(driven.shapes, timed, chosen);

@@ -1,21 +1,20 @@
 import { createLapTimer, createResults } from "../../../core/timing/lapTimer.js";
+import { createPacer } from "../../utils/pacer.js";
 
-const FIXES_BETWEEN_PAUSES = 500;
-const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve));
+const ROWS_BETWEEN_PAUSES = 64;
 
-/** Times a recorded drive a stretch at a time, with pauses in which the screen can draw. */
+/** Times a recorded drive from its rows `{tMs, fix, channels}`, and lets the screen draw meanwhile. */
 export const createPacedTimer = (track) => {
   const timer = createLapTimer({ track, isDeltaWanted: false });
   const { add, results } = createResults(track);
+  const pace = createPacer();
   let count = 0;
   return {
-    add: async (fixes, channelRows = []) => {
-      let next = 0;
-      for (const fix of fixes) {
-        while (channelRows[next]?.tMs <= fix.tMs)
-          timer.addChannels?.(channelRows[next++]).forEach(add);
-        timer.addFix(fix).forEach(add);
-        if (++count % FIXES_BETWEEN_PAUSES === 0) await letScreenDraw();
+    add: async (rows) => {
+      for (const row of rows) {
+        if (row.channels) timer.addChannels?.(row).forEach(add);
+        if (row.fix) timer.addFix(row.fix).forEach(add);
+        if (++count % ROWS_BETWEEN_PAUSES === 0) await pace();
       }
     },
     finish: () => {

@@ -1,29 +1,17 @@
+import { CHANNEL_STREAM, FIX_STREAM } from "../../../core/logFormats/blocks.js";
 import { lapEndMs } from "../../../core/model/lap.js";
 import { timesAlike } from "../../../core/tracks/trackLines.js";
 import { overruleLap, replaceLaps } from "../logbook/laps.js";
 import { keepFindings } from "../logbook/layouts.js";
 import { createPacedTimer } from "../logbook/pacedTimer.js";
-import { forEachFixBlock, readChannels } from "../logbook/samples.js";
 import { listSessions, updateSession } from "../logbook/sessions.js";
+import { forEachStoredRows } from "../logbook/storedRows.js";
 import { getTrack } from "../logbook/tracks.js";
 import { atomically } from "../logbook/writes.js";
 
-const STRETCH_MS = 120_000;
-
 const timeAgain = async (db, sessionId, track) => {
   const timer = createPacedTimer(track);
-  const stretch = [];
-  let fromMs = -Infinity;
-  const timeStretch = async () => {
-    const toMs = stretch.at(-1).tMs;
-    await timer.add(stretch.splice(0), await readChannels(db, sessionId, { fromMs, toMs }));
-    fromMs = toMs + 1;
-  };
-  await forEachFixBlock(db, sessionId, async (fixes) => {
-    stretch.push(...fixes);
-    if (stretch.at(-1).tMs - stretch[0].tMs >= STRETCH_MS) await timeStretch();
-  });
-  if (stretch.length > 0) await timeStretch();
+  await forEachStoredRows(db, sessionId, [FIX_STREAM, CHANNEL_STREAM], timer.add);
   return timer.finish();
 };
 

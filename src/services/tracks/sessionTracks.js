@@ -20,13 +20,16 @@ import { retimeSession } from "./retimeSession.js";
 
 const AROUND_BEST_LAP_MS = 10 * 60_000;
 
+export const readThinned = async (db, sessionId, range) => {
+  const [fixes, isKept] = [[], createThinner()];
+  await forEachFixBlock(db, sessionId, (block) => fixes.push(...block.filter(isKept)), range);
+  return fixes;
+};
+
 /** A session's fixes, thinned: those around its best lap, or with no such lap all of them. */
 export const readDrive = async (db, sessionId) => {
   const best = bestLap(await listLaps(db, sessionId));
-  const [fixes, isKept] = [[], createThinner()];
-  const range = best ? lapRange(best, AROUND_BEST_LAP_MS) : {};
-  await forEachFixBlock(db, sessionId, (block) => fixes.push(...block.filter(isKept)), range);
-  return fixes;
+  return readThinned(db, sessionId, best ? lapRange(best, AROUND_BEST_LAP_MS) : {});
 };
 
 /** Where the car was halfway through a session, or null if it has no fixes. */

@@ -9,6 +9,7 @@ import {
   saveTrack,
   suggestTrack,
 } from "../../../src/services/logbook/tracks.js";
+import { checkLayout } from "../../../src/services/tracks/layoutWatch.js";
 import { placeLine, START } from "../../../src/services/tracks/lineEditing.js";
 import { listStaleSessions } from "../../../src/services/tracks/retimeSession.js";
 import { fileSession, moveSession } from "../../../src/services/tracks/sessionTracks.js";
@@ -119,6 +120,18 @@ describe("the layout is told from the driving", () => {
     expect(far.startLine).toBeNull();
     await expect(moveSession(db, session.id, far)).rejects.toThrow("not driven at Far");
   });
+});
+
+test("a running session is told of another layout after two laps, and not before", async () => {
+  const beside = { ...RING, id: "kart", startLine: lineAcross({ lat: 47.21, lon: 14.76 }, 0) };
+  const check = async (id, driven) =>
+    checkLayout(db, (await storeDrive(db, driven, await getTrack(db, id))).id);
+  await publishTracks(db, beside);
+  expect(await check("kart", fixes)).toEqual({ isChanged: true, track: null });
+  await publishTracks(db, { ...RING, lengthM });
+  expect(await check("kart", fixes.slice(0, fixes.length / 2))).toBeNull();
+  expect(await check("kart", fixes)).toMatchObject({ isChanged: true, track: { id: "ring" } });
+  expect(await check("ring", fixes)).toMatchObject({ isChanged: false });
 });
 
 describe("moving a session", () => {

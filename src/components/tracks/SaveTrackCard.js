@@ -1,1 +1,0 @@
-export { SessionTrackCard as SaveTrackCard } from "./SessionTrackCard.js";
