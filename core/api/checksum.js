@@ -13,3 +13,10 @@ export const blockChecksum = async ({ sizeBytes, read, sha256 }) => {
   }
   return bytesToHex(await sha256(concatBytes(...digests)));
 };
+
+export const checksumOfBytes = (bytes, sha256) =>
+  blockChecksum({
+    sizeBytes: bytes.length,
+    sha256,
+    read: (offset, length) => bytes.subarray(offset, offset + length),
+  });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { bestLap } from "../model/lap.js";
 
 export const MAX_ARCHIVE_BYTES = 200_000_000;
 export const LOGS_PER_PAGE = 50;
@@ -15,12 +16,14 @@ export const logSummarySchema = z.object({
   startedAt: z.int().min(0).max(LAST_DATE_MS),
   lapCount: z.int().min(0),
   bestLapMs: z.number().positive().nullable(),
+  isLineLearned: z.boolean().optional(),
 });
 
-export const summariseSession = ({ track, vehicleName, startedAt, lapCount, bestLapMs }) => ({
+export const summariseLog = ({ session: { track, vehicleName, startedAt }, laps }) => ({
   trackName: track?.name?.slice(0, MAX_NAME_LENGTH) ?? null,
   vehicleName: vehicleName?.slice(0, MAX_NAME_LENGTH) ?? null,
   startedAt: Math.round(startedAt),
-  lapCount,
-  bestLapMs,
+  lapCount: laps.length,
+  bestLapMs: bestLap(laps)?.timeMs ?? null,
+  ...(track?.isLineLearned && { isLineLearned: true }),
 });

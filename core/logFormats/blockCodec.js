@@ -98,20 +98,28 @@ const seal = (count, body) => {
   return block;
 };
 
-const open = (block) => {
+const readHead = (block) => {
   if (block[0] > BLOCK_VERSION) {
     throw new Error(t("logs:blocks.newer"));
   }
   const head = readerOf(block, 2);
   const [count, length] = [head.number(), head.number()];
   if (block[0] === 0 || count > MAX_BLOCK_ROWS || length > MAX_BODY_BYTES) throw damaged();
-  let body = head.take();
+  return { count, length, stored: head.take() };
+};
+
+/** How large a block says that it is once inflated. The work of decoding it is in step with that. */
+export const blockBodyBytes = (block) => readHead(block).length;
+
+const inflateOwn = (bytes, length) => inflateSync(bytes, { out: new Uint8Array(length) });
+
+const open = (block, { inflate = inflateOwn }) => {
+  const { count, length, stored } = readHead(block);
   try {
-    if (block[1] === DEFLATED) body = inflateSync(body, { out: new Uint8Array(length) });
+    return { count, reader: readerOf(block[1] === DEFLATED ? inflate(stored, length) : stored, 0) };
   } catch {
     throw damaged();
   }
-  return { count, reader: readerOf(body, 0) };
 };
 
 export const encodeFixes = (fixes) => {
@@ -123,8 +131,8 @@ export const encodeFixes = (fixes) => {
   return seal(fixes.length, body);
 };
 
-export const decodeFixes = (block) => {
-  const { count, reader } = open(block);
+export const decodeFixes = (block, options = {}) => {
+  const { count, reader } = open(block, options);
   const [times, lat, lon, speedKph, heading, accuracyM] = FIX_COLUMNS.map((column) =>
     readColumn(reader, count, column),
   );
@@ -146,9 +154,9 @@ export const encodeChannels = (rows) => {
       if (!columns.has(name)) columns.set(name, new Array(rows.length));
       columns.get(name)[i] = channels[name];
     }
+    if (columns.size > MAX_COLUMNS)
+      throw new Error(t("logs:blocks.tooManyChannels", { limit: MAX_COLUMNS }));
   });
-  if (columns.size > MAX_COLUMNS)
-    throw new Error(t("logs:blocks.tooManyChannels", { limit: MAX_COLUMNS }));
 
   const body = [];
   const times = rows.map((row) => row.tMs);
@@ -165,8 +173,8 @@ export const encodeChannels = (rows) => {
 };
 
 /** The block's times, and a Map of each channel's values at those times, null where it has none. */
-export const decodeChannels = (block) => {
-  const { count, reader } = open(block);
+export const decodeChannels = (block, options = {}) => {
+  const { count, reader } = open(block, options);
   const tMs = readColumn(reader, count, TIME_COLUMN);
   const columnCount = reader.number();
   if (columnCount > MAX_COLUMNS) throw damaged();

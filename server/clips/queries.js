@@ -1,18 +1,28 @@
-import { uploadPath } from "../media/mediaFiles.js";
-import { findUpload } from "../media/uploads.js";
+import { CLIP } from "../../core/api/backupParts.js";
+import { createItemFiles } from "../backup/itemFiles.js";
 
-/** The path of the user's clip once it has arrived whole, else null. */
-export const findClipFile = async ({ db, settings }, { userId, clipId }) => {
-  const upload = await findUpload(db, { ownerId: userId, kind: "clip", itemId: clipId });
-  return upload?.completedAt ? uploadPath(settings, upload) : null;
-};
+/** Video. An upload's `details` are `{base, parts}`, the parts being its name and its timing. */
+export const createClipFiles = (app) =>
+  createItemFiles(app, {
+    kind: "clip",
+    itemKind: CLIP,
+    describe: (_, { details }) => ({
+      partsFrom: (old) => details?.parts ?? old,
+      about: { title: details?.title },
+    }),
+  });
 
-export const listClips = (db, userId) =>
-  db
-    .selectFrom("uploads")
-    .select(["itemId as id", "sessionId", "sizeBytes", "checksum"])
+export const listClips = async (db, userId) => {
+  const clips = await db
+    .selectFrom("backupItems")
+    .select(["key", "sessionId", "about"])
     .where("ownerId", "=", userId)
-    .where("kind", "=", "clip")
-    .where("completedAt", "is not", null)
-    .orderBy("completedAt", "desc")
+    .where("kind", "=", CLIP)
+    .where("version", "is not", null)
+    .orderBy("firstRevision", "desc")
     .execute();
+  return clips.map(({ key, sessionId, about }) => {
+    const { sizeBytes, checksum } = JSON.parse(about);
+    return { id: key, sessionId, sizeBytes, checksum };
+  });
+};

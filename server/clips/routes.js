@@ -1,4 +1,6 @@
-import { notFound } from "../http/errors.js";
+import { CLIP } from "../../core/api/backupParts.js";
+import { baseSchema, downloadQuery, partsSchema, titleSchema } from "../backup/itemFiles.js";
+import { changeItems, deleteItems } from "../backup/items.js";
 import {
   chunkRoute,
   contentSchema,
@@ -8,19 +10,21 @@ import {
   progressSchema,
   transferRate,
 } from "../media/routes.js";
-import { sendFileRange } from "../media/sendFileRange.js";
-import { deleteUploads, openUpload, progressOf } from "../media/uploads.js";
-import { findClipFile, listClips } from "./queries.js";
+import { deleteUploads, progressOf } from "../media/uploads.js";
+import { createClipFiles, listClips } from "./queries.js";
 
 const MAX_CLIP_BYTES = 16e9;
 
 export const clipsRoutes = async (app) => {
+  const { db, settings } = app;
   const onRequest = app.requireUser;
+  const clips = createClipFiles(app);
+  const uploadsOf = (request) => (eb) => eb.and({ ...ownItem(request), kind: clips.kind });
 
   app.get("/clips", {
     onRequest,
     schema: { summary: "Your archived clips" },
-    handler: ({ user }) => listClips(app.db, user.id),
+    handler: ({ user }) => listClips(db, user.id),
   });
 
   app.post("/clips/:id", {
@@ -30,31 +34,50 @@ export const clipsRoutes = async (app) => {
       params: idParams,
       body: contentSchema(MAX_CLIP_BYTES).extend({
         sessionId: idSchema.optional(),
+        base: baseSchema.optional(),
+        parts: partsSchema.optional(),
+        title: titleSchema,
       }),
       response: { 200: progressSchema },
     },
-    handler: async (request) =>
-      progressOf(await openUpload(app, ownItem("clip", request), request.body)),
+    handler: async (request) => {
+      const { base, parts, title, ...content } = request.body;
+      const details = { base, parts, title };
+      return progressOf(await clips.open(ownItem(request), { ...content, details }));
+    },
   });
 
-  app.put("/clips/:id", chunkRoute(app, "clip"));
+  app.put("/clips/:id", chunkRoute(app, clips));
 
   app.get("/clips/:id", {
     onRequest,
     config: transferRate(app),
-    schema: { summary: "Download your clip, or a range of it", params: idParams },
-    handler: async (request, reply) => {
-      const path = await findClipFile(app, { userId: request.user.id, clipId: request.params.id });
-      if (!path) throw notFound("The clip");
-      return sendFileRange(request, reply, path);
+    schema: {
+      summary: "Download your clip, or a range of it",
+      params: idParams,
+      querystring: downloadQuery,
     },
+    handler: (request, reply) => clips.send(ownItem(request), request, reply),
   });
 
   app.delete("/clips/:id", {
     onRequest,
     schema: { summary: "Delete your clip, whole or partial", params: idParams },
     handler: async (request, reply) => {
-      await deleteUploads(app, (eb) => eb.and(ownItem("clip", request)));
+      const { ownerId, itemId } = ownItem(request);
+      await changeItems(db, ownerId, async (trx) => {
+        await deleteUploads({ db: trx, settings }, uploadsOf(request));
+        await deleteItems(trx, { ownerId, kind: CLIP, key: itemId });
+      });
+      return reply.code(204).send();
+    },
+  });
+
+  app.delete("/clips/:id/unfinished", {
+    onRequest,
+    schema: { summary: "Give up a clip's upload. A whole copy stays", params: idParams },
+    handler: async (request, reply) => {
+      await deleteUploads(app, (eb) => uploadsOf(request)(eb).and("completedAt", "is", null));
       return reply.code(204).send();
     },
   });

@@ -1,7 +1,7 @@
 import { join } from "node:path";
 import { exportRequestSchema } from "../../core/api/exportRequest.js";
-import { findClipFile } from "../clips/queries.js";
-import { HttpError, notFound } from "../http/errors.js";
+import { createClipFiles } from "../clips/queries.js";
+import { HttpError, isDiskFull, notFound } from "../http/errors.js";
 import { idParams as params, transferRate } from "../media/routes.js";
 import { sendFileRange } from "../media/sendFileRange.js";
 import { canRender } from "./ffmpeg.js";
@@ -22,6 +22,7 @@ const describe = ({ id, state, progress, error, sizeBytes, checksum }) => ({
 
 export const exportsRoutes = async (app) => {
   const { db } = app;
+  const clips = createClipFiles(app);
   const queue = createRenderQueue({
     db,
     log: app.log,
@@ -43,14 +44,15 @@ export const exportsRoutes = async (app) => {
   const isAvailable = async () => (hasFfmpeg ||= await canRender());
 
   /** The caller's own export. Asking for it keeps it from being swept away. */
-  const findExport = (request) =>
-    db
-      .updateTable("exports")
-      .set({ askedAt: Date.now() })
-      .where("id", "=", request.params.id)
-      .where("userId", "=", request.user.id)
-      .returningAll()
-      .executeTakeFirst();
+  const findExport = async ({ params, user }) => {
+    const isAsked = (eb) => eb.and({ id: params.id, userId: user.id });
+    try {
+      await db.updateTable("exports").set({ askedAt: Date.now() }).where(isAsked).execute();
+    } catch (error) {
+      if (!isDiskFull(error)) throw error;
+    }
+    return db.selectFrom("exports").selectAll().where(isAsked).executeTakeFirst();
+  };
 
   app.get(
     "/exports/support",
@@ -79,7 +81,7 @@ export const exportsRoutes = async (app) => {
       const userId = request.user.id;
       const parts = [];
       for (const part of request.body.parts) {
-        const path = await findClipFile(app, { userId, clipId: part.clipId });
+        const path = await clips.pathOf({ ownerId: userId, itemId: part.clipId });
         if (!path)
           throw new HttpError(
             409,

@@ -1,15 +1,28 @@
 import { createHash } from "node:crypto";
 import { constants } from "node:fs";
-import { mkdir, open } from "node:fs/promises";
+import { mkdir, open, stat } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { blockChecksum } from "../../core/api/checksum.js";
+import { blockChecksum, checksumOfBytes } from "../../core/api/checksum.js";
 
 export const sha256 = (bytes) => createHash("sha256").update(bytes).digest();
 
-export const uploadsFolder = (settings, userId) => join(settings.mediaDir, "uploads", userId);
+export const uploadsFolder = (settings, userId) =>
+  join(settings.mediaDir, "uploads", userId ?? "no-account");
 
 /** Both parts of the path are ids that the server made. */
 export const uploadPath = (settings, { ownerId, id }) => join(uploadsFolder(settings, ownerId), id);
+
+/** A file's size, and 0 for one that is not there. */
+export const storedBytes = async (path) => {
+  try {
+    return (await stat(path)).size;
+  } catch (error) {
+    if (error.code === "ENOENT") return 0;
+    throw error;
+  }
+};
+
+export const bytesChecksum = (bytes) => checksumOfBytes(bytes, sha256);
 
 const withFile = async (path, flags, work) => {
   const file = await open(path, flags, 0o600);
@@ -22,7 +35,7 @@ const withFile = async (path, flags, work) => {
 
 /** The bytes are on disk when this resolves, so an offset that was promised survives a crash. */
 export const writeDurably = async (path, offset, bytes) => {
-  if (offset === 0) await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  await mkdir(dirname(path), { recursive: true, mode: 0o700 });
   await withFile(path, constants.O_WRONLY | constants.O_CREAT, async (file) => {
     for (let done = 0; done < bytes.length;) {
       done += (await file.write(bytes, done, bytes.length - done, offset + done)).bytesWritten;

@@ -1,8 +1,7 @@
 import { z } from "zod";
-import { deleteAbandonedUploads, eraseUploads, progressOf, receiveChunk } from "./uploads.js";
+import { progressOf } from "./uploads.js";
 
 const MAX_CHUNK_BYTES = 8 * 1024 * 1024;
-const SWEEP_EVERY_MS = 6 * 3_600_000;
 // A transfer is many small requests, so it has more of them than other routes.
 const TRANSFER_RATE_FACTOR = 10;
 
@@ -12,6 +11,9 @@ export const idSchema = z
 export const idParams = z.object({ id: idSchema });
 
 const hexDigest = z.string().regex(/^[0-9a-f]{64}$/, "Give 64 lower-case hex digits.");
+
+/** Names the file that a chunk or a range belongs to, in case another has taken its place. */
+export const checksumStart = z.string().max(64).optional();
 
 export const contentSchema = (maxBytes) =>
   z.object({ sizeBytes: z.int().min(1).max(maxBytes), checksum: hexDigest });
@@ -26,33 +28,34 @@ export const transferRate = (app) => ({
   rateLimit: { max: app.settings.requestsPerMinute * TRANSFER_RATE_FACTOR },
 });
 
-export const ownItem = (kind, { user, params }) => ({ ownerId: user.id, kind, itemId: params.id });
+export const ownItem = ({ user, params }) => ({ ownerId: user.id, itemId: params.id });
 
-/** The route that takes the next chunk of an upload of `kind`. */
-export const chunkRoute = (app, kind) => ({
-  onRequest: app.requireUser,
+/** The route that takes the next chunk for an upload store: by default, of the caller's `:id`. */
+export const chunkRoute = (
+  app,
+  store,
+  { params = idParams, onRequest = app.requireUser, itemOf = ownItem } = {},
+) => ({
+  onRequest,
   bodyLimit: MAX_CHUNK_BYTES,
   config: transferRate(app),
   schema: {
-    summary: `Add a chunk to a ${kind}`,
+    summary: `Add a chunk to the ${store.kind}`,
     consumes: ["application/octet-stream"],
-    params: idParams,
-    querystring: z.object({ offset: z.coerce.number().int().min(0), sha256: hexDigest.optional() }),
+    params,
+    querystring: z.object({
+      offset: z.coerce.number().int().min(0),
+      sha256: hexDigest.optional(),
+      of: checksumStart,
+    }),
     body: z.any().refine((body) => body instanceof Buffer && body.length > 0, "Send raw bytes."),
     response: { 200: progressSchema },
   },
   handler: async (request) => {
-    const { offset, sha256: digest } = request.query;
-    const chunk = { offset, digest, bytes: request.body };
-    return progressOf(await receiveChunk(app, ownItem(kind, request), chunk));
+    const { offset, sha256: digest, of } = request.query;
+    const chunk = { offset, digest, of, bytes: request.body };
+    return progressOf(await store.receive(await itemOf(request), chunk));
   },
 });
 
-export const mediaUpkeep = async (app) => {
-  app.onEraseUserData(({ userId }) => eraseUploads(app, userId));
-
-  const sweep = () => deleteAbandonedUploads(app).catch((error) => app.log.error(error));
-  await sweep();
-  const timer = setInterval(sweep, SWEEP_EVERY_MS);
-  app.addHook("onClose", async () => clearInterval(timer));
-};
+export const mediaUpkeep = async (app) => (await import("../backup/routes.js")).backupRoutes(app);

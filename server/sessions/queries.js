@@ -1,21 +1,22 @@
 import { randomUUID } from "node:crypto";
+import { SESSION } from "../../core/api/backupParts.js";
 import { LOGS_PER_PAGE } from "../../core/api/logSummary.js";
 
-// A log exists for readers only once its file has arrived whole.
+// A log exists for readers only while the server holds its whole file.
 const wholeLogs = (db) =>
   db
     .selectFrom("sharedLogs as log")
-    .innerJoin("uploads", (join) =>
+    .innerJoin("backupItems as item", (join) =>
       join
-        .onRef("uploads.ownerId", "=", "log.ownerId")
-        .on("uploads.kind", "=", "log")
-        .onRef("uploads.itemId", "=", "log.sessionId"),
+        .onRef("item.ownerId", "=", "log.ownerId")
+        .on("item.kind", "=", SESSION)
+        .onRef("item.key", "=", "log.sessionId"),
     )
     .innerJoin("users", "users.id", "log.ownerId")
     .leftJoin("teams", "teams.id", "log.teamId")
     .select(["log.id", "log.sessionId", "log.ownerId", "log.teamId", "log.summary"])
-    .select(["users.handle as ownerHandle", "teams.name as teamName", "sizeBytes", "checksum"])
-    .where("completedAt", "is not", null);
+    .select(["users.handle as ownerHandle", "teams.name as teamName", "about"])
+    .where("version", "is not", null);
 
 const inTeamOf = (userId) => (eb) =>
   eb(
@@ -24,7 +25,12 @@ const inTeamOf = (userId) => (eb) =>
     eb.selectFrom("teamMembers").select("teamId").where("userId", "=", userId),
   );
 
-const toLog = (row) => row && { ...row, summary: JSON.parse(row.summary) };
+const toLog = (row) => {
+  if (!row) return null;
+  const { about, summary, ...log } = row;
+  const { sizeBytes, checksum } = JSON.parse(about);
+  return { ...log, summary: JSON.parse(summary), sizeBytes, checksum };
+};
 
 const page = async (query, skip) => {
   const newestFirst = query.orderBy("startedAt", "desc").orderBy("log.id");
@@ -60,13 +66,22 @@ export const findReadableLog = async (db, userId, id) =>
   );
 
 /** A session has one log however often it is uploaded, and keeps its team. */
-export const saveLog = (db, { ownerId, sessionId, summary }) => {
+export const saveLog = (db, { ownerId, sessionId }, summary) => {
   const content = { startedAt: summary.startedAt, summary: JSON.stringify(summary) };
   return db
     .insertInto("sharedLogs")
     .values({ id: randomUUID(), ownerId, sessionId, ...content })
     .onConflict((conflict) => conflict.columns(["ownerId", "sessionId"]).doUpdateSet(content))
     .execute();
+};
+
+export const findSummary = async (db, match) => {
+  const log = await db
+    .selectFrom("sharedLogs")
+    .select("summary")
+    .where((eb) => eb.and(match))
+    .executeTakeFirst();
+  return log && JSON.parse(log.summary);
 };
 
 export const setLogTeam = (db, id, teamId) =>

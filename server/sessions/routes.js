@@ -1,24 +1,21 @@
 import { z } from "zod";
+import { SESSION } from "../../core/api/backupParts.js";
 import { LOGS_PER_PAGE, MAX_ARCHIVE_BYTES, logSummarySchema } from "../../core/api/logSummary.js";
+import { baseSchema, downloadQuery, partsSchema } from "../backup/itemFiles.js";
+import { changeItems, deleteItems, findItem } from "../backup/items.js";
 import { notFound } from "../http/errors.js";
-import { uploadPath } from "../media/mediaFiles.js";
 import {
   chunkRoute,
   contentSchema,
   idParams,
   idSchema,
+  ownItem,
   progressSchema,
   transferRate,
 } from "../media/routes.js";
-import { sendFileRange } from "../media/sendFileRange.js";
-import {
-  deleteUploads,
-  findUpload,
-  openUpload,
-  progressOf,
-  receiveChunk,
-} from "../media/uploads.js";
+import { deleteUploads, progressOf } from "../media/uploads.js";
 import { changeTeam } from "../teams/queries.js";
+import { createLogFiles } from "./logFiles.js";
 import { MAX_PLAIN_BYTES, packPlainSession, plainSessionSchema } from "./plainSession.js";
 import {
   deleteLogs,
@@ -26,7 +23,6 @@ import {
   findReadableLog,
   listOwnLogs,
   listTeamLogs,
-  saveLog,
   setLogTeam,
 } from "./queries.js";
 
@@ -37,41 +33,57 @@ const found = (log) => {
   return log;
 };
 
-const logItem = (ownerId, sessionId) => ({ ownerId, kind: "log", itemId: sessionId });
+const archiveSchema = contentSchema(MAX_ARCHIVE_BYTES).extend({
+  id: idSchema,
+  summary: logSummarySchema,
+  base: baseSchema.optional(),
+  privateParts: partsSchema.optional(),
+});
 
 export const sessionsRoutes = async (app) => {
-  const { db } = app;
+  const { db, settings } = app;
+  const logs = createLogFiles(app);
   const onRequest = app.requireUser;
   const ownLog = async ({ user, params }) => found(await findOwnLog(db, user.id, params.id));
   const readableLog = async ({ user, params }) =>
     found(await findReadableLog(db, user.id, params.id));
 
-  app.onEraseUserData(({ userId }) => deleteLogs(db, { ownerId: userId }));
+  const deleteSession = async (trx, session) => {
+    await deleteUploads({ db: trx, settings }, (eb) => eb.and(session));
+    await deleteLogs(trx, session);
+    await deleteItems(trx, session);
+  };
+
+  const downloadRoute = (summary, itemOf) => ({
+    onRequest,
+    config: transferRate(app),
+    schema: { summary, params: idParams, querystring: downloadQuery },
+    handler: async (request, reply) => logs.send(await itemOf(request), request, reply),
+  });
 
   app.post("/sessions", {
     onRequest,
     bodyLimit: MAX_PLAIN_BYTES,
+    config: transferRate(app),
     schema: {
       summary: "Upload a session's laps and samples as JSON, or begin or resume its archive",
-      body: z.union([
-        plainSessionSchema,
-        contentSchema(MAX_ARCHIVE_BYTES).extend({ id: idSchema, summary: logSummarySchema }),
-      ]),
+      body: z.union([plainSessionSchema, archiveSchema]),
       response: { 200: progressSchema },
     },
     handler: async ({ user, body }) => {
-      const described = body.samples ? await packPlainSession(body) : body;
-      const { id: sessionId, summary, bytes, ...content } = described;
-      const item = logItem(user.id, sessionId);
-      const upload = await openUpload(app, item, { ...content, sessionId });
-      await saveLog(db, { ownerId: user.id, sessionId, summary });
-      if (!bytes || upload.completedAt) return progressOf(upload);
-      const offset = upload.receivedBytes;
-      return progressOf(await receiveChunk(app, item, { offset, bytes: bytes.subarray(offset) }));
+      const { id: sessionId, sizeBytes, checksum, ...details } = body;
+      const item = { ownerId: user.id, itemId: sessionId };
+      if (!body.samples) {
+        return progressOf(await logs.open(item, { sessionId, sizeBytes, checksum, details }));
+      }
+      const { summary, bytes } = packPlainSession(body);
+      return progressOf(await logs.put(item, bytes, { sessionId, details: { summary } }));
     },
   });
 
-  app.put("/sessions/:id/log", chunkRoute(app, "log"));
+  app.put("/sessions/:id/log", chunkRoute(app, logs));
+
+  app.get("/sessions/:id/log", downloadRoute("Download your log, or a range of it", ownItem));
 
   app.get("/sessions", {
     onRequest,
@@ -109,8 +121,25 @@ export const sessionsRoutes = async (app) => {
     schema: { summary: "Delete your log and clips of one session", params: idParams },
     handler: async ({ user, params }, reply) => {
       const session = { ownerId: user.id, sessionId: params.id };
-      await deleteUploads(app, (eb) => eb.and(session));
-      await deleteLogs(db, session);
+      await changeItems(db, user.id, (trx) => deleteSession(trx, session));
+      return reply.code(204).send();
+    },
+  });
+
+  app.delete("/sessions/:id/unfinished", {
+    onRequest,
+    schema: {
+      summary: "Give up a session's uploads. A whole log stays, and with it its whole clips",
+      params: idParams,
+    },
+    handler: async ({ user, params }, reply) => {
+      const session = { ownerId: user.id, sessionId: params.id };
+      await changeItems(db, user.id, async (trx) => {
+        const isHeld = await findItem(trx, { ownerId: user.id, kind: SESSION, key: params.id });
+        if (!isHeld) return deleteSession(trx, session);
+        const unfinished = (eb) => eb.and(session).and("completedAt", "is", null);
+        await deleteUploads({ db: trx, settings }, unfinished);
+      });
       return reply.code(204).send();
     },
   });
@@ -130,14 +159,11 @@ export const sessionsRoutes = async (app) => {
     handler: readableLog,
   });
 
-  app.get("/shared/:id/log", {
-    onRequest,
-    config: transferRate(app),
-    schema: { summary: "Download its laps and samples, or a range of them", params: idParams },
-    handler: async (request, reply) => {
+  app.get(
+    "/shared/:id/log",
+    downloadRoute("Download its laps and samples, or a range of them", async (request) => {
       const { ownerId, sessionId } = await readableLog(request);
-      const upload = found(await findUpload(db, logItem(ownerId, sessionId)));
-      return sendFileRange(request, reply, uploadPath(app.settings, upload));
-    },
-  });
+      return { ownerId, itemId: sessionId };
+    }),
+  );
 };

@@ -2,20 +2,13 @@
 import { randomUUID } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { sha256 } from "../../server/media/mediaFiles.js";
-import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
-import { createApiClient } from "../../src/services/cloud/apiClient.js";
-import { createCloudSync } from "../../src/services/cloud/cloudSync.js";
-import { createTrafficGate } from "../../src/services/cloud/trafficGate.js";
 import { createSession } from "../../src/services/logbook/sessions.js";
 import { pause } from "../../src/services/video/abortable.js";
 import { createExporter } from "../../src/services/video/exporter.js";
 import { addExport, listExports } from "../../src/services/video/exports.js";
-import { createObservable } from "../../src/utils/observable.js";
 import { signUp } from "../support/api.js";
-import { openTestLogbook } from "../support/logbook.js";
+import { CELLULAR, startPhone as startCloudPhone, WIFI } from "../support/cloudPhone.js";
 import { createMemoryFiles } from "../support/memoryFiles.js";
-import { CELLULAR, WIFI } from "../support/phoneOutbox.js";
 import { startServer } from "../support/server.js";
 import { makeTimecodeClip } from "../support/timecodeClip.js";
 import { clipRow } from "../support/videoSession.js";
@@ -27,52 +20,25 @@ beforeAll(async () => {
   user = await signUp(server.url);
   clipBytes = readFileSync(makeTimecodeClip(join(server.dataDir, "clip.mp4"), { seconds: 2 }));
 });
-afterEach(() => phone.transfers.stop());
+afterEach(() => phone.cloud.stop());
 afterAll(() => server.stop());
 
 const startPhone = async (fileOptions) => {
-  const db = await openTestLogbook();
-  const files = createMemoryFiles(fileOptions);
-  const { id: sessionId } = await createSession(db, { startedAt: 1 });
+  const [files, send] = [createMemoryFiles(fileOptions), jest.fn(fetch)];
+  const cloud = await startCloudPhone(server.url, user, { files, fetch: send });
+  const { db, network } = cloud;
+  const { id: sessionId } = await createSession(db, { startedAt: 1, state: "saved" });
   const clip = clipRow(sessionId, { sizeBytes: clipBytes.length });
   await db.insertInto("clips").values(clip).execute();
   await files.appendBytes(clip.fileUri, clipBytes);
 
-  const network = createObservable(WIFI);
-  const account = { ...createObservable({ token: user.token, user }), required: () => ({ user }) };
-  const traffic = createTrafficGate({
-    network,
-    policy: createObservable(DEFAULT_POLICY),
-    ledger: { mobileBytesUsed: () => 0, record: () => {} },
-    sessionRunning: createObservable(false),
-  });
-  const shared = {
-    db,
-    files,
-    network,
-    account,
-    traffic,
-    serverUrl: createObservable(server.url),
-    onFailure: () => {},
-  };
-  const send = jest.fn(fetch);
-  const api = createApiClient({ ...shared, fetch: send, ready: async () => {} });
-  const cloud = createCloudSync({ ...shared, api, storage: { files, sha256 } });
   const saveToGallery = jest.fn(async () => {});
   const wait = (_, signal) => pause(30, signal);
-  const exporter = createExporter({
-    ...shared,
-    api,
-    cloud,
-    saveToGallery,
-    newId: randomUUID,
-    wait,
-  });
-  await cloud.transfers.start();
+  const exporter = createExporter({ ...cloud, cloud, saveToGallery, newId: randomUUID, wait });
 
   const footage = { parts: [{ clip, fromMs: 0, durationMs: 1000 }] };
   phone = {
-    ...{ db, files, network, clip, send, exporter, saveToGallery, transfers: cloud.transfers },
+    ...{ db, files, network, clip, send, exporter, saveToGallery, cloud },
     start: (options) =>
       exporter.start({ sessionId, footage, title: "Lap 1", overlay: {}, ...options }),
     cancel: () => exporter.cancel(sessionId),
@@ -91,11 +57,12 @@ const startPhone = async (fileOptions) => {
 };
 
 const expectNothingLeft = async (state) => {
+  await phone.cloud.settled();
   const [row] = await phone.exports();
   expect(row).toMatchObject({ state, outputUri: null });
   expect((await user.call("GET", `/exports/${row.id}`)).status).toBe(404);
   expect(await phone.files.listFiles()).toEqual([phone.clip.fileUri]);
-  expect(phone.transfers.get()).toEqual([]);
+  expect(phone.cloud.transfers.get()).toEqual([]);
   expect(phone.saveToGallery).not.toHaveBeenCalled();
 };
 

@@ -1,10 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
-import { logDownloadId } from "../../services/cloud/logSync.js";
+import { logJobId } from "../../services/cloud/sessionSync.js";
 import { cloudSync, transfers } from "../../services/cloud/transferService.js";
 import { getSession } from "../../services/logbook/sessions.js";
 import { showError } from "../../services/noticeService.js";
 import { useLogbookQuery } from "../common/useLogbook.js";
+import { useSignedInUser } from "./useAccount.js";
 
 const showingErrors = (action) => (id) => action(id).catch(showError);
 
@@ -38,7 +39,7 @@ export const useSessionUpload = (sessionId) => ({
 });
 
 export const useLogDownload = (cloudLog) => ({
-  transferId: logDownloadId(cloudLog),
+  transferId: logJobId(cloudLog, useSignedInUser()?.id),
   download: useMutation({
     mutationFn: () => cloudSync.fetchLog(cloudLog),
     onError: (error) => error.code === "cancelled" || showError(error),

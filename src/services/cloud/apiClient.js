@@ -1,6 +1,7 @@
 import { strFromU8, strToU8 } from "fflate";
 import { t } from "../../../core/text/i18n.js";
-import { ApiError, blockedError } from "./apiError.js";
+import { ApiError, blockedError, cancelledError, signedOutError } from "./apiError.js";
+import { isSameOwner } from "./owners.js";
 import { addressProblem } from "./serverAddress.js";
 
 const TIMEOUT_MS = 20_000;
@@ -39,6 +40,13 @@ const refusalOf = ({ status, headers }, bytes) => {
  */
 export const createApiClient = (dependencies) => {
   const { fetch, serverUrl, account, traffic, network, ready, onSignedOut } = dependencies;
+  let isAnswering = false;
+
+  const tokenOf = (owner) => {
+    if (owner?.userId === null) return null;
+    if (owner && !isSameOwner(owner, account.owner())) throw signedOutError();
+    return account.get()?.token;
+  };
 
   const exchange = async (url, init, { signal, timeoutMs }) => {
     const controller = new AbortController();
@@ -47,9 +55,10 @@ export const createApiClient = (dependencies) => {
     signal?.addEventListener("abort", abort);
     try {
       const response = await fetch(url, { ...init, signal: controller.signal });
+      isAnswering = true;
       return { response, bytes: new Uint8Array(await response.arrayBuffer()) };
     } catch {
-      if (signal?.aborted) throw new ApiError("cancelled", t("common:errors.cancelled"));
+      if (signal?.aborted) throw cancelledError();
       throw controller.signal.aborted
         ? new ApiError("timeout", t("cloud:errors.timeout"))
         : new ApiError("offline", t("cloud:errors.offline"));
@@ -59,16 +68,20 @@ export const createApiClient = (dependencies) => {
     }
   };
 
-  /** Resolves to `{status, headers, bytes}`, and throws an ApiError on status 400 or above. */
+  /**
+   * Resolves to `{status, headers, bytes}`, and throws an ApiError on status 400 or above. With an
+   * `owner` it goes to that owner's server, and as that owner or not at all.
+   */
   const send = async (method, path, options = {}) => {
-    const { kind = "api", expectedBytes = 0, timeoutMs = TIMEOUT_MS, approved, signal } = options;
+    const { kind = "api", expectedBytes = 0, timeoutMs = TIMEOUT_MS, owner, signal } = options;
     await ready();
-    const problem = addressProblem(serverUrl.get(), dependencies);
+    const server = owner?.server ?? serverUrl.get();
+    const problem = addressProblem(server, dependencies);
     if (problem) throw new ApiError("noServer", problem);
-    if (signal?.aborted) throw new ApiError("cancelled", t("common:errors.cancelled"));
+    if (signal?.aborted) throw cancelledError();
 
     const { bytes: body, type } = encodeBody(options.body);
-    const token = account.get()?.token;
+    const token = tokenOf(owner);
     const headers = {
       ...(token && { authorization: `Bearer ${token}` }),
       ...(type && { "content-type": type }),
@@ -79,6 +92,7 @@ export const createApiClient = (dependencies) => {
       path.length +
       headerBytes(Object.entries(headers)) +
       (body?.length ?? 0);
+    const approved = typeof options.approved === "function" ? options.approved() : options.approved;
     const verdict = traffic.check({ kind, bytes: sent + expectedBytes, approved });
     if (!verdict.allowed) throw blockedError(verdict.reason);
 
@@ -88,16 +102,21 @@ export const createApiClient = (dependencies) => {
     };
     const wasOnline = network.get().online;
     const init = { method, headers, body, credentials: "omit" };
-    const { response, bytes } = await exchange(serverUrl.get() + path, init, {
+    const { response, bytes } = await exchange(server + path, init, {
       signal,
       timeoutMs,
     }).catch((error) => {
-      // How much of a broken call crossed the network is unknown, so all of it counts.
-      if (wasOnline) count(sent + expectedBytes);
-      throw error;
+      // A call that breaks on a working link counts in full, as how much crossed is unknown. Until
+      // the server answers again, calls are taken not to have connected.
+      const wasFree = !(wasOnline && isAnswering);
+      if (!wasFree) count(sent + expectedBytes);
+      if (error.code !== "cancelled") isAnswering = false;
+      throw Object.assign(error, { wasFree });
     });
     // A compressed reply is larger here than it was on the wire.
-    const received = Number(response.headers.get("content-length")) || bytes.length;
+    const received =
+      Number(response.headers.get("x-wire-bytes") ?? response.headers.get("content-length")) ||
+      bytes.length;
     count(sent + headerBytes(response.headers.entries()) + received);
 
     if (response.status < 400) return { status: response.status, headers: response.headers, bytes };

@@ -12,6 +12,8 @@ export class ApiError extends Error {
 }
 
 export const blockedError = (reason) => new ApiError("blocked", t(`cloud:blocked.${reason}`));
+export const cancelledError = () => new ApiError("cancelled", t("common:errors.cancelled"));
+export const signedOutError = () => new ApiError("signed_out", t("cloud:errors.signedOut"));
 
 /** Whether the same call may work later with nothing changed by the user. */
 export const isTemporary = ({ code, status }) =>

@@ -1,5 +1,19 @@
-/** What a driver does to their account and its data, with the phone kept in step. */
-export const createCloudActions = ({ db, api, account, serverUrl, transfers }) => {
+import { changePlan, ERASED } from "./backup/plans.js";
+import { isSameOwner, ownerKey } from "./owners.js";
+import { sendRemoval } from "./transfers/removal.js";
+
+/** What a driver does to their account and all its data, with the phone kept in step. */
+export const createCloudActions = ({
+  db,
+  api,
+  account,
+  serverUrl,
+  transfers,
+  index,
+  showStates,
+}) => {
+  const erasers = [];
+
   const enter = (path) => async (body) => {
     const { token, user } = await api.request("POST", path, { body });
     // The full account has the address that a ticket is answered at, which is wanted offline too.
@@ -19,26 +33,36 @@ export const createCloudActions = ({ db, api, account, serverUrl, transfers }) =
     await account.forget();
   };
 
-  const markAsLocal = async (sessionId) => {
-    const only = (column) => (query) => query.where(column, "=", sessionId);
-    await db
-      .updateTable("sessions")
-      .set({ uploadState: "local" })
-      .$if(Boolean(sessionId), only("id"))
-      .execute();
-    await db
-      .updateTable("clips")
-      .set({ cloudUrl: null })
-      .$if(Boolean(sessionId), only("sessionId"))
-      .execute();
+  const afterErasure = async ({ owner, deletingAccount }, isConcerned) => {
+    const isEnded = (job) => isSameOwner(job.owner, owner) && isConcerned(job);
+    await transfers.cancelWhere(isEnded, { isBeingDeleted: true });
+    for (const erase of erasers) await erase({ owner, deletingAccount });
   };
 
-  const cancelTransfers = (sessionId) => {
-    const userId = account.required().user.id;
-    return transfers.cancelWhere(
-      (job) => job.userId === userId && (!sessionId || job.sessionId === sessionId),
-    );
-  };
+  // Until the server has done it, earlier transfers only wait, and go on if it is called off.
+  transfers.define("erasure", {
+    kind: "api",
+    run: async (erasure, tools) => {
+      const { owner, askedAt } = erasure;
+      await sendRemoval(erasure, tools);
+      await changePlan(db, owner, ERASED);
+      const isEarlier = (job) => job.isAutomatic || !(job.askedAt >= askedAt);
+      const isConcerned = (job) => job.direction !== "remove" && isEarlier(job);
+      await afterErasure({ owner, deletingAccount: false }, isConcerned);
+      await index.check(owner, tools.call);
+    },
+    onState: () => showStates(),
+    onEnd: () => showStates(),
+  });
+
+  const forgetOwner = (owner) =>
+    db.transaction().execute(async (trx) => {
+      const isTheirs = (eb) => eb("owner", "=", ownerKey(owner));
+      const teamLogs = trx.selectFrom("teamLogs").select("sessionId").where(isTheirs);
+      await trx.deleteFrom("sessions").where("id", "in", teamLogs).execute();
+      await trx.deleteFrom("cloudItems").where(isTheirs).execute();
+      await trx.deleteFrom("backupPlans").where(isTheirs).execute();
+    });
 
   return {
     signUp: enter("/auth/signup"),
@@ -52,33 +76,21 @@ export const createCloudActions = ({ db, api, account, serverUrl, transfers }) =
       await serverUrl.set(address);
     },
 
-    // Transfers end first, or one of them would put the data back.
-    deleteUpload: async (sessionId) => {
-      await cancelTransfers(sessionId);
-      await api.request("DELETE", `/sessions/${sessionId}`);
-      await markAsLocal(sessionId);
-    },
+    /** `erase({owner, deletingAccount})` is awaited once the server has deleted an account's data. */
+    onErased: (erase) => void erasers.push(erase),
 
-    deleteCloudData: async () => {
-      await cancelTransfers();
-      await api.request("DELETE", "/me/data");
-      await markAsLocal();
-    },
+    /** Resolves to whether it could be done at once. If not, it waits in the queue. */
+    deleteCloudData: async () =>
+      transfers.isDoneAtOnce(
+        await transfers.addRemoval({ type: "erasure", path: "/me/data", holdsAll: true }),
+      ),
 
     deleteAccount: async (body) => {
+      const { owner } = account.required();
       await api.request("DELETE", "/me", { body });
-      await cancelTransfers();
       await account.forget();
-      await markAsLocal();
-    },
-
-    /** Ends the transfers of sessions that were deleted. */
-    dropOrphanedTransfers: async () => {
-      const wanted = transfers.get().flatMap((job) => job.sessionId ?? []);
-      if (wanted.length === 0) return;
-      const kept = await db.selectFrom("sessions").select("id").where("id", "in", wanted).execute();
-      const gone = wanted.filter((sessionId) => !kept.some(({ id }) => id === sessionId));
-      await transfers.cancelWhere((job) => gone.includes(job.sessionId));
+      await afterErasure({ owner, deletingAccount: true }, () => true);
+      await forgetOwner(owner);
     },
   };
 };

@@ -1,36 +1,27 @@
 import { AppState } from "react-native";
+import { t } from "../../../core/text/i18n.js";
 import { isOnDeviceWifi, onDeviceWifiChange } from "../devices/deviceService.js";
-import { logbookEvents } from "../logbook/database.js";
+import { showNotice } from "../noticeService.js";
 import { queryClient } from "../queryClient.js";
-import { sessionRunning } from "../runningSession.js";
-import {
-  account,
-  cloudReady,
-  dataPolicy,
-  ledger,
-  network,
-  noteFailure,
-  onDeviceWifi,
-} from "./cloudService.js";
+import { account, cloudReady, ledger, network, noteFailure, onDeviceWifi } from "./cloudService.js";
 import { cloudSync, transfers } from "./transferService.js";
 
 const report = noteFailure("upkeepFailed");
 
-const dropOrphans = () => cloudSync.dropOrphanedTransfers().catch(report);
+const catchUp = async () => {
+  await network.refresh();
+  transfers.refresh();
+  cloudSync.checkIfStale();
+};
 
-// A "Send now" from before must not outlast a later pause of mobile data, or a new session.
-const withdrawIf = (isDue) => isDue && transfers.withdrawApprovals().catch(report);
-
-/** Runs the transfer queue, and keeps the data policy's facts current. */
+/** Runs the transfer queue and the backup, and keeps the data policy's facts current. */
 export const startCloud = () => {
   onDeviceWifi.set(isOnDeviceWifi());
   onDeviceWifiChange(onDeviceWifi.set);
-  cloudReady().then(transfers.start).then(dropOrphans).catch(report);
-  logbookEvents.on("write", (table) => table === "sessions" && dropOrphans());
+  cloudReady().then(cloudSync.start).then(cloudSync.checkIfStale).catch(report);
   AppState.addEventListener("change", (state) =>
-    state === "active" ? network.refresh().catch(report) : ledger.save(),
+    state === "active" ? catchUp().catch(report) : ledger.save(),
   );
-  sessionRunning.subscribe(withdrawIf);
-  dataPolicy.subscribe((policy) => withdrawIf(policy.mobileDataPaused));
   account.subscribe((now) => now || queryClient.removeQueries({ queryKey: ["cloud"] }));
+  account.endedFor.subscribe((handle) => handle && showNotice(t("cloud:account.ended"), "danger"));
 };

@@ -24,10 +24,14 @@ export const VEHICLE_NAME = sql`coalesce(vehicles.name, json_extract(options, '$
   "vehicleName",
 );
 
+/** A condition on `sessions`: a teammate's log shows only under the account that downloaded it. */
+export const IS_SHOWN = sql`sessions.id not in (select sessionId from teamLogs where isHidden)`;
+
 const described = (db) =>
   db
     .selectFrom("sessions")
     .leftJoin("vehicles", "vehicles.id", "sessions.vehicleId")
+    .where(IS_SHOWN)
     .selectAll("sessions")
     .select(({ selectFrom }) => {
       const laps = selectFrom("laps").whereRef("laps.sessionId", "=", "sessions.id");
@@ -36,7 +40,10 @@ const described = (db) =>
         laps.select(({ fn }) => fn.countAll().as("count")).as("lapCount"),
         laps
           .where("valid", "=", 1)
-          .select(({ fn }) => fn.min("timeMs").as("best"))
+          .select("timeMs")
+          .orderBy("reversed")
+          .orderBy("timeMs")
+          .limit(1)
           .as("bestLapMs"),
       ];
     });
@@ -82,7 +89,7 @@ export const listSessions = async (db, { kinds = OWN_KINDS, trackId, limit } = {
 /** The newest session that was never closed, as after a kill, or null. */
 export const findUnfinishedSession = async (db) => {
   const row = await described(db)
-    .where("state", "!=", "saved")
+    .where("state", "in", ["armed", "running"])
     .orderBy("startedAt", "desc")
     .limit(1)
     .executeTakeFirst();

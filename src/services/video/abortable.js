@@ -1,19 +1,16 @@
-import { t } from "../../../core/text/i18n.js";
-import { ApiError } from "../cloud/apiError.js";
-
-export const cancelled = () => new ApiError("cancelled", t("common:errors.cancelled"));
+import { cancelledError } from "../cloud/apiError.js";
 
 export const rejectOnAbort = (signal) =>
   new Promise((_, reject) => {
-    if (signal.aborted) reject(cancelled());
-    else signal.addEventListener("abort", () => reject(cancelled()));
+    if (signal.aborted) reject(cancelledError());
+    else signal.addEventListener("abort", () => reject(cancelledError()));
   });
 
 export const pause = (ms, signal) =>
   new Promise((resolve, reject) => {
     const abort = () => {
       clearTimeout(timer);
-      reject(cancelled());
+      reject(cancelledError());
     };
     const timer = setTimeout(() => {
       signal.removeEventListener("abort", abort);

@@ -1,9 +1,9 @@
 // Takes one export at a time through upload, rendering, download and the gallery.
 import { t } from "../../../core/text/i18n.js";
 import { createObservable } from "../../utils/observable.js";
-import { isTemporary } from "../cloud/apiError.js";
+import { cancelledError, isTemporary } from "../cloud/apiError.js";
 import { ensureRoom, mediaRef } from "../files/mediaFiles.js";
-import { cancelled, pause, rejectOnAbort } from "./abortable.js";
+import { pause, rejectOnAbort } from "./abortable.js";
 import { addExport, listUnfinishedExports, updateExport } from "./exports.js";
 
 const POLL_MS = 700;
@@ -13,13 +13,15 @@ const DOWNLOAD_PREFIX = "export:";
 const resultRef = (sessionId, id) => mediaRef(sessionId, `export-${id}.mp4`);
 
 /**
- * `cloud` is `{transfers, uploadClip, downloadFile}`. During an export `progress` holds
+ * `cloud` is from `createCloudSync`. During an export `progress` holds
  * `{id, sessionId, step, fraction, waiting, stuckTransferId}`, and otherwise null.
  */
 export const createExporter = ({
   db,
   files,
   api,
+  account,
+  traffic,
   cloud,
   saveToGallery,
   newId,
@@ -30,6 +32,11 @@ export const createExporter = ({
   const progress = createObservable(null);
   let running = null;
   const report = (changes) => progress.set({ ...progress.get(), ...changes });
+
+  // "Export anyway" is a yes like "Send now": for one kind of network, and until a pause.
+  const isApproved = () => running.approvedOn === traffic.networkKind();
+  const withdraw = () => running && (running.approvedOn = null);
+  traffic.onWithdrawal(withdraw);
 
   /** Waits as long as the data policy says no, and rides out a short loss of signal. */
   const persist = async (call, signal) => {
@@ -50,12 +57,13 @@ export const createExporter = ({
 
   /** Follows a job of the transfer queue to its end. One that was queued before outlives a cancel. */
   const transfer = async (enqueue, signal) => {
-    if (signal.aborted) throw cancelled();
+    if (signal.aborted) throw cancelledError();
     const queuedBefore = transfers.get().map(({ id }) => id);
     const id = await enqueue();
     const show = () => {
       const job = transfers.get().find((each) => each.id === id);
       if (!job) return;
+      if (job.status === "paused") withdraw();
       const isMoving = ["queued", "running"].includes(job.status);
       report({ fraction: job.offset / job.totalBytes, stuckTransferId: isMoving ? null : id });
     };
@@ -72,23 +80,23 @@ export const createExporter = ({
     }
   };
 
-  const upload = async ({ footage, approved }, signal) => {
-    const { available } = await api.request("GET", "/exports/support", { signal });
+  const upload = async ({ footage, owner }, signal) => {
+    const { available } = await api.request("GET", "/exports/support", {
+      owner,
+      signal,
+      approved: isApproved,
+    });
     if (!available) {
       throw new Error(t("video:errors.noFfmpeg"));
     }
     for (const { clip } of footage.parts) {
-      // The user agreed to a size that left out the clips thought to be on the server.
-      await transfer(
-        () => cloud.uploadClip(clip.id, { approved: approved && !clip.cloudUrl }),
-        signal,
-      );
+      await transfer(() => cloud.uploadClip(clip.id, { approved: isApproved() }), signal);
     }
   };
 
-  const render = async (id, { footage, overlay, approved }, signal) => {
+  const render = async (id, { footage, overlay, owner }, signal) => {
     const parts = footage.parts.map(({ clip, ...range }) => ({ clipId: clip.id, ...range }));
-    const options = { kind: "export", approved, body: { parts, overlay } };
+    const options = { kind: "export", owner, approved: isApproved, body: { parts, overlay } };
     report({ step: "queued", fraction: 0, waiting: null });
     // Not abortable: a cancel that overtook this request would leave the render running.
     let job = await persist(() => api.request("PUT", `/exports/${id}`, options), signal);
@@ -97,12 +105,15 @@ export const createExporter = ({
       if (job.state === "failed") throw new Error(job.error);
       report({ step: job.state, fraction: job.progress });
       await wait(POLL_MS, signal);
-      job = await persist(() => api.request("GET", `/exports/${id}`, { signal }), signal);
+      job = await persist(
+        () => api.request("GET", `/exports/${id}`, { owner, signal, approved: isApproved }),
+        signal,
+      );
     }
     return job;
   };
 
-  const download = async ({ id, sizeBytes, checksum }, { sessionId, title, approved }, signal) => {
+  const download = async ({ id, sizeBytes, checksum }, { sessionId, title, owner }, signal) => {
     report({ step: "download", fraction: 0 });
     // One copy stays in the app, and one goes to the gallery.
     await ensureRoom(files, 2 * sizeBytes, 0);
@@ -112,13 +123,14 @@ export const createExporter = ({
       ref: resultRef(sessionId, id),
       sessionId,
       title,
-      approved,
+      owner,
+      approved: isApproved(),
     };
     return transfer(() => cloud.downloadFile({ ...source, ...job }), signal);
   };
 
-  // If the server cannot be reached now, it removes the export by itself within the hour.
-  const removeFromServer = (id) => api.request("DELETE", `/exports/${id}`).catch(() => {});
+  const removeFromServer = (id, { owner, title }) =>
+    transfers.addRemoval({ owner, title, path: `/exports/${id}`, isTidying: true });
 
   const run = async (id, plan, signal) => {
     const { sessionId, footage, lapId, title, overlay } = plan;
@@ -136,8 +148,9 @@ export const createExporter = ({
       if (!wasCancelled) onFailure(error, progress.get().step);
       outcome = wasCancelled ? { state: "cancelled" } : { state: "failed", error: error.message };
     }
-    if (progress.get().step !== "upload") await removeFromServer(id);
     if (signal.aborted) outcome = { state: "cancelled" };
+    if (progress.get().step !== "upload") await removeFromServer(id, plan);
+    if (outcome.state === "cancelled") await cloud.dropClipsWithNoLog(plan.owner, sessionId);
 
     if (outcome.state !== "done") await files.deleteFile(ref);
     else await saveToGallery(ref, title).catch((error) => (outcome.error = error.message));
@@ -145,24 +158,16 @@ export const createExporter = ({
     return outcome;
   };
 
-  // The queue outlives the app, and an export does not: a download that none waits for is dropped.
-  transfers.subscribe((jobs) => {
-    const wantedId = DOWNLOAD_PREFIX + progress.get()?.id;
-    for (const { id } of jobs) {
-      if (id.startsWith(DOWNLOAD_PREFIX) && id !== wantedId)
-        transfers.cancel(id).catch((error) => onFailure(error, "download"));
-    }
-  });
-
   return {
     progress,
     /** Resolves to `{state, error}` when it ends. Rejects only if it could not start. */
     start: async (plan) => {
       if (running) throw new Error(t("video:errors.anotherExport"));
-      const id = newId();
+      const [id, { owner }] = [newId(), account.required()];
       const abort = new AbortController();
       progress.set({ id, sessionId: plan.sessionId, step: "upload", fraction: 0, waiting: null });
-      running = { abort, finished: run(id, plan, abort.signal) };
+      running = { abort, approvedOn: plan.approved && traffic.networkKind() };
+      running.finished = run(id, { ...plan, owner }, abort.signal);
       return running.finished.finally(() => {
         running = null;
         progress.set(null);
@@ -178,14 +183,16 @@ export const createExporter = ({
 
     /** Clears away exports that the app was closed in the middle of. */
     clearInterrupted: async () => {
-      for (const { id, sessionId } of await listUnfinishedExports(db)) {
+      for (const { id, sessionId, title } of await listUnfinishedExports(db)) {
         if (id === progress.get()?.id) continue;
+        await transfers.cancelWhere((job) => job.id === DOWNLOAD_PREFIX + id);
         await files.deleteFile(resultRef(sessionId, id));
+        // Signed out, the phone has no say; the server removes the export within the hour.
+        if (account.owner()) await removeFromServer(id, { owner: account.owner(), title });
         await updateExport(db, id, {
           state: "failed",
           error: t("video:errors.appClosed"),
         });
-        await removeFromServer(id);
       }
     },
   };

@@ -1,5 +1,6 @@
 import { problemOf } from "../../../core/devices/deviceError.js";
 import { t } from "../../../core/text/i18n.js";
+import { cloudReady } from "../cloud/cloudService.js";
 import { deviceHub } from "../devices/deviceService.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import * as files from "../files/fileService";
@@ -19,8 +20,8 @@ const onProblem = (step, error, { name }) => {
 
 /** Clears away what a kill left behind, and has action cameras follow each session. */
 export const startVideo = () => {
-  exporter
-    .clearInterrupted()
+  cloudReady()
+    .then(exporter.clearInterrupted)
     .then(() => deleteOrphanedFiles(db, files))
     .catch((error) => logDiagnostic("video", "tidyUpFailed", { code: error.code ?? error.name }));
   filmWithActionCameras({ db, deviceHub, sessionEvents, onProblem });

@@ -1,6 +1,6 @@
 // The app's own clip library and exporter.
 import { newId } from "../../utils/ids.js";
-import { api, traffic } from "../cloud/cloudService.js";
+import { account, api, traffic } from "../cloud/cloudService.js";
 import { cloudSync } from "../cloud/transferService.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import * as files from "../files/fileService";
@@ -16,6 +16,8 @@ export const exporter = createExporter({
   db,
   files,
   api,
+  account,
+  traffic,
   cloud: cloudSync,
   saveToGallery,
   newId,

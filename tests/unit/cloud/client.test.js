@@ -4,10 +4,10 @@ import { CHANNEL_STREAM, toBlocks } from "../../../core/logFormats/blocks.js";
 import { packLog, unpackLog } from "../../../core/logFormats/logArchive.js";
 import { DEFAULT_POLICY } from "../../../src/constants/dataUse.js";
 import { createAccountStore } from "../../../src/services/cloud/accountStore.js";
-import { readSessionLog } from "../../../src/services/cloud/logbookLogs.js";
 import { serverAddressSchema } from "../../../src/services/cloud/serverAddress.js";
-import { markGap } from "../../../src/services/logbook/gaps.js";
-import { insertBlocks } from "../../../src/services/logbook/samples.js";
+import { listGaps, markGap } from "../../../src/services/logbook/gaps.js";
+import { listLaps } from "../../../src/services/logbook/laps.js";
+import { insertBlocks, readBlocks } from "../../../src/services/logbook/samples.js";
 import { getSession } from "../../../src/services/logbook/sessions.js";
 import { CELLULAR, saveDrive, startPhone } from "../../support/cloudPhone.js";
 import { openTestLogbook } from "../../support/logbook.js";
@@ -78,7 +78,12 @@ describe("a log archive", () => {
     const id = await saveDrive(db);
     await insertBlocks(db, id, toBlocks(CHANNEL_STREAM, [{ tMs: 5, channels: { rpm: 6100 } }]));
     await markGap(db, id, { deviceId: "gps", startMs: 10 });
-    log = await readSessionLog(db, { ...(await getSession(db, id)), options: { private: true } });
+    log = {
+      session: { ...(await getSession(db, id)), options: { private: true } },
+      laps: await listLaps(db, id),
+      gaps: await listGaps(db, id),
+      blocks: await readBlocks(db, id),
+    };
     archive = packLog(log);
   });
 

@@ -1,224 +1,199 @@
 import EventEmitter from "eventemitter3";
-import { t } from "../../../../core/text/i18n.js";
+import { newId } from "../../../utils/ids.js";
 import { createObservable, subscribeToAll } from "../../../utils/observable.js";
-import { ApiError } from "../apiError.js";
-import { createJobStore } from "./jobStore.js";
-import { allowanceFor, mayPassByItself, retryDelayMs } from "./pacing.js";
-import { newConnection, takeStep } from "./transferStep.js";
-
-const HEADER_ROOM_BYTES = 2000;
-const QUEUED = { state: "queued", error: null, retryAt: null };
-
-const remainingBytes = (job) => Math.max(0, job.totalBytes - job.offset);
+import { cancelledError, signedOutError } from "../apiError.js";
+import { remainingBytes } from "./jobStatus.js";
+import { createJobStore, jobKey } from "./jobStore.js";
+import { allowanceFor } from "./pacing.js";
+import { sendRemoval } from "./removal.js";
+import { createTransferRunner, QUEUED } from "./transferRunner.js";
 
 /**
- * Moves files a chunk at a time, the smallest job first, and survives restarts. A job's type names
- * a handler: `{kind, open, move, finish?, onState?, discard?}`; docs/data-use.md describes them.
+ * All that waits to be sent to a server, fetched from it or deleted there. It survives restarts.
+ * Each job has an owner, and is seen and run only under that owner. A job's type names a handler,
+ * `{kind, run, discard?, onState?, onEnd?}`; docs/data-use.md describes them.
  */
 export const createTransferQueue = (dependencies) => {
-  const { db, api, traffic, network, account, onFailure, now = Date.now } = dependencies;
-  const { retryDelay = retryDelayMs } = dependencies;
-  const handlers = new Map();
-  const connections = new Map();
-  const cancelling = new Set();
+  const { db, traffic, network, account, storage, onFailure, now = Date.now } = dependencies;
+  const handlers = new Map([["removal", { kind: "api", run: sendRemoval }]]);
   const endings = new EventEmitter();
   const view = createObservable([]);
-  let active = null;
-  let timer = null;
-  let unsubscribe = null;
-
-  const waitReason = (job) => {
-    if (job.userId && job.userId !== account.get()?.user.id) return "signedOut";
-    const bytes = remainingBytes(job) + HEADER_ROOM_BYTES;
-    return traffic.check({ kind: job.kind, bytes, approved: job.allowanceBytes > 0 }).reason;
-  };
+  let stops = [];
+  let lastAskedAt = 0;
 
   const describe = (job) => {
-    const reason = waitReason(job);
-    const queuedStatus = reason ? "waiting" : connections.has(job.id) ? "running" : "queued";
+    const reason = runner.reasonOf(job);
+    const queuedStatus = reason ? "waiting" : runner.isRunning(job) ? "running" : "queued";
     const status = job.state === "queued" ? queuedStatus : job.state;
     return { ...job, status, reason, remainingBytes: remainingBytes(job) };
   };
+  const publish = () => view.set(store.all().filter(runner.isShown).map(describe));
+  const find = (id) => view.get().find((job) => job.id === id);
 
-  const publish = () => view.set(store.all().map(describe));
-  const store = createJobStore(db, publish);
-
-  const setState = async (id, changes) => {
-    await store.update(id, changes);
-    const job = store.get(id);
-    if (job) await handlers.get(job.type)?.onState?.(job, job.state);
+  const setState = async (key, changes) => {
+    await store.update(key, changes);
+    const job = store.get(key);
+    if (job) await handlers.get(job.type)?.onState?.(job);
   };
 
-  const fail = (id, error, madeProgress) => {
-    const job = store.get(id);
-    const failures = job.failures + 1;
-    const delayMs = retryDelay(error, { failures, madeProgress });
-    onFailure(error, job);
-    return setState(id, {
-      state: "failed",
-      failures,
-      error: { code: error.code, message: error.message, temporary: mayPassByItself(error) },
-      retryAt: delayMs === null ? null : now() + delayMs,
+  const end = async (job, error) => {
+    const ended = store.remove(job.key).then(async () => {
+      if (job.partial) await storage.files.deleteFile(job.partial.ref);
+      await handlers.get(job.type)?.onEnd?.(job);
     });
+    endings.emit(job.key, ended, error);
+    await ended;
   };
 
-  const advance = async (id, signal) => {
-    if (!connections.has(id)) connections.set(id, newConnection());
-    const connection = connections.get(id);
-    const update = (changes, spentBytes = 0) => {
-      const allowanceBytes = Math.max(0, store.get(id).allowanceBytes - spentBytes);
-      return store.update(id, { ...changes, allowanceBytes });
+  const store = createJobStore(db, publish);
+  const runner = createTransferRunner({ store, handlers, setState, end, publish }, dependencies);
+
+  const change = async (job, changes) => {
+    if (!job) return;
+    const saved = setState(job.key, changes);
+    runner.pump();
+    await saved;
+  };
+
+  const changeWhere = (matches, changes) => {
+    for (const job of store.all().filter(matches)) {
+      change(job, changes).catch((error) => onFailure(error, job));
+    }
+  };
+
+  const mayPass = (job) => job.state === "failed" && job.error.temporary;
+  const retryAll = () => {
+    runner.slowDown();
+    if (network.get().online) changeWhere(mayPass, { retryAt: now() });
+  };
+
+  const consentFor = (job) => ({
+    network: traffic.networkKind(),
+    bytes: allowanceFor(remainingBytes(job)),
+  });
+
+  const cancelWhere = async (matches, circumstances = {}) => {
+    await store.load();
+    const jobs = store.all().filter((job) => !job.isCancelled && matches(job));
+    // Saved first, so that a cancel which a kill cuts short is finished at the next start.
+    await Promise.all(jobs.map((job) => change(job, { state: "paused", isCancelled: true })));
+    await finishCancels(jobs, circumstances);
+  };
+
+  const finishCancels = async (jobs, circumstances) => {
+    for (const { key, type } of jobs) {
+      await runner.stopped({ key });
+      if (store.get(key)) await handlers.get(type)?.discard?.(store.get(key), circumstances);
+      if (store.get(key)?.isCancelled) await end(store.get(key), cancelledError());
+    }
+  };
+
+  const add = async ({ approved, unlessKnown, owner = account.required().owner, ...fields }) => {
+    await store.load();
+    const known = store.get(jobKey({ owner, id: fields.id }));
+    if (known && unlessKnown) return known.id;
+    const { kind } = handlers.get(fields.type);
+    const fresh = { kind, direction: "up", offset: 0, furthestOffset: 0, createdAt: now() };
+    const job = {
+      ...(known ?? { ...fresh, ...fields, owner }),
+      ...QUEUED,
+      payload: { ...known?.payload, ...fields.payload },
+      isAutomatic: fields.isAutomatic,
+      isCancelled: false,
+      failures: 0,
+      askedAt: (lastAskedAt = Math.max(lastAskedAt + 1, now())),
     };
-    try {
-      if (!connection.isOpen) await setState(id, QUEUED);
-      const job = store.get(id);
-      const handler = handlers.get(job.type);
-      if (!(await takeStep({ job, handler, connection, signal, api, update, now }))) return;
-      connections.delete(id);
-      await store.remove(id);
-      endings.emit(id);
-    } catch (error) {
-      connections.delete(id);
-      const onlyWaits = signal.aborted || error.code === "signed_out";
-      if (!onlyWaits) await fail(id, error, connection.madeProgress);
-    }
+    await store.insert(approved ? { ...job, consent: consentFor(job) } : job);
+    await handlers.get(job.type).onState?.(job);
+    if (!job.isAutomatic)
+      changeWhere((other) => other.direction === "remove" && mayPass(other), QUEUED);
+    runner.pump();
+    return job.id;
   };
 
-  const canGo = (job) => handlers.has(job.type) && !cancelling.has(job.id) && !waitReason(job);
-  const retriesByItself = (job) =>
-    job.state === "failed" && job.retryAt !== null && network.get().online;
-
-  const pump = () => {
-    clearTimeout(timer);
-    publish();
-    if (active) {
-      const job = store.get(active.id);
-      if (job && (!unsubscribe || job.state === "paused" || !canGo(job))) active.controller.abort();
-    }
-    if (active || !unsubscribe) return;
-
-    const free = store.all().filter(canGo);
-    const retries = free.filter(retriesByItself);
-    const [next] = [
-      ...free.filter((job) => job.state === "queued"),
-      ...retries.filter((job) => job.retryAt <= now()),
-    ].sort((a, b) => a.totalBytes - b.totalBytes);
-
-    if (next) {
-      const current = (active = { id: next.id, controller: new AbortController() });
-      current.ended = advance(next.id, current.controller.signal)
-        .catch((error) => onFailure(error, next))
-        .then(() => {
-          active = null;
-          pump();
-        });
-    } else if (retries.length > 0) {
-      timer = setTimeout(pump, Math.min(...retries.map((job) => job.retryAt)) - now());
-    }
-  };
-
-  const change = (id, changes) => {
-    const saved = setState(id, changes);
-    pump();
-    return saved;
-  };
-
-  const retryOnNewNetwork = () => {
-    if (!network.get().online) return;
-    const due = store.all().filter((job) => job.state === "failed" && job.error.temporary);
-    for (const job of due) change(job.id, { retryAt: now() }).catch((e) => onFailure(e, job));
-  };
-
-  const resume = (id) => change(id, { ...QUEUED, failures: 0 });
-
-  const sendNow = async (id) => {
-    const job = store.get(id);
-    if (job) await change(id, { ...QUEUED, allowanceBytes: allowanceFor(remainingBytes(job)) });
-  };
-
-  const cancel = async (id) => {
-    if (cancelling.has(id)) return;
-    cancelling.add(id);
-    try {
-      pump();
-      if (active?.id === id) await active.ended;
-      const job = store.get(id);
-      if (!job) return;
-      connections.delete(id);
-      await store.remove(id);
-      await handlers.get(job.type)?.discard?.(job);
-      endings.emit(id, new ApiError("cancelled", t("common:errors.cancelled")));
-    } finally {
-      cancelling.delete(id);
-    }
-  };
+  /** Resolves to true once the job is done or unknown, and to false if `givesUp(job)` first. */
+  const follow = (id, givesUp) =>
+    new Promise((resolve, reject) => {
+      const key = find(id)?.key;
+      if (!key) return resolve(true);
+      const leave = () => {
+        unsubscribe();
+        endings.off(key, onEnd);
+      };
+      const onEnd = (ended, error) => {
+        leave();
+        ended.then(() => (error ? reject(error) : resolve(true)), reject);
+      };
+      const look = () => {
+        if (!store.get(key) || (find(id)?.key === key && !givesUp(find(id)))) return;
+        leave();
+        resolve(false);
+      };
+      const unsubscribe = view.subscribe(look);
+      endings.on(key, onEnd);
+      look();
+    });
 
   return {
-    /** Every job with its `status` (queued, running, waiting, paused or failed) and `reason`. */
+    /** The phone's and the signed-in account's jobs, each with a `status` and a `reason` to wait. */
     get: view.get,
     subscribe: view.subscribe,
-    refresh: pump,
-    resume,
-    sendNow,
-    cancel,
-    pause: (id) => change(id, { state: "paused" }),
+    refresh: runner.pump,
+    /**
+     * `{id, type, title, totalBytes, payload, owner?, kind?, sessionId?}`. A job with that id is
+     * resumed, or with `unlessKnown` left as it is.
+     */
+    add,
+    pause: (id) => change(find(id), { state: "paused", consent: null }),
+    resume: (id) => change(find(id), { ...QUEUED, failures: 0 }),
+    sendNow: (id) => change(find(id), find(id) && { ...QUEUED, consent: consentFor(find(id)) }),
+    cancel: (id) => cancelWhere((job) => job.id === id && runner.isShown(job)),
+    /** Reaches the jobs of every owner. `circumstances` go to each handler's `discard`. */
+    cancelWhere,
+
+    /** Queues `DELETE path`, which is tried until it is done. */
+    addRemoval: ({ path, headers, ...fields }) =>
+      add({
+        id: `remove:${path}`,
+        type: "removal",
+        ...fields,
+        direction: "remove",
+        totalBytes: 0,
+        payload: { path, headers, onceKey: newId() },
+      }),
+
+    /** Rejects if the job is cancelled, or its account signs out. */
+    whenDone: async (id) => {
+      if (!(await follow(id, () => false))) throw signedOutError();
+    },
+    /** Resolves to whether the job got done without failing or having to wait. */
+    isDoneAtOnce: (id) => follow(id, ({ status }) => !["queued", "running"].includes(status)),
 
     define: (type, handler) => {
       handlers.set(type, handler);
-      if (unsubscribe) pump();
+      runner.pump();
     },
+
+    adopt: (owner) => store.load().then(() => store.adopt(owner).then(runner.pump)),
 
     start: async () => {
       await store.load();
-      const stops = [
-        subscribeToAll([traffic, account], pump),
-        network.subscribe(retryOnNewNetwork),
+      await finishCancels(
+        store.all().filter((job) => job.isCancelled),
+        {},
+      );
+      stops = [
+        subscribeToAll([traffic, account], runner.pump),
+        network.subscribe(retryAll),
+        traffic.onWithdrawal(() => changeWhere((job) => job.consent, { consent: null })),
       ];
-      unsubscribe = () => stops.forEach((stop) => stop());
-      pump();
+      runner.turn(true);
+      retryAll();
     },
 
     stop: async () => {
-      unsubscribe?.();
-      unsubscribe = null;
-      pump();
-      await active?.ended;
-    },
-
-    /** `{id, type, title, totalBytes, payload, kind?, sessionId?, userId?}`. A known id resumes. */
-    add: async ({ approved = false, ...fields }) => {
-      const { id, type, totalBytes } = fields;
-      if (store.get(id)) await (approved ? sendNow(id) : resume(id));
-      else {
-        const fresh = { offset: 0, furthestOffset: 0, failures: 0, createdAt: now(), ...QUEUED };
-        const allowanceBytes = approved ? allowanceFor(totalBytes) : 0;
-        const job = { ...fresh, ...fields, kind: fields.kind ?? handlers.get(type).kind };
-        await store.insert({ ...job, allowanceBytes });
-        await change(id, {});
-      }
-      return id;
-    },
-
-    /** Resolves when the job is done or unknown, and rejects if it is cancelled. */
-    whenDone: (id) =>
-      new Promise((resolve, reject) => {
-        if (!store.get(id)) resolve();
-        else endings.once(id, (error) => (error ? reject(error) : resolve()));
-      }),
-
-    cancelWhere: async (matches) => {
-      await Promise.all(
-        store
-          .all()
-          .filter(matches)
-          .map((job) => cancel(job.id)),
-      );
-    },
-
-    /** Takes back every "Send now". */
-    withdrawApprovals: async () => {
-      const approved = store.all().filter((job) => job.allowanceBytes > 0);
-      await Promise.all(approved.map((job) => change(job.id, { allowanceBytes: 0 })));
+      stops.splice(0).forEach((stop) => stop());
+      await runner.turn(false);
     },
   };
 };

@@ -1,0 +1,60 @@
+import {
+  changesTo,
+  differingNames,
+  partsWhere,
+  printOf,
+  printsOf,
+  withChanges,
+} from "../../../../core/api/backupParts.js";
+
+/**
+ * The prints of the phone's and the cloud's parts when the two last agreed. Each side has its own,
+ * as the logbook may hold a part in another form, or drop a field of a newer version.
+ */
+export const agreementOf = (local, remote) => ({
+  print: printOf(local),
+  version: printOf(remote),
+  local,
+  remote,
+});
+
+export const printsWith = (prints, source, names) => withChanges(prints, changesTo(source, names));
+
+// Parts that were `sent` with no reply, and are in the cloud, did arrive.
+const lastAgreed = ({ agreed, sent }, theirs) => {
+  const { local = {}, remote = {} } = agreed ?? {};
+  if (!sent) return { local, remote };
+  const arrived = differingNames(remote, sent.remote).filter(
+    (name) => sent.remote[name] === theirs[name],
+  );
+  return {
+    local: printsWith(local, sent.local, arrived),
+    remote: printsWith(remote, sent.remote, arrived),
+  };
+};
+
+/**
+ * Joins the phone's `item.parts` and the `cloudParts`, each part from the side that changed it.
+ * Where both did, `keep` ("mine" or "theirs") settles that part's group; with none, it gives null.
+ * `taken` names what comes from the cloud, and `agree(prints)` takes the parts' prints as written.
+ */
+export const mergeParts = (item, cloudParts, { keep, groupOf = String, localParts = [] }) => {
+  const [mine, theirs] = [printsOf(item.parts ?? {}), printsOf(cloudParts)];
+  const { local, remote } = lastAgreed(item.parts ? item : {}, theirs);
+  const iChanged = (name) => mine[name] !== local[name] && !localParts.includes(name);
+  const theyChanged = (name) => theirs[name] !== remote[name];
+
+  const differing = differingNames(mine, theirs);
+  const clashing = new Set(differing.filter(iChanged).filter(theyChanged).map(groupOf));
+  if (clashing.size > 0 && !keep) return null;
+  const wonBy = (side, hasChanged) =>
+    differing.filter((name) => (clashing.has(groupOf(name)) ? keep === side : hasChanged(name)));
+  const [taken, unsent] = [wonBy("theirs", theyChanged), wonBy("mine", iChanged)];
+
+  const blanks = partsWhere(cloudParts, (name) => !(name in theirs));
+  return {
+    taken,
+    parts: withChanges(item.parts ?? blanks, changesTo(cloudParts, taken)),
+    agree: (written) => agreementOf(printsWith(written, theirs, unsent), theirs),
+  };
+};
