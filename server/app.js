@@ -2,6 +2,8 @@ import Fastify from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { identifyUsers } from "./accounts/identity.js";
 import { accountsRoutes } from "./accounts/routes.js";
+import { guardDeletes } from "./backup/deletes.js";
+import { backupRoutes } from "./backup/routes.js";
 import { clipsRoutes } from "./clips/routes.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { exportsRoutes } from "./exports/routes.js";
@@ -12,7 +14,6 @@ import { answerErrors } from "./http/errors.js";
 import { describeApi } from "./http/openApi.js";
 import { limitRates } from "./http/rateLimits.js";
 import { createMailer } from "./mail/mailer.js";
-import { mediaUpkeep } from "./media/routes.js";
 import { sessionsRoutes } from "./sessions/routes.js";
 import { streamingRoutes } from "./streaming/routes.js";
 import { teamsRoutes } from "./teams/routes.js";
@@ -23,7 +24,7 @@ import { webRoutes } from "./web/routes.js";
 const FEATURES = [
   accountsRoutes,
   teamsRoutes,
-  mediaUpkeep,
+  backupRoutes,
   sessionsRoutes,
   clipsRoutes,
   tracksRoutes,
@@ -53,6 +54,7 @@ export const buildServer = async (settings) => {
   parseBodies(app);
   compressJson(app);
   identifyUsers(app);
+  guardDeletes(app);
   await limitRates(app);
   await describeApi(app);
 
