@@ -4,9 +4,9 @@ import { copyFile, mkdir, mkdtemp, open, readdir, rename, rm, stat } from "node:
 import { join, sep } from "node:path";
 import { snapshotsOf } from "./snapshots.js";
 
-// Databases with their journals, and what a restore leaves. A journal beside another copy of its
+// Databases, journals, spare room and what a restore leaves. A journal beside another copy of its
 // database corrupts that copy.
-const NOT_COPIED = /^(laptimer\.(sqlite|pgdump)|replaced-|restoring$|lost\+found$)/;
+const NOT_COPIED = /^(laptimer\.(sqlite|pgdump)|reserve$|replaced-|restoring$|lost\+found$)/;
 const NOT_REPLACED = /^(replaced-|restoring$|lost\+found$)/;
 
 const makePrivateFolder = (path) => mkdir(path, { recursive: true, mode: 0o700 });
