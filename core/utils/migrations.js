@@ -15,9 +15,17 @@ class NewerDataError extends Error {
   }
 }
 
-/** Applies the numbered `migrations` that `db` lacks. Data from a newer version is left untouched. */
-export const migrate = async (db, migrations) => {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+/**
+ * Applies the numbered `migrations` that `db` lacks, each as `up(db, surroundings)`. Data from a
+ * newer version is left untouched.
+ */
+export const migrate = async (db, migrations, surroundings) => {
+  const steps = Object.entries(migrations).map(([name, { up }]) => [
+    name,
+    { up: (trx) => up(trx, surroundings) },
+  ]);
+  const getMigrations = async () => Object.fromEntries(steps);
+  const migrator = new Migrator({ db, provider: { getMigrations } });
   const { error } = await migrator.migrateToLatest();
   if (/previously executed migration .* is missing/.test(error?.message)) {
     throw new NewerDataError();

@@ -29,7 +29,7 @@ export const openDatabase = async ({ databaseUrl, dataDir }) => {
     : new DurableSqliteDialect(join(dataDir, SQLITE_FILE));
   const db = new Kysely({ dialect });
   try {
-    await migrate(db, migrations);
+    await migrate(db, migrations, { dataDir });
   } catch (error) {
     await db.destroy();
     throw error;
