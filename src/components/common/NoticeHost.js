@@ -2,6 +2,7 @@ import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast from "react-native-toast-message";
 import { usePalette } from "../../contexts/PreferencesContext.js";
+import { useNoticeHandover } from "../../hooks/common/useNoticeHandover.js";
 import { AppText } from "./AppText.js";
 import { TONE_ICONS } from "./Banner.js";
 import { Icon } from "./Icon.js";
@@ -23,9 +24,10 @@ const config = {
   pill: ({ text1, props, isVisible }) => isVisible && <Pill text={text1} tone={props.tone} />,
 };
 
-export const NoticeHost = () => (
-  <Toast config={config} type="pill" topOffset={useSafeAreaInsets().top + 8} />
-);
+export const NoticeHost = () => {
+  useNoticeHandover();
+  return <Toast config={config} type="pill" topOffset={useSafeAreaInsets().top + 8} />;
+};
 
 const styles = StyleSheet.create({
   pill: {
