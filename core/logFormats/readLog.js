@@ -3,7 +3,7 @@ import { t } from "../text/i18n.js";
 import { FORMAT_NAMES, LOG_FORMATS } from "./formats/index.js";
 import { checkLogSize } from "./limits.js";
 import { createDamageReport } from "./rows/damage.js";
-import { isForce } from "./rows/motionCheck.js";
+import { isForce } from "./rows/forceCheck.js";
 import { createSampler } from "./rows/sampler.js";
 import { steadyClock } from "./rows/steadyClock.js";
 import { createSurvey } from "./rows/survey.js";
@@ -17,7 +17,7 @@ const AS_WRITTEN = {
   hasHeading: true,
   isMirrored: false,
   repeatsPositions: false,
-  channelScales: [],
+  mendChannels: null,
   notes: [],
 };
 

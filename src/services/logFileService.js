@@ -5,11 +5,15 @@ import { db } from "./logbook/database.js";
 import { exportLog } from "./logbook/exportLog.js";
 import { createImportBatch } from "./logbook/importBatch.js";
 import { deleteUnfinishedImports, importLog } from "./logbook/importLog.js";
+import { catalogueReady } from "./tracks/trackService.js";
 
 const EXPORT_PREFIX = "log-export-";
 
 export const importBatch = createImportBatch({
-  importFile: async (picked, choices) => importLog(db, await openPickedFile(picked), choices),
+  importFile: async (picked, choices) => {
+    await catalogueReady();
+    return importLog(db, await openPickedFile(picked), choices);
+  },
   releaseFile: deleteFile,
 });
 

@@ -15,6 +15,6 @@ export const lapTimerCsv = csvFormat({
     heading: "^heading",
     accuracy: "^accuracym",
   },
-  isBookkeeping: null,
+  keepsEveryColumn: true,
   describe: ({ preamble }) => ({ ...readSessionNotes(preamble), keepsClock: true }),
 });

@@ -5,11 +5,12 @@ const CHANNELS = [
   { key: /^(latacc|longacc)$/, skip: true }, // The next two, divided by 9.81 once more.
   { key: /^lataccptpa$/, name: "lateralG" },
   { key: /^longaccptpa$/, name: "longitudinalG" },
+  { key: /^(trip|sector)/, skip: true },
   { key: /^engine$/, name: "rpm" },
   { key: /^braking(pressure)?$/, name: "brakeBar" },
   { key: /^pedal(force)?$/, name: "pedalPct", scale: 100 },
   { key: /^yawvelocity$/, name: "yawRateDps" },
-  { key: /^tirepressure/, unit: "bar", none: 3276.8 },
+  { key: /^tirepressure/, unit: "bar", isReading: (bar) => bar < 10 }, // It ramps to 3276.8 for none.
 ];
 
 export const porscheVbo = vboFormat({

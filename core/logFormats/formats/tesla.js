@@ -34,7 +34,7 @@ export const tesla = csvFormat({
   name: "Tesla Track Mode CSV",
   keys: ["lap", "elapsedtime", "powerlevel stateofcharge"],
   channels: [
-    { key: /^tirepressure/, none: 0 },
+    { key: /^tirepressure/, isReading: (bar) => bar > 0 },
     // These are fractions, though marked "%".
     { key: /temp|^tireslip/, unit: "%", scale: 100 },
   ],

@@ -118,7 +118,7 @@ export const vboFormat = ({ id, name, signature, hasPointGates, ...description }
         timeUnit: "hhmmss",
         speedUnit,
         perDegree,
-        ...(own.isOwnExport && { isBookkeeping: null }),
+        keepsEveryColumn: own.isOwnExport,
         ...description,
       }),
       ...own,

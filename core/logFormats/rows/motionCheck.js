@@ -1,12 +1,11 @@
 import { KPH_PER_KNOT } from "../../devices/protocols/nmea.js";
-import { describeChannel } from "../../model/channels.js";
 import { t } from "../../text/i18n.js";
 import { distanceM, headingBetween, wrapDegrees } from "../../utils/geo.js";
+import { checkForces, forcesBetween } from "./forceCheck.js";
 import { quantile } from "./quantile.js";
 
 const KPH_PER_UNIT = { "km/h": 1, mph: 1.609344, knots: KPH_PER_KNOT, "m/s": 3.6 };
 const UNIT_SPELLINGS = { "km/h": /k[mp]h$/, mph: /mph$/, knots: /(kts?|knots)$/, "m/s": /mp?s$/ };
-export const STANDARD_GRAVITY = 9.80665;
 
 // All assumed. A stride is about a second of steady driving.
 const STRIDE_MS = { least: 900, most: 3000 };
@@ -15,29 +14,28 @@ const STRIDES = { least: 10, enough: 200 };
 /** As logarithms of a ratio. The unit that a file states has the benefit of the doubt. */
 const SPEED_MISS = { stated: 0.3, other: 0.15 };
 const HEADING_MISS_DEG = 50;
-/** No tyre holds this many g for a tenth of a drive, so such a channel is in m/s². */
-const MOST_G = 3.5;
 
 /** The name of a speed's unit, from a lower-case key that ends in it, or null. */
 export const speedUnitIn = (key) =>
   Object.keys(UNIT_SPELLINGS).find((unit) => UNIT_SPELLINGS[unit].test(key)) ?? null;
 
-export const isForce = (name) => describeChannel(name).unit === "g";
-
 const strideOf = (rows) => {
   const [from, middle, to] = [rows[0], rows[rows.length >> 1], rows.at(-1)];
+  const [lengthM, timeMs] = [distanceM(from, to), to.tMs - from.tMs];
   return {
-    ...middle,
-    lengthM: distanceM(from, to),
-    pathKph: (3600 * distanceM(from, to)) / (to.tMs - from.tMs),
+    speed: middle.speed,
+    heading: middle.heading,
+    channels: from.channels,
+    lengthM,
+    timeMs,
+    pathKph: (3600 * lengthM) / timeMs,
     pathDeg: headingBetween(from, to),
-    isUnbroken: to.tMs - from.tMs <= STRIDE_MS.most,
   };
 };
 
 // A parked receiver wanders too, but not twice in a row at one speed in one direction.
 const isSteady = (stride, before) =>
-  stride.isUnbroken &&
+  stride.timeMs <= STRIDE_MS.most &&
   stride.lengthM >= LEAST_STRIDE_M &&
   Math.abs(stride.pathKph / before.pathKph - 1) < 0.3 &&
   Math.abs(wrapDegrees(stride.pathDeg - before.pathDeg)) < 25;
@@ -46,7 +44,7 @@ const findSpeedUnit = (strides, stated) => {
   const ratios = strides
     .filter(({ speed }) => speed !== null && speed >= 0)
     .map((s) => s.pathKph / s.speed);
-  if (ratios.length < STRIDES.least) return stated ?? "km/h";
+  if (ratios.length < (stated ? STRIDES.least : 1)) return stated ?? "km/h";
   const miss = (unit) => Math.abs(Math.log(quantile(ratios, 0.5) / KPH_PER_UNIT[unit]));
   const [nearest] = Object.keys(KPH_PER_UNIT).sort((a, b) => miss(a) - miss(b));
   if (miss(stated) <= SPEED_MISS.stated) return stated;
@@ -64,32 +62,23 @@ const headingsFit = (strides, sign) => {
   return points.every(({ right, wrong }) => wrong < STRIDES.least || wrong <= 2 * right);
 };
 
-const findForceScales = (strides) => {
-  const names = new Set(strides.flatMap(({ channels }) => Object.keys(channels ?? {})));
-  const peakOf = (name) =>
-    quantile(
-      strides.map((s) => Math.abs(s.channels?.[name] ?? 0)),
-      0.9,
-    );
-  return [...names]
-    .filter((name) => peakOf(name) > MOST_G)
-    .map((name) => [name, 1 / STANDARD_GRAVITY]);
-};
-
 /** Holds what a log says of its speed, heading and forces against the path that it drove. */
 export const createMotionCheck = () => {
   const strides = [];
   let [rows, before] = [[], null];
   let [repeatsInStride, stridesWithRepeats] = [0, 0];
 
+  const isDone = () => strides.length >= STRIDES.enough;
+
   const add = (row) => {
+    if (isDone()) return;
     const last = rows[rows.length - 1];
     if (row.lat === last?.lat && row.lon === last.lon) return void (repeatsInStride += 1);
     rows.push(row);
     if (row.tMs - rows[0].tMs < STRIDE_MS.least) return;
     const stride = strideOf(rows);
-    if (before && isSteady(stride, before) && strides.length < STRIDES.enough) {
-      strides.push(stride);
+    if (before && isSteady(stride, before)) {
+      strides.push({ ...stride, ...forcesBetween(before, stride) });
       if (repeatsInStride > 0) stridesWithRepeats += 1;
     }
     [rows, before, repeatsInStride] = [[row], stride, 0];
@@ -98,22 +87,22 @@ export const createMotionCheck = () => {
   const findings = (statedUnit) => {
     const unit = findSpeedUnit(strides, statedUnit);
     const hasHeading = headingsFit(strides, 1);
+    const { mendChannels, notes } = checkForces(strides);
+    const isMislabelled = unit && statedUnit && unit !== statedUnit;
     return {
       kphPerUnit: KPH_PER_UNIT[unit] ?? null,
       hasHeading,
       isMirrored: !hasHeading && headingsFit(strides, -1),
       repeatsPositions: stridesWithRepeats > 0,
-      channelScales: strides.length < STRIDES.least ? [] : findForceScales(strides),
+      mendChannels,
       notes: [
         !unit && t("logs:notes.speedDropped"),
-        unit &&
-          statedUnit &&
-          unit !== statedUnit &&
-          t("logs:notes.speedUnit", { statedUnit, unit }),
+        isMislabelled && t("logs:notes.speedUnit", { statedUnit, unit }),
         !hasHeading && t("logs:notes.headingDropped"),
+        ...notes,
       ].filter(Boolean),
     };
   };
 
-  return { add, findings, isDone: () => strides.length >= STRIDES.enough };
+  return { add, findings, isDone };
 };

@@ -7,7 +7,7 @@ const STILL_THERE_MS = 1500;
 
 /** Turns rows into fixes and channel rows for `sink`, put right by what the survey found. */
 export const createSampler = (findings, sink, damage) => {
-  const { zeroMs, kphPerUnit, hasHeading, repeatsPositions, channelScales } = findings;
+  const { zeroMs, kphPerUnit, hasHeading, repeatsPositions, mendChannels } = findings;
   let last = { tMs: null, lat: null, lon: null };
 
   // A logger that is faster than its receiver writes the last position again.
@@ -18,13 +18,8 @@ export const createSampler = (findings, sink, damage) => {
   return (row) => {
     const tMs = row.tMs - zeroMs;
     const { lat, lon, channels } = row;
-    if (channels !== null) {
-      for (let i = 0; i < channelScales.length; i++) {
-        const [name, scale] = channelScales[i];
-        if (name in channels) channels[name] *= scale;
-      }
-      sink.addChannels({ tMs, channels });
-    }
+    if (channels !== null)
+      sink.addChannels({ tMs, channels: mendChannels?.(channels) ?? channels });
     if (lat === null) return;
 
     const speedKph = row.speed === null || kphPerUnit === null ? null : row.speed * kphPerUnit;

@@ -40,7 +40,15 @@ export const openTable = (file, table, format) => {
   const decimalMark = findDecimalMark(sample, roles);
   const isRemark = (cell) => Number.isNaN(parseNumber(cell, decimalMark));
   const holdsNumbers = (column) => !cellsOf(column).every(isRemark) || !cellsOf(column)[0];
-  const channels = channelColumns(others.filter(holdsNumbers), format);
+  // A logger may leave a standard column at 0, and put the readings in another of the same name.
+  const isIdle = (column) => cellsOf(column).every((cell) => !parseNumber(cell, decimalMark));
+  const numeric = others
+    .filter(holdsNumbers)
+    .map((column) => ({ ...column, isIdle: isIdle(column) }));
+  const channels = channelColumns(
+    numeric.sort((a, b) => a.isIdle - b.isIdle),
+    format,
+  );
   const time = {
     ...roles.time,
     unit: format.timeUnit ?? roles.time.unit,

@@ -46,7 +46,7 @@ export const createRowReader = ({ roles, channels, decimalMark, format, damage }
     for (let i = 0; i < channels.length; i++) {
       const column = channels[i];
       const value = isCarStale && column.isFromCar ? null : valueIn(column);
-      if (value === null || value === column.none) continue;
+      if (value === null || column.isReading?.(value) === false) continue;
       (values ??= {})[column.name] = column.convert(value);
     }
     return values;

@@ -3,12 +3,14 @@ import { isEpochMs } from "../../../core/logFormats/dates.js";
 import { createLogTiming } from "../../../core/logFormats/logTiming.js";
 import { openLog } from "../../../core/logFormats/readLog.js";
 import { fileOfBytes, runReaderAsync } from "../../../core/logFormats/source.js";
+import { parseTrack } from "../../../core/model/track.js";
 import { t } from "../../../core/text/i18n.js";
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { createPacer } from "../../utils/pacer.js";
 import { findSameDrive } from "./importedBefore.js";
 import { importSamples } from "./importSamples.js";
 import { replaceLaps } from "./laps.js";
+import { keepFindings, pickLayout } from "./layouts.js";
 import { createSession, deleteSession, updateSession } from "./sessions.js";
 import { forEachStoredRows } from "./storedRows.js";
 import { suggestTrack } from "./tracks.js";
@@ -44,7 +46,7 @@ const isOnOtherLine = (own, used) =>
  * `isGuest` is someone else's, and holds no record. A failed or aborted import leaves nothing.
  */
 export const importLog = async (db, source, choices = {}) => {
-  const { vehicleName, isGuest, driverName, signal, onProgress = () => {} } = choices;
+  const { vehicleName = "", isGuest, driverName = "", signal, onProgress = () => {} } = choices;
   const file = source.readRange ? source : fileOfBytes(source);
   const pace = createPacer(signal);
   const readRange = async (offset, length) => {
@@ -71,9 +73,12 @@ export const importLog = async (db, source, choices = {}) => {
     const earlierId = await findSameDrive(db, path, startedAt);
     if (earlierId) return { id: earlierId, isDuplicate: true };
 
-    const known = await suggestTrack(db, path[path.length >> 1]);
-    const given = log.track ?? (log.venue && { name: log.venue });
-    const layout = known?.startLine ? known : given;
+    const named = log.venue && { name: log.venue };
+    const layout =
+      (await pickLayout(db, path, log.track ?? named)) ??
+      log.track ??
+      (await suggestTrack(db, path[path.length >> 1])) ??
+      (named && parseTrack(named));
     const rulings = log.rulings.map((lap) => ({ ...lap, startMs: lap.startMs - log.firstMs }));
     const { track, laps } = await timeSession(db, id, createLogTiming(layout, rulings), {
       hasMotion,
@@ -93,14 +98,11 @@ export const importLog = async (db, source, choices = {}) => {
         // A guest's car is not one of this phone's vehicles.
         vehicleId: isGuest ? null : ((await vehicleNamed(transaction, vehicleName))?.id ?? null),
         endedAt: startedAt + Math.round(path.at(-1).tMs),
-        options: {
-          trackLearned: Boolean(track?.startLine) && !(layout?.id && layout.startLine),
-          ...(isGuest && {
-            driverName: driverName?.trim() ?? "",
-            vehicleName: vehicleName?.trim() || null,
-          }),
-        },
+        options: isGuest
+          ? { driverName: driverName.trim(), vehicleName: vehicleName.trim() || null }
+          : {},
       });
+      await keepFindings(transaction, id);
     });
     isSaved = true;
     return { id, lapCount: laps.length, notes };
