@@ -3,12 +3,13 @@ import { FIX_STREAM } from "../../../core/logFormats/blocks.js";
 import { fetchBlocks } from "./samples.js";
 
 /** Awaits `visit(block, nextBlock, share)` for each block of `streams`, by its first time. */
-export const forEachBlock = async (db, sessionId, streams, visit) => {
+export const forEachBlock = async (db, sessionId, streams, visit, fromMs) => {
   const index = await db
     .selectFrom("sampleBlocks")
     .select(["id", "firstMs"])
     .where("sessionId", "=", sessionId)
     .where("stream", "in", streams)
+    .$if(fromMs !== undefined, (query) => query.where("lastMs", ">=", fromMs))
     .orderBy("firstMs")
     .orderBy("id")
     .execute();
@@ -21,8 +22,9 @@ export const forEachBlock = async (db, sessionId, streams, visit) => {
 /**
  * Goes through a session of any length in time order, a block or two at a time. It awaits
  * `visit(rows, share)`, where a row is all that was measured at one time: `{tMs, fix, channels}`.
+ * Blocks that end before `fromMs` are skipped.
  */
-export const forEachStoredRows = (db, sessionId, streams, visit) => {
+export const forEachStoredRows = (db, sessionId, streams, visit, fromMs) => {
   const pending = new Map();
   const rowAt = (tMs) =>
     pending.get(tMs) ?? pending.set(tMs, { tMs, fix: null, channels: null }).get(tMs);
@@ -34,7 +36,7 @@ export const forEachStoredRows = (db, sessionId, streams, visit) => {
     }
   };
 
-  return forEachBlock(db, sessionId, streams, ({ stream, bytes }, nextBlock, share) => {
+  const addBlock = ({ stream, bytes }, nextBlock, share) => {
     if (stream === FIX_STREAM) for (const fix of decodeFixes(bytes)) rowAt(fix.tMs).fix ??= fix;
     else addChannels(decodeChannels(bytes));
     const complete = [...pending.values()].filter(({ tMs }) => !(tMs >= nextBlock?.firstMs));
@@ -43,5 +45,6 @@ export const forEachStoredRows = (db, sessionId, streams, visit) => {
       complete.sort((a, b) => a.tMs - b.tMs),
       share,
     );
-  });
+  };
+  return forEachBlock(db, sessionId, streams, addBlock, fromMs);
 };
