@@ -4,7 +4,7 @@ import { fitsLayoutLength, SAME_VENUE_M, trackLocation } from "../../../core/mod
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { findAllTimeBest, getLap } from "./laps.js";
 import { readFixes } from "./samples.js";
-import { VEHICLE_NAME } from "./sessions.js";
+import { IS_SHOWN, VEHICLE_NAME } from "./sessions.js";
 import { findVehicle } from "./vehicles.js";
 
 /** The driver's record on a track in the vehicle of that name, or null. */
@@ -58,6 +58,7 @@ export const listReferenceSessions = async (db, track) => {
       sql`json_extract(track, '$.startLine')`.as("startLine"),
       sql`json_extract(track, '$.lengthM')`.as("lengthM"),
     ])
+    .where(IS_SHOWN)
     .where("kind", "!=", "demo")
     .where("valid", "=", 1)
     .groupBy("sessions.id")
