@@ -1,12 +1,11 @@
 // Requests and answers over a GoPro's BLE characteristics, and the statuses that it pushes.
 import { EventEmitter } from "eventemitter3";
 import { DeviceError } from "../deviceError.js";
-import { PIPES, isAccepted, readStatuses, REQUESTS, STATUS_PUSH } from "./messages.js";
+import { PIPES, isAccepted, readStatuses } from "./messages.js";
 import { createReassembler, toPackets } from "./packets.js";
 
 const ANSWER_MS = 3000;
 const STATUS_CHANGE_MS = 10_000;
-const STATUS_MESSAGES = [STATUS_PUSH, REQUESTS.watchStatuses.bytes[0]];
 
 export const openConversation = async (link, gatt, onStatuses) => {
   const events = new EventEmitter();
@@ -28,9 +27,8 @@ export const openConversation = async (link, gatt, onStatuses) => {
     await gatt.subscribe(notify, (packet) => {
       const message = reassemble(packet);
       if (!message) return;
-      if (pipe === "query" && STATUS_MESSAGES.includes(message[0])) {
-        onStatuses(Object.assign(statuses, readStatuses(message)));
-      }
+      const changes = pipe === "query" && readStatuses(message);
+      if (changes) onStatuses(Object.assign(statuses, changes));
       events.emit(pipe, message);
     });
   }

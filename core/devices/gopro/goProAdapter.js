@@ -2,7 +2,14 @@ import { DeviceError } from "../deviceError.js";
 import { toText } from "../protocols/bytes.js";
 import { openConversation } from "./conversation.js";
 import { openMediaServer } from "./mediaServer.js";
-import { PIPES, readHardwareInfo, REQUESTS, WIFI } from "./messages.js";
+import {
+  PIPES,
+  readHardwareInfo,
+  REQUESTS,
+  STATUS_FORMS,
+  watchStatuses,
+  WIFI,
+} from "./messages.js";
 
 const KEEP_ALIVE_MS = 3000;
 const WAKE_TRIES = 10;
@@ -49,7 +56,10 @@ export const goProAdapter = async (link) => {
   link.report(await wake(link, ask));
   // It only clears the pairing screen, so a camera that ignores it is still usable.
   ask(REQUESTS.pairingFinished).catch(() => link.count("unanswered"));
-  await ask(REQUESTS.watchStatuses);
+  const [narrow, wide] = STATUS_FORMS.map(watchStatuses);
+  // A camera may refuse, ignore or answer emptily the form that it does not know.
+  await ask(narrow).catch(() => {});
+  if (statuses.recording === undefined) await ask(wide);
 
   const keepAlive = () =>
     ask(REQUESTS.keepAlive).then(

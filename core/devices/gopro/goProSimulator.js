@@ -1,6 +1,6 @@
 // A GoPro as its specification describes it, down to the delays between "accepted" and "done".
 import { toBytes } from "../protocols/bytes.js";
-import { PIPES, STATUS_IDS, STATUS_PUSH, WIFI } from "./messages.js";
+import { PIPES, STATUS_FORMS, STATUS_IDS, statusId, WIFI } from "./messages.js";
 import { createReassembler, toPackets } from "./packets.js";
 import { createSimulatedCard } from "./simulatedCard.js";
 
@@ -31,8 +31,12 @@ const CHARACTERISTICS = [
   })),
 ];
 
-/** `initial` overrides its statuses. `clip` and `honoursRange` go to its card. */
-export const createGoProSimulator = ({ clock, initial, ...cardOptions }) => {
+/**
+ * `initial` overrides its statuses, and `idBytes` is 2 for a MISSION camera. `clip` and
+ * `honoursRange` go to its card.
+ */
+export const createGoProSimulator = ({ clock, initial, idBytes = 1, ...cardOptions }) => {
+  const form = STATUS_FORMS.find((each) => each.idBytes === idBytes);
   const statuses = {
     overheating: 0,
     busy: 0,
@@ -47,10 +51,11 @@ export const createGoProSimulator = ({ clock, initial, ...cardOptions }) => {
   let recordingSinceMs = clock.now();
   let push = () => {};
 
-  const encode = (names) => names.flatMap((name) => [STATUS_IDS[name], 1, statuses[name]]);
+  const encode = (names) =>
+    names.flatMap((name) => [...statusId(STATUS_IDS[name], form), 1, statuses[name]]);
   const change = (changes) => {
     Object.assign(statuses, changes);
-    push([STATUS_PUSH, OK, ...encode(Object.keys(changes))]);
+    push([form.push, OK, ...encode(Object.keys(changes))]);
   };
   const soon = (action) => clock.after(ACTION_MS, action);
 
@@ -93,7 +98,8 @@ export const createGoProSimulator = ({ clock, initial, ...cardOptions }) => {
       },
       setting: ([id, , value]) => [id, id === 0x5b && value === 0x42 ? OK : ERROR],
       query: ([id, ...ids]) => {
-        if (id === 0x53) push = (message) => send("query", message);
+        if (id !== form.query) return [id, ERROR];
+        push = (message) => send("query", message);
         return [
           id,
           OK,

@@ -3,12 +3,15 @@ import { t } from "../../text/i18n.js";
 
 // G, a quality letter, the chapter, then the recording's number.
 const CHAPTER_NAME = /^G[XHML](\d\d)(\d{4})\.(?:MP4|LRV)$/i;
+const SPHERICAL_NAME = /^GS(\d\d)(\d{4})\.360$/i;
 
-/** `{chapter, recording}` for a file named as a GoPro names its videos, or null. */
-export const readChapterName = (name) => {
-  const match = CHAPTER_NAME.exec(name);
+const readNumbers = (pattern, name) => {
+  const match = pattern.exec(name);
   return match && { chapter: Number(match[1]), recording: match[2] };
 };
+
+/** `{chapter, recording}` for a file named as a GoPro names its videos, or null. */
+export const readChapterName = (name) => readNumbers(CHAPTER_NAME, name);
 
 // The specification says integers, and cameras send strings.
 const count = z.coerce.number().int();
@@ -26,6 +29,7 @@ const mediaListSchema = z.object({
 /**
  * The camera's videos, newest first, each with its chapters in order. `preview` is a chapter's
  * low-resolution copy. `cameraTime` may be local time written as UTC, so it only helps to choose.
+ * One that `isSpherical` holds two unstitched pictures, which no player shows as a video.
  */
 export const readRecordings = (mediaList) => {
   const { data } = mediaListSchema.safeParse(mediaList);
@@ -34,10 +38,13 @@ export const readRecordings = (mediaList) => {
   const recordings = new Map();
   for (const { d: folder, fs: files } of data.media) {
     for (const { n: name, cre, s: sizeBytes, glrv } of files) {
-      const named = readChapterName(name);
+      const named = readChapterName(name) ?? readNumbers(SPHERICAL_NAME, name);
       if (!named || !sizeBytes) continue;
       const id = `${folder}-${named.recording}`;
-      if (!recordings.has(id)) recordings.set(id, { id, cameraTime: cre * 1000, chapters: [] });
+      if (!recordings.has(id)) {
+        const isSpherical = SPHERICAL_NAME.test(name);
+        recordings.set(id, { id, cameraTime: cre * 1000, isSpherical, chapters: [] });
+      }
       const previewName = `GL${name.slice(2, 8)}.LRV`;
       recordings.get(id).chapters.push({
         number: named.chapter,

@@ -1,47 +1,10 @@
 // The camera's files, over HTTP on its own Wi-Fi.
-import { Buffer } from "buffer";
 import { DeviceError } from "../deviceError.js";
 import { parseJsonObject, toText } from "../protocols/bytes.js";
 import { readRecordings } from "./mediaList.js";
 
 const CAMERA_ADDRESS = "10.5.5.9:8080";
 const RANGE_BYTES = 16 * 1024 * 1024;
-const WRITE_BYTES = 1024 * 1024;
-/** The socket cannot be paused, so storage that falls this far behind ends the download. */
-const MAX_UNWRITTEN_BYTES = 64 * 1024 * 1024;
-
-/** Joins small pieces into larger writes, made one after another. */
-const createWriter = (append) => {
-  let pieces = [];
-  let heldBytes = 0;
-  let unwrittenBytes = 0;
-  let writing = Promise.resolve();
-  let failure = null;
-
-  const flush = () => {
-    const bytes = Buffer.concat(pieces);
-    [pieces, heldBytes] = [[], 0];
-    writing = writing
-      .then(() => !failure && bytes.length > 0 && append(bytes))
-      .catch((error) => (failure = error))
-      .then(() => (unwrittenBytes -= bytes.length));
-  };
-
-  return {
-    add: (bytes) => {
-      if (failure) throw failure;
-      if ((unwrittenBytes += bytes.length) > MAX_UNWRITTEN_BYTES)
-        throw new DeviceError("cameraTransfer");
-      pieces.push(Buffer.from(bytes));
-      if ((heldBytes += bytes.length) >= WRITE_BYTES) flush();
-    },
-    finish: async () => {
-      flush();
-      await writing;
-      if (failure) throw failure;
-    },
-  };
-};
 
 export const openMediaServer = (link) => {
   const address = link.record.options?.httpAddress ?? CAMERA_ADDRESS;
@@ -53,34 +16,28 @@ export const openMediaServer = (link) => {
   };
 
   /**
-   * Hands `append` the file's bytes from `fromByte` on. GoPro does not promise to honour Range, so
-   * an answer with the whole file works too.
+   * Hands `append` the file's bytes from `fromByte` on, a range at a time. GoPro does not promise
+   * to honour Range: a large file that comes whole goes to `replace`, as a loose file.
+   * `onProgress` gets the bytes of the file that have arrived.
    */
-  const download = async ({ folder, name, sizeBytes }, { fromByte = 0, append, signal }) => {
-    let have = fromByte;
-    while (have < sizeBytes) {
-      const asked = have;
-      const writer = createWriter(append);
-      let position;
-      const onBody = (bytes, { status }) => {
-        if (signal?.aborted) throw new DeviceError("dropped");
-        if (status !== 200 && status !== 206) throw new DeviceError("cameraTransfer");
-        position ??= status === 206 ? asked : 0;
-        const fresh = bytes.subarray(have - position, Math.max(0, sizeBytes - position));
-        position += bytes.length;
-        have += fresh.length;
-        writer.add(fresh);
-      };
-      const headers = { Range: `bytes=${asked}-${Math.min(asked + RANGE_BYTES, sizeBytes) - 1}` };
-      try {
-        await link.httpGet(address, `/videos/DCIM/${folder}/${name}`, { headers, onBody });
-      } catch (error) {
-        throw new DeviceError("cameraTransfer", error);
-      } finally {
-        // A failed write is reported in its own words.
-        await writer.finish();
+  const download = async ({ folder, name, sizeBytes }, options) => {
+    const { fromByte = 0, append, replace, signal, onProgress } = options;
+    for (let have = fromByte; have < sizeBytes; have += RANGE_BYTES) {
+      const wantedBytes = Math.min(RANGE_BYTES, sizeBytes - have);
+      const part = await link.transports.wifi
+        .download(`http://${address}/videos/DCIM/${folder}/${name}`, {
+          headers: { Range: `bytes=${have}-${have + wantedBytes - 1}` },
+          maxHeldBytes: RANGE_BYTES,
+          signal,
+          onProgress: ({ bytesWritten, totalBytes }) =>
+            onProgress((totalBytes === sizeBytes ? 0 : have) + bytesWritten),
+        })
+        .catch((error) => Promise.reject(new DeviceError("cameraTransfer", error)));
+      if (part.sizeBytes === sizeBytes) {
+        return part.file ? replace(part.file) : append(part.bytes.subarray(have));
       }
-      if (have === asked) throw new DeviceError("cameraTransfer");
+      if (part.sizeBytes !== wantedBytes) throw new DeviceError("cameraTransfer");
+      await append(part.bytes);
     }
   };
 

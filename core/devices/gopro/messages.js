@@ -25,7 +25,12 @@ export const STATUS_IDS = {
 };
 const STATUS_NAMES = new Map(Object.entries(STATUS_IDS).map(([name, id]) => [id, name]));
 
-export const STATUS_PUSH = 0x93;
+/** Cameras up to HERO13 number their statuses in one byte, and MISSION cameras in two. */
+export const STATUS_FORMS = [
+  { idBytes: 1, query: 0x53, push: 0x93 },
+  { idBytes: 2, query: 0x56, push: 0x96 },
+];
+export const statusId = (id, { idBytes }) => (idBytes === 2 ? [id >> 8, id & 0xff] : [id]);
 
 const request = (pipe, ...bytes) => ({ pipe, bytes });
 
@@ -37,20 +42,25 @@ export const REQUESTS = {
   wifiOff: request("command", 0x17, 1, 0),
   hardwareInfo: request("command", 0x3c),
   keepAlive: request("setting", 0x5b, 1, 0x42),
-  watchStatuses: request("query", 0x53, ...Object.values(STATUS_IDS)),
   pairingFinished: request("network", 0x03, 0x01, 0x08, 0, 0x12, 3, ...toBytes("app")),
 };
+
+export const watchStatuses = (form) =>
+  request("query", form.query, ...Object.values(STATUS_IDS).flatMap((id) => statusId(id, form)));
 
 /** The network pipe answers in protobuf, where 1 means success. Elsewhere 0 does. */
 export const isAccepted = (pipe, answer) =>
   pipe === "network" ? answer[3] === 1 : answer[1] === 0;
 
-/** The statuses in a query's answer or push, by name. Unknown ones are passed over. */
+/** The known statuses in a query's answer or push, by name. Null for any other message. */
 export const readStatuses = (answer) => {
+  const form = STATUS_FORMS.find(({ query, push }) => answer[0] === query || answer[0] === push);
+  if (!form) return null;
   const statuses = {};
-  for (let at = 2; at + 2 < answer.length; at += 2 + answer[at + 1]) {
-    const name = STATUS_NAMES.get(answer[at]);
-    if (name && answer[at + 1] === 1) statuses[name] = answer[at + 2];
+  // Each entry is an id, a length and a value. `at` is the place of the length.
+  for (let at = 2 + form.idBytes; at + 1 < answer.length; at += 1 + answer[at] + form.idBytes) {
+    const name = STATUS_NAMES.get(answer[at - 1] + (form.idBytes === 2 ? answer[at - 2] << 8 : 0));
+    if (name && answer[at] === 1) statuses[name] = answer[at + 1];
   }
   return statuses;
 };

@@ -23,6 +23,8 @@ const RecordingRow = ({ recording, quality, onPress }) => {
   const { t } = useTranslation("video");
   const files = recording.chapters.map((chapter) => chapter[quality]);
   const title = formatDateTime(asWritten(recording.cameraTime));
+  if (recording.isSpherical)
+    return <ListRow icon="rotate-360" title={title} subtitle={t("actionCamera.spherical")} />;
   if (files.includes(null))
     return <ListRow icon="filmstrip" title={title} subtitle={t("actionCamera.noPreview")} />;
   const size = formatBytes(files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0));

@@ -1,19 +1,17 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useCameraAccess } from "../../hooks/video/useSessionCamera.js";
 import { Banner, ChoiceRow } from "../common/index.js";
-import { askForCamera } from "./Viewfinder";
 
 const CHOICES = ["off", "back", "front"];
 
 /** Asks for permission as soon as a camera is chosen, so that no prompt covers the Live timer. */
 export const CameraOption = ({ value = "off", onChange }) => {
   const { t } = useTranslation("video");
-  const [isRefused, setRefused] = useState(false);
+  const { isRefused, ask } = useCameraAccess();
 
-  const choose = async (choice) => {
+  const choose = (choice) => {
     onChange(choice);
-    const isAllowed = choice === "off" || (await askForCamera().catch(() => false));
-    setRefused(!isAllowed);
+    if (choice !== "off") ask();
   };
 
   return (

@@ -1,9 +1,11 @@
+import { useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { useTranslation } from "react-i18next";
-import { useFilming, useSessionToFilm } from "../../hooks/video/useSessionCamera.js";
-import { Badge, Row } from "../common/index.js";
-import { askForCamera, Viewfinder } from "./Viewfinder";
 import { useRenderFault } from "../../hooks/shell/useRenderFault.js";
+import { useFilmingOrientation } from "../../hooks/video/useFilmingOrientation";
+import { useFilming, useSessionToFilm } from "../../hooks/video/useSessionCamera.js";
+import { Badge } from "../common/index.js";
+import { Viewfinder } from "./Viewfinder";
 
 const NoVideo = () => {
   const { t } = useTranslation("video");
@@ -15,17 +17,26 @@ const CameraFault = ({ error }) => {
   return <NoVideo />;
 };
 
-const Filming = ({ session }) => {
-  const { t } = useTranslation("video");
-  const { state, isRecording, onReady, onError } = useFilming(session, askForCamera);
+const Filming = ({ session, onTurned }) => {
+  const { state, ...handlers } = useFilming(session);
   if (state === "failed") return <NoVideo />;
   return (
-    <Row>
-      {state === "open" && (
-        <Viewfinder facing={session.camera} onReady={onReady} onError={onError} />
-      )}
-      {isRecording && <Badge icon="record" tone="danger" label={t("camera.recording")} />}
-    </Row>
+    state === "open" && <Viewfinder facing={session.camera} onTurned={onTurned} {...handlers} />
+  );
+};
+
+/** Begins a new clip when the phone is turned, so that none is filmed on its side. */
+const UprightFilming = ({ session }) => {
+  const orientation = useFilmingOrientation();
+  const [turns, setTurns] = useState(0);
+  return (
+    orientation !== null && (
+      <Filming
+        key={`${orientation} ${turns}`}
+        session={session}
+        onTurned={() => setTurns(turns + 1)}
+      />
+    )
   );
 };
 
@@ -35,7 +46,7 @@ export const SessionCamera = () => {
   return (
     session && (
       <ErrorBoundary key={session.id} FallbackComponent={CameraFault}>
-        <Filming session={session} />
+        <UprightFilming session={session} />
       </ErrorBoundary>
     )
   );

@@ -15,6 +15,7 @@ export const StepButtons = ({ describe, onStep }) => (
           label={label}
           aria-label={describe(label)}
           variant="secondary"
+          repeats
           style={styles.step}
           onPress={() => onStep(stepMs)}
         />

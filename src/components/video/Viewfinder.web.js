@@ -11,11 +11,6 @@ const openStream = (facing) =>
 
 const closeStream = (stream) => stream.getTracks().forEach((track) => track.stop());
 
-export const askForCamera = async () => {
-  closeStream(await openStream());
-  return true;
-};
-
 const cameraOn = (stream) => {
   const recorder = new MediaRecorder(stream, { videoKeyFrameIntervalDuration: CHUNK_MS });
   const stop = () => recorder.state !== "inactive" && recorder.stop();

@@ -1,8 +1,13 @@
 import { useEffect } from "react";
 
+const scrubTargets = new WeakMap();
+
 const seek = (player, seconds) => {
   // In scrubbing mode the system's player finishes one seek, then goes to the latest time asked.
-  player.scrubbingModeOptions = { scrubbingModeEnabled: true };
+  // On iOS it ignores the time that it was last asked for, at first 0, wherever it has played to since.
+  const scrubbingModeEnabled = seconds !== (scrubTargets.get(player) ?? 0);
+  scrubTargets.set(player, seconds);
+  player.scrubbingModeOptions = { scrubbingModeEnabled };
   player.currentTime = seconds;
 };
 

@@ -7,12 +7,23 @@ import { logDiagnostic } from "../../services/diagnosticLog.js";
 import * as files from "../../services/files/fileService";
 import { showNotice } from "../../services/noticeService.js";
 import { sessionEvents } from "../../services/runningSession.js";
+import { askForCamera } from "../../services/video/cameraPermission";
 import { filmSession } from "../../services/video/phoneFilming.js";
 import { clipLibrary } from "../../services/video/videoService.js";
 
 const followAppState = (listener) => {
   const subscription = AppState.addEventListener("change", listener);
   return () => subscription.remove();
+};
+
+const markFilming = (isWorking) =>
+  sessionEvents.emit("mark", { name: "filming", source: "phone", isWorking });
+
+/** `ask` is for when the driver chooses a camera. */
+export const useCameraAccess = () => {
+  const [isRefused, setRefused] = useState(false);
+  const ask = async () => setRefused(!(await askForCamera({ hasChosen: true }).catch(() => false)));
+  return { isRefused, ask };
 };
 
 /** The running session if it is to be filmed now. No phone lets an app film from the background. */
@@ -26,7 +37,7 @@ export const useSessionToFilm = () => {
 };
 
 /** Films `session` for as long as it is mounted. Whatever goes wrong, timing is not touched. */
-export const useFilming = ({ id, startedAt }, askForCamera) => {
+export const useFilming = ({ id, startedAt }) => {
   const { t } = useTranslation("video");
   const [state, setState] = useState("asking");
   const [camera, setCamera] = useState(null);
@@ -34,6 +45,7 @@ export const useFilming = ({ id, startedAt }, askForCamera) => {
   const fail = useCallback(
     (error) => {
       setState("failed");
+      markFilming(false);
       logDiagnostic("video", "cameraFailed", { name: error.code ?? error.name });
       showNotice(t("camera.failed", { reason: error.message }), "danger");
     },
@@ -48,7 +60,7 @@ export const useFilming = ({ id, startedAt }, askForCamera) => {
         setState("open");
       })
       .catch(fail);
-  }, [askForCamera, fail, t]);
+  }, [fail, t]);
 
   useEffect(() => {
     if (!camera) return undefined;
@@ -59,17 +71,19 @@ export const useFilming = ({ id, startedAt }, askForCamera) => {
       files,
       sessionEvents,
     });
+    markFilming(true);
     filming.finished.catch(fail);
     // Stop must reach the camera before the screen, and the camera with it, is taken down.
     sessionEvents.on("stopped", filming.stop);
     return () => {
       sessionEvents.off("stopped", filming.stop);
       filming.stop();
+      markFilming(false);
     };
   }, [camera, id, startedAt, fail]);
 
   // A camera reports ready again when it is reconfigured, which must not start a second recording.
   const onReady = useCallback((ready) => setCamera((current) => current ?? ready), []);
 
-  return { state, isRecording: state === "open" && camera !== null, onReady, onError: fail };
+  return { state, onReady, onError: fail };
 };

@@ -1,3 +1,4 @@
+import { Buffer } from "buffer";
 import { z } from "zod";
 import { PROTOCOLS } from "../../../core/devices/protocolTable.js";
 import { t } from "../../../core/text/i18n.js";
@@ -14,9 +15,16 @@ export const deviceNameSchema = z.object({
   name: z.string().trim().min(1, "devices:rules.nameMissing").max(60, "devices:rules.nameLong"),
 });
 
+export const wifiNetworkSchema = z.object({
+  ssid: z.string().refine((name) => Buffer.byteLength(name) <= 32, "devices:rules.ssid"),
+  wifiPassword: z
+    .string()
+    .regex(/^[ -~]*$/, "devices:rules.wifiPasswordAscii")
+    .regex(/^(.{8,63})?$/, "devices:rules.wifiPassword"),
+});
+
 export const wifiDeviceSchema = deviceNameSchema.extend({
-  ssid: z.string().max(32, "devices:rules.ssid"),
-  wifiPassword: z.string().regex(/^(.{8,63})?$/, "devices:rules.wifiPassword"),
+  ...wifiNetworkSchema.shape,
   host: z.string().trim().refine(isHost, "devices:rules.host"),
   port: z.string().trim().refine(isPort, "devices:rules.port"),
   user: z.string().trim().max(100, "devices:rules.long"),

@@ -8,6 +8,8 @@ const WATCH_MS = 500;
 const DEAD_AFTER_MS = 8000;
 // Room for a pairing prompt, or an ELM327's search for the car's protocol.
 const START_UP_MS = 45_000;
+// Longer than the system is given to join a network, with its dialog.
+const PREPARE_MS = 100_000;
 const RATE_LOG_MS = 30_000;
 
 /**
@@ -92,7 +94,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
 
     const open = async () => {
       await current.within(START_UP_MS, Promise.resolve(closing));
-      await current.within(START_UP_MS, Promise.resolve(prepare?.(isFirst)));
+      await current.within(PREPARE_MS, Promise.resolve(prepare?.(isFirst)));
       opening = protocol.adapter(current);
       return current.within(START_UP_MS, opening);
     };

@@ -20,7 +20,7 @@ export const createWifiNetworks = (wifi, onChange) => {
   };
 
   return {
-    transport: { join, leave },
+    transport: { join, leave, download: wifi.download },
     isJoined: () => joined.size > 0,
     /** Gets the phone onto a device's network before an attempt to connect. */
     enter: async ({ id, options: { ssid, wifiPassword } }, isFirst) => {

@@ -4,7 +4,7 @@ import { controlsOf } from "./cameraVisit.js";
 import { followSessionClock } from "./sessionClock.js";
 
 /** Returns the function that ends the filming. A camera that connects late, or again, is started then. */
-const filmWith = ({ device, release }, { onRolling, onProblem }) => {
+const filmWith = ({ device, release }, { onRolling, onWorking, onProblem }) => {
   let isWanted = true;
   let wasReached = false;
   let work = Promise.resolve();
@@ -16,10 +16,16 @@ const filmWith = ({ device, release }, { onRolling, onProblem }) => {
         if (!controls) return;
         wasReached = true;
         if (await controls.startRecording()) await onRolling();
+        onWorking(true);
       })
-      .catch((error) => onProblem("start", error));
+      .catch((error) => {
+        onWorking(false);
+        onProblem("start", error);
+      });
   };
-  const stopListening = device.onStatus((status) => status === "connected" && start());
+  const stopListening = device.onStatus((status) =>
+    status === "connected" ? start() : onWorking(false),
+  );
   start();
 
   return async () => {
@@ -56,8 +62,10 @@ export const filmWithActionCameras = ({ db, deviceHub, sessionEvents, onProblem 
           noteCameraStart(db, {
             sessionId: session.id,
             deviceId: camera.id,
-            offsetMs: clock.at(Date.now()),
+            offsetMs: clock.now(),
           }),
+        onWorking: (isWorking) =>
+          sessionEvents.emit("mark", { name: "filming", source: camera.id, isWorking }),
         onProblem: (step, error) => onProblem(step, error, camera),
       }),
     );

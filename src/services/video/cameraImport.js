@@ -46,12 +46,16 @@ export const importRecording = async (
   );
 
   for (const { file, ref, fromByte } of wanted) {
-    const append = async (bytes) => {
-      await files.appendBytes(ref, bytes);
-      onProgress((storedBytes += bytes.length) / totalBytes);
-    };
+    const otherBytes = storedBytes - fromByte;
+    storedBytes = otherBytes + file.sizeBytes;
     try {
-      await media.download(file, { fromByte, append, signal });
+      await media.download(file, {
+        fromByte,
+        signal,
+        append: (bytes) => files.appendBytes(ref, bytes),
+        replace: (whole) => files.storeFile(whole, ref),
+        onProgress: (haveBytes) => onProgress((otherBytes + haveBytes) / totalBytes),
+      });
     } catch (error) {
       if (!signal?.aborted) throw error;
       await files.deleteFile(ref);

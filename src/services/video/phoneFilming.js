@@ -19,11 +19,11 @@ export const filmSession = ({ session, camera, library, files, sessionEvents }) 
     await ensureRoom(files);
     const maxBytes = Math.min(MAX_CLIP_BYTES, (await files.freeBytes()) - MIN_FREE_BYTES);
     if (stoppedAt !== null) return;
-    const startedAt = Date.now();
+    const startedAt = performance.now();
     const file = await camera.record(maxBytes);
     // A camera is slow to start and quick to stop, so the end places the clip better.
-    const endMs = clock.at(stoppedAt ?? Date.now());
-    const failed = stoppedAt === null && Date.now() - startedAt < SHORTEST_HEALTHY_MS;
+    const endMs = stoppedAt ?? clock.now();
+    const failed = stoppedAt === null && performance.now() - startedAt < SHORTEST_HEALTHY_MS;
     await library.addFilmed(session.id, file, endMs);
     if (failed) throw new Error(t("video:errors.cameraStopped"));
   };
@@ -40,7 +40,7 @@ export const filmSession = ({ session, camera, library, files, sessionEvents }) 
     finished: film(),
     stop: () => {
       if (stoppedAt !== null) return;
-      stoppedAt = Date.now();
+      stoppedAt = clock.now();
       camera.stop();
     },
   };

@@ -3,14 +3,13 @@
  * the phone's, so this counts on from the latest fix.
  */
 export const followSessionClock = (sessionEvents, session) => {
-  let zeroAt = session.startedAt;
-  const onFix = ({ sessionId, fix }) => {
-    if (sessionId === session.id) zeroAt = Date.now() - fix.tMs;
+  let zeroAt = performance.now() - (Date.now() - session.startedAt);
+  const onFix = ({ sessionId, fix, nowMs = fix.tMs }) => {
+    if (sessionId === session.id) zeroAt = performance.now() - nowMs;
   };
   sessionEvents.on("fix", onFix);
   return {
-    /** The session time of a moment on the phone's clock. */
-    at: (epochMs) => epochMs - zeroAt,
+    now: () => Math.round(performance.now() - zeroAt),
     close: () => sessionEvents.off("fix", onFix),
   };
 };

@@ -5,6 +5,8 @@ import {
   readHardwareInfo,
   readStatuses,
   REQUESTS,
+  STATUS_FORMS,
+  watchStatuses,
 } from "../../../core/devices/gopro/messages.js";
 import {
   createReassembler,
@@ -54,6 +56,13 @@ describe("Open GoPro's BLE messages", () => {
     expect(readStatuses(messageOf("0B 93 00 0D 04 00 00 0A 01 46 01 10"))).toEqual({
       batteryPct: 16,
     });
+  });
+
+  test("two-byte status ids are big-endian, in the query and in a push", () => {
+    expect(toPackets(watchStatuses(STATUS_FORMS[1]).bytes)).toEqual([
+      bytes("0D 56 0006 0008 000A 0021 0045 0046"),
+    ]);
+    expect(readStatuses(messageOf("0A 96 00 010A 01 00 000A 01 01"))).toEqual({ recording: 1 });
   });
 
   test("reads a real camera's hardware info from six packets, and frames it the same way", () => {
@@ -124,6 +133,13 @@ describe("a GoPro's media list", () => {
       chapters.map(({ full }) => full.name),
     );
     expect(names).toEqual([["GH010079.MP4"], ["GH010078.MP4", "GH020078.MP4"]]);
+  });
+
+  test("lists a 360 video as one that cannot be used", () => {
+    const fs = [{ n: "GS010012.360", cre: 10, s: 5e9 }];
+    expect(readRecordings({ media: [{ d: "100GOPRO", fs }] })).toMatchObject([
+      { isSpherical: true },
+    ]);
   });
 
   test.each([null, {}, { media: [{ d: "../..", fs: [] }] }])("refuses %j", (list) => {

@@ -6,17 +6,8 @@ import { createResponseParser } from "../../../../core/devices/protocols/httpRes
 const MAX_BODY_BYTES = 16 * 1024 * 1024;
 const SILENCE_MS = 6000;
 
-const encodeRequest = (address, path, headers) => {
-  const fields = Object.entries({ Host: address, ...headers });
-  const lines = [`GET ${path} HTTP/1.1`, ...fields.map(([name, value]) => `${name}: ${value}`)];
-  if (/\s/.test(path) || lines.some((line) => /[\r\n]/.test(line))) {
-    throw new Error("A request's path or headers hold white space that must be encoded");
-  }
-  return toBytes(`${lines.join("\r\n")}\r\n\r\n`);
-};
-
 /** Sends one request on `connection`. Resolves to `{head, chunks, error}`. */
-const exchange = async (link, connection, request, onBody) => {
+const exchange = async (link, connection, request) => {
   const reply = { head: null, chunks: [] };
   let bodyBytes = 0;
   let heardAtMs = link.clock.now();
@@ -25,9 +16,8 @@ const exchange = async (link, connection, request, onBody) => {
   const parser = createResponseParser({
     onHead: (head) => (reply.head = head),
     onBody: (bytes) => {
-      if (onBody) return onBody(bytes, reply.head);
       if ((bodyBytes += bytes.length) > MAX_BODY_BYTES) throw new Error("The reply is too large");
-      return reply.chunks.push(Buffer.from(bytes));
+      reply.chunks.push(Buffer.from(bytes));
     },
     onEnd: (error) => finish(error && new DeviceError("wrongDevice", error)),
   });
@@ -54,9 +44,9 @@ const exchange = async (link, connection, request, onBody) => {
 };
 
 /**
- * Returns `get(address, path, {headers, onBody})` → `{status, headers, body}`, over the link's own
+ * Returns `get(address, path)` → `{status, headers, body}`, over the link's own
  * sockets: `fetch` would leave by mobile data on Android, where a network with no internet is never
- * the default route. With `onBody(bytes, head)` the body is streamed; a throw in it ends the request.
+ * the default route.
  */
 export const createHttpClient = (link) => {
   // A connection is used again, since each new one costs Android's socket library a thread.
@@ -73,17 +63,17 @@ export const createHttpClient = (link) => {
     return connection;
   };
 
-  const get = async (address, path, { headers, onBody } = {}) => {
-    const request = encodeRequest(address, path, headers);
+  const get = async (address, path) => {
+    const request = toBytes(`GET ${path} HTTP/1.1\r\nHost: ${address}\r\n\r\n`);
     const reused = idle.get(address)?.isOpen ? idle.get(address) : null;
     idle.delete(address);
     const connection = reused ?? (await open(address));
-    const { head, chunks, error } = await exchange(link, connection, request, onBody);
+    const { head, chunks, error } = await exchange(link, connection, request);
     const isReusable = !error && !/close/i.test(head.headers.connection) && !idle.has(address);
     if (isReusable) idle.set(address, connection);
     else connection.socket.close();
     // The device may have closed an idle connection just as the request went out.
-    if (reused && !head && error.code === "dropped") return get(address, path, { headers, onBody });
+    if (reused && !head && error.code === "dropped") return get(address, path);
     if (error) throw error;
     return { ...head, body: Buffer.concat(chunks) };
   };

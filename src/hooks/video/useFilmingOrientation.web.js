@@ -1,0 +1,2 @@
+/** A browser turns its camera's picture itself. */
+export const useFilmingOrientation = () => "any";
