@@ -67,11 +67,8 @@ const convert = (node) => {
   throw syntaxError(t("analysis:expression.operatorMissing"));
 };
 
-/**
- * Parses a maths channel into a tree of `{number}`, `{channel}` and `{operation, operands}`.
- * Throws an Error that names the fault.
- */
-export const parseExpression = (typed) => {
+/** jsep's tree of what was typed, within the limits. `strayPattern` finds a character to refuse. */
+export const parseSyntax = (typed, strayPattern) => {
   if (typed.length > MAX_EXPRESSION_LENGTH) {
     throw new Error(t("analysis:expression.tooLong", { limit: MAX_EXPRESSION_LENGTH }));
   }
@@ -81,7 +78,7 @@ export const parseExpression = (typed) => {
     .replace(/[−–]/g, "-")
     .replace(/\s/g, " ");
   if (text.trim() === "") throw new Error(t("analysis:expression.empty"));
-  const stray = /[^\w\s.,()+\-*/]/u.exec(text);
+  const stray = strayPattern.exec(text);
   if (stray)
     throw syntaxError(
       t("analysis:expression.unexpected", { stray: stray[0], index: stray.index + 1 }),
@@ -99,8 +96,14 @@ export const parseExpression = (typed) => {
   }
   if (tree === false || tree.body?.length === 0)
     throw syntaxError(t("analysis:expression.valueMissing"));
-  return convert(tree);
+  return tree;
 };
+
+/**
+ * Parses a maths channel into a tree of `{number}`, `{channel}` and `{operation, operands}`.
+ * Throws an Error that names the fault.
+ */
+export const parseExpression = (typed) => convert(parseSyntax(typed, /[^\w\s.,()+\-*/]/u));
 
 export const channelsIn = (tree) =>
   tree.channel ? [tree.channel] : (tree.operands ?? []).flatMap(channelsIn);
