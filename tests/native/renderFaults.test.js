@@ -18,8 +18,11 @@ function mockPart(name) {
 jest.mock("../../src/components/recording/GpsMark.js", () => ({
   GpsMark: () => mockPart("timer"),
 }));
+jest.mock("../../src/services/video/cameraPermission", () => ({ askForCamera: async () => true }));
+jest.mock("../../src/hooks/video/useFilmingOrientation", () => ({
+  useFilmingOrientation: () => "any",
+}));
 jest.mock("../../src/components/video/Viewfinder", () => ({
-  askForCamera: async () => true,
   Viewfinder: () => mockPart("camera"),
 }));
 jest.mock("expo-status-bar", () => ({ StatusBar: () => mockPart("navigation") }));
