@@ -57,5 +57,3 @@ export const chunkRoute = (
     return progressOf(await store.receive(await itemOf(request), chunk));
   },
 });
-
-export const mediaUpkeep = async (app) => (await import("../backup/routes.js")).backupRoutes(app);

@@ -126,7 +126,7 @@ export const createSessionSync = (dependencies) => {
       itemJobs.sync(
         account.required().owner,
         item,
-        { keep: { side, clash: clashOf(item) }, ...(side === "mine" && { send: true }) },
+        { keep: { side, clash: clashOf(item) } },
         { direction: side === "mine" ? "up" : "down" },
       ),
 

@@ -26,7 +26,7 @@ export const syncItem = async ({ db, items, index }, { owner, payload, isAutomat
   const id = { kind: payload.kind, key: payload.key };
   const kind = items.kindOf(id);
   const check = () => index.check(owner, tools.call);
-  let maySend = payload.send;
+  let maySend = payload.send || payload.keep?.side === "mine";
   // Reading an item also has the server look for its file.
   let isToVerify = payload.send;
 
