@@ -1,65 +1,74 @@
 import MiniSearch from "minisearch";
-import { HELP_PAGES } from "./index.js";
+import { stemmer } from "stemmer";
+import { QUESTIONS } from "./searchQuestions.js";
+import { termsOf, wordsOf } from "./searchTerms.js";
+import { SYNONYMS } from "./searchVocabulary.js";
+import { findHelpPage, HELP_PAGES } from "./index.js";
 
-const MAX_QUERY_TERMS = 24;
-const MAX_QUERY_CHARS = 600;
+const MAX_QUERY_WORDS = 24;
+export const MAX_QUERY_CHARS = 600;
+const MAX_RESULTS = 8;
 const SUGGESTIONS = 2;
 // A weaker match than this share of the best one is noise.
-const MIN_SHARE_OF_BEST = 0.25;
+const MIN_SHARE_OF_BEST = 0.15;
+const BOOSTS = { title: 3, questions: 3, keywords: 3, headings: 1.5, text: 1 };
 
-const STOP_WORDS = new Set(
-  `a about after an and any app are as at be but by can cannot could did do does for from get got had has
-  have hello hi how i if in is it its just me my not of on or please so t that the their then there this to
-  was we what when where which why will with won would you your`.split(/\s+/),
-);
+const fieldsOf = ({ id, title, summary, keywords = "", sections }) => ({
+  title: [title],
+  questions: QUESTIONS[id]?.split(",") ?? [],
+  keywords: keywords.split(" "),
+  headings: [summary, ...sections.map((section) => section.heading)],
+  text: sections.flatMap(({ text = [], steps = [], points = [] }) => [text, steps, points].flat()),
+});
 
-// "Wi-Fi" and "wifi" are one word, and so are "lap" and "laps".
-const tokenize = (text) =>
-  text
-    .replace(/wi-fi/gi, "wifi")
-    .split(/[^a-z0-9]+/i)
-    .filter(Boolean);
+const buildIndex = () => {
+  const vocabulary = new Set(SYNONYMS.flat());
+  const pages = new MiniSearch({
+    fields: Object.keys(BOOSTS),
+    tokenize: (terms) => terms.split(" "),
+    searchOptions: { boost: BOOSTS },
+  });
+  const termsIn = (text) => {
+    const words = wordsOf(text);
+    for (const word of words) vocabulary.add(word);
+    return termsOf(words);
+  };
+  for (const page of HELP_PAGES) {
+    const fields = Object.entries(fieldsOf(page));
+    const terms = fields.map(([name, texts]) => [name, texts.flatMap(termsIn).join(" ")]);
+    pages.add({ id: page.id, ...Object.fromEntries(terms) });
+  }
 
-const processTerm = (term) => {
-  const word = term.toLowerCase();
-  return STOP_WORDS.has(word) ? null : word.replace(/([a-z]{2}[^s\d])s$/, "$1");
+  const spellings = new MiniSearch({ fields: ["id"] });
+  spellings.addAll([...vocabulary].map((id) => ({ id })));
+  return { pages, spellings, knownStems: new Set([...vocabulary].map(stemmer)) };
 };
 
-const sectionText = ({ text = [], steps = [], points = [] }) =>
-  [text, steps, points].flat().join(" ");
-
 let index;
-const buildIndex = () => {
-  const built = new MiniSearch({
-    fields: ["title", "keywords", "headings", "text"],
-    tokenize,
-    processTerm,
-    searchOptions: {
-      boost: { title: 4, keywords: 3, headings: 2 },
-      prefix: (term, position, terms) => position === terms.length - 1,
-      fuzzy: (term) => (term.length > 4 ? 1 : false),
-    },
-  });
-  built.addAll(
-    HELP_PAGES.map(({ sections, ...page }) => ({
-      ...page,
-      headings: sections.map((section) => section.heading).join(" "),
-      text: [page.summary, ...sections.map(sectionText)].join(" "),
-    })),
-  );
-  return built;
+
+const typosAllowed = ({ length }) => Number(length > 4) + Number(length > 8);
+
+// Only a word that no page has is corrected, or "sound" would also find "found".
+const readingsOf = (word, isBeingTyped) => {
+  if (index.knownStems.has(stemmer(word))) return [word];
+  const near = (options) => index.spellings.search(word, options).map(({ id }) => id);
+  const completions = isBeingTyped ? near({ prefix: true }) : [];
+  return completions.length > 0 ? completions : near({ fuzzy: typosAllowed(word) }).slice(0, 1);
 };
 
 /** The pages that match, best first. It takes a half-typed word or a whole ticket. */
 export const searchHelp = (query) => {
   index ??= buildIndex();
-  const terms = tokenize(query.slice(0, MAX_QUERY_CHARS))
-    .filter(processTerm)
-    .slice(0, MAX_QUERY_TERMS);
-  const matches = index.search(terms.join(" "));
+  const typed = wordsOf(query.slice(0, MAX_QUERY_CHARS)).slice(0, MAX_QUERY_WORDS);
+  const readings = typed.map((word, at) => readingsOf(word, at === typed.length - 1));
+  const lastReadings = readings.pop() ?? [];
+  const earlier = readings.flat();
+  const terms = [earlier, ...lastReadings.map((last) => [...earlier, last])].flatMap(termsOf);
+  const matches = index.pages.search([...new Set(terms)].join(" "));
   return matches
     .filter(({ score }) => score >= matches[0].score * MIN_SHARE_OF_BEST)
-    .map(({ id }) => HELP_PAGES.find((page) => page.id === id));
+    .slice(0, MAX_RESULTS)
+    .map(({ id }) => findHelpPage(id));
 };
 
 export const suggestHelp = ({ subject, body }) =>

@@ -1,7 +1,6 @@
-import { z } from "zod";
-import { searchHelp } from "../../core/help/helpSearch.js";
+import { MAX_QUERY_CHARS, searchHelp } from "../../core/help/helpSearch.js";
 import { findHelpPage } from "../../core/help/index.js";
-import { contentsPage, helpPage, missingPage, resultsPage } from "./pages.js";
+import { contentsPage, helpPage, missingPage, problemPage, resultsPage } from "./pages.js";
 
 const sendHtml = (reply, page) =>
   reply
@@ -9,19 +8,39 @@ const sendHtml = (reply, page) =>
     .header("content-security-policy", "default-src 'none'; style-src 'unsafe-inline'")
     .send(page);
 
+// Links are relative, so that the guide also works under a path prefix.
+const rootOf = ({ url }) => `${"../".repeat(url.split("?")[0].split("/").length - 2)}guide`;
+
+/** People read these in a browser, so every answer is a page, a failure too. */
 export const guideRoutes = async (app) => {
-  app.get("/guide", {
-    schema: { hide: true, querystring: z.object({ q: z.string().trim().max(200).optional() }) },
-    handler: ({ query: { q } }, reply) =>
-      sendHtml(reply, q ? resultsPage(q, searchHelp(q)) : contentsPage()),
+  app.setErrorHandler((error, request, reply) => {
+    const status = error.statusCode ?? 500;
+    if (status >= 500) request.log.error(error);
+    const message = status < 500 ? error.message : "The server had a problem. Try again later.";
+    return sendHtml(reply.code(status), problemPage(rootOf(request), message));
   });
 
-  app.get("/guide/:pageId", {
+  app.get("/guide", {
     schema: { hide: true },
-    handler: ({ params: { pageId } }, reply) => {
-      if (pageId === "") return reply.redirect("../guide");
-      const page = findHelpPage(pageId);
-      return page ? sendHtml(reply, helpPage(page)) : sendHtml(reply.code(404), missingPage());
+    handler: (request, reply) => {
+      const query = [request.query.q].flat().join(" ").trim().slice(0, MAX_QUERY_CHARS);
+      const root = rootOf(request);
+      return sendHtml(
+        reply,
+        query ? resultsPage(root, query, searchHelp(query)) : contentsPage(root),
+      );
+    },
+  });
+
+  app.get("/guide/*", {
+    schema: { hide: true },
+    handler: (request, reply) => {
+      const root = rootOf(request);
+      const name = request.params["*"].split("/").filter(Boolean).join("/");
+      if (name === "") return reply.redirect(root + (request.url.match(/\?.*/)?.[0] ?? ""));
+      const page = findHelpPage(name) ?? findHelpPage(name.toLowerCase());
+      if (page) return sendHtml(reply, helpPage(root, page));
+      return sendHtml(reply.code(404), missingPage(root, searchHelp(name)));
     },
   });
 };

@@ -28,3 +28,16 @@ test("an unknown page says what to do", async () => {
   expect(statusCode).toBe(404);
   expect(body).toContain("the contents");
 });
+
+test.each([
+  ["/guide/voice/", 200, 'href="../../guide/live-timer"'],
+  ["/guide/Voice", 200, 'href="../guide/live-timer"'],
+  ["/guide/old/voice.html", 404, 'href="../../guide/voice"'],
+  [`/guide/${"x".repeat(500)}`, 404, "the contents"],
+  [`/guide?q=${"no+sound+".repeat(500)}`, 200, 'href="guide/voice"'],
+  ["/guide?q=no&q=sound", 200, 'href="guide/voice"'],
+])("an address as people type it gives a page whose links work (%#)", async (url, status, part) => {
+  const { statusCode, headers, body } = await app.inject(url);
+  expect([statusCode, headers["content-type"]]).toEqual([status, "text/html; charset=utf-8"]);
+  expect(body).toContain(part);
+});
