@@ -7,7 +7,6 @@ export const TICKET_LIMITS = {
   // Base64 adds a third, and many mail servers stop at 25 MB.
   attachmentBytes: 15_000_000,
   newsAtOnce: 100,
-  chunkBytes: 256 * 1024,
 };
 
 export const ATTACHMENT_KINDS = ["log", "picture"];

@@ -49,7 +49,7 @@ export const ticketsRoutes = async (app) => {
   const changing = (change) => async (request) => {
     await change(await ownTicket(db, request), request);
     mail.sendSoon();
-    return describeTicket(db, await ownTicket(db, request));
+    return describeTicket(app, await ownTicket(db, request));
   };
 
   app.post("/tickets", {
@@ -88,7 +88,7 @@ export const ticketsRoutes = async (app) => {
       for (const { reference, secret, known } of body) {
         const ticket = await findByName(db, "reference", reference);
         const view =
-          ticket && isSameSecret(secret, ticket.secret) && (await describeTicket(db, ticket));
+          ticket && isSameSecret(secret, ticket.secret) && (await describeTicket(app, ticket));
         if (!view) news.push({ reference, gone: true });
         else if (view.version !== known) news.push(view);
       }
@@ -102,7 +102,7 @@ export const ticketsRoutes = async (app) => {
       querystring: z.object({ known: z.string().optional() }),
     },
     handler: async (request, reply) => {
-      const view = await describeTicket(db, await ownTicket(db, request));
+      const view = await describeTicket(app, await ownTicket(db, request));
       reply.header("cache-control", "no-store");
       return view.version === request.query.known ? reply.code(204).send() : view;
     },

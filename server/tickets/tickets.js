@@ -22,6 +22,15 @@ export const listMessages = (db, reference) =>
 export const setStatus = (db, reference, status) =>
   db.updateTable("tickets").set({ status }).where("reference", "=", reference).execute();
 
+/** Puts off a ticket's expiry. The write also locks its row, so instances change it in turn. */
+export const touchTicket = (trx, reference) =>
+  trx
+    .updateTable("tickets")
+    .set({ activeAt: Date.now() })
+    .where("reference", "=", reference)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => notFound("That ticket"));
+
 /** Stores a ticket and its mail in one transaction. The same ticket again changes nothing. */
 export const createTicket = (db, limits, { id = randomUUID(), userId, client, ...input }) =>
   db.transaction().execute(async (trx) => {
@@ -78,14 +87,7 @@ export const createTicket = (db, limits, { id = randomUUID(), userId, client, ..
 export const addMessage = (db, ticket, { id = randomUUID(), author, body }, limits) =>
   db.transaction().execute(async (trx) => {
     const { reference } = ticket;
-    // This write locks the ticket's row, so that instances add their messages one after another.
-    const isStillThere = await trx
-      .updateTable("tickets")
-      .set({ activeAt: Date.now() })
-      .where("reference", "=", reference)
-      .returning("reference")
-      .executeTakeFirst();
-    if (!isStillThere) throw notFound("That ticket");
+    await touchTicket(trx, reference);
     const earlier = await trx
       .selectFrom("ticketMessages")
       .select("id")

@@ -3,9 +3,11 @@ import { findHelpPage, topicOfPage } from "../../core/help/index.js";
 import { Button, Screen, Section } from "../components/common/index.js";
 import { HelpPageRows } from "../components/support/HelpPageRows.js";
 import { HelpSection } from "../components/support/HelpSection.js";
+import { useOpenTicketForm } from "../hooks/support/useTicketForms.js";
 
 export const HelpPageScreen = ({ navigation, route }) => {
   const { t } = useTranslation("support");
+  const openForm = useOpenTicketForm();
   const page = findHelpPage(route.params?.pageId ?? route.name) ?? findHelpPage(route.name);
   return (
     <Screen title={page.title} subtitle={page.summary}>
@@ -20,7 +22,7 @@ export const HelpPageScreen = ({ navigation, route }) => {
           label={t("help.ask")}
           icon="message-text"
           variant="secondary"
-          onPress={() => navigation.navigate("TicketForm", { topic: topicOfPage(page) })}
+          onPress={() => openForm({ topic: topicOfPage(page) })}
         />
         <Button
           label={t("help.allPages")}

@@ -13,11 +13,13 @@ import {
 import { HelpPageRows } from "../components/support/HelpPageRows.js";
 import { SupportTiles } from "../components/support/SupportTiles.js";
 import { useHelpSearch, useOnlineGuide } from "../hooks/support/useHelp.js";
+import { useOpenTicketForm } from "../hooks/support/useTicketForms.js";
 
-export const HelpScreen = ({ navigation }) => {
+export const HelpScreen = () => {
   const { t } = useTranslation("support");
   const [query, setQuery] = useState("");
   const matches = useHelpSearch(query);
+  const openForm = useOpenTicketForm();
   const openGuide = useOnlineGuide();
 
   return (
@@ -33,7 +35,7 @@ export const HelpScreen = ({ navigation }) => {
       {matches && <HelpPageRows pages={matches} />}
       {matches?.length === 0 && (
         <EmptyState icon="magnify" title={t("help.noMatch")} message={t("help.noMatchAdvice")}>
-          <Button label={t("help.ask")} onPress={() => navigation.navigate("TicketForm")} />
+          <Button label={t("help.ask")} onPress={() => openForm()} />
         </EmptyState>
       )}
       {!matches && (

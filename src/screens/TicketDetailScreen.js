@@ -18,8 +18,8 @@ import { useTicket, useTicketActions } from "../hooks/support/useTickets.js";
 export const TicketDetailScreen = ({ navigation, route }) => {
   const { t } = useTranslation("support");
   const ticketId = route.params?.ticketId ?? "";
-  const { query, pollError, isOnOtherServer } = useTicket(ticketId);
-  const { resend, close, remove, sendFileNow } = useTicketActions(ticketId);
+  const { query, pollError, obstacle } = useTicket(ticketId);
+  const { resend, close, remove } = useTicketActions(ticketId);
   const ticket = query.data;
 
   if (!ticket) {
@@ -57,16 +57,19 @@ export const TicketDetailScreen = ({ navigation, route }) => {
           {[ticket.reference, t(`topics.${ticket.topic}`)].filter(Boolean).join(" · ")}
         </AppText>
       </Row>
-      <TicketNotice ticket={ticket} isOnOtherServer={isOnOtherServer} onResend={onResend} />
+      {obstacle && <TicketNotice name={obstacle} ticket={ticket} onResend={onResend} />}
+      {ticket.addressRefused && <TicketNotice name="addressRefused" ticket={ticket} />}
       <MessageBubble message={first} />
-      <SentExtras ticket={ticket} onSendNow={sendFileNow.mutate} />
+      <SentExtras ticket={ticket} onResend={onResend} />
       {later.map((message) => (
         <MessageBubble key={message.id} message={message} onResend={onResend} />
       ))}
       {pollError && (
         <AppText variant="secondary">{t("ticket.stale", { problem: pollError.message })}</AppText>
       )}
-      {ticket.standing !== "gone" && <ReplyBox ticket={ticket} onClose={() => close.mutate()} />}
+      {ticket.standing !== "gone" && (
+        <ReplyBox key={ticket.id} ticket={ticket} onClose={() => close.mutate()} />
+      )}
     </Screen>
   );
 };

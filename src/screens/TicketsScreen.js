@@ -1,12 +1,22 @@
 import { useTranslation } from "react-i18next";
-import { Button, EmptyState, IconButton, QueryView, Screen } from "../components/common/index.js";
+import {
+  Banner,
+  Button,
+  EmptyState,
+  IconButton,
+  QueryView,
+  Screen,
+} from "../components/common/index.js";
 import { TicketRow } from "../components/support/TicketRow.js";
-import { useTickets } from "../hooks/support/useTickets.js";
+import { useOpenTicketForm } from "../hooks/support/useTicketForms.js";
+import { useHeldTicketCount, useTickets } from "../hooks/support/useTickets.js";
 
-export const TicketsScreen = ({ navigation }) => {
+export const TicketsScreen = () => {
   const { t } = useTranslation("support");
   const query = useTickets();
-  const ask = () => navigation.push("TicketForm", { fresh: true });
+  const heldCount = useHeldTicketCount();
+  const openForm = useOpenTicketForm();
+  const ask = () => openForm({ fresh: true });
   const empty = (
     <QueryView query={query}>
       {() => (
@@ -25,6 +35,8 @@ export const TicketsScreen = ({ navigation }) => {
         renderItem: ({ item }) => <TicketRow ticket={item} />,
         ListEmptyComponent: empty,
       }}
-    />
+    >
+      {heldCount > 0 && <Banner tone="warning" message={t("tickets.held", { count: heldCount })} />}
+    </Screen>
   );
 };

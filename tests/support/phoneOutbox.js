@@ -1,87 +1,61 @@
 import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
-import { createApiClient } from "../../src/services/cloud/apiClient.js";
-import { createTrafficGate } from "../../src/services/cloud/trafficGate.js";
-import { createDrafts } from "../../src/services/support/drafts.js";
-import { createOutbox } from "../../src/services/support/outbox.js";
-import { getTicket } from "../../src/services/support/ticketStore.js";
+import { createSupport } from "../../src/services/support/createSupport.js";
+import { getTicket, listTickets } from "../../src/services/support/ticketStore.js";
 import { createObservable } from "../../src/utils/observable.js";
-import { openTestLogbook } from "./logbook.js";
+import { startPhone as startCloudPhone } from "./cloudPhone.js";
 import { eventually, newTicket } from "./tickets.js";
 
-export const WIFI = { online: true, type: "wifi", costKnown: true };
-export const CELLULAR = { online: true, type: "cellular" };
-
-const memoryFiles = () => {
-  const stored = new Map();
-  return {
-    stored,
-    appendBytes: async (ref, bytes) => stored.set(ref, bytes),
-    storeFile: async (picked, ref) => stored.set(ref, picked.bytes),
-    readRange: async (file, offset, length) =>
-      (file.bytes ?? stored.get(file)).subarray(offset, offset + length),
-    deleteFile: async (ref) => stored.delete(ref),
-  };
+/** Gives a phone from cloudPhone.js the app's ticket services. Gives the way to stop them. */
+export const startSupportOn = (phone) => {
+  const { db, account } = phone;
+  const answered = [];
+  const { drafts, outbox, start } = createSupport({
+    ...phone,
+    cloudSync: phone,
+    firstRetryMs: 20,
+    onAnswer: ({ id }) => answered.push(id),
+  });
+  const ticket = (id) => getTicket(db, id, account.get()?.user.id);
+  Object.assign(phone, {
+    ...{ drafts, outbox, answered, ticket },
+    tickets: () => listTickets(db, account.get()?.user.id),
+    /** Saves a draft, lets `prepare(id)` attach to it, submits it and gives its id. */
+    sendTicket: async (fields, prepare) => {
+      const { id, ...form } = newTicket({ topic: "timing", ...fields });
+      await drafts.save(id, form);
+      await prepare?.(id);
+      return outbox.submit(id, form);
+    },
+    /** The ticket, once `isSo(ticket)` holds. */
+    ticketWhen: (id, isSo) =>
+      eventually(async () => {
+        const found = await ticket(id);
+        return isSo(found) && found;
+      }),
+  });
+  return start();
 };
 
 /**
- * The app's outbox, API client and data policy on a real logbook. Replace `phone.fetch` to break
- * its calls, and call `relaunch` for a new start of the app on the same data.
+ * A signed-out phone whose attachments wait for Wi-Fi. Replace `phone.link` to break its calls, and
+ * call `relaunch` for a new start of the app on the same data.
  */
-export const startPhone = async (url) => {
-  const db = await openTestLogbook();
-  const files = memoryFiles();
-  const serverUrl = createObservable(url);
-  const account = createObservable(null);
-  const network = createObservable(WIFI);
-  const policy = createObservable({
-    ...DEFAULT_POLICY,
-    rules: { ...DEFAULT_POLICY.rules, attachment: "unmetered" },
-  });
-  const ledger = { mobileBytesUsed: () => 0, record: () => {} };
-  const traffic = createTrafficGate({
-    policy,
-    network,
-    ledger,
-    sessionRunning: createObservable(false),
-  });
-  const drafts = createDrafts({ db, files });
-  const phone = { db, files, drafts, serverUrl, account, network, fetch };
-  const api = createApiClient({
-    ...{ serverUrl, account, network, traffic },
-    fetch: (...args) => phone.fetch(...args),
-    ready: async () => {},
-    onSignedOut: async () => account.set(null),
-  });
-
-  phone.relaunch = async () => {
-    await phone.outbox?.stop();
-    phone.outbox = createOutbox({
-      ...{ db, api, files, drafts, serverUrl, account },
-      firstRetryMs: 20,
-      log: () => {},
-      onAnswer: () => {},
+export const startPhone = async (url, kept) => {
+  const rules = { ...DEFAULT_POLICY.rules, attachment: "unmetered" };
+  const phone = { link: fetch, kept };
+  phone.relaunch = async (user = phone.account?.get()?.user) => {
+    await phone.stop?.();
+    let stopSupport;
+    const started = await startCloudPhone(url, user, {
+      kept: phone.kept,
+      connection: phone.network?.get(),
+      policy: createObservable({ ...DEFAULT_POLICY, rules }),
+      fetch: (...args) => phone.link(...args),
+      retryDelay: () => 20,
+      beforeStart: async (parts) => (stopSupport = await startSupportOn(parts)),
     });
-    phone.outbox.start();
+    Object.assign(phone, started, { stop: () => Promise.all([stopSupport(), started.stop()]) });
   };
-  phone.stop = async () => {
-    await phone.outbox.stop();
-    await db.destroy();
-  };
-  /** Saves a draft, lets `prepare(id)` attach to it, submits it and gives its id. */
-  phone.send = async (fields, prepare) => {
-    const { id, ...form } = newTicket({ topic: "timing", ...fields });
-    await drafts.save(id, form);
-    await prepare?.(id);
-    await phone.outbox.submit(id, form);
-    return id;
-  };
-  /** The ticket, once `isSo(ticket)` holds. */
-  phone.ticketWhen = (id, isSo) =>
-    eventually(async () => {
-      const ticket = await getTicket(db, id);
-      return isSo(ticket) && ticket;
-    });
-
   await phone.relaunch();
   return phone;
 };

@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { SECRET_HEADER } from "../../core/api/tickets.js";
 import { caller } from "./api.js";
@@ -33,6 +33,12 @@ export const newTicket = (fields) => {
     email: `${id}@example.com`,
     ...fields,
   };
+};
+
+/** A picked JPEG of `size` bytes. */
+export const picture = (size) => {
+  const bytes = Buffer.concat([Buffer.from([0xff, 0xd8, 0xff]), randomBytes(size - 3)]);
+  return { name: "../dash.jpg", size, bytes };
 };
 
 /** Posts a ticket, and gives it with `call(method, subpath, body)` and `read()` as its sender. */

@@ -1,8 +1,44 @@
+import { createHash } from "node:crypto";
+import { mkdir, writeFile } from "node:fs/promises";
+import { join } from "node:path";
 import { sql } from "kysely";
 
 const counter = (column) => column.notNull().defaultTo(0);
 
-export const up = async (db) => {
+const moveFileToUploads = async (db, dataDir, { reference, kind, fileBytes, userId }) => {
+  const chunks = await db
+    .selectFrom("ticketChunks")
+    .select("bytes")
+    .where((eb) => eb.and({ reference, kind }))
+    .orderBy("start")
+    .execute();
+  const bytes = Buffer.concat(chunks.map((chunk) => chunk.bytes));
+  const itemId = `${reference}/${kind}`;
+  // An upgrade that was cut short writes the same files again, and leaves no others.
+  const id = createHash("sha256").update(itemId).digest("hex");
+  const folder = join(dataDir, "media", "uploads", userId ?? "no-account");
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  await writeFile(join(folder, id), bytes, { mode: 0o600, flush: true });
+  await db
+    .insertInto("uploads")
+    .values({
+      ...{ id, itemId, ownerId: userId, kind: "attachment", touchedAt: Date.now() },
+      ...{ sizeBytes: fileBytes, receivedBytes: bytes.length },
+      completedAt: bytes.length === fileBytes ? Date.now() : null,
+    })
+    .execute();
+};
+
+export const up = async (db, { dataDir }) => {
+  const files = await db
+    .selectFrom("ticketChunks")
+    .innerJoin("tickets", "tickets.reference", "ticketChunks.reference")
+    .select(["tickets.reference", "kind", "fileBytes", "userId"])
+    .where("start", "=", 0)
+    .execute();
+  for (const file of files) await moveFileToUploads(db, dataDir, file);
+  await db.schema.dropTable("ticketChunks").execute();
+
   const addColumn = (table, ...column) =>
     db.schema
       .alterTable(table)

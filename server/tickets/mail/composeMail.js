@@ -1,4 +1,3 @@
-import { findTicket } from "../tickets.js";
 import { mailText } from "./mailWording.js";
 import { OWN_MAIL_HEADER, SENDER_NAMES, threadHeaders } from "./threading.js";
 
@@ -19,11 +18,9 @@ const attachmentsOf = async (attachments, ticket, { kind, about }) => {
 };
 
 /** A queued mail as the mailer takes it. Every attempt gives the same Message-ID and date. */
-export const composeMail = async ({ db, attachments, settings }, mail) => {
+export const composeMail = async ({ db, attachments, settings }, ticket, mail) => {
   const { kind, about, audience } = mail;
   const body = await findBody(db, mail);
-  const ticket = await findTicket(db, "reference", mail.reference);
-  if (!ticket) throw new Error("the ticket was deleted");
   const toSupport = audience === "support";
   const { supportEmail, from, imapUrl } = settings;
   const subject = `[${ticket.reference}] ${toSupport ? ticket.subject : "Your Lap Timer ticket"}`;

@@ -1,6 +1,8 @@
 import { startRepeatingJob } from "../../../core/utils/repeatingJob.js";
+import { removeFromMaildir } from "../../mail/maildir.js";
 import { explainMailError } from "../../mail/mailErrors.js";
 import { providerWarnings } from "../../mail/providerWarnings.js";
+import { findTicket } from "../tickets.js";
 import { composeMail } from "./composeMail.js";
 import { cancelBackOff } from "./mailQueue.js";
 import { startMailSender } from "./mailSender.js";
@@ -29,8 +31,16 @@ const startMailReader = ({ db, settings, log, onRead }) => {
 export const startMailService = async ({ db, mailer, attachments, settings, log }) => {
   for (const warning of providerWarnings(settings.mail)) log.warn(warning);
   const deliver = async (mail, signal) => {
-    const message = await composeMail({ db, attachments, settings: settings.mail }, mail);
-    return mailer.send({ ...message, signal }, `${mail.reference}.${mail.id}`);
+    const findOwnTicket = () => findTicket(db, "reference", mail.reference);
+    const ticket = await findOwnTicket();
+    if (!ticket) throw new Error("the ticket was deleted");
+    const message = await composeMail({ db, attachments, settings: settings.mail }, ticket, mail);
+    const state = await mailer.send({ ...message, signal }, `${mail.reference}.${mail.id}`);
+    if (mailer.isSetUp || (await findOwnTicket())?.extrasErased === ticket.extrasErased)
+      return state;
+    // It was erased while this copy was being written.
+    await removeFromMaildir(settings.mail.maildir, [mail.id]);
+    return "queued";
   };
 
   await cancelBackOff(db);

@@ -10,7 +10,7 @@ export const FileRow = ({ file: { kind, label, size }, ...props }) => {
     <ListRow
       icon={FILE_ICONS[kind]}
       title={t(`files.name.${kind}`)}
-      subtitle={`${label} · ${formatBytes(size)}`}
+      subtitle={label && `${label} · ${formatBytes(size)}`}
       {...props}
     />
   );

@@ -6,19 +6,24 @@ import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText, Button } from "../common/index.js";
 
 export const MessageBubble = ({
-  message: { author, body, createdAt, isPending, refusal },
+  message: { author, body, createdAt, isPending, refusal, delivery },
   onResend,
 }) => {
   const { t } = useTranslation("support");
   const { field, tones } = usePalette();
   const isOwn = author === "user";
   const when = isPending && !refusal ? t("ticket.pending") : formatDateTime(createdAt);
+  const facts = [
+    t(isOwn ? "ticket.you" : "ticket.support"),
+    when,
+    delivery && t(`standing.${delivery}`),
+  ];
   return (
     <View style={[styles.message, isOwn ? styles.own : styles.theirs]}>
       <View style={[styles.bubble, { backgroundColor: isOwn ? tones.info.tint : field }]}>
         <AppText selectable>{body}</AppText>
       </View>
-      <AppText variant="caption">{`${t(isOwn ? "ticket.you" : "ticket.support")} · ${when}`}</AppText>
+      <AppText variant="caption">{facts.filter(Boolean).join(" · ")}</AppText>
       {refusal ? (
         <>
           <AppText variant="secondary" tone="danger">

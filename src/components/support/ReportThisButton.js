@@ -1,17 +1,17 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { useOpenTicketForm } from "../../hooks/support/useTicketForms.js";
 import { Button } from "../common/index.js";
 
 /** Opens a new ticket about an error. `context` is a line of text that starts its message. */
 export const ReportThisButton = ({ topic, context, ...props }) => {
   const { t } = useTranslation("support");
-  const navigation = useNavigation();
+  const openForm = useOpenTicketForm();
   return (
     <Button
       label={t("reportThis")}
       icon="message-alert-outline"
       variant="plain"
-      onPress={() => navigation.navigate("TicketForm", { topic, context })}
+      onPress={() => openForm({ topic, context })}
       {...props}
     />
   );

@@ -1,43 +1,33 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatBytes } from "../../../core/utils/format.js";
-import { AppText, Badge, Button, ListRow, ProgressBar } from "../common/index.js";
+import { TransferRow } from "../cloud/TransferRow.js";
+import { AppText, Button, ListRow, Row } from "../common/index.js";
 import { DiagnosticsModal } from "./DiagnosticsModal.js";
 import { FileRow } from "./FileRow.js";
+import { StandingBadge } from "./StandingBadge.js";
 
-const TONES = { waiting: "warning", sent: "success", failed: "danger" };
-
-const SentFile = ({ file, onSendNow }) => {
+const SentFile = ({ file, onResend }) => {
   const { t } = useTranslation("support");
-  const { kind, state, size, sentBytes, problem } = file;
+  const { standing, problem } = file;
   return (
-    <FileRow
-      file={file}
-      right={!problem && <Badge label={t(`files.state.${state}`)} tone={TONES[state]} />}
-    >
-      {state === "waiting" && sentBytes > 0 && (
-        <ProgressBar value={sentBytes / size} label={t(`files.name.${kind}`)} />
+    <FileRow file={file}>
+      <Row>
+        <StandingBadge standing={standing} />
+      </Row>
+      {problem && <AppText variant="secondary">{t(`files.problem.${problem}`)}</AppText>}
+      {problem && onResend && (
+        <Button variant="secondary" label={t("ticket.resend")} onPress={onResend} />
       )}
-      {problem ? (
-        <>
-          <AppText variant="secondary" tone={TONES[state]}>
-            {problem}
-          </AppText>
-          <Button
-            variant="secondary"
-            label={t("files.sendNow", { size: formatBytes(size - sentBytes) })}
-            onPress={() => onSendNow(file)}
-          />
-        </>
-      ) : null}
     </FileRow>
   );
 };
 
 /** The diagnostics and files that go with a ticket. */
-export const SentExtras = ({ ticket: { diagnostics, files }, onSendNow }) => {
+export const SentExtras = ({ ticket: { diagnostics, files, reference, state }, onResend }) => {
   const { t } = useTranslation("support");
   const [isReading, setReading] = useState(false);
+  // A failed ticket has a Resend of its own, which covers its files.
+  const resendFile = state === "failed" ? null : onResend;
   return (
     <>
       {diagnostics ? (
@@ -48,9 +38,13 @@ export const SentExtras = ({ ticket: { diagnostics, files }, onSendNow }) => {
           onPress={() => setReading(true)}
         />
       ) : null}
-      {files.map((file) => (
-        <SentFile key={file.kind} file={file} onSendNow={onSendNow} />
-      ))}
+      {files.map((file) =>
+        file.standing === "waiting" && reference ? (
+          <TransferRow key={file.kind} transferId={file.ref} />
+        ) : (
+          <SentFile key={file.kind} file={file} onResend={resendFile} />
+        ),
+      )}
       <DiagnosticsModal text={isReading ? diagnostics : null} onClose={() => setReading(false)} />
     </>
   );

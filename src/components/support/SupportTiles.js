@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useOpenTicketForm } from "../../hooks/support/useTicketForms.js";
 import { useTickets } from "../../hooks/support/useTickets.js";
 import { AppText, Card, IconSquare } from "../common/index.js";
 
@@ -16,11 +17,22 @@ const Tile = ({ icon, tone, title, detail, detailTone, onPress }) => (
   </Card>
 );
 
+const headlineOf = (tickets) => {
+  const unread = tickets.filter((ticket) => ticket.hasUnread).length;
+  const stuck = tickets.filter(({ standing }) =>
+    ["failed", "notEmailed"].includes(standing),
+  ).length;
+  if (unread) return { name: "unread", count: unread, tone: "success" };
+  if (stuck) return { name: "undelivered", count: stuck, tone: "danger" };
+  return { name: "count", count: tickets.length };
+};
+
 export const SupportTiles = () => {
   const { t } = useTranslation("support");
   const navigation = useNavigation();
+  const openForm = useOpenTicketForm();
   const tickets = useTickets().data ?? [];
-  const unread = tickets.filter((ticket) => ticket.hasUnread).length;
+  const { name, count, tone } = headlineOf(tickets);
   return (
     <View style={styles.tiles}>
       <Tile
@@ -28,18 +40,14 @@ export const SupportTiles = () => {
         tone="info"
         title={t("help.ask")}
         detail={t("help.askDetail")}
-        onPress={() => navigation.navigate("TicketForm")}
+        onPress={() => openForm()}
       />
       <Tile
         icon="ticket"
         tone="success"
         title={t("tickets.title")}
-        detail={
-          unread
-            ? t("tickets.unread", { count: unread })
-            : t("tickets.count", { count: tickets.length })
-        }
-        detailTone={unread ? "success" : undefined}
+        detail={t(`tickets.${name}`, { count })}
+        detailTone={tone}
         onPress={() => navigation.navigate("Tickets")}
       />
     </View>

@@ -25,10 +25,12 @@ export const TicketEditor = ({ draft }) => {
 
   const send = form.handleSubmit((values) =>
     submit.mutate(values, {
-      onSuccess: () => navigation.replace("TicketDetail", { ticketId: draft.id }),
+      onSuccess: (ticketId) => navigation.replace("TicketDetail", { ticketId }),
     }),
   );
-  const isBusy = submit.isPending || attachments.attachLog.isPending;
+  const isBusy = [submit, attachments.attachLog, attachments.attachPicture].some(
+    ({ isPending }) => isPending,
+  );
 
   return (
     <Screen

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { formatDateTime } from "../../../core/utils/format.js";
+import { useOpenTicketForm } from "../../hooks/support/useTicketForms.js";
 import { AppText, Badge, ListRow, Row } from "../common/index.js";
 import { StandingBadge } from "./StandingBadge.js";
 
@@ -10,10 +11,11 @@ export const TicketRow = ({
 }) => {
   const { t } = useTranslation("support");
   const navigation = useNavigation();
+  const openForm = useOpenTicketForm();
   const open = () =>
     standing === "draft"
-      ? navigation.push("TicketForm", { draftId: id })
-      : navigation.push("TicketDetail", { ticketId: id });
+      ? openForm({ draftId: id })
+      : navigation.navigate("TicketDetail", { ticketId: id }, { pop: true });
   return (
     <ListRow title={subject.trim() || t("tickets.untitled")} onPress={open}>
       <AppText variant="secondary" numberOfLines={2}>

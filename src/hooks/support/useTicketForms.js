@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -14,6 +15,16 @@ const useSaveAsTyped = ({ subscribe }, save) =>
     () => subscribe({ formState: { values: true }, callback: ({ values }) => save(values) }),
     [subscribe, save],
   );
+
+/**
+ * Gives `open(params)`, which goes back to the form if it is open already, since two copies would
+ * write over one another. With `fresh`, the form starts a new draft.
+ */
+export const useOpenTicketForm = () => {
+  const navigation = useNavigation();
+  return ({ fresh, ...params } = {}) =>
+    navigation.navigate("TicketForm", fresh ? { draftId: newId() } : params, { pop: true });
+};
 
 /** The draft that the form starts from, read once for each opening. */
 export const useOpenedDraft = (params) => {
@@ -45,14 +56,14 @@ export const useTicketForm = ({ id, ...defaultValues }) => {
 
 export const useReplyForm = ({ id, replyDraft }) => {
   const form = useForm({
-    defaultValues: { body: replyDraft },
-    resolver: zodResolver(replyFormSchema),
+    defaultValues: { id: newId(), body: replyDraft },
+    resolver: zodResolver(replyFormSchema.loose()),
   });
   const saving = useLogbookMutation((db, { body }) => updateTicket(db, id, { replyDraft: body }));
   useSaveAsTyped(form, saving.mutate);
   const reply = useMutation({
     mutationFn: (values) => outbox.reply(id, values),
-    onSuccess: () => form.reset({ body: "" }),
+    onSuccess: () => form.reset({ id: newId(), body: "" }),
   });
   return {
     control: form.control,

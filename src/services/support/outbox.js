@@ -1,79 +1,87 @@
-import { replyFormSchema, ticketFormSchema } from "../../../core/api/ticketSchema.js";
+import { replyFormSchema } from "../../../core/api/ticketSchema.js";
+import { t } from "../../../core/text/i18n.js";
 import { startRepeatingJob } from "../../../core/utils/repeatingJob.js";
 import { newId } from "../../utils/ids.js";
 import { isTemporary } from "../cloud/apiError.js";
 import { atomically } from "../logbook/writes.js";
 import { fetchAnswers } from "./fetchAnswers.js";
-import { sendFiles } from "./sendFiles.js";
+import { awaitsErasure, queueRemoval } from "./removal.js";
 import { sendText } from "./sendText.js";
 import { createTicketApi } from "./ticketApi.js";
-import { getTicket, updateFile, updateTicket } from "./ticketStore.js";
+import { claimOlderTickets, getTicket, updateTicket } from "./ticketStore.js";
 
 const IDLE_MS = 15 * 60_000;
 
 /**
  * Everything a driver does to a ticket is written to the logbook first, and sent when it can be.
- * `serverUrl` and `account` have `get()`. `log(event, details)` hears of failures.
+ * `serverUrl` and `account` have `get()`.
  */
-export const createOutbox = ({ api, drafts, log, firstRetryMs = 5000, ...dependencies }) => {
-  const { db, serverUrl } = dependencies;
-  const context = { ...dependencies, ticketApi: createTicketApi(api), approvedRefs: new Set() };
+export const createOutbox = ({
+  api,
+  account,
+  drafts,
+  onFailure,
+  firstRetryMs = 5000,
+  ...dependencies
+}) => {
+  const { db, attachments, transfers } = dependencies;
+  const userId = () => account.get()?.user.id;
+  const context = { ...dependencies, userId, ticketApi: createTicketApi(api) };
   const wantedScopes = new Set();
-  let textLane = null;
-  let fileLane = null;
-
-  // Text and files have a lane each, so that a slow upload never holds back a reply.
-  const startLane = (name, send) => {
-    let failedRuns = 0;
-    const note = (error) =>
-      log(`${name}Failed`, { code: error.code ?? error.name, status: error.status });
-    const job = async (signal) => {
-      const failures = await send(signal);
-      failures.forEach(note);
-      failedRuns = failures.some(isTemporary) ? failedRuns + 1 : 0;
-    };
-    const waitMs = () =>
-      failedRuns ? Math.min(firstRetryMs * 2 ** (failedRuns - 1), IDLE_MS) : IDLE_MS;
-    return startRepeatingJob({ job, waitMs, onError: note });
-  };
-
-  // Sending and fetching share a lane, so that an older view never lands on a newer one.
+  let lane = null;
+  let failedRuns = 0;
   let fetchedAt = 0;
   let fetchFailure = null;
-  const exchangeText = async () => {
-    const failures = await sendText({ ...context, onSent: fileLane.wake });
-    if (Date.now() - fetchedAt >= IDLE_MS) wantedScopes.add("live");
+
+  // Sending and fetching take turns, so that an older view never lands on a newer one.
+  const exchange = async () => {
+    const failures = await sendText(context);
+    failures.forEach(onFailure);
+    failedRuns = failures.some(isTemporary) ? failedRuns + 1 : 0;
+    if (Date.now() - fetchedAt >= IDLE_MS) wantedScopes.add("phone");
     for (const scope of [...wantedScopes]) {
       wantedScopes.delete(scope);
       fetchFailure = await fetchAnswers(context, scope).then(
         () => null,
         (error) => error,
       );
-      if (scope === "live" && !fetchFailure) fetchedAt = Date.now();
+      if (scope === "phone" && !fetchFailure) fetchedAt = Date.now();
     }
-    return failures;
+    await attachments.queueWaiting(userId());
   };
 
-  const sendNow = () => textLane?.wake();
+  const waitMs = () =>
+    failedRuns ? Math.min(firstRetryMs * 2 ** (failedRuns - 1), IDLE_MS) : IDLE_MS;
+  const sendNow = () => lane?.wake();
 
-  const queueAction = (trx, ticketId, type, body) =>
+  const ownTicket = async (trx, id) => {
+    const ticket = await getTicket(trx, id, userId());
+    if (!ticket) throw new Error(t("support:ticket.missing"));
+    return ticket;
+  };
+
+  /** Makes an action on one's own ticket, which is stored whole and then sent. */
+  const changing = (change) => async (id, input) => {
+    await atomically(db, async (trx) => change(trx, await ownTicket(trx, id), input));
+    sendNow();
+  };
+
+  const queueAction = (trx, ticket, { id = newId(), ...action }) =>
     trx
       .insertInto("ticketActions")
-      .values({ id: newId(), ticketId, type, body, createdAt: Date.now() })
+      .values({ ...action, id, ticketId: ticket.id, createdAt: Date.now() })
       .execute();
 
   return {
-    start: () => {
-      fileLane = startLane("attachment", (signal) => sendFiles(context, signal));
-      textLane = startLane("text", exchangeText);
+    /** Call it once the account is known. */
+    start: async () => {
+      await claimOlderTickets(db, userId()).catch(onFailure);
+      lane = startRepeatingJob({ job: exchange, waitMs, onError: onFailure });
     },
-    stop: () => Promise.all([textLane.stop(), fileLane.stop()]),
+    stop: () => lane?.stop(),
 
-    /** For when the network, the data policy or the server's address has changed. */
-    retry: async () => {
-      await sendNow();
-      await fileLane?.wake();
-    },
+    /** For when the network, the data policy, the account or the server's address has changed. */
+    retry: sendNow,
 
     /** Looks for answers (see `fetchAnswers` for `scope`), and rejects if it could not. */
     refresh: async (scope) => {
@@ -82,59 +90,52 @@ export const createOutbox = ({ api, drafts, log, firstRetryMs = 5000, ...depende
       if (fetchFailure) throw fetchFailure;
     },
 
-    /** Resolves once the ticket is safe on the phone, without waiting for the network. */
-    submit: async (id, fields) => {
-      await drafts.save(id, { ...fields, ...ticketFormSchema.parse(fields) });
-      await db
-        .updateTable("tickets")
-        .set({ state: "sending", createdAt: Date.now() })
-        .where("id", "=", id)
-        .where("state", "=", "draft")
-        .execute();
+    /** Gives the ticket's id once it is safe on the phone, without waiting for the network. */
+    submit: async (draftId, fields) => {
+      const id = await drafts.submit(draftId, fields);
       sendNow();
+      return id;
     },
 
-    resend: async (id) => {
-      const { reference, delivery } = await getTicket(db, id);
-      if (!reference) await updateTicket(db, id, { state: "sending" });
-      else if (["failed", "notEmailed"].includes(delivery)) await queueAction(db, id, "resend");
-      await db
+    resend: changing(async (trx, ticket) => {
+      if (ticket.reference) await queueAction(trx, ticket, { type: "resend" });
+      else await updateTicket(trx, ticket.id, { state: "sending" });
+      await trx
         .updateTable("ticketActions")
         .set({ refusal: null })
-        .where("ticketId", "=", id)
+        .where("ticketId", "=", ticket.id)
         .execute();
-      sendNow();
-    },
+    }),
 
-    reply: async (id, fields) => {
-      await atomically(db, async (trx) => {
-        await queueAction(trx, id, "reply", replyFormSchema.parse(fields).body);
-        await updateTicket(trx, id, { replyDraft: "" });
-      });
-      sendNow();
-    },
+    /** A reply with the `id` of an earlier one is that reply again, as after a double tap. */
+    reply: changing(async (trx, ticket, { id, ...fields }) => {
+      if (ticket.messages.some((message) => message.id === id)) return;
+      await queueAction(trx, ticket, { id, type: "reply", ...replyFormSchema.parse(fields) });
+      await updateTicket(trx, ticket.id, { replyDraft: "" });
+    }),
 
-    close: async (id) => {
-      await queueAction(db, id, "close");
-      sendNow();
-    },
+    close: changing((trx, ticket) => queueAction(trx, ticket, { type: "close" })),
 
-    /** Sends one file on this network, whatever the data policy says. */
-    sendFileNow: async (file) => {
-      context.approvedRefs.add(file.ref);
-      await updateFile(db, file, { state: "waiting", problem: null });
-      fileLane?.wake();
-    },
-
-    /** Deletes the server's copy first, since the secret that can do so goes with the phone's. */
+    /** The server's copy is queued for deletion first, since what can find it goes with the phone's. */
     remove: async (id) => {
-      const ticket = await getTicket(db, id);
-      if (ticket.reference && ticket.server === serverUrl.get()) {
-        await context.ticketApi.remove(ticket).catch((error) => {
-          if (error.code !== "not_found") throw error;
-        });
-      }
+      const ticket = await getTicket(db, id, userId());
+      if (!ticket) return;
+      if (ticket.state !== "draft") await queueRemoval(context, ticket);
       await drafts.discard(id);
+    },
+
+    /** Follows "Delete my cloud data" or "Delete my account", which the server has done. */
+    eraseFor: async ({ owner, deletingAccount }) => {
+      const tickets = await db
+        .selectFrom("tickets")
+        .select(["id", "state", "reference", "ownerId", "createdAt"])
+        .where("ownerId", "=", owner.userId)
+        .execute();
+      for (const ticket of tickets) {
+        const wasOnItsWay = ticket.state !== "draft" && awaitsErasure(transfers, ticket);
+        if (deletingAccount) await drafts.discard(ticket.id);
+        else if (ticket.reference || wasOnItsWay) await attachments.eraseExtras(ticket.id);
+      }
     },
   };
 };

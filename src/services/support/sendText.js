@@ -1,27 +1,44 @@
 import { isTemporary } from "../cloud/apiError.js";
-import { getTicket, updateTicket } from "./ticketStore.js";
+import { keepView } from "./fetchAnswers.js";
+import { awaitsErasure, queueRemoval } from "./removal.js";
+import { getTicket, isOpenTo, updateTicket } from "./ticketStore.js";
 
-/** Whether a call may work later, by itself or once the network or a setting changes. */
-export const canRetry = (error) =>
-  isTemporary(error) || ["blocked", "noServer"].includes(error.code);
+/** Whether a call may work later, by itself or once the network, a setting or the account changes. */
+const canRetry = (error) =>
+  isTemporary(error) || ["blocked", "noServer", "signed_out"].includes(error.code);
 
-const sendTicket = async ({ db, ticketApi, serverUrl, onSent }, id) => {
-  const ticket = await getTicket(db, id);
+const sendTicket = async (context, id) => {
+  const { db, ticketApi, serverUrl, transfers, userId } = context;
+  const ticket = await getTicket(db, id, userId());
   if (!ticket) return;
   const server = serverUrl.get();
-  const { reference, secret, delivery } = await ticketApi.create(ticket);
-  await updateTicket(db, id, {
-    ...{ state: "sent", sentAt: Date.now(), problem: null, willRetry: 0 },
-    ...{ server, reference, secret, serverView: JSON.stringify({ delivery }) },
-  });
-  onSent();
+  const triedServers = [...new Set([...ticket.triedServers, server])];
+  await updateTicket(db, id, { triedServers: JSON.stringify(triedServers) });
+  // It may arrive just after the erasure, and must not bring back what that deletes.
+  const withheld = awaitsErasure(transfers, ticket) && { diagnostics: null, files: [] };
+  try {
+    const { reference, secret, delivery } = await ticketApi.create({
+      ...ticket,
+      ...withheld,
+      server,
+    });
+    await updateTicket(db, id, {
+      ...{ state: "sent", sentAt: Date.now(), problem: null, willRetry: 0 },
+      ...{ server, reference, secret, serverView: JSON.stringify({ delivery }) },
+    });
+  } finally {
+    // A ticket deleted on its way may have reached the server after its deletion did.
+    const isDeleted = !(await getTicket(db, id, ticket.ownerId));
+    if (isDeleted) await queueRemoval(context, { ...ticket, triedServers });
+  }
 };
 
 const sendTickets = async (context, fail) => {
-  const { db } = context;
+  const { db, userId } = context;
   const unsent = await db
     .selectFrom("tickets")
     .select("id")
+    .where(isOpenTo(userId()))
     .where((eb) => eb("state", "=", "sending").or("willRetry", "=", 1))
     .orderBy("createdAt")
     .execute();
@@ -37,12 +54,14 @@ const sendTickets = async (context, fail) => {
   return !unreachable;
 };
 
-const sendActions = async ({ db, ticketApi, serverUrl }, fail) => {
+const sendActions = async (context, fail) => {
+  const { db, ticketApi, serverUrl, userId } = context;
   const actions = await db
     .selectFrom("ticketActions")
     .innerJoin("tickets", "tickets.id", "ticketActions.ticketId")
     .selectAll("ticketActions")
-    .select(["reference", "secret"])
+    .select(["reference", "secret", "server", "ownerId"])
+    .where(isOpenTo(userId()))
     .where("server", "=", serverUrl.get())
     .where("refusal", "is", null)
     .orderBy("position")
@@ -52,8 +71,7 @@ const sendActions = async ({ db, ticketApi, serverUrl }, fail) => {
     if (heldUp.has(action.ticketId)) continue;
     const isThis = (eb) => eb("position", "=", action.position);
     try {
-      const view = await ticketApi.act(action, action);
-      await updateTicket(db, action.ticketId, { serverView: JSON.stringify(view) });
+      await keepView(context, action.ticketId, await ticketApi.act(action, action));
       await db.deleteFrom("ticketActions").where(isThis).execute();
     } catch (error) {
       fail(error);

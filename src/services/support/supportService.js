@@ -1,26 +1,20 @@
 // The app's own drafts and outbox.
 import { AppState } from "react-native";
 import { t } from "../../../core/text/i18n.js";
-import { subscribeToAll } from "../../utils/observable.js";
-import { account, api, serverUrl, traffic } from "../cloud/cloudService.js";
+import { account, api, cloudReady, serverUrl, traffic } from "../cloud/cloudService.js";
+import { cloudSync } from "../cloud/transferService.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import * as files from "../files/fileService";
 import { db } from "../logbook/database.js";
 import { showNotice } from "../noticeService.js";
 import { sessionRunning } from "../runningSession.js";
-import { createDrafts } from "./drafts.js";
-import { createOutbox } from "./outbox.js";
+import { createSupport } from "./createSupport.js";
 
-export const drafts = createDrafts({ db, files, accountEmail: () => account.get()?.user.email });
+const onFailure = ({ code, name, status }) =>
+  logDiagnostic("support", "textFailed", { code: code ?? name, status });
 
-export const outbox = createOutbox({
-  db,
-  api,
-  files,
-  drafts,
-  serverUrl,
-  account,
-  log: (event, details) => logDiagnostic("support", event, details),
+const support = createSupport({
+  ...{ db, api, files, cloudSync, traffic, serverUrl, account, onFailure },
   onAnswer: ({ subject }, { isOnScreen }) => {
     // Nothing may cover the timer. The answer still shows as new under Help.
     if (!sessionRunning.get() && !isOnScreen)
@@ -28,9 +22,10 @@ export const outbox = createOutbox({
   },
 });
 
+export const { drafts, outbox } = support;
+
 export const startSupport = () => {
-  outbox.start();
-  subscribeToAll([traffic, serverUrl], outbox.retry);
+  cloudReady().then(support.start).catch(onFailure);
   AppState.addEventListener("change", (state) => {
     if (state === "active") outbox.retry();
   });

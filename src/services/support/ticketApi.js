@@ -1,41 +1,42 @@
 import { SECRET_HEADER } from "../../../core/api/tickets.js";
 
-const CHUNK_TIMEOUT_MS = 120_000;
-
 const ACTION_PATHS = { reply: "messages", close: "close", resend: "resend" };
 
-/** The server's ticket routes. Text and files are told apart for the data policy. */
+export const ticketPath = (name) => `/tickets/${encodeURIComponent(name)}`;
+
+/** Whom the API client and the transfer queue act for. */
+export const ownerOf = ({ server, ownerId = null }) => ({ server, userId: ownerId });
+
+/** The server's routes for a ticket's text. Each call goes to the ticket's server, as its owner. */
 export const createTicketApi = (api) => {
-  const call = (method, { reference, secret }, subpath, options) =>
-    api.request(method, `/tickets/${encodeURIComponent(reference)}${subpath}`, {
-      kind: "ticket",
-      headers: { [SECRET_HEADER]: secret },
-      ...options,
-    });
+  const call = (ticket, method, path, options) =>
+    api.request(method, path, { kind: "ticket", owner: ownerOf(ticket), ...options });
 
   return {
-    create: ({ id, topic, subject, body, email, diagnostics, files }) =>
-      api.request("POST", "/tickets", {
-        kind: "ticket",
+    create: (ticket) => {
+      const { id, ownerId, topic, subject, body, email, diagnostics, files } = ticket;
+      return call(ticket, "POST", "/tickets", {
         body: {
-          ...{ id, topic, subject, body, email },
+          ...{ id, topic, subject, body, email, accountId: ownerId },
           diagnostics: diagnostics ?? undefined,
-          attachments: files.map((file) => file.kind),
+          attachments: files.filter(({ state }) => state === "waiting").map(({ kind }) => kind),
         },
+      });
+    },
+    listOwn: (server, ownerId) => call({ server, ownerId }, "GET", "/tickets"),
+    /** The server's view of those of `tickets` that are not as the phone last saw them. */
+    readNews: (server, tickets) =>
+      call({ server }, "POST", "/tickets/news", {
+        body: tickets.map(({ reference, secret, version }) => ({
+          reference,
+          secret,
+          known: version,
+        })),
       }),
-    listOwn: () => api.request("GET", "/tickets", { kind: "ticket" }),
-    /** Null when the ticket is as the phone last saw it. */
-    readChanged: (ticket) => call("GET", ticket, ticket.version ? `?known=${ticket.version}` : ""),
     act: (ticket, { type, id, body }) =>
-      call("POST", ticket, `/${ACTION_PATHS[type]}`, type === "reply" && { body: { id, body } }),
-    remove: (ticket) => call("DELETE", ticket, ""),
-    sendChunk: (ticket, { kind, size }, { offset, bytes, approved, signal }) =>
-      call("PUT", ticket, `/attachments/${kind}?offset=${offset}&size=${size}`, {
-        kind: "attachment",
-        body: bytes,
-        timeoutMs: CHUNK_TIMEOUT_MS,
-        approved,
-        signal,
+      call(ticket, "POST", `${ticketPath(ticket.reference)}/${ACTION_PATHS[type]}`, {
+        headers: { [SECRET_HEADER]: ticket.secret },
+        ...(type === "reply" && { body: { id, body } }),
       }),
   };
 };

@@ -1,10 +1,15 @@
+import { assembleTicket } from "./ticketStanding.js";
+
 export const TICKET_TABLES = ["tickets", "ticketActions", "ticketFiles"];
+
+/** A ticket belongs to the account that wrote it, or to the phone if none was signed in. */
+export const isOpenTo =
+  (userId = null) =>
+  (eb) =>
+    eb("ownerId", "is", null).or("ownerId", "=", userId);
 
 export const updateTicket = (db, id, changes) =>
   db.updateTable("tickets").set(changes).where("id", "=", id).execute();
-
-export const updateFile = (db, { ref }, changes) =>
-  db.updateTable("ticketFiles").set(changes).where("ref", "=", ref).execute();
 
 export const listTicketFiles = (db, ticketId) =>
   db
@@ -14,51 +19,7 @@ export const listTicketFiles = (db, ticketId) =>
     .orderBy("kind")
     .execute();
 
-/** Where a ticket stands, in one word, the most pressing first. */
-const standingOf = ({ state, willRetry }, view, actions) => {
-  if (state === "failed" && willRetry) return "waiting";
-  if (state !== "sent") return state;
-  if (view?.gone) return "gone";
-  const pending = actions.filter((action) => !action.refusal).map((action) => action.type);
-  if (view?.delivery === "failed") return pending.includes("resend") ? "waiting" : "failed";
-  const last = pending.filter((type) => type !== "resend").at(-1);
-  if (last) return last === "close" ? "closed" : "waiting";
-  return { answered: "answered", closed: "closed" }[view?.status] ?? "sent";
-};
-
-const assemble = ({ serverView, ...row }, actions, files) => {
-  const view = JSON.parse(serverView);
-  const confirmed = view?.messages ?? [
-    { id: row.id, author: "user", body: row.body, createdAt: row.createdAt },
-  ];
-  const unconfirmed = actions
-    .filter(({ type, id }) => type === "reply" && !confirmed.some((message) => message.id === id))
-    .map(({ id, body, createdAt, refusal }) => ({
-      id,
-      author: "user",
-      body,
-      createdAt,
-      refusal,
-      isPending: true,
-    }));
-  const answerCount = confirmed.filter((message) => message.author === "support").length;
-  const messages = [...confirmed, ...unconfirmed];
-  return {
-    ...row,
-    state: view?.delivery === "failed" ? "failed" : row.state,
-    standing: standingOf(row, view, actions),
-    delivery: view?.delivery ?? null,
-    version: view?.version ?? null,
-    messages,
-    answerCount,
-    hasUnread: answerCount > row.answersRead,
-    activeAt: messages.at(-1).createdAt,
-    files,
-  };
-};
-
-const readTickets = async (db, filter) => {
-  const chosen = db.selectFrom("tickets").where(filter);
+const readTickets = async (db, chosen) => {
   const belonging = (table, order) =>
     db
       .selectFrom(table)
@@ -66,34 +27,43 @@ const readTickets = async (db, filter) => {
       .where("ticketId", "in", chosen.select("id"))
       .orderBy(order)
       .execute();
-  const rows = await chosen.selectAll().execute();
   const actions = await belonging("ticketActions", "position");
   const files = await belonging("ticketFiles", "kind");
+  // Read last, so that a reply which is confirmed meanwhile is in one list or the other.
+  const rows = await chosen.selectAll().execute();
   return rows.map((row) => {
     const isOwn = ({ ticketId }) => ticketId === row.id;
-    return assemble(row, actions.filter(isOwn), files.filter(isOwn));
+    return assembleTicket(row, actions.filter(isOwn), files.filter(isOwn));
   });
 };
 
-export const getTicket = async (db, id) =>
-  (await readTickets(db, (eb) => eb("id", "=", id)))[0] ?? null;
+const ticketsOpenTo = (db, userId) => db.selectFrom("tickets").where(isOpenTo(userId));
 
-/** Latest activity first. Tickets that were fetched from an account show only while it is signed in. */
-export const listTickets = async (db, userId = null) => {
-  const tickets = await readTickets(db, (eb) =>
-    eb("fetchedForUser", "is", null).or("fetchedForUser", "=", userId),
-  );
-  return tickets.sort((a, b) => b.activeAt - a.activeAt);
-};
+export const getTicket = async (db, id, userId) =>
+  (await readTickets(db, ticketsOpenTo(db, userId).where("id", "=", id)))[0] ?? null;
 
-export const findLastAddress = async (db) => {
-  const row = await db
+/** Latest activity first. */
+export const listTickets = async (db, userId) =>
+  (await readTickets(db, ticketsOpenTo(db, userId))).sort((a, b) => b.activeAt - a.activeAt);
+
+/** How many tickets cannot go until the account that wrote them signs in again. */
+export const countHeldTickets = async (db, userId = "") => {
+  const { count } = await db
     .selectFrom("tickets")
-    .select("email")
-    .where("state", "!=", "draft")
-    .where("fetchedForUser", "is", null)
-    .orderBy("createdAt", "desc")
-    .limit(1)
+    .select(({ fn }) => fn.countAll().as("count"))
+    .where("ownerId", "!=", userId)
+    .where("state", "in", ["sending", "failed"])
     .executeTakeFirst();
-  return row?.email;
+  return count;
 };
+
+/**
+ * Version 0.1.0 did not record who wrote a ticket. The likeliest writer is whoever is signed in at
+ * the upgrade, and the server puts that right for each ticket that it has.
+ */
+export const claimOlderTickets = (db, ownerId = null) =>
+  db
+    .updateTable("tickets")
+    .set({ ownerId, isOwnerUnknown: 0 })
+    .where("isOwnerUnknown", "=", 1)
+    .execute();

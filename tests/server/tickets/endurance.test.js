@@ -1,6 +1,5 @@
 import fc from "fast-check";
 import { openDatabase } from "../../../server/database/openDatabase.js";
-import { listTickets } from "../../../src/services/support/ticketStore.js";
 import { SUPPORT_EMAIL } from "../../support/mailClient.js";
 import { loseAnswer, noSignal, startPhone } from "../../support/phoneOutbox.js";
 import { startServer } from "../../support/server.js";
@@ -23,7 +22,7 @@ test("200 tickets come through lost answers, mail outages and kills with none mi
       numRuns: 97,
     });
     let calls = 0;
-    phone.fetch = (...args) => fates[calls++ % fates.length](...args);
+    phone.link = (...args) => fates[calls++ % fates.length](...args);
 
     // The mail server has the whole mail, and the sender dies before it hears so.
     const killsDue = [...KILL_AT_MAILS];
@@ -39,7 +38,7 @@ test("200 tickets come through lost answers, mail outages and kills with none mi
     };
 
     for (let index = 0; index < COUNT; index += 1) {
-      await phone.send({ subject: `Ticket ${index}` });
+      await phone.sendTicket({ subject: `Ticket ${index}` });
       if (index % 10 > 0) continue;
       await eventually(
         async () => (await phone.outbox.retry(), (await rowsOf("tickets")).length > index),
@@ -49,8 +48,8 @@ test("200 tickets come through lost answers, mail outages and kills with none mi
     }
     const onPhone = await eventually(async () => {
       await phone.outbox.retry();
-      const tickets = await listTickets(phone.db);
-      return tickets.every(({ state }) => state === "sent") && tickets;
+      const tickets = await phone.tickets();
+      return tickets.every(({ reference }) => reference) && tickets;
     });
     await eventually(
       async () => (await rowsOf("ticketMails")).every(({ state }) => state === "emailed"),

@@ -25,12 +25,16 @@ const keptMail = ({ reference }) => {
   );
 };
 
+const whenKept = (ticket) =>
+  eventually(() => server.output().split(`new/${ticket.reference}`).length > 2);
+
 test("with no SMTP, mail is kept in a Maildir, and the server and the ticket say so", async () => {
   const ticket = await postTicket(server.url);
   expect(ticket.delivery).toBe("notEmailed");
-  await deliveryBecomes(ticket, "notEmailed");
-  await eventually(() => keptMail(ticket).length === 2);
-  await eventually(() => server.output().match(`not emailed.*${ticket.reference}`));
+  await whenKept(ticket);
+  expect(keptMail(ticket)).toHaveLength(2);
+  expect(server.output()).toContain("not emailed");
+  expect((await ticket.read()).delivery).toBe("notEmailed");
 
   await ticket.call("DELETE");
   expect(keptMail(ticket)).toEqual([]);
@@ -43,7 +47,7 @@ test("deleting cloud data takes diagnostics out of the Maildir too, and leaves t
     keptMail(ticket)
       .map((path) => readFileSync(path, "utf8"))
       .join();
-  await deliveryBecomes(ticket, "notEmailed");
+  await whenKept(ticket);
   expect(keptText()).toContain("diagnostics.txt");
   await user.call("DELETE", "/me/data");
   await eventually(() => keptText().includes(ticket.body));
@@ -74,7 +78,7 @@ test("a kept ticket can be resent once SMTP is set", async () => {
   try {
     await server.restart({ TICKETS_PER_CLIENT: "100" });
     const ticket = await postTicket(server.url);
-    await deliveryBecomes(ticket, "notEmailed");
+    await whenKept(ticket);
     await server.restart(mailSettings(smtp));
     await ticket.call("POST", "/resend");
     await deliveryBecomes(ticket, "emailed");
@@ -89,15 +93,19 @@ test("tickets with no account share a cap and expire, and an account's do neithe
   const user = await signUp(server.url);
   const large = () => newTicket({ diagnostics: "x".repeat(30_000) });
   const anonymous = await postTicket(server.url);
+  const beginLog = (size) =>
+    anonymous.call("PUT", `/attachments/log?offset=0&size=${size}`, Buffer.from("x"));
+  expect([(await beginLog(1e6)).status, (await beginLog(800_000)).status]).toEqual([413, 200]);
   const statuses = [];
   for (let count = 0; count < 4; count += 1)
     statuses.push((await caller(server.url)("POST", "/tickets", large())).status);
   expect([statuses[0], statuses.at(-1)]).toEqual([201, 507]);
   const owned = await postTicket(server.url, large(), user.call);
-  await deliveryBecomes(anonymous, "notEmailed");
+  await whenKept(anonymous);
 
   await server.restart({ ANONYMOUS_TICKET_DAYS: "0.00001" });
   await eventually(async () => (await anonymous.call("GET")).status === 404);
   expect(keptMail(anonymous)).toEqual([]);
+  expect(readdirSync(join(server.dataDir, "media/uploads/no-account"))).toEqual([]);
   expect((await owned.call("GET")).status).toBe(200);
 });

@@ -25,6 +25,10 @@ const suite = (server) => {
   const post = (ticket) => caller(server.url)("POST", "/tickets", ticket);
   const rowsOf = (table, { reference }) =>
     server.db.selectFrom(table).selectAll().where("reference", "=", reference).execute();
+  const putLog = (ticket) =>
+    ticket.call("PUT", "/attachments/log?offset=0&size=1", Buffer.from("x"));
+  const uploadsOf = ({ reference }) =>
+    server.db.selectFrom("uploads").select("id").where("itemId", "like", `${reference}%`).execute();
 
   test("non-Latin text and emoji reach support intact, and the receipt holds none of it", async () => {
     const subject = "鈴鹿でラップが出ない 🏁 Прогноз";
@@ -76,6 +80,7 @@ const suite = (server) => {
       ["POST", "/close"],
       ["POST", "/resend"],
       ["POST", "/messages", { body: "Hello" }],
+      ["POST", "/files/log", { sizeBytes: 1, checksum: "0".repeat(64) }],
       ["PUT", "/attachments/log?offset=0&size=1", Buffer.from("x")],
     ]) {
       const headers = { [SECRET_HEADER]: another.secret };
@@ -126,16 +131,19 @@ const suite = (server) => {
     const call = async (method, name, proof) =>
       (await caller(server.url)(method, `/tickets/${name}`, undefined, { [SECRET_HEADER]: proof }))
         .status;
+    await putLog(ticket);
+    expect(await uploadsOf(ticket)).toHaveLength(1);
     const fingerprint = ticketFingerprint(ticket);
     expect(await call("GET", ticket.reference, fingerprint)).toBe(404);
     expect(await call("DELETE", ticket.id, "a guess")).toBe(404);
     expect(await call("DELETE", ticket.id, fingerprint)).toBe(204);
-    expect(await rowsOf("tickets", ticket)).toEqual([]);
+    expect([await rowsOf("tickets", ticket), await uploadsOf(ticket)]).toEqual([[], []]);
   });
 
   test("a file survives repeated and early chunks, and is mailed once", async () => {
     const ticket = await postTicket(server.url, { attachments: ["log"] });
-    const { chunkBytes, attachmentBytes } = TICKET_LIMITS;
+    const { attachmentBytes } = TICKET_LIMITS;
+    const chunkBytes = 256 * 1024;
     const file = randomBytes(chunkBytes + 10);
     const put = async (offset, { kind = "log", size = file.length } = {}) => {
       const chunk = file.subarray(offset, offset + chunkBytes);
@@ -147,7 +155,7 @@ const suite = (server) => {
       received.push((await put(offset)).received);
     expect(received).toEqual([0, chunkBytes, chunkBytes, file.length, file.length]);
     expect((await put(0, { size: attachmentBytes + 1 })).message).toMatch("15 MB");
-    expect((await put(0, { kind: "picture" })).code).toBe("not_a_picture");
+    expect((await put(0, { kind: "picture", size: chunkBytes })).code).toBe("not_a_picture");
 
     await deliveryBecomes(ticket, "emailed");
     const files = mailsAbout(smtp, ticket).flatMap((mail) => mail.attachments);
@@ -157,10 +165,11 @@ const suite = (server) => {
   test("deleting cloud data removes files, and deleting the account removes its tickets", async () => {
     const user = await signUp(server.url);
     const ticket = await postTicket(server.url, {}, user.call);
-    await ticket.call("PUT", "/attachments/log?offset=0&size=1", Buffer.from("x"));
+    await putLog(ticket);
     await user.call("DELETE", "/me/data");
-    expect(await rowsOf("ticketChunks", ticket)).toEqual([]);
-    expect((await ticket.call("GET")).status).toBe(200);
+    expect((await ticket.read()).files).toEqual([]);
+    expect((await putLog(ticket)).status).toBe(410);
+    expect(await uploadsOf(ticket)).toEqual([]);
 
     await user.call("DELETE", "/me", { password: PASSWORD });
     for (const table of ["tickets", "ticketMessages", "ticketMails"]) {
