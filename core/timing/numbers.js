@@ -19,3 +19,8 @@ export const floorIndex = (count, keyAt, key) => {
   }
   return low;
 };
+
+export const square = (value) => value * value;
+
+/** The share of a quantity with this memory that is forgotten in `seconds`. */
+export const fading = (seconds, memoryS) => 1 - Math.exp(-seconds / memoryS);

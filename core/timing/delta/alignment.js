@@ -1,81 +1,97 @@
 import { repeat } from "../jobs.js";
 import { clamp } from "../numbers.js";
-import { pointOnCurve } from "../signal/curve.js";
-import { createHindsight } from "./kalman.js";
-import { createTracker, DRIFT_X, DRIFT_Y, PACE, PLACE, SIDE, START } from "./tracker.js";
+import { hermite } from "../signal/curve.js";
+import { createSmoother } from "./kalman.js";
+import { FEWEST_SAMPLES } from "./outsideLap.js";
+import { STATE_COUNT } from "./processModel.js";
+import { createTracker } from "./tracker.js";
 
-const TRACKING_US = 60;
+const STEP_US = 70;
+// Assumed: marks further apart than this have a stretch between them where the car was lost.
+const UNBROKEN_S = 4;
 
-/**
- * A job that places each sample of a finished lap on the course, with hindsight. It gives marks
- * `{sample, courseS, pace, sideM, driftX, driftY}` that rise in time and place; samples off the
- * course get none.
- */
-export function* markLap(course, samples, startMs) {
-  const journal = [];
-  const tracker = createTracker(course, journal);
+function* trackLap(course, { samples, startMs }) {
+  const tracker = createTracker(course);
   for (const sample of samples) {
-    tracker.follow(sample, (sample.tMs - startMs) / 1000);
-    yield tracker.view.isLocked ? TRACKING_US : TRACKING_US + 0.05 * course.count;
+    if (!tracker.follow(sample, (sample.tMs - startMs) / 1000)) continue;
+    yield tracker.view.isLocked ? STEP_US : 0.1 * course.count;
   }
+  return tracker.trail();
+}
+
+/** A job that gives a trail's marks as all of its measurements show them, rising in place. */
+function* smoothMarks({ journals }) {
   const marks = [];
-  for (const entries of journal.reverse()) {
-    const lookBack = createHindsight(START + 1);
-    yield* repeat(entries.length, 2.5, (i) => {
-      const smoothed = lookBack(entries[entries.length - 1 - i]);
-      if (!smoothed || smoothed.state[PLACE] >= (marks.at(-1)?.courseS ?? Infinity)) return;
-      const { label: sample, state } = smoothed;
-      marks.push({
-        sample,
-        courseS: state[PLACE],
-        pace: state[PACE],
-        sideM: state[SIDE],
-        driftX: state[DRIFT_X],
-        driftY: state[DRIFT_Y],
-      });
+  for (const journal of [...journals].reverse()) {
+    const { undo, correctionOf } = createSmoother(STATE_COUNT);
+    yield* repeat(journal.length, 1.2, (back) => {
+      const entry = journal[journal.length - 1 - back];
+      if (!entry.placeRow) return undo(entry);
+      const courseS = entry.courseS + correctionOf(entry.placeRow);
+      if (courseS >= marks.at(-1)?.courseS) return;
+      marks.push({ tMs: entry.tMs, courseS, pace: entry.pace + correctionOf(entry.paceRow) });
     });
   }
   return marks.reverse();
 }
 
-/** A job that calls `visit(knot, before, after, share)` with the two marks round each knot. */
-export function* visitKnots({ timeS, count }, marks, costUs, visit) {
-  let next = 1;
-  yield* repeat(count + 1, costUs, (knot) => {
-    while (next < marks.length - 1 && marks[next].courseS < timeS[knot]) next++;
-    const before = marks[next - 1];
-    const after = marks[next];
-    visit(knot, before, after, (timeS[knot] - before.courseS) / (after.courseS - before.courseS));
-  });
-}
+/** When the car passed `courseS`, which lies between two marks or just beyond one of them. */
+const passingMs = (before, after, courseS) => {
+  const spanS = after.courseS - before.courseS;
+  const share = (courseS - before.courseS) / spanS;
+  if (share < 0 || share > 1) {
+    const end = share < 0 ? before : after;
+    return end.tMs + (1000 * (courseS - end.courseS)) / clamp(end.pace, 0.3, 3);
+  }
+  // A slope of under three times the mean keeps the curve rising.
+  const leastPace = (1000 * spanS) / (3 * (after.tMs - before.tMs));
+  const leaving = (1000 * spanS) / Math.max(leastPace, before.pace);
+  const arriving = (1000 * spanS) / Math.max(leastPace, after.pace);
+  return hermite(before.tMs, leaving, after.tMs, arriving, share);
+};
 
-/** A job that gives the seconds into the lap at which the marked lap reached each knot. */
-export function* timesAtKnots(course, marks) {
+/** The share of the course, or of the lap if that is less, over which the two run together. */
+const overlapOf = (course, lap, marks) => {
+  let [sharedS, sharedMs] = [0, 0];
+  for (let i = 1; i < marks.length; i++) {
+    const stepS = marks[i].courseS - marks[i - 1].courseS;
+    const stepMs = marks[i].tMs - marks[i - 1].tMs;
+    if (stepS > UNBROKEN_S || stepMs > 1000 * UNBROKEN_S) continue;
+    sharedS += stepS;
+    sharedMs += stepMs;
+  }
+  return Math.min(sharedS / course.lapS, sharedMs / lap.timeMs);
+};
+
+/** The lines stand in for marks where the car was lost, and a run starts on its line by definition. */
+const withEnds = (course, { startMs, timeMs }, marks) => {
+  const start = { tMs: startMs, courseS: 0, pace: 1 };
+  const end = { tMs: startMs + timeMs, courseS: course.lapS, pace: 1 };
+  const isAfter = (one, other) => one.tMs > other.tMs && one.courseS > other.courseS;
+  const lacksStart = course.isOpen || marks[0].tMs - startMs > 500 * UNBROKEN_S;
+  const lacksEnd = end.tMs - marks.at(-1).tMs > 500 * UNBROKEN_S;
+  const begun = lacksStart ? [start, ...marks.filter((mark) => isAfter(mark, start))] : marks;
+  return lacksEnd ? [...begun.filter((mark) => isAfter(end, mark)), end] : begun;
+};
+
+/**
+ * A job that lays a finished lap along the course, with hindsight: `timeS` is when it reached each
+ * knot, counted from `zeroMs`. Null if it is not on the course. Its live `trail` saves tracking it.
+ */
+export function* alignLap(course, lap, trail) {
+  const smoothed = yield* smoothMarks(
+    trail?.course === course ? trail : yield* trackLap(course, lap),
+  );
+  if (smoothed.length < FEWEST_SAMPLES) return null;
+  const marks = withEnds(course, lap, smoothed);
   const timeS = new Float64Array(course.count + 1);
-  let [from, to, fromMark] = [null, null, null];
-  yield* visitKnots(course, marks, 1.5, (knot, before, after, share) => {
+  let [next, zeroMs] = [1, null];
+  yield* repeat(timeS.length, 1.2, (knot) => {
     const courseS = course.timeS[knot];
-    if (share < 0 || share > 1) {
-      const end = share < 0 ? before : after;
-      timeS[knot] = end.sample.tMs / 1000 + (courseS - end.courseS) / clamp(end.pace, 0.3, 3);
-      return;
-    }
-    if (before !== fromMark) {
-      // Time as a curve over the course; a slope of under three times the mean keeps it rising.
-      const meanSlope =
-        (after.sample.tMs - before.sample.tMs) / 1000 / (after.courseS - before.courseS);
-      [from, to] = [before, after].map((mark) => ({
-        tMs: 1000 * mark.courseS,
-        x: mark.sample.tMs / 1000,
-        vx: Math.min(3 * meanSlope, 1 / Math.max(0.01, mark.pace)),
-        y: 0,
-        vy: 0,
-      }));
-      fromMark = before;
-    }
-    timeS[knot] = pointOnCurve(from, to, 1000 * courseS).x;
+    while (next < marks.length - 1 && marks[next].courseS < courseS) next++;
+    const tMs = passingMs(marks[next - 1], marks[next], courseS);
+    zeroMs ??= tMs;
+    timeS[knot] = (tMs - zeroMs) / 1000;
   });
-  const startS = timeS[0];
-  yield* repeat(timeS.length, 0.2, (knot) => (timeS[knot] -= startS));
-  return timeS;
+  return { timeS, zeroMs, overlap: overlapOf(course, lap, smoothed) };
 }

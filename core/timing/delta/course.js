@@ -1,94 +1,96 @@
 import { repeat } from "../jobs.js";
 import { crossingOf } from "../laps/gate.js";
-import { floorIndex, lengthOf, mix, wrapRadians } from "../numbers.js";
+import { clamp, floorIndex, lengthOf, mix, wrapRadians } from "../numbers.js";
 
-// A course is the usual way round: a closed line of knots, about five a second, held as columns.
-// `timeS` is when a usual lap reaches each knot, and `speed` and `bearing` are what the receiver
-// usually reports there. The last knot is the first again. A place on it is given either as a
-// knot number with a fraction, or as `courseS`, a time of that usual lap.
+// A course is the usual way round: a line of knots, about five a second, held as columns. `timeS`
+// is when a usual lap reaches each knot, and `x`, `y`, `speed` and `bearing` are what the receiver
+// usually reports there. `doubt` is the variance that a knot has beyond the course's own `noise`.
+// The last knot is the first again, unless the course `isOpen`, from point to point. A place is
+// given either as a knot number with a fraction, or as `courseS`, a time of the usual lap.
 
 export const valueAtKnot = (column, knot) => {
-  const index = Math.min(column.length - 2, Math.floor(knot));
-  return mix(column[index], column[index + 1], knot - index);
+  const index = clamp(Math.floor(knot), 0, column.length - 2);
+  return column[index] + (knot - index) * (column[index + 1] - column[index]);
 };
 
-/** The knot at a time of the usual lap, which may lie in the lap before or after. */
-export const knotAt = ({ timeS, lapS, count }, courseS) => {
-  const inLapS = courseS - lapS * Math.floor(courseS / lapS);
-  // Knots are nearly even in time, so a guess is a step or two from the answer.
-  let index = Math.min(count - 1, Math.floor((inLapS / lapS) * count));
-  for (let steps = 0; inLapS < timeS[index] || inLapS > timeS[index + 1]; steps++) {
-    if (steps < 8) index += inLapS < timeS[index] ? -1 : 1;
-    else index = floorIndex(count, (i) => timeS[i], inLapS);
-    if (steps >= 8 || index === count - 1) break;
+const lapsIn = (course, value, perLap) => (course.isOpen ? 0 : Math.floor(value / perLap));
+
+/** The knot at which a rising column has `value`. A good `guess` is a few knots from it. */
+const knotWhere = (column, value, guess) => {
+  const last = column.length - 2;
+  let index = clamp(Math.floor(guess), 0, last);
+  for (let steps = 0; ; steps++) {
+    if (value < column[index] && index > 0) index--;
+    else if (value > column[index + 1] && index < last) index++;
+    else break;
+    if (steps === 12) index = floorIndex(last + 1, (i) => column[i], value);
   }
-  return index + (inLapS - timeS[index]) / (timeS[index + 1] - timeS[index]);
+  return index + (value - column[index]) / (column[index + 1] - column[index]);
 };
 
-/** A rising column, such as a lap's times, carried on into the laps before and after. */
+/** The knot at a time of the usual lap, which may lie before its start or after its end. */
+export const knotAt = (course, courseS) => {
+  const { timeS, lapS, count } = course;
+  const inLapS = courseS - lapS * lapsIn(course, courseS, lapS);
+  return knotWhere(timeS, inLapS, (inLapS / lapS) * count);
+};
+
+/** A column that adds up, such as a lap's times, carried on into the laps before and after. */
 export const risingValueAt = (course, column, courseS) =>
   valueAtKnot(column, knotAt(course, courseS)) +
-  Math.floor(courseS / course.lapS) * (column[course.count] - column[0]);
+  lapsIn(course, courseS, course.lapS) * (column[course.count] - column[0]);
 
-/** The time of the usual lap at which it has come `metres`, which may be more than a lap. */
-export const courseSecondsAt = ({ distM, timeS, lengthM, lapS, count }, metres) => {
-  const laps = Math.floor(metres / lengthM);
-  const inLapM = metres - laps * lengthM;
-  const index = floorIndex(count, (i) => distM[i], inLapM);
-  const share = (inLapM - distM[index]) / (distM[index + 1] - distM[index] || 1);
-  return laps * lapS + mix(timeS[index], timeS[index + 1], share);
+/** The place that lies `metres` further round the course. */
+export const placeAfter = (course, courseS, metres) => {
+  const { distM, timeS, lengthM, lapS } = course;
+  const from = knotAt(course, courseS);
+  const toM = valueAtKnot(distM, from) + metres;
+  const laps = lapsIn(course, toM, lengthM);
+  const to = knotWhere(distM, toM - laps * lengthM, from);
+  return (laps + lapsIn(course, courseS, lapS)) * lapS + valueAtKnot(timeS, to);
 };
 
 export const placeAt = (course, courseS) => {
   const knot = knotAt(course, courseS);
-  const index = Math.min(course.count - 1, Math.floor(knot));
-  const share = knot - index;
-  const { x, y, angle, speed, bearing, yawRate, acceleration } = course;
-  const heading = angle[index] + share * wrapRadians(angle[index + 1] - angle[index]);
+  const index = clamp(Math.floor(knot), 0, course.count - 1);
+  // Beyond its ends, an open course runs straight on at a steady speed.
+  const share = clamp(knot - index, 0, 1);
+  const { x, y, speed, bearing } = course;
+  const heading = bearing[index] + share * wrapRadians(bearing[index + 1] - bearing[index]);
   return {
     courseS,
-    x: x[index] + share * (x[index + 1] - x[index]),
-    y: y[index] + share * (y[index + 1] - y[index]),
+    x: x[index] + (knot - index) * (x[index + 1] - x[index]),
+    y: y[index] + (knot - index) * (y[index + 1] - y[index]),
+    bearing: heading,
     east: Math.cos(heading),
     north: Math.sin(heading),
     speed: speed[index] + share * (speed[index + 1] - speed[index]),
-    bearing: bearing[index] + share * wrapRadians(bearing[index + 1] - bearing[index]),
-    yawRate: yawRate[index],
-    acceleration: acceleration[index],
+    yawRate: course.yawRate[index],
+    acceleration: course.acceleration[index],
+    doubt: course.doubt[index],
   };
 };
 
 const SLOPE_REACH = 2;
 
-/** A job that completes a course from `x, y, timeS`, and `speed, bearing` if they are known yet. */
+/** A job that works out a course's lengths and rates from its other columns. */
 export function* completeCourse(parts) {
-  const { x, y, timeS } = parts;
-  const count = x.length - 1;
-  const lapS = timeS[count];
-  const column = () => new Float64Array(count + 1);
-  const [angle, distM, yawRate, acceleration] = [column(), column(), column(), column()];
-  const speed = parts.speed ?? column();
-  const bearing = parts.bearing ?? angle.slice();
-  const secondsBetween = (from, to) => timeS[to] - timeS[from] + (to < from ? lapS : 0);
-
-  yield* repeat(count + 1, 1.2, (i) => {
-    const before = (i + count - 1) % count;
-    const after = (i + 1) % count;
-    angle[i] = Math.atan2(y[after] - y[before], x[after] - x[before]);
-    if (i > 0) distM[i] = distM[i - 1] + lengthOf(x[i] - x[i - 1], y[i] - y[i - 1]);
-    if (parts.speed) return;
-    speed[i] = lengthOf(x[after] - x[before], y[after] - y[before]) / secondsBetween(before, after);
-    bearing[i] = angle[i];
-  });
-  yield* repeat(count, 1, (i) => {
-    const before = (i + count + 1 - SLOPE_REACH) % count;
-    const after = (i + SLOPE_REACH) % count;
-    const seconds = secondsBetween(before, after);
+  const { x, y, timeS, speed, bearing, doubt } = parts;
+  const count = timeS.length - 1;
+  const [distM, yawRate, acceleration] = [0, 0, 0].map(() => new Float64Array(count + 1));
+  yield* repeat(count, 2, (i) => {
+    const before = Math.max(0, i + 1 - SLOPE_REACH);
+    const after = Math.min(count, i + SLOPE_REACH);
+    const seconds = timeS[after] - timeS[before];
     yawRate[i] = wrapRadians(bearing[after] - bearing[before]) / seconds;
     acceleration[i] = (speed[after] - speed[before]) / seconds;
+    // Where the line is in doubt it may hold a jump, and the speed tells the distance better.
+    const bySpeed = ((speed[i] + speed[i + 1]) / 2) * (timeS[i + 1] - timeS[i]);
+    const byLine = lengthOf(x[i + 1] - x[i], y[i + 1] - y[i]) || bySpeed;
+    distM[i + 1] = distM[i] + mix(bySpeed, byLine, 1 / (1 + doubt[i] + parts.noise.swing));
   });
-  const lengthM = distM[count];
-  return { ...parts, count, lapS, lengthM, angle, distM, speed, bearing, yawRate, acceleration };
+  const [lapS, lengthM] = [timeS[count], distM[count]];
+  return { ...parts, count, lapS, lengthM, distM, yawRate, acceleration };
 }
 
 const SEARCH_STRIDE = 3;
@@ -98,14 +100,15 @@ const LIKELY_PLACE_M = 25;
 
 /** Where on the course a sample is, within `reachM`, or null. It favours `likelyS`, if given. */
 export const locate = (course, sample, reachM, likelyS) => {
-  const { x, y, angle, timeS, count, lapS } = course;
+  const { x, y, bearing, timeS, count, lapS } = course;
   const speed = lengthOf(sample.vx, sample.vy) || 1;
   const coarseM = reachM + (SEARCH_STRIDE * 3 * course.lengthM) / count;
   let best = null;
   for (let from = 0; from < count; from += SEARCH_STRIDE) {
     if (Math.abs(x[from] - sample.x) > coarseM || Math.abs(y[from] - sample.y) > coarseM) continue;
     for (let i = from; i < Math.min(count, from + SEARCH_STRIDE); i++) {
-      const agreement = (Math.cos(angle[i]) * sample.vx + Math.sin(angle[i]) * sample.vy) / speed;
+      const agreement =
+        (Math.cos(bearing[i]) * sample.vx + Math.sin(bearing[i]) * sample.vy) / speed;
       if (agreement < SAME_WAY_COSINE) continue;
       const [dx, dy] = [x[i + 1] - x[i], y[i + 1] - y[i]];
       const along = ((sample.x - x[i]) * dx + (sample.y - y[i]) * dy) / (dx * dx + dy * dy || 1);

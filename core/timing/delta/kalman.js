@@ -1,91 +1,100 @@
 /**
- * A Kalman filter over `size` states, changed by one small linear step at a time. Given a
- * `journal` (an array), it notes the steps there, and `hindsight` can then smooth over them.
+ * A Kalman filter, changed by one small linear step at a time. Given a `journal` (an array), it
+ * notes the steps there, for `createSmoother` to walk back over.
  */
-export const createKalman = (values, variances, journal) => {
-  const size = values.length;
-  const state = values.slice();
-  const covariance = variances.map((variance, i) => values.map((_, j) => (i === j ? variance : 0)));
+export const createKalman = (state, covariance, journal) => {
+  const size = state.length;
 
   /** state[target] = keep * state[target] + take * state[source] */
-  const combine = (target, keep, source, take) => {
+  const transition = (target, keep, source, take) => {
     state[target] = keep * state[target] + take * state[source];
-    const [own, other] = [covariance[target], covariance[source]];
+    const own = covariance[target];
+    const other = covariance[source];
     const variance =
       keep * keep * own[target] + 2 * keep * take * own[source] + take * take * other[source];
-    for (let i = 0; i < size; i++) {
-      if (i !== target) covariance[i][target] = own[i] = keep * own[i] + take * other[i];
-    }
+    for (let i = 0; i < size; i++) covariance[i][target] = own[i] = keep * own[i] + take * other[i];
     own[target] = variance;
-    journal?.push({ target, keep, source, take });
+    filter.journal?.push({ target, keep, source, take });
+  };
+
+  /** Adds process noise to two states: a variance to each, and their covariance. */
+  const addNoise = (one, other, ownVariance, otherVariance, shared) => {
+    covariance[one][one] += ownVariance;
+    covariance[other][other] += otherVariance;
+    covariance[one][other] = covariance[other][one] += shared;
   };
 
   /**
-   * One measurement, `miss` from what the state foretold, that moves with the states `indexes` by
-   * `slopes`. A miss of over `sigmas` is put down to a sudden change in state `indexes[0]`.
+   * One measurement, which moves with the five states `indexes` by `jacobian`. An innovation of
+   * over `sigmas` is put down to a sudden change in the first of them. Returns the innovation's
+   * square over its expected variance.
    */
-  const observe = (indexes, slopes, miss, noise, sigmas) => {
-    const link = [];
-    const [a, b, c, d] = [
-      covariance[indexes[0]],
-      covariance[indexes[1]],
-      covariance[indexes[2]],
-      covariance[indexes[3]],
-    ];
-    const slopeA = slopes[0];
-    const slopeB = slopes[1];
-    const slopeC = slopes[2];
-    const slopeD = slopes[3];
+  const observe = (indexes, jacobian, innovation, noise, sigmas) => {
+    const { 0: first, 1: second, 2: third, 3: fourth, 4: fifth } = indexes;
+    const { 0: a, 1: b, 2: c, 3: d, 4: e } = jacobian;
+    // The covariance of each state with the measurement.
+    const cross = [];
     for (let i = 0; i < size; i++) {
-      link[i] = slopeA * a[i] + slopeB * b[i] + slopeC * c[i] + (d ? slopeD * d[i] : 0);
-    }
-    let spread = noise;
-    for (let i = 0; i < indexes.length; i++) spread += slopes[i] * link[indexes[i]];
-    const surprise = (miss * miss) / (sigmas * sigmas) - spread;
-    if (surprise > 0) {
-      a[indexes[0]] += surprise / (slopeA * slopeA);
-      link[indexes[0]] += surprise / slopeA;
-      spread += surprise;
-    }
-    for (let i = 0; i < size; i++) {
-      const gain = link[i] / spread;
       const row = covariance[i];
-      state[i] += gain * miss;
-      for (let j = 0; j <= i; j++) covariance[j][i] = row[j] -= gain * link[j];
+      cross[i] =
+        a * row[first] + b * row[second] + c * row[third] + d * row[fourth] + e * row[fifth];
     }
-    journal?.push({ indexes, slopes, miss, spread, link });
+    let variance = noise;
+    for (let i = 0; i < indexes.length; i++) variance += jacobian[i] * cross[indexes[i]];
+    const normalised = (innovation * innovation) / variance;
+    const excess = (innovation * innovation) / (sigmas * sigmas) - variance;
+    if (excess > 0) {
+      covariance[first][first] += excess / (a * a);
+      cross[first] += excess / a;
+      variance += excess;
+    }
+    for (let i = 0; i < size; i++) {
+      const gain = cross[i] / variance;
+      if (gain === 0) continue;
+      const row = covariance[i];
+      state[i] += gain * innovation;
+      for (let j = 0; j <= i; j++) covariance[j][i] = row[j] -= gain * cross[j];
+    }
+    filter.journal?.push({ indexes, jacobian, innovation, variance, cross });
+    return normalised;
   };
 
-  /** Marks this moment for `hindsight`. */
-  const snapshot = (label) =>
-    journal.push({ label, state: state.slice(), covariance: covariance.map((row) => row.slice()) });
+  /** A filter that runs on from here by itself, with no journal. */
+  const fork = () =>
+    createKalman(
+      state.slice(),
+      covariance.map((row) => row.slice()),
+      null,
+    );
 
-  return { state, covariance, combine, observe, snapshot };
+  const filter = { state, covariance, journal, transition, addNoise, observe, fork };
+  return filter;
 };
 
+export const diagonal = (variances) =>
+  variances.map((variance, i) => variances.map((_, j) => (i === j ? variance : 0)));
+
 /**
- * Walks a journal backwards (the Bryson-Frazier smoother, which inverts no matrix). Each call takes
- * the next entry, and returns `{label, state}` for a snapshot: the state given all measurements.
+ * The Bryson-Frazier smoother, which inverts no matrix. `undo` takes a journal's steps, last first.
+ * `correctionOf` then gives what the later measurements add to a state with that covariance row.
  */
-export const createHindsight = (size) => {
-  const pull = new Array(size).fill(0);
-  const along = (vector) => {
+export const createSmoother = (size) => {
+  const adjoint = new Array(size).fill(0);
+  const correctionOf = (row) => {
     let sum = 0;
-    for (let i = 0; i < size; i++) sum += vector[i] * pull[i];
+    for (let i = 0; i < size; i++) sum += row[i] * adjoint[i];
     return sum;
   };
-  return (entry) => {
-    if (entry.link) {
-      const weight = (entry.miss - along(entry.link)) / entry.spread;
-      entry.indexes.forEach((index, i) => (pull[index] += entry.slopes[i] * weight));
-    } else if (entry.state) {
-      const state = entry.state.map((value, i) => value + along(entry.covariance[i]));
-      return { label: entry.label, state };
+  const undo = (step) => {
+    if (step.cross) {
+      const { indexes, jacobian } = step;
+      const weight = (step.innovation - correctionOf(step.cross)) / step.variance;
+      for (let i = 0; i < indexes.length; i++) adjoint[indexes[i]] += jacobian[i] * weight;
     } else {
-      const carried = pull[entry.target];
-      pull[entry.target] = entry.keep * carried;
-      pull[entry.source] += entry.take * carried;
+      const carried = adjoint[step.target];
+      adjoint[step.target] = step.keep * carried;
+      adjoint[step.source] += step.take * carried;
     }
-    return null;
   };
+  return { undo, correctionOf };
 };

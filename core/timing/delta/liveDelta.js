@@ -1,196 +1,205 @@
 import { pastGateM } from "../laps/gate.js";
-import { clamp, mix } from "../numbers.js";
+import { clamp, fading, lengthOf, mix } from "../numbers.js";
 import { isPrecise } from "../signal/receiverWatch.js";
-import { knotAt, placeAt, risingValueAt, valueAtKnot } from "./course.js";
-import { coastS, createTracker } from "./tracker.js";
+import { placeAt, risingValueAt, valueAtKnot } from "./course.js";
+import { coastS } from "./processModel.js";
+import { traceOf } from "./referenceTrace.js";
+import { createTracker } from "./tracker.js";
 
-// The display is redrawn ten times a second, so faster fixes are only cleaned, not tracked.
-const TRACKED_INTERVAL_MS = 90;
+// Assumed, all of them: they shape the display, and not the estimate.
 const STALE_MS = 5500;
-const EASE_MS = 150;
-const HOME = { watchS: 3, fromMs: 1200, overMs: 1000 };
-const TREND = { memoryMs: 700, steadyShare: 0.012 };
-const NEAR_END = { seconds: 3, metres: 60 };
-const MISSED_LINE_S = 3;
+export const EASE = { ms: 150, share: 1 };
+const HOME = { fromS: 1.2, overS: 1, overrunS: 5 };
+const TREND = { memoryS: 0.7, steadyShare: 0.012 };
+const NEAR_START_S = 3;
+const CATCH_UP_SAMPLES = 40;
+// Fitted: the reference's place is in doubt as well as the car's.
+const REFERENCE_DOUBT = 1.1;
 
-/** The running delta: the car's place on the course, held against the reference's time there. */
+/**
+ * The running delta: the car's place on the course, held against the reference's time there.
+ * `gate` is the line that ends a lap.
+ */
 export const createLiveDelta = (gate) => {
-  let [course, reference, tracker] = [null, null, null];
-  let [trackedMs, trackedSpeed, acceleration] = [-Infinity, 0, 0];
-  let lap = null;
-  // All that the display needs until the next fix.
+  let [course, reference, trace, tracker, lap] = [null, null, null, null, null];
+  // All that the display needs until the next step.
   let basis = null;
   let lossRate = 0;
-  // The lap so far as `{sample, knot, pace}`: its first draft as a reference, should it be the best.
-  let trail = [];
 
-  const metresAt = (courseS) => risingValueAt(course, course.distM, courseS);
+  const isLocked = () => tracker !== null && tracker.view.isLocked;
   const referenceMsAt = (courseS) => 1000 * risingValueAt(course, reference.timeS, courseS);
-
-  const trackedDeltaAt = (tMs) => {
-    const sinceMs = Math.max(0, tMs - basis.tMs);
-    const nowS = basis.courseS + coastS(basis.pace, basis.form, sinceMs / 1000);
-    return basis.tMs + sinceMs - basis.startMs - referenceMsAt(nowS);
-  };
+  const placeAtTime = (tMs) =>
+    basis.courseS + coastS(basis.pace, basis.form, Math.max(0, tMs - basis.tMs) / 1000);
 
   const easedDeltaAt = (tMs) => {
-    if (!basis || tMs - basis.soundMs > STALE_MS) return null;
-    const easing = clamp(1 - (tMs - basis.tMs) / (EASE_MS + Math.abs(basis.stepMs)), 0, 1);
-    return trackedDeltaAt(tMs) + easing * basis.stepMs;
+    if (!basis || tMs - basis.positionMs > STALE_MS) return null;
+    const easing = clamp(
+      1 - (tMs - basis.tMs) / (EASE.ms + EASE.share * Math.abs(basis.stepMs)),
+      0,
+      1,
+    );
+    const elapsedMs = Math.max(tMs, basis.tMs) - basis.startMs;
+    return elapsedMs - referenceMsAt(placeAtTime(tMs)) + easing * basis.stepMs;
   };
 
-  // The lap is timed where the cleaned fixes cross the line. Over the last second the delta
-  // hands over to that crossing, so that the last prediction is the lap time.
-  const deltaAt = (tMs) => {
-    const easedMs = easedDeltaAt(tMs);
-    if (easedMs === null || basis.finishMs === null) return easedMs;
-    const share = clamp((tMs - basis.finishMs + HOME.fromMs) / HOME.overMs, 0, 1);
-    return mix(easedMs, basis.finishMs - lap.startMs - reference.timeMs, share);
+  /** How far past the line the course would end, in seconds, if it were moved by `dx, dy`. */
+  const pastLineS = (dx, dy) => {
+    const end = placeAt(course, course.lapS);
+    const closing = end.speed * (end.east * gate.normalX + end.north * gate.normalY);
+    return clamp(pastGateM(gate, { x: end.x + dx, y: end.y + dy }) / closing || 0, -1, 1);
   };
 
-  /** When the cleaned fixes will reach the line, if that is about to happen. */
-  const foreseeFinish = (sample) => {
-    const { courseS, pace } = tracker.view;
-    if (course.lapS - courseS > HOME.watchS * pace) return null;
-    const { east, north } = placeAt(course, (courseS + course.lapS) / 2);
-    const here = isPrecise(sample) ? sample : placeAt(course, courseS);
-    const aheadM = -pastGateM(gate, here) / (east * gate.normalX + north * gate.normalY);
-    const finalSpeed = Math.sqrt(sample.speed ** 2 + 2 * acceleration * aheadM);
-    const seconds = (2 * aheadM) / (sample.speed + finalSpeed);
-    return seconds > 0 && seconds < HOME.watchS ? sample.tMs + 1000 * seconds : null;
+  /**
+   * What the tracked delta at the end of the course lacks of the difference in lap times. It is
+   * blended in over the last second, so that the last prediction is the lap time.
+   */
+  const homeMsOf = (sample, startMs) => {
+    const timedMs = startMs - lap.startMs + referenceMsAt(course.lapS) - reference.timeMs;
+    if (!isPrecise(sample)) return timedMs;
+    const here = placeAt(course, tracker.view.courseS);
+    return timedMs - 1000 * pastLineS(sample.x - here.x, sample.y - here.y);
   };
 
   /** The display glides from `shownMs`, if there was one, to what the tracker now says. */
-  const rebase = (sample, shownMs) => {
-    const { isLocked, hasStart, tMs, soundMs, courseS, pace, form, startS } = tracker.view;
-    if (!isLocked || !lap || !reference) {
-      basis = null;
-      return;
-    }
-    const startMs =
-      hasStart && lap.mark
-        ? lap.mark.tMs - (1000 * metresAt(startS)) / lap.mark.speed
-        : lap.startMs;
-    basis = {
-      tMs,
-      soundMs,
-      courseS,
-      pace,
-      form,
-      startMs,
-      finishMs: foreseeFinish(sample),
-      stepMs: 0,
-    };
-    if (shownMs !== null) basis.stepMs = shownMs - trackedDeltaAt(tMs);
+  const rebase = (shownMs) => {
+    basis = null;
+    if (!isLocked() || !lap || !reference) return;
+    const { tMs, positionMs, courseS, pace, form, startS, sample } = tracker.view;
+    if (courseS > course.lapS + HOME.overrunS) return;
+    const startMs = lap.mark
+      ? lap.mark.tMs - (1000 * risingValueAt(course, course.distM, startS)) / lap.mark.speed
+      : lap.startMs;
+    const isNearHome = course.lapS - courseS < HOME.fromS + NEAR_START_S;
+    const homeMs = isNearHome ? homeMsOf(sample, startMs) : 0;
+    basis = { tMs, positionMs, courseS, pace, form, startMs, homeMs, stepMs: 0 };
+    if (shownMs !== null) basis.stepMs = shownMs - (easedDeltaAt(tMs) ?? shownMs);
   };
 
-  const leaveTrail = (sample) => {
-    const { isLocked, courseS, pace } = tracker.view;
-    const previous = trail[trail.length - 1];
-    if (!isLocked || !lap || courseS <= 0 || courseS >= course.lapS) return;
-    const knot = knotAt(course, courseS);
-    if (previous && knot < previous.knot + 1) return;
-    trail.push({ sample: { tMs: sample.tMs }, knot, pace });
+  const followTrend = (seconds) => {
+    const { courseS, pace } = basis;
+    const rate = 1 - (pace * (referenceMsAt(courseS + 0.5) - referenceMsAt(courseS - 0.5))) / 1000;
+    lossRate = mix(lossRate, rate, fading(seconds, TREND.memoryS));
   };
 
-  /** Takes the next sample; `isNeeded` when it must not be passed over. True if it was tracked. */
-  const add = (sample, isNeeded) => {
-    if (
-      !tracker ||
-      (sample.tMs - trackedMs < TRACKED_INTERVAL_MS && !isNeeded && !sample.hasJumped)
-    )
-      return false;
-    const [shownMs, before] = [easedDeltaAt(sample.tMs), basis];
-    const share = 1 - Math.exp((trackedMs - sample.tMs) / TREND.memoryMs);
-    acceleration = mix(
-      acceleration,
-      (1000 * (sample.speed - trackedSpeed)) / (sample.tMs - trackedMs),
-      share,
-    );
-    tracker.follow(sample, lap && (sample.tMs - lap.startMs) / 1000);
-    rebase(sample, shownMs);
-    leaveTrail(sample);
-    if (basis && before) {
-      const rate =
-        1 -
-        (basis.pace * (referenceMsAt(basis.courseS + 0.5) - referenceMsAt(basis.courseS - 0.5))) /
-          1000;
-      lossRate = mix(lossRate, rate, share);
-    }
-    [trackedMs, trackedSpeed] = [sample.tMs, sample.speed];
+  const follow = (sample) => tracker.follow(sample, lap && (sample.tMs - lap.startMs) / 1000);
+
+  /** Takes the next sample. True if the tracker took a step. */
+  const add = (sample) => {
+    if (!tracker || !follow(sample)) return false;
+    const before = basis;
+    rebase(easedDeltaAt(sample.tMs));
+    if (basis && before) followTrend((basis.tMs - before.tMs) / 1000);
     return true;
+  };
+
+  /** With a step close to the line, the moment of the start is left for the tracker to refine. */
+  const markStart = () => {
+    const { view } = tracker;
+    const sinceS = (view.tMs - lap.startMs) / 1000;
+    tracker.beginLap(sinceS);
+    const isNear =
+      view.isLocked && Math.max(Math.abs(sinceS), Math.abs(view.courseS)) < NEAR_START_S;
+    if (!isNear || !lap.isOnTime) return;
+    const metres = (courseS) => risingValueAt(course, course.distM, courseS);
+    const usualSpeed = metres(view.courseS) / view.courseS || course.speed[0];
+    lap.mark = { tMs: view.tMs, speed: Math.max(2, view.pace * usualSpeed) };
+  };
+
+  /** Starts a tracker, and has it catch up with the car over `samples`, those of the lap so far. */
+  const restart = (samples) => {
+    tracker = course && (lap || !course.isOpen) ? createTracker(course) : null;
+    if (!tracker || !lap) return;
+    lap.mark = null;
+    for (const sample of samples.slice(-CATCH_UP_SAMPLES)) {
+      follow(sample);
+      if (sample === samples[1] && !course.isOpen) markStart();
+    }
   };
 
   /** `samples` are the lap's own: the one before the line, and those since, all of them added. */
   const beginLap = (startMs, samples, isOnTime) => {
-    const [before, first] = samples;
-    lap = { startMs, mark: null };
-    trail = [];
-    if (!tracker) return;
-    tracker.beginLap(isOnTime && tracker.view.tMs === first?.tMs);
-    if (tracker.view.hasStart) {
-      const halfway = (first.tMs - startMs) / (first.tMs - before.tMs) / 2;
-      lap.mark = { tMs: first.tMs, speed: Math.max(2, mix(first.speed, before.speed, halfway)) };
-    }
-    rebase(samples.at(-1), null);
+    lap = { startMs, isOnTime, mark: null };
+    if (tracker && !course.isOpen) markStart();
+    else restart(samples);
+    rebase(null);
   };
 
-  /** `samples` are those of the lap so far, for a tracker that has to catch up with the car. */
-  const use = ({ course: next, reference: nextReference, isNewCourse }, samples) => {
-    const latest = samples.at(-1);
-    const shownMs = nextReference?.lap === reference?.lap && basis ? easedDeltaAt(basis.tMs) : null;
-    [course, reference] = [next, nextReference];
-    if (isNewCourse) {
-      [tracker, basis, trail] = [course && createTracker(course), null, []];
-      const recent = lap && tracker ? samples.slice(-20) : [];
-      for (const sample of recent) {
-        tracker.follow(sample, (sample.tMs - lap.startMs) / 1000);
-        if (sample === samples[1]) beginLap(lap.startMs, samples, true);
-      }
-    } else {
-      tracker.adopt(course);
-    }
-    if (tracker && latest) rebase(latest, shownMs);
+  /** No lap is in hand any more, as after the finish of a run. */
+  const endLap = () => {
+    [lap, basis] = [null, null];
+    if (course?.isOpen) tracker = null;
   };
 
-  const isLocked = () => tracker !== null && tracker.view.isLocked;
+  const use = (change, samples) => {
+    const shownMs = change.reference === reference && basis ? easedDeltaAt(basis.tMs) : null;
+    if (change.reference !== reference) trace = null;
+    ({ course, reference } = change);
+    if (change.isNewCourse) restart(samples);
+    else tracker?.adopt(course);
+    rebase(shownMs);
+  };
+
+  /** The delta's part of a frame, or null while there is none. */
+  const readingAt = (tMs) => {
+    const easedMs = easedDeltaAt(tMs);
+    if (easedMs === null) return null;
+    const homeShare = (placeAtTime(tMs) - course.lapS + HOME.fromS) / HOME.overS;
+    const deltaMs = Math.round(easedMs + clamp(homeShare, 0, 1) * basis.homeMs) + 0;
+    const { doubtS, sinceStartDoubtS } = tracker.view;
+    const errorS = lap.mark ? sinceStartDoubtS : lengthOf(doubtS, doubtS);
+    const isSteady = Math.abs(lossRate) < TREND.steadyShare;
+    return {
+      deltaMs,
+      deltaErrorMs: Math.round(1000 * REFERENCE_DOUBT * Math.max(doubtS, errorS)),
+      predictedMs: reference.timeMs + deltaMs,
+      refElapsedMs: clamp(Math.round(tMs - lap.startMs - deltaMs), 0, reference.timeMs),
+      trend: isSteady ? "steady" : lossRate < 0 ? "gaining" : "losing",
+    };
+  };
+
+  /** When the car passed `knot`, and the delta there. Null if it is lost, or has not by `nowMs`. */
+  const passingOf = (knot, nowMs) => {
+    if (!basis) return null;
+    const courseS = valueAtKnot(course.timeS, knot);
+    const pastS = placeAtTime(nowMs) - courseS;
+    if (pastS < 0 || nowMs - basis.positionMs > STALE_MS) return null;
+    const tMs = Math.max(nowMs, basis.tMs) - (1000 * pastS) / Math.max(0.3, basis.pace);
+    const deltaMs = tMs - basis.startMs - referenceMsAt(courseS);
+    return { tMs, deltaMs, startMs: basis.startMs, doubtS: tracker.view.doubtS };
+  };
+
+  /**
+   * The car's place for timing gates, or null. The course shifts as laps are averaged in, so the
+   * place is moved by as much: every lap then ends at the same spot on the ground.
+   */
+  const timedPlaceAt = (tMs) => {
+    if (!isLocked()) return null;
+    const { view } = tracker;
+    const sinceS = (view.pace * (tMs - view.tMs)) / 1000;
+    return { course, courseS: view.courseS + sinceS - pastLineS(0, 0), sideM: view.sideM };
+  };
 
   return {
     add,
+    addMotion: () => {},
     beginLap,
+    endLap,
     use,
-    deltaAt,
-    /** The delta as it stood at a knot that the car has just passed. */
-    deltaAtKnot: (knot) => {
-      if (!basis) return null;
-      const courseS = valueAtKnot(course.timeS, knot);
-      const passedMs = basis.tMs - (1000 * (basis.courseS - courseS)) / Math.max(0.3, basis.pace);
-      return passedMs - basis.startMs - referenceMsAt(courseS);
-    },
-    place: () => {
-      if (!isLocked() || tracker.view.isStraying) return null;
-      return { course, courseS: tracker.view.courseS, sideM: tracker.view.sideM };
-    },
-    trail: () => ({ marks: trail, count: course?.count }),
-    courseLapCount: () => course?.lapCount ?? 0,
-    usualLapMs: () => 1000 * course.lapS,
+    readingAt,
+    passingOf,
     reference: () => reference,
+    referenceTrace: () => reference && (trace ??= traceOf(course, reference)),
+    trail: () => tracker?.trail(),
     view: () => tracker && tracker.view,
-    trend: () =>
-      Math.abs(lossRate) < TREND.steadyShare ? "steady" : lossRate < 0 ? "gaining" : "losing",
-    distM: () => (isLocked() ? clamp(metresAt(tracker.view.courseS), 0, course.lengthM) : null),
-    /** Seconds of the course since the car passed `knot`, or null if the car is lost. */
-    secondsPast: (knot) =>
-      isLocked() ? tracker.view.courseS - valueAtKnot(course.timeS, knot) : null,
-    isNearEnd: () => {
-      if (!isLocked()) return null;
-      const { courseS, usualSpeed } = tracker.view;
-      return courseS > course.lapS - Math.max(NEAR_END.seconds, NEAR_END.metres / usualSpeed);
-    },
-    /** How long ago the line was passed, if the car is well into a lap that has not been begun. */
-    overrunS: () => {
-      const pastS = isLocked() ? tracker.view.courseS - course.lapS : 0;
-      return pastS > MISSED_LINE_S ? pastS : null;
-    },
+    placeAt: timedPlaceAt,
+    distM: () =>
+      isLocked()
+        ? clamp(risingValueAt(course, course.distM, tracker.view.courseS), 0, course.lengthM)
+        : null,
+    /** One standard deviation of the moment at which a line is crossed, at this sample. */
+    crossingErrorMs: (sample) =>
+      isLocked() && !isPrecise(sample)
+        ? 1000 * tracker.view.doubtS
+        : (1000 * sample.errorM) / Math.max(5, sample.speed),
   };
 };

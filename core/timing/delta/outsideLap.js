@@ -1,28 +1,30 @@
 import { repeat } from "../jobs.js";
-import { crossingOf } from "../laps/gate.js";
-import { GRACE_M } from "../laps/startLine.js";
+import { crossingOf, GRACE_M } from "../laps/gate.js";
+import { floorIndex, lengthOf } from "../numbers.js";
+import { pointOnCurve } from "../signal/curve.js";
 import { createFixGuard } from "../signal/fixGuard.js";
-import { createMotionFilter } from "../signal/motionFilter.js";
+import { createMotionFilter, SAMPLE_INTERVAL_MS } from "../signal/motionFilter.js";
 
-/** A lap is kept at five samples a second or fewer. */
-export const KEPT_INTERVAL_MS = 190;
 export const FEWEST_SAMPLES = 8;
+/** Assumed: on another day, a receiver may sit this far off, however steady it is. */
+export const OTHER_DAY_VARIANCE = 2 ** 2;
 
-/** A job that cleans stored fixes into the samples that a lap is kept as. */
+/** A job that cleans stored fixes into samples. */
 export function* samplesOf(fixes, plane) {
   const [guard, motion] = [createFixGuard(), createMotionFilter(plane)];
   const samples = [];
-  let latest = null;
-  const keep = (sample) => {
-    latest = sample;
-    if (sample.tMs - (samples.at(-1)?.tMs ?? -Infinity) >= KEPT_INTERVAL_MS) samples.push(sample);
-  };
   yield* repeat(fixes.length, 15, (i) => {
-    for (const fix of guard.admit(fixes[i])) motion.add(fix).forEach(keep);
+    for (const fix of guard.admit(fixes[i])) samples.push(...motion.add(fix));
   });
-  if (latest && latest !== samples.at(-1)) samples.push(latest);
-  return samples;
+  return [...samples, ...motion.flush()];
 }
+
+const indexAt = (samples, tMs) => floorIndex(samples.length - 1, (i) => samples[i].tMs, tMs);
+
+export const pointAt = (samples, tMs) => {
+  const index = indexAt(samples, tMs);
+  return pointOnCurve(samples[index], samples[index + 1], tMs);
+};
 
 /**
  * A job that cuts a lap from another session at our start line. The lap is a closed loop, so the
@@ -31,10 +33,10 @@ export function* samplesOf(fixes, plane) {
 export function* recutLap({ fixes, startMs, timeMs }, plane, gate) {
   const all = yield* samplesOf(fixes, plane);
   const loop = all.filter(
-    ({ tMs }) => tMs >= startMs && tMs < startMs + timeMs - KEPT_INTERVAL_MS / 2,
+    ({ tMs }) => tMs >= startMs && tMs < startMs + timeMs - SAMPLE_INTERVAL_MS / 2,
   );
   if (loop.length < FEWEST_SAMPLES) return null;
-  const later = (sample) => ({ ...sample, tMs: sample.tMs + timeMs, hindsight: null });
+  const later = (sample) => ({ ...sample, tMs: sample.tMs + timeMs });
   let best = null;
   yield* repeat(loop.length, 1, (index) => {
     const crossing = crossingOf(gate, loop[index], loop[index + 1] ?? later(loop[0]), GRACE_M);
@@ -46,4 +48,21 @@ export function* recutLap({ fixes, startMs, timeMs }, plane, gate) {
     samples.push(later(i < loop.length ? loop[i] : later(loop[0])));
   });
   return { samples, startMs: best.tMs, timeMs };
+}
+
+/**
+ * A job that takes a point-to-point run from another session as it was timed, since its start may be
+ * a launch and no crossing. Null unless it began and ended at our lines.
+ */
+export function* recutRun({ fixes, startMs, timeMs }, plane, startGate, finishGate) {
+  const all = yield* samplesOf(fixes, plane);
+  const samples = all.slice(indexAt(all, startMs), indexAt(all, startMs + timeMs) + 2);
+  if (samples.length < FEWEST_SAMPLES) return null;
+  const isAt = (gate, tMs) => {
+    const { x, y } = pointAt(all, tMs);
+    return lengthOf(x - gate.x, y - gate.y) < gate.halfWidthM + GRACE_M;
+  };
+  return isAt(startGate, startMs) && isAt(finishGate, startMs + timeMs)
+    ? { samples, startMs, timeMs }
+    : null;
 }

@@ -1,160 +1,135 @@
 import { referenceLap } from "../../model/lap.js";
-import { repeat } from "../jobs.js";
-import { markLap, timesAtKnots } from "./alignment.js";
-import { valueAtKnot } from "./course.js";
+import { alignLap } from "./alignment.js";
 import { courseFromLap, refineCourse } from "./courseBuilder.js";
-import { FEWEST_SAMPLES, recutLap } from "./outsideLap.js";
+import { cornerHolders, stitchCorners } from "./optimalLap.js";
+import { OTHER_DAY_VARIANCE, recutLap, recutRun } from "./outsideLap.js";
 
-const REPRESENTATIVE_PACE = 1.08;
-// A course is only a guess across a longer outage in the lap that it was made of.
-const FLAWED_GAP_MS = 2500;
-const LEAST_MARKED_SHARE = 0.9;
-const SAME_PLACE_S = 3;
-const OTHER_LAYOUT_SHARE = 0.06;
-// A warm-up lap, or one with a spin in it, is a poor guide to laps this much faster.
-const OUTGROWN_PACE = 0.95;
-// Another day's receiver may sit this far off, whatever accuracy it claimed.
-const OTHER_DAY_VARIANCE = 2 ** 2;
-const KEPT_LAPS = 3;
+// Assumed: a slower lap than the first says nothing of the usual one. A course that a lap beats by
+// the second was made of a warm-up, or has a spin in it.
+export const PACE = { representative: 1.08, outgrown: 0.85, realign: 0 };
+// Assumed: laps that share less of their way with the course are of another layout.
+const SAME_LAYOUT_OVERLAP = 0.8;
+// Laps are held beyond the one in use, in case a later verdict strikes that out.
+const HELD = { fastest: 3, latest: 2 };
 
-const longestGapMs = (samples) => samples.reduce((most, { gapMs }) => Math.max(most, gapMs), 0);
-
-/** The places on the course where a lap left it. */
-const departuresOf = (samples, marks) => {
-  const after = new Map(samples.map((sample, i) => [sample, samples[i + 1]]));
-  return marks
-    .filter(({ sample }, i) => i + 1 < marks.length && after.get(sample) !== marks[i + 1].sample)
-    .map(({ courseS }) => courseS);
-};
+const isValid = (lap) => lap.invalidReason === null && !lap.tag;
+const fastestFirst = (laps) =>
+  [...laps].sort((a, b) => isValid(b) - isValid(a) || a.timeMs - b.timeMs);
 
 /**
- * Keeps the course and the reference lap: the outside lap until a session lap beats it (never, if
- * it is pinned), else the session's best. Its methods are jobs. `onChange` gets `{course,
- * reference, isNewCourse, lap}` and returns a job, which is run before they are next changed.
+ * Keeps the course, and the reference as its time at each knot. `against` is "best", "previous" or
+ * "optimal". A lap from outside the session stands until the session has its own (a faster one, for
+ * "best"), and for good if it is pinned. The methods are jobs. `onChange` gets `{course, reference,
+ * isNewCourse}` and returns a job, which is run before they are next changed.
  */
-export const createReferenceKeeper = (book, onChange) => {
-  let course = null;
-  let reference = null;
-  let outside = null;
-  // Laps whose samples are held, in case the best is struck out.
-  let kept = [];
-  // What speaks against the course: an outage in its first lap, and where the last lap left it.
-  let [flawMs, departures] = [0, []];
+export const createReferenceKeeper = (onChange, { against, isOpen, gates }) => {
+  let [course, announced, reference, outside] = [null, null, null, null];
+  let held = [];
+  // Each lap's time at the knots of this course.
+  let times = new WeakMap();
+  let misfits = 0;
 
-  const referenceOf = (lap, timeS) => ({
-    lap,
-    startMs: lap.ownStartMs ?? lap.startMs,
-    timeMs: lap.timeMs,
-    timeS,
-  });
-
-  const wantedLap = () => {
-    const best = kept.find((lap) => lap.invalidReason === null) ?? null;
-    return referenceLap(outside, best);
-  };
-
-  function* startCourse(lap, wanted = lap) {
-    course = yield* courseFromLap(lap);
-    [flawMs, departures] = [longestGapMs(lap.samples.slice(1)), []];
-    if (wanted === outside) course.offsetVariance = OTHER_DAY_VARIANCE;
-    const placed = wanted.startMs === lap.startMs ? course : yield* place(wanted);
-    if (!placed) return yield* startCourse(wanted);
-    reference = referenceOf(wanted, placed.timeS);
-    yield* onChange({ course, reference, isNewCourse: true });
-  }
-
-  function* adoptOutside(given, plane, gate) {
-    const lap = yield* recutLap(given, plane, gate);
-    if (!lap) return false;
-    outside = { ...lap, ownStartMs: given.startMs, pinned: Boolean(given.pinned) };
-    yield* startCourse(outside);
-    return true;
-  }
-
-  function* place(lap) {
-    const marks = yield* markLap(course, lap.samples, lap.startMs);
-    if (marks.length < FEWEST_SAMPLES) return null;
-    const isWhole = marks.length > LEAST_MARKED_SHARE * lap.samples.length;
-    return { marks, isWhole, timeS: yield* timesAtKnots(course, marks) };
-  }
-
-  // Placing a lap with hindsight can take seconds of fixes, so the live track of it stands in.
-  function* draftReference(lap, trail) {
-    if (trail.count !== course.count || trail.marks.length < FEWEST_SAMPLES) return;
-    const atLine = (tMs, knot, { pace }) => ({ sample: { tMs }, knot, pace });
-    const endMs = lap.startMs + lap.timeMs;
-    const inside = trail.marks.filter(
-      ({ sample }) => sample.tMs > lap.startMs && sample.tMs < endMs,
-    );
-    const marks = [
-      atLine(lap.startMs, 0, trail.marks[0]),
-      ...inside,
-      atLine(endMs, course.count, trail.marks.at(-1)),
-    ];
-    yield* repeat(
-      marks.length,
-      0.5,
-      (i) => (marks[i].courseS = valueAtKnot(course.timeS, marks[i].knot)),
-    );
-    reference = referenceOf(lap, yield* timesAtKnots(course, marks));
-    yield* onChange({ course, reference, isNewCourse: false });
-  }
-
-  const showsCourseWrong = (samples, { marks, isWhole }, isBest) => {
-    const before = departures;
-    departures = marks.length < samples.length ? departuresOf(samples, marks) : [];
-    return (
-      departures.some((courseS) => before.some((s) => Math.abs(s - courseS) < SAME_PLACE_S)) ||
-      flawMs > Math.max(FLAWED_GAP_MS, 1.2 * longestGapMs(samples)) ||
-      (isBest && !isWhole && course.lapCount === 1)
-    );
-  };
+  const holders = () => cornerHolders(held.filter(isValid), gates().length + 1);
 
   const hold = (lap) => {
-    const candidates = [...kept, lap].filter(({ samples, tag }) => samples && !tag);
-    const rank = (one) => (one.invalidReason === null ? 0 : 1e9) + one.timeMs;
-    const fastest = candidates.sort((a, b) => rank(a) - rank(b)).slice(0, KEPT_LAPS);
-    for (const other of [...kept, lap]) {
-      if (!fastest.includes(other) && other !== reference?.lap) other.samples = null;
-    }
-    kept = fastest;
+    held = [...held, lap].filter(({ samples, tag }) => samples && !tag);
+    const wanted = new Set([
+      ...fastestFirst(held).slice(0, HELD.fastest),
+      ...(against === "previous" ? held.filter(isValid).slice(-HELD.latest) : []),
+      ...(against === "optimal" ? [...holders(), ...(reference?.laps ?? [])] : []),
+    ]);
+    for (const other of [...held, lap]) if (!wanted.has(other)) other.samples = null;
+    held = held.filter((other) => wanted.has(other));
   };
+
+  /** The lap to drive against, or one for each corner, or none. */
+  const wantedLaps = () => {
+    const valid = held.filter(isValid);
+    const best = referenceLap(outside, fastestFirst(valid)[0]);
+    if (against === "best" || outside?.pinned || valid.length === 0) return best ? [best] : [];
+    if (against === "previous") return valid.slice(-1);
+    const isPlaced = gates().every(({ knot }, i, all) => knot > (all[i - 1]?.knot ?? 0));
+    return isPlaced && holders().every(Boolean) ? holders() : fastestFirst(valid).slice(0, 1);
+  };
+
+  function* startCourse(lap, samples = lap.samples) {
+    const offsetVariance = lap === outside ? OTHER_DAY_VARIANCE : 0;
+    course = yield* courseFromLap({ ...lap, samples }, { isOpen, offsetVariance });
+    [times, announced, misfits] = [new WeakMap([[lap, course.timeS]]), null, 0];
+  }
+
+  function* align(lap) {
+    const onto = lap === outside ? { ...course, offsetVariance: OTHER_DAY_VARIANCE } : course;
+    const aligned = yield* alignLap(onto, lap);
+    if (aligned?.overlap > SAME_LAYOUT_OVERLAP / 2) times.set(lap, aligned.timeS);
+  }
+
+  const referenceOf = (laps) => {
+    const [lap] = laps;
+    const isSame = announced && reference?.laps.length === laps.length;
+    if (isSame && laps.every((one, i) => one === reference.laps[i])) return reference;
+    if (laps.length > 1) {
+      const knots = gates().map(({ knot }) => knot);
+      return { laps, ...stitchCorners(laps, knots, (one) => times.get(one)) };
+    }
+    const startMs = lap.ownStartMs ?? lap.startMs;
+    return { laps, lap, startMs, timeMs: lap.timeMs, timeS: times.get(lap) };
+  };
+
+  /** Lays the wanted laps along the course, which starts afresh if they do not fit it. */
+  function* announce() {
+    let laps = wantedLaps();
+    for (const lap of laps) if (course && !times.has(lap)) yield* align(lap);
+    if (!laps.every((lap) => times.has(lap))) {
+      laps = fastestFirst(laps).slice(0, 1);
+      yield* startCourse(laps[0]);
+    }
+    const before = reference;
+    reference = laps.length > 0 ? referenceOf(laps) : null;
+    if (reference === before && course === announced) return;
+    const isNewCourse = announced === null;
+    announced = course;
+    yield* onChange({ course, reference, isNewCourse });
+  }
+
+  function* learnFrom(lap, samples, trail) {
+    const pace = lap.timeMs / 1000 / course.lapS;
+    if (pace < PACE.outgrown) return yield* startCourse(lap, samples);
+    const aligned = yield* alignLap(course, { ...lap, samples }, trail);
+    const fits = aligned?.overlap > SAME_LAYOUT_OVERLAP;
+    misfits = fits ? 0 : misfits + 1;
+    if (misfits > 1) {
+      yield* startCourse(lap, samples);
+      if (outside && !((yield* alignLap(course, outside))?.overlap > SAME_LAYOUT_OVERLAP))
+        outside = null;
+    }
+    if (!fits) return;
+    times.set(lap, aligned.timeS);
+    // The driver waits for the reference, and not for the course.
+    yield* announce();
+    if (pace < PACE.representative) course = yield* refineCourse(course, samples, aligned);
+    if (PACE.realign && reference?.lap && course.lapCount <= PACE.realign) {
+      times.delete(reference.lap);
+      reference = null;
+    }
+  }
 
   /** Brings the reference up to date, after `lap` has ended or, with none, after a changed verdict. */
   function* update(lap, trail) {
     const samples = lap?.samples;
     if (lap) hold(lap);
-    const { expectedM, isMeasured } = book.state;
-    const isSettled = isMeasured || reference?.lap.invalidReason === "cut";
-    if (course && isSettled && Math.abs(course.lengthM / expectedM - 1) > OTHER_LAYOUT_SHARE) {
-      [course, outside] = [null, null];
-    }
-    const wanted = wantedLap();
-    if (!wanted) {
-      reference = null;
-      return yield* onChange({ course, reference, isNewCourse: !course });
-    }
-    if (!course) return yield* startCourse(wanted);
+    if (course && samples && isValid(lap)) yield* learnFrom(lap, samples, trail);
+    yield* announce();
+  }
 
-    if (wanted === lap) yield* draftReference(lap, trail);
-    if (wanted === lap && lap.timeMs < 1000 * OUTGROWN_PACE * course.lapS)
-      return yield* startCourse(lap);
-
-    const isUsual =
-      samples &&
-      lap.invalidReason === null &&
-      lap.timeMs < 1000 * REPRESENTATIVE_PACE * course.lapS;
-    const placed = isUsual ? yield* place({ ...lap, samples }) : null;
-    if (placed && showsCourseWrong(samples, placed, wanted === lap))
-      return yield* startCourse({ ...lap, samples }, wanted);
-    if (placed && wanted === lap) reference = referenceOf(lap, placed.timeS);
-    if (placed?.isWhole) course = yield* refineCourse(course, samples, placed.marks, placed.timeS);
-    if (reference?.lap !== wanted) {
-      const again = yield* place(wanted);
-      if (!again) return yield* startCourse(wanted);
-      reference = referenceOf(wanted, again.timeS);
-    }
-    yield* onChange({ course, reference, isNewCourse: false });
+  /** Takes a lap from another session, or null for none. False if it does not cross our lines. */
+  function* adoptOutside(given, plane, startGate, finishGate) {
+    const lap =
+      given && (yield* (isOpen ? recutRun : recutLap)(given, plane, startGate, finishGate));
+    if (given && !lap) return false;
+    outside = lap && { ...lap, ownStartMs: given.startMs, pinned: Boolean(given.pinned) };
+    yield* announce();
+    return true;
   }
 
   return { adoptOutside, update };

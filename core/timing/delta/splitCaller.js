@@ -1,7 +1,10 @@
+import { lengthOf } from "../numbers.js";
+
 // A difference that would be spoken as no tenths is even on any receiver.
 const LEAST_CALLED_MS = 50;
-const NOISE_SIGMAS = 1.5;
-const LATE_S = 3;
+// Fitted: a gain within this many deviations is even, so that under 3% of calls go the wrong way.
+export const CALL = { sigmas: 1.5 };
+const LATE_MS = 3000;
 
 /** Calls each gate as the car passes it: what was gained or lost since the gate before. */
 export const createSplitCaller = (live) => {
@@ -9,30 +12,28 @@ export const createSplitCaller = (live) => {
   let last = null;
 
   const beginLap = () => {
-    [next, last] = [0, { totalMs: 0, doubtS: null }];
+    [next, last] = [0, { deltaMs: 0 }];
   };
 
-  const check = (gates, events) => {
+  const check = (gates, events, nowMs) => {
     for (; last && next < gates.length; next++) {
       if (gates[next].knot === null) continue;
-      const pastS = live.secondsPast(gates[next].knot);
-      if (pastS === null || pastS < 0) return;
-      const { tMs, pace, doubtS } = live.view();
-      const passedMs = tMs - (1000 * pastS) / Math.max(0.3, pace);
-      const totalMs = live.deltaAtKnot(gates[next].knot);
-      if (totalMs === null) continue;
-      const gainMs = Math.round(totalMs - last.totalMs);
-      // Both ends of the stretch are in doubt, on this lap and on the reference alike.
-      const noiseMs = 1000 * NOISE_SIGMAS * Math.hypot(doubtS, last.doubtS ?? doubtS);
-      last = { totalMs, doubtS };
-      if (pastS > LATE_S) continue;
+      const passing = live.passingOf(gates[next].knot, nowMs);
+      if (!passing) return;
+      // A better estimate of the lap's start moves the delta, but is no gain in this corner.
+      const restartedMs = passing.startMs - (last.startMs ?? passing.startMs);
+      const gainMs = Math.round(passing.deltaMs - last.deltaMs + restartedMs);
+      const doubtMs = 1000 * lengthOf(passing.doubtS, last.doubtS ?? passing.doubtS);
+      last = passing;
+      if (nowMs - passing.tMs > LATE_MS) continue;
       events.push({
         type: "split",
         index: next,
-        tMs: Math.round(passedMs),
+        tMs: Math.round(passing.tMs),
         gainMs,
-        totalMs: Math.round(totalMs),
-        even: Math.abs(gainMs) < Math.max(LEAST_CALLED_MS, noiseMs),
+        sig: doubtMs,
+        totalMs: Math.round(passing.deltaMs),
+        even: Math.abs(gainMs) < Math.max(LEAST_CALLED_MS, CALL.sigmas * doubtMs),
       });
     }
   };

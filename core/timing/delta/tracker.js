@@ -1,300 +1,250 @@
-import { clamp, lengthOf, mix, wrapRadians } from "../numbers.js";
-import { DRIFT_MEMORY_S, driftGrowth, driftVariance } from "../signal/receiverWatch.js";
-import { courseSecondsAt, locate, placeAt, risingValueAt } from "./course.js";
-import { createKalman } from "./kalman.js";
+import { clamp, fading, lengthOf, mix, square } from "../numbers.js";
+import { OUTAGE_MS } from "../signal/prediction.js";
+import { locate, placeAfter, placeAt, risingValueAt } from "./course.js";
+import { aheadOf, leftOf, observeBearing, observePosition, observeSpeed } from "./measurements.js";
+import {
+  coastS,
+  createFilter,
+  DRIFT_X,
+  DRIFT_Y,
+  DRIVING,
+  LAG,
+  PACE,
+  PLACE,
+  predictPlace,
+  predictReceiver,
+  predictSide,
+  SIDE,
+  START,
+} from "./processModel.js";
 
-/**
- * The states: the place on the course (seconds of its usual lap) and the pace (1 is usual); how far
- * left of the line the car is, and how fast that grows; the receiver's drift; and the place when the
- * lap began, which later corners keep correcting.
- */
-export const [PLACE, PACE, SIDE, SIDE_RATE, DRIFT_X, DRIFT_Y, START] = [0, 1, 2, 3, 4, 5, 6];
-
-/** How laps differ from the usual one: standard deviations, and how long each difference lasts. */
-const DRIVING = {
-  paceSigma: 0.07,
-  paceMemoryS: 2,
-  formMemoryS: 6,
-  unrestMemoryS: 8,
-  sideRateSigma: 0.8,
-  sideRateMemoryS: 0.45,
-  sideMemoryS: 1,
-};
-// What the receiver and the course's own roughness add to each measurement.
-const NOISE = { speedMps: 0.25, bearingRad: 0.025, shapeM: 0.2, sigmas: 2 };
-const LOST = { floorM: 9, patienceMs: 300, longestGapS: 8, searchEveryMs: 900 };
+// Physical: a driver's pace hardly changes in this time, so faster samples would add only cost.
+const STEP_MS = 380;
+// Assumed: a wide track and its run-off, the deviations allowed beyond, and how long to bear with it.
+export const LOST = { floorM: 22, sigmas: 5, foundShare: 0.7, patienceMs: 300, longestGapS: 8 };
+const SEARCH_EVERY_MS = 900;
 const SLOWEST_MPS = 2;
 const BACKTRACK_S = 5;
-const LINE_VARIANCE = 1.5 ** 2;
-const ASIDE_MEMORY_S = 60;
-const ODOMETER_SLACK = 0.04;
-const LEAD_EVERY_MS = 3000;
-const UNKNOWN = 25;
-const SHORT_STEP_S = 0.3;
-const GUESS_SLACK_M = 6;
-
-const isSourceChange = (last, sample) =>
-  sample.hasJumped ||
-  sample.accuracyM > 2 * last.accuracyM ||
-  last.accuracyM > 2 * sample.accuracyM;
-
-const ALONG = [PLACE, DRIFT_X, DRIFT_Y];
-const ACROSS = [SIDE, DRIFT_X, DRIFT_Y];
-const SPEED = [PACE, PLACE, SIDE];
-const BEARING = [SIDE_RATE, PLACE, SIDE];
-
-/** How far round the course a car gets in `seconds`, its pace settling towards its form. */
-export const coastS = (pace, form, seconds) =>
-  form * seconds +
-  (pace - form) * DRIVING.paceMemoryS * (1 - Math.exp(-seconds / DRIVING.paceMemoryS));
+// Fitted: how far the distance driven in a step may be from the prediction, and still be a usual lap.
+export const USUAL = { share: 0.15, sigmas: 3, seenShare: 1, seenMemoryS: 60 };
+// An hour of a phone. A longer lap cannot be the reference, so it need not be smoothed.
+const MOST_MARKS = 4000;
 
 /**
  * Follows a car round a course. Error across the track shows against the course's line, and the
- * next corner turns it into error along the track, so the filter learns the receiver's drift.
- * With a `journal`, each stretch of unbroken tracking is noted there as an array, for smoothing.
+ * next corner turns it into error along the track, so the filter learns the receiver's errors.
+ * Its trail holds a mark for each step of the lap, and a journal for each unbroken stretch of them.
  */
-export const createTracker = (firstCourse, journal) => {
+export const createTracker = (firstCourse) => {
   let course = firstCourse;
-  let filter = null;
-  let last = null;
+  let [filter, last, strayedMs] = [null, null, null];
   let searchedMs = -Infinity;
-  let strayedMs = null;
-  let unrest = 0;
-  // The mean square of how far the fixes lie beside the course.
-  let seenAside = 0;
-  let hadGap = false;
-  // How far the course ran ahead of the odometer a few seconds ago, before any straying began.
-  let leads = [];
+  let trail = { marks: [], journals: [] };
+  const slip = { x: 0, y: 0, hasJumped: false };
+  // The drift's recent mean and its variance about that: some receivers wander without scattering.
+  const seen = { x: 0, y: 0, variance: 0 };
   const view = {
     isLocked: false,
-    isStraying: false,
-    hasStart: false,
+    sample: null,
     tMs: 0,
-    soundMs: -Infinity,
+    positionMs: -Infinity,
     courseS: null,
     pace: 1,
     form: 1,
-    // How far left of the line the car is thought to be, and how far its fix lies, drift and all.
+    unrest: 0,
     sideM: 0,
-    asideM: 0,
-    usualSpeed: 0,
-    startS: 0,
     doubtS: 0,
-    // Course that was gained without being driven, summed over every time that the car was lost.
-    skippedM: 0,
+    startS: 0,
+    sinceStartDoubtS: 0,
   };
 
-  // Some receivers wander much further than they claim, or claim nothing.
-  const driftOf = (sample) =>
-    Math.max(driftVariance(sample.accuracyM) + course.driftVariance, seenAside - LINE_VARIANCE);
-  const reachOf = (sample) => LOST.floorM + 2 * Math.sqrt(driftOf(sample) + course.offsetVariance);
+  /** The errors that lie between this sample and the course are those of both. */
+  const noiseOf = ({ noise }) => ({
+    scatter: noise.scatter + course.noise.scatter,
+    swing: noise.swing + course.noise.swing,
+    drift: Math.max(noise.drift + course.noise.drift, USUAL.seenShare * seen.variance),
+  });
 
-  const leadOf = (sample, courseS) =>
-    risingValueAt(course, course.distM, courseS) - sample.odometerM;
+  const reachOf = ({ scatter, swing, drift }, doubt) =>
+    LOST.floorM + LOST.sigmas * Math.sqrt(scatter + swing + drift + doubt);
 
-  const lockOn = (sample, likelyS) => {
-    searchedMs = sample.tMs;
-    let courseS = locate(course, sample, reachOf(sample) - 2, likelyS);
-    if (courseS === null) return false;
-    if (last) {
-      courseS -= course.lapS * Math.floor((courseS - view.courseS + BACKTRACK_S) / course.lapS);
-      const slackM = reachOf(sample) + ODOMETER_SLACK * (sample.odometerM - last.odometerM);
-      if (!hadGap) view.skippedM += Math.max(0, leadOf(sample, courseS) - leads[0].metres - slackM);
-    } else if (likelyS !== null) {
-      courseS -= course.lapS * Math.round((courseS - likelyS) / course.lapS);
-    }
-    const drift = driftOf(sample) + course.offsetVariance;
+  const lockAt = (sample, courseS, placeVariance) => {
+    const { drift, swing } = noiseOf(sample);
     view.form = clamp(sample.speed / placeAt(course, courseS).speed, 0, 1.2);
-    journal?.push([]);
-    filter = createKalman(
-      [courseS, view.form, 0, 0, 0, 0, 0],
-      [UNKNOWN, 0.01, 1, 1, drift, drift, 0],
-      journal?.at(-1),
-    );
-    [view.hasStart, hadGap, leads] = [false, false, []];
-    return true;
-  };
-
-  /** Advances a level by its rate, where the rate wanders about zero and forgets in `memoryS`. */
-  const wander = (level, rate, seconds, sigma, memoryS) => {
-    const kept = Math.exp(-seconds / memoryS);
-    filter.combine(level, 1, rate, memoryS * (1 - kept));
-    filter.combine(rate, kept, level, 0);
-    const { covariance } = filter;
-    const variance = sigma * sigma;
-    const spread = (2 * seconds) / memoryS - 3 + 4 * kept - kept * kept;
-    covariance[level][level] += variance * memoryS * memoryS * spread;
-    covariance[rate][level] = covariance[level][rate] += variance * memoryS * (1 - kept) ** 2;
-    covariance[rate][rate] += variance * (1 - kept * kept);
-  };
-
-  /** A first guess at the place, from the distance driven and then the position. */
-  const guessPlace = (sample, seconds) => {
-    let courseS = view.courseS + coastS(view.pace, view.form, seconds);
-    if (seconds < SHORT_STEP_S) return courseS;
-    const drivenM = ((last.speed + sample.speed) / 2) * seconds;
-    courseS = courseSecondsAt(course, risingValueAt(course, course.distM, view.courseS) + drivenM);
-    for (let round = 0; round < 2 && !sample.isWild; round++) {
-      const { x, y, east, north } = placeAt(course, courseS);
-      const aheadM =
-        (sample.rawX - x - filter.state[DRIFT_X]) * east +
-        (sample.rawY - y - filter.state[DRIFT_Y]) * north;
-      const stepM = clamp(aheadM, -GUESS_SLACK_M * seconds, GUESS_SLACK_M * seconds);
-      courseS = courseSecondsAt(course, risingValueAt(course, course.distM, courseS) + stepM);
-    }
-    return courseS;
-  };
-
-  const predict = (sample, seconds, place, isOtherSource) => {
-    const { state, covariance } = filter;
-    // Against a warm-up lap, in traffic or in a spin, the usual lap foretells much less.
-    const surprise = Math.abs(sample.speed / place.speed - view.form);
-    unrest = mix(unrest, surprise * surprise, 1 - Math.exp(-seconds / DRIVING.unrestMemoryS));
-    const paceSigma = Math.max(DRIVING.paceSigma, Math.sqrt(unrest), surprise);
-    state[PACE] -= view.form;
-    wander(PLACE, PACE, seconds, paceSigma, DRIVING.paceMemoryS);
-    state[PACE] += view.form;
-    state[PLACE] += view.form * seconds;
-    filter.combine(SIDE, Math.exp(-seconds / DRIVING.sideMemoryS), SIDE_RATE, 0);
-    wander(SIDE, SIDE_RATE, seconds, DRIVING.sideRateSigma, DRIVING.sideRateMemoryS);
-
-    // Another receiver, or the same one after a jump, has a drift of its own.
-    const growth = isOtherSource
-      ? UNKNOWN + driftOf(sample) + driftOf(last)
-      : driftGrowth(driftOf(sample), seconds);
-    const kept = Math.exp(-seconds / DRIFT_MEMORY_S);
-    filter.combine(DRIFT_X, kept, DRIFT_Y, 0);
-    filter.combine(DRIFT_Y, kept, DRIFT_X, 0);
-    covariance[DRIFT_X][DRIFT_X] += growth;
-    covariance[DRIFT_Y][DRIFT_Y] += growth;
-  };
-
-  // Each measurement takes the course as straight and even around `place`, the first guess.
-  const observeSpeed = (sample, place) => {
-    const { state } = filter;
-    const pace = sample.dopplerSpeed / place.speed;
-    const slopes = [place.speed, pace * place.acceleration, -pace * place.yawRate];
-    const foretold =
-      slopes[0] * state[PACE] +
-      slopes[1] * (state[PLACE] - place.courseS) +
-      slopes[2] * state[SIDE];
-    const noise = NOISE.speedMps ** 2;
-    filter.observe(SPEED, slopes, sample.dopplerSpeed - foretold, noise, NOISE.sigmas);
-  };
-
-  const observeBearing = (sample, place) => {
-    const { state } = filter;
-    const slopes = [1 / sample.speed, place.yawRate, -1 / (DRIVING.sideMemoryS * sample.speed)];
-    const foretold =
-      place.bearing +
-      slopes[0] * state[SIDE_RATE] +
-      slopes[1] * (state[PLACE] - place.courseS) +
-      slopes[2] * state[SIDE];
-    const noise = NOISE.bearingRad ** 2;
-    filter.observe(BEARING, slopes, wrapRadians(sample.bearing - foretold), noise, NOISE.sigmas);
-  };
-
-  /** False if the position is too far from the course to be on it. */
-  const observePosition = (sample, place, isOtherSource) => {
-    const { state } = filter;
-    const { east, north } = place;
-    const missX = () => sample.rawX - place.x - state[DRIFT_X];
-    const missY = () => sample.rawY - place.y - state[DRIFT_Y];
-    if (lengthOf(missX(), missY()) > reachOf(sample) * (isOtherSource ? 3 : 1)) return false;
-
-    view.asideM = (sample.rawY - place.y) * east - (sample.rawX - place.x) * north;
-    const share = clamp((sample.tMs - view.tMs) / 1000, 0, 1) / ASIDE_MEMORY_S;
-    seenAside = mix(seenAside, view.asideM ** 2 - sample.scatter, share);
-
-    const noise = sample.scatter + course.scatter + NOISE.shapeM ** 2;
-    const stride = Math.max(place.speed / 2, place.speed - place.yawRate * state[SIDE]);
-    const aheadM = missX() * east + missY() * north - stride * (state[PLACE] - place.courseS);
-    filter.observe(ALONG, [stride, east, north], aheadM, noise, NOISE.sigmas + 1);
-    const leftM = missY() * east - missX() * north - state[SIDE];
-    filter.observe(ACROSS, [1, -north, east], leftM, noise, NOISE.sigmas);
-    return true;
-  };
-
-  const publish = (sample) => {
-    const { state, covariance } = filter;
-    if (sample.tMs - (leads.at(-1)?.tMs ?? -Infinity) > LEAD_EVERY_MS) {
-      leads = [...leads.slice(-1), { tMs: sample.tMs, metres: leadOf(sample, state[PLACE]) }];
-    }
-    view.tMs = sample.tMs;
-    view.courseS = state[PLACE];
-    view.pace = state[PACE];
-    view.sideM = state[SIDE];
-    view.isStraying = strayedMs !== null;
-    view.startS = state[START];
-    view.doubtS = Math.sqrt(covariance[PLACE][PLACE]);
+    const noise = { drift: drift + course.offsetVariance, swing };
+    filter = createFilter(courseS, placeVariance, view.form, noise, []);
+    trail.journals.push(filter.journal);
+    strayedMs = null;
+    correct(sample, noiseOf(sample));
+    publish(sample);
   };
 
   const search = (sample, likelyS) => {
     const isMoving = lengthOf(sample.vx, sample.vy) > SLOWEST_MPS && sample.speed > SLOWEST_MPS;
-    if (sample.isWild || !isMoving || sample.tMs - searchedMs < LOST.searchEveryMs) return false;
-    const drivenS = last && ((sample.odometerM - last.odometerM) * course.lapS) / course.lengthM;
-    return lockOn(sample, last ? view.courseS + drivenS : likelyS);
+    if (sample.isWild || !isMoving || sample.tMs - searchedMs < SEARCH_EVERY_MS) return;
+    searchedMs = sample.tMs;
+    const { lapS, lengthM, isOpen } = course;
+    const nearS = last
+      ? view.courseS + ((sample.odometerM - last.odometerM) * lapS) / lengthM
+      : likelyS;
+    const reachM = LOST.foundShare * reachOf(noiseOf(sample), course.offsetVariance);
+    const courseS = locate(course, sample, reachM, nearS);
+    if (courseS === null) return;
+    const laps = last
+      ? Math.floor((courseS - view.courseS + BACKTRACK_S) / lapS)
+      : Math.round((courseS - (likelyS ?? courseS)) / lapS);
+    lockAt(sample, isOpen ? courseS : courseS - laps * lapS, 1);
   };
 
-  /** `likelyS` is where the car is thought to be, for when it has yet to be found. */
-  const follow = (sample, likelyS = null) => {
-    const seconds = (sample.tMs - view.tMs) / 1000;
-    const wasLocked = view.isLocked && seconds < LOST.longestGapS;
-    hadGap ||= sample.gapMs >= 1000 * LOST.longestGapS;
-    view.isLocked = wasLocked || search(sample, likelyS);
-    if (!view.isLocked) return;
-    const place = placeAt(course, wasLocked ? guessPlace(sample, seconds) : filter.state[PLACE]);
-    const isOtherSource = wasLocked && isSourceChange(last, sample);
-    if (wasLocked) predict(sample, seconds, place, isOtherSource);
+  /** Where this lap or the usual one holds a spin, the distance driven foretells more than the pace. */
+  const allowForUnusualStep = (sample, seconds, usualSpeed) => {
+    const drivenM = ((last.speed + sample.speed) / 2) * seconds;
+    const coastedS = coastS(view.pace, view.form, seconds);
+    const slackM = USUAL.share * drivenM + USUAL.sigmas * sample.errorM * seconds;
+    if (Math.abs(coastedS * usualSpeed - drivenM) < slackM || 1000 * seconds > OUTAGE_MS) return;
+    const surplusS = placeAfter(course, view.courseS, drivenM) - view.courseS - coastedS;
+    filter.state[PACE] += surplusS / seconds;
+    filter.addNoise(PLACE, PACE, square(surplusS / 2), square(surplusS / seconds), 0);
+  };
 
-    if (!sample.isWild && observePosition(sample, place, isOtherSource)) {
-      [view.soundMs, strayedMs] = [sample.tMs, null];
-    } else if (!sample.isWild) {
-      // One stray fix may be the receiver's fault. More of them are the car's doing.
-      strayedMs ??= sample.tMs;
-      view.isLocked = sample.tMs - strayedMs < LOST.patienceMs;
-      if (!view.isLocked) return;
+  /** Moves the filter on to `sample`, and takes in its speed on the way, at the moment it was true. */
+  const predict = (sample, noise) => {
+    const { state } = filter;
+    const seconds = (sample.tMs - last.tMs) / 1000;
+    const midway = placeAt(course, view.courseS + (view.pace * seconds) / 2);
+    allowForUnusualStep(sample, seconds, midway.speed);
+    predictSide(filter, seconds, midway, view);
+    predictReceiver(filter, last, sample, noise, slip);
+    const { speedLagS } = sample.noise;
+    const afterS = speedLagS < 0.1 ? 0 : Math.min(speedLagS, seconds);
+    predictPlace(filter, seconds - afterS, midway, view);
+    if (sample.dopplerSpeed !== null) {
+      const thenS = state[PLACE] - (speedLagS - afterS + state[LAG]) * state[PACE];
+      observeSpeed(filter, sample.dopplerSpeed, placeAt(course, thenS), noise);
     }
-    if (sample.dopplerSpeed !== null) observeSpeed(sample, place);
-    if (sample.bearing !== null && sample.speed > 2 * SLOWEST_MPS) observeBearing(sample, place);
-    if (wasLocked) {
-      view.form = mix(view.form, filter.state[PACE], 1 - Math.exp(-seconds / DRIVING.formMemoryS));
+    if (afterS > 0) predictPlace(filter, afterS, midway, view);
+  };
+
+  /** Takes in the position and the heading. False if they are not those of a car on the course. */
+  const correct = (sample, noise) => {
+    const { state } = filter;
+    const point = sample.isWild ? sample : sample.reading;
+    let place = placeAt(course, state[PLACE]);
+    const reachM = reachOf(noise, place.doubt);
+    for (let round = 0; round < 3; round++) {
+      const aheadM = aheadOf(state, point, place);
+      if (Math.abs(aheadM) < reachM - LOST.floorM) break;
+      place = placeAt(course, placeAfter(course, place.courseS, clamp(aheadM, -reachM, reachM)));
     }
-    view.usualSpeed = place.speed;
-    last = sample;
+    const awayM = lengthOf(aheadOf(state, point, place), leftOf(state, point, place));
+    const forwardMps = sample.vx * place.east + sample.vy * place.north;
+    if (awayM > reachM || forwardMps < -3 * (SLOWEST_MPS + sample.errorM)) return false;
+
+    if (sample.bearing !== null && forwardMps > 2 * SLOWEST_MPS) {
+      const lagS = sample.noise.bearingLagS;
+      const then = placeAt(course, place.courseS - (lagS + state[LAG]) * state[PACE]);
+      observeBearing(filter, sample, then, lagS, noise);
+    }
+    if (sample.isWild) return true;
+    observePosition(filter, point, place, noise);
+    view.positionMs = sample.tMs;
+    return true;
+  };
+
+  const learnFromStep = (seconds) => {
+    const { state } = filter;
+    const pace = clamp(state[PACE], 0, 2);
+    view.form = mix(view.form, pace, fading(seconds, DRIVING.formMemoryS));
+    view.unrest = mix(view.unrest, square(pace - 1), fading(seconds, DRIVING.unrestMemoryS));
+    const share = seconds / USUAL.seenMemoryS;
+    seen.x = mix(seen.x, state[DRIFT_X], share);
+    seen.y = mix(seen.y, state[DRIFT_Y], share);
+    const variance = (square(state[DRIFT_X] - seen.x) + square(state[DRIFT_Y] - seen.y)) / 2;
+    seen.variance = mix(seen.variance, variance, share);
+  };
+
+  const publish = (sample) => {
+    const { state, covariance } = filter;
+    const row = covariance[PLACE];
+    last = view.sample = sample;
+    view.isLocked = true;
+    view.tMs = sample.tMs;
+    view.courseS = state[PLACE];
+    view.pace = state[PACE];
+    view.sideM = state[SIDE];
+    view.startS = state[START];
+    view.doubtS = Math.sqrt(row[PLACE]);
+    view.sinceStartDoubtS = Math.sqrt(
+      Math.abs(row[PLACE] - 2 * row[START] + covariance[START][START]),
+    );
+    if (trail.marks.length === MOST_MARKS) clearTrail();
+    const { tMs, courseS, pace } = view;
+    const mark = { tMs, courseS, pace, placeRow: row.slice(), paceRow: covariance[PACE].slice() };
+    trail.marks.push(mark);
+    filter.journal.push(mark);
+  };
+
+  const clearTrail = () => {
+    trail = { marks: [], journals: view.isLocked ? [(filter.journal = [])] : [] };
+  };
+
+  const step = (sample) => {
+    const noise = noiseOf(sample);
+    predict(sample, noise);
+    // One stray fix may be the receiver's fault. More of them are the car's doing.
+    strayedMs = correct(sample, noise) ? null : (strayedMs ?? sample.tMs);
+    view.isLocked = strayedMs === null || sample.tMs - strayedMs < LOST.patienceMs;
+    if (!view.isLocked) return;
+    learnFromStep((sample.tMs - last.tMs) / 1000);
     publish(sample);
-    if (journal) filter.snapshot(sample);
   };
 
-  /** Counts the place from the start line again. `isOnTime` if the line has only just been passed. */
-  const beginLap = (isOnTime) => {
-    if (view.courseS === null) return;
-    const laps = view.isLocked
-      ? Math.round(view.courseS / course.lapS - (isOnTime ? 0 : 0.45))
-      : Math.ceil(view.courseS / course.lapS - 0.1);
-    view.courseS -= laps * course.lapS;
-    for (const lead of leads) lead.metres -= laps * course.lengthM;
-    view.hasStart = view.isLocked && isOnTime && Math.abs(view.courseS) < BACKTRACK_S;
-    if (!view.isLocked) return;
-    filter.state[PLACE] = view.startS = view.courseS;
-    filter.combine(START, 0, PLACE, 1);
+  /** True if it took a step. `likelyS` is where a car that has yet to be found is thought to be. */
+  const follow = (sample, likelyS) => {
+    slip.x += sample.slipX;
+    slip.y += sample.slipY;
+    slip.hasJumped ||= sample.hasJumped;
+    const sinceMs = sample.tMs - view.tMs;
+    if (view.isLocked && sinceMs < STEP_MS) return false;
+    view.isLocked &&= sinceMs < 1000 * LOST.longestGapS;
+    if (view.isLocked) step(sample);
+    if (!view.isLocked) search(sample, likelyS);
+    slip.x = slip.y = 0;
+    slip.hasJumped = false;
+    return true;
+  };
+
+  /** Counts the place from the start line again, which the car passed about `sinceS` ago. */
+  const beginLap = (sinceS) => {
+    clearTrail();
+    if (!view.isLocked) {
+      last = null;
+      return;
+    }
+    filter.state[PLACE] -= course.lapS * Math.round((view.courseS - sinceS) / course.lapS);
+    filter.transition(START, 0, PLACE, 1);
+    publish(last);
   };
 
   /** Carries on along a refined course with the same knots. */
   const adopt = (refined) => {
     const old = course;
     course = refined;
-    if (view.courseS === null) return;
+    if (!filter || old === refined) return;
     const moved = (courseS) => risingValueAt(old, refined.timeS, courseS);
+    const paceRatioAt = (courseS) =>
+      placeAt(old, courseS).speed / placeAt(refined, moved(courseS)).speed;
     const [before, after] = [placeAt(old, view.courseS), placeAt(refined, moved(view.courseS))];
+    for (const mark of [...trail.marks, view]) {
+      [mark.courseS, mark.pace] = [moved(mark.courseS), mark.pace * paceRatioAt(mark.courseS)];
+    }
     const { state } = filter;
-    state[PLACE] = view.courseS = moved(view.courseS);
+    [state[PLACE], state[PACE]] = [view.courseS, view.pace];
     state[START] = view.startS = moved(view.startS);
     state[DRIFT_X] -= after.x - before.x;
     state[DRIFT_Y] -= after.y - before.y;
-    state[PACE] = view.pace *= before.speed / after.speed;
     view.form *= refined.lapS / old.lapS;
   };
 
-  return { follow, beginLap, adopt, view };
+  return { follow, beginLap, adopt, view, trail: () => ({ course, ...trail }) };
 };

@@ -13,7 +13,7 @@ export const createOdometer = () => {
     const strideM = lengthOf(sample.x - from.x, sample.y - from.y);
     if (unseenM !== null) {
       sample.odometerM += Math.max(strideM, unseenM);
-    } else if (strideM < Math.max(STRIDE_M, 2 * sample.accuracyM)) {
+    } else if (strideM < Math.max(STRIDE_M, 3 * sample.errorM)) {
       return;
     } else if (sample.speed > STILL_MPS) {
       const turn = wrapRadians(Math.atan2(sample.vy, sample.vx) - Math.atan2(from.vy, from.vx));

@@ -1,10 +1,11 @@
 // A reading is a fix on the plane: `{tMs, x, y, speed, bearing}`, in metres, seconds and radians.
 import { RADIANS_PER_DEGREE } from "../../utils/geo.js";
-import { lengthOf, wrapRadians } from "../numbers.js";
+import { lengthOf, mix, wrapRadians } from "../numbers.js";
 
-// In m/s². No car turns or brakes at the first, so a speed or heading that says so is a glitch.
+// Physical, in m/s². No car turns or brakes at the first, so a speed or heading that says so is a glitch.
 export const ACCELERATION = { impossible: 45, rare: 18, hard: 15 };
 const FASTEST_MPS = 120;
+// Assumed.
 const FOLLOWS_WITHIN_M = 5;
 
 /** The chord of an arc that turns by `turn`, as a share of its length. */
@@ -24,14 +25,20 @@ export const readingOf = (fix, plane, previous) => {
   return { tMs: fix.tMs, x, y, speed, bearing };
 };
 
-/** The way from one reading to the next by speed and heading alone, taken as an arc. */
-export const reckon = (from, to) => {
+const NO_LAG = { speedLagS: 0, bearingLagS: 0 };
+
+/**
+ * The way from one reading to the next by speed and heading alone, taken as an arc. A late reading
+ * belongs to an earlier moment, so the later of the two counts for more.
+ */
+export const reckon = (from, to, { speedLagS, bearingLagS } = NO_LAG) => {
   if (from.speed === null || to.speed === null) return null;
-  const pathM = ((from.speed + to.speed) * (to.tMs - from.tMs)) / 2000;
+  const seconds = (to.tMs - from.tMs) / 1000;
+  const pathM = seconds * mix(from.speed, to.speed, 0.5 + speedLagS / seconds);
   if (from.bearing === null || to.bearing === null) return { pathM, x: 0, y: 0, hasBearing: false };
   const turn = wrapRadians(to.bearing - from.bearing);
   const chordM = pathM * chordShare(turn);
-  const bearing = from.bearing + turn / 2;
+  const bearing = from.bearing + turn * (0.5 + bearingLagS / seconds);
   return { pathM, x: chordM * Math.cos(bearing), y: chordM * Math.sin(bearing), hasBearing: true };
 };
 
@@ -40,10 +47,10 @@ export const followsOn = (from, to) => {
   const step = reckon(from, to);
   const [dx, dy] = [to.x - from.x, to.y - from.y];
   if (!step) return lengthOf(dx, dy) < (FASTEST_MPS * (to.tMs - from.tMs)) / 1000;
-  const missM = step.hasBearing
+  const residualM = step.hasBearing
     ? lengthOf(dx - step.x, dy - step.y)
     : lengthOf(dx, dy) - step.pathM;
-  return Math.abs(missM) < FOLLOWS_WITHIN_M;
+  return Math.abs(residualM) < FOLLOWS_WITHIN_M;
 };
 
 /** As `followsOn`, for when the heading of `from` is in doubt. */
