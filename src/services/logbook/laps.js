@@ -72,7 +72,7 @@ export const overruleLap = (db, id, valid) =>
     .execute();
 
 /** The driver's fastest valid forward lap of a track in a vehicle, with its session's start, or null. */
-export const findAllTimeBest = async (db, { trackId, vehicleId }) => {
+export const findAllTimeBest = async (db, { trackId, vehicleId, since = 0 }) => {
   const row = await db
     .selectFrom("laps")
     .innerJoin("sessions", "sessions.id", "laps.sessionId")
@@ -81,6 +81,7 @@ export const findAllTimeBest = async (db, { trackId, vehicleId }) => {
     .where("trackId", "=", trackId)
     .where("valid", "=", 1)
     .where("reversed", "=", 0)
+    .where("startedAt", ">=", since)
     .where("kind", "in", RECORD_KINDS)
     .where("vehicleId", vehicleId ? "=" : "is", vehicleId ?? null)
     .orderBy("timeMs")
