@@ -70,23 +70,6 @@ export const reviewPages = [
     ],
   },
   {
-    id: "log-files",
-    title: "Importing and exporting logs",
-    summary: "Bring in another logger's file, or take yours out.",
-    keywords: "csv vbo nmea ubx racechrono spreadsheet backup",
-    related: ["analysis", "replay"],
-    sections: [
-      {
-        heading: "Import",
-        text: "On Home, tap “Import a log” and choose a CSV, VBO or NMEA file. It is timed and saved as a session.",
-      },
-      {
-        heading: "Export",
-        text: "In a session's summary, tap “Export log”. CSV holds every sample, for a spreadsheet or to import again. VBO suits other lap analysis programs.",
-      },
-    ],
-  },
-  {
     id: "video",
     title: "Video",
     summary: "Film a session, and line a clip up with the log.",

@@ -18,6 +18,8 @@ export const blankFrame = () => ({
   /** The lap being driven, or 0 before the first crossing. */
   lapNumber: 0,
   lapElapsedMs: null,
+  /** The car is going round against the track's direction. The best lap is that direction's. */
+  reversed: false,
   /** The car's place along the lap. */
   distM: null,
   speedKph: null,

@@ -1,84 +1,113 @@
 import { blankFrame, NO_GPS_MS } from "../model/frame.js";
 import { t } from "../text/i18n.js";
-import { learnCircuit } from "./circuit/learnCircuit.js";
-import { createCircuitTimer } from "./circuitTimer.js";
-import { createJobs, WHOLE_BUDGET_US } from "./jobs.js";
+import { createJobs } from "./jobs.js";
 import { createFixGuard } from "./signal/fixGuard.js";
-import { isPrecise } from "./signal/receiverWatch.js";
 import { createTrackLearner } from "./trackLearner.js";
+import { createTrackTimer } from "./trackTimer.js";
 
 const CATCH_UP_US = 60;
-const FAIR_ACCURACY_M = 8;
+// Assumed: with a clear view of the sky, a receiver's measured and claimed errors stay under these.
+const CLEAR_SKY = { errorM: 3, accuracyM: 8 };
 const UNNAMED_TRACK = { name: t("tracks:names.new"), country: "", source: "user", sectorLines: [] };
+const NO_EVENTS = Object.freeze([]);
 
-const qualityOf = (receiver) => {
-  if (isPrecise(receiver)) return "good";
-  return receiver.accuracyM <= FAIR_ACCURACY_M ? "fair" : "poor";
+const qualityOf = ({ isFast, errorM, accuracyM }) => {
+  if (errorM > CLEAR_SKY.errorM || accuracyM > CLEAR_SKY.accuracyM) return "poor";
+  return isFast ? "good" : "fair";
 };
 
 /**
  * The timing engine: fixes in, events and display frames out. With no start line it learns the
- * track first. `reference` is a lap from elsewhere, `{fixes, startMs, timeMs, pinned}`.
- * docs/timing.md lists the events and the frame's fields.
+ * track first. docs/laps.md lists the options, the events and the frame's fields.
  */
-export const createLapTimer = ({ track = null, reference = null } = {}) => {
+export const createLapTimer = ({
+  track = null,
+  reference = null,
+  against = "best",
+  isDeltaWanted = true,
+} = {}) => {
   const [guard, jobs, events] = [createFixGuard(), createJobs(), []];
-  let circuit = track?.startLine ? createCircuitTimer({ track, reference, jobs, events }) : null;
-  let learner = null;
-  // The fixes still to be timed on a track that has just been learned.
-  let backlog = null;
-  jobs.finish();
+  let [timer, outside] = [null, reference];
+  // The track being timed. What the timer of an earlier one has left to say is dropped.
+  let timed = null;
 
-  function* adoptLoop(loop) {
-    yield WHOLE_BUDGET_US;
-    const learned = { ...UNNAMED_TRACK, ...track, ...learnCircuit(loop) };
+  const timerFor = (own) => {
+    timed = own;
+    const emit = (event) => own === timed && events.push(event);
+    const made = createTrackTimer({ track: own, jobs, emit, against, isDeltaWanted });
+    if (outside) made.setReference(outside);
+    return made;
+  };
+
+  function* adopt(circuit, fixes) {
+    const learned = { ...UNNAMED_TRACK, ...track, ...circuit };
+    if (timer?.lastLap()) events.push({ type: "lapsWithdrawn" });
     events.push({ type: "trackLearned", track: learned });
-    yield WHOLE_BUDGET_US;
-    const timer = createCircuitTimer({ track: learned, reference, jobs, events });
-    for (let i = 0; i < backlog.length; i++) {
-      timer.addFix(backlog[i]);
+    const [next, given] = [timerFor(learned), outside];
+    for (let i = 0; i < fixes.length; i++) {
+      next.addFix(fixes[i]);
       yield CATCH_UP_US;
     }
-    [circuit, learner, backlog] = [timer, null, null];
+    timer = next;
+    if (outside !== given) timer.setReference(outside);
   }
 
-  const learnFrom = (fix) => {
-    if (backlog) return backlog.push(fix);
-    learner ??= createTrackLearner(fix);
-    const loop = learner.addFix(fix);
-    if (!loop) return;
-    backlog = learner.heldFixes();
-    jobs.add(adoptLoop(loop));
+  const learner = track?.startLine ? null : createTrackLearner(jobs, adopt);
+  if (!learner) timer = timerFor(track);
+  jobs.finish();
+
+  const takeEvents = () => (events.length > 0 ? events.splice(0) : NO_EVENTS);
+
+  const addGuarded = (fix) => {
+    timer?.addFix(fix);
+    learner?.addFix(fix, timer?.lastLap());
+    jobs.work();
   };
 
   const addFix = (reported) => {
-    for (const fix of guard.admit(reported)) {
-      if (circuit) circuit.addFix(fix);
-      else learnFrom(fix);
-      jobs.work();
-    }
-    return events.splice(0);
+    guard.admit(reported).forEach(addGuarded);
+    return takeEvents();
+  };
+
+  const addChannels = ({ tMs, channels }) => {
+    timer?.addChannels({ tMs: guard.unwrap(tMs), channels });
+    return takeEvents();
   };
 
   const frameAt = (clockMs) => {
     const tMs = guard.unwrap(clockMs);
     const hasFix = tMs - guard.lastMs() <= NO_GPS_MS;
-    const receiver = (circuit ?? learner)?.receiver;
-    const frame = circuit ? circuit.frameAt(tMs, hasFix) : blankFrame();
+    const receiver = (timer ?? learner).receiver();
+    const frame = timer ? timer.frameAt(tMs, hasFix) : blankFrame();
     frame.hasFix = hasFix;
+    if (hasFix) frame.speedKph = Math.round(36 * (timer ?? learner).speed()) / 10;
     frame.rateHz =
       hasFix && receiver.intervalMs ? Math.round(10_000 / receiver.intervalMs) / 10 : null;
     frame.quality = hasFix ? qualityOf(receiver) : "none";
     return frame;
   };
 
+  const setReference = (lap) => {
+    outside = lap;
+    timer?.setReference(lap);
+  };
+
   /** Completes the work that later fixes would have carried, and returns its events. */
   const finish = () => {
     jobs.finish();
-    return events.splice(0);
+    timer?.finish();
+    jobs.finish();
+    return takeEvents();
   };
 
-  return { addFix, frameAt, finish };
+  const referenceTrace = () => timer?.referenceTrace() ?? null;
+  return { addFix, addChannels, frameAt, setReference, referenceTrace, finish };
+};
+
+/** The track as an event leaves it. */
+export const trackAfter = (track, { type, ...found }) => {
+  if (type === "trackLearned") return found.track;
+  return type === "cornersFound" ? { ...track, ...found } : track;
 };
 
 /** Gathers a timer's events into the track as it ended up, and the final form of each lap. */
@@ -86,19 +115,21 @@ export const createResults = (givenTrack) => {
   const results = { track: givenTrack ?? null, laps: [] };
   const add = (event) => {
     if (event.type === "lap") results.laps[event.lap.number - 1] = event.lap;
-    if (event.type === "trackLearned") results.track = event.track;
-    if (event.type === "cornersFound") {
-      results.track = { ...results.track, sectorLines: event.sectorLines };
-    }
+    if (event.type === "lapsWithdrawn") results.laps = [];
+    results.track = trackAfter(results.track, event);
   };
   return { add, results };
 };
 
 /** Times a whole log. The track comes back with any line and corner gates that were learned. */
-export const timeLaps = (fixes, track) => {
-  const timer = createLapTimer({ track });
+export const timeLaps = (fixes, track, channelRows = []) => {
+  const timer = createLapTimer({ track, isDeltaWanted: false });
   const { add, results } = createResults(track);
-  for (const fix of fixes) timer.addFix(fix).forEach(add);
+  let row = 0;
+  for (const fix of fixes) {
+    for (; channelRows[row]?.tMs <= fix?.tMs; row++) timer.addChannels(channelRows[row]);
+    timer.addFix(fix).forEach(add);
+  }
   timer.finish().forEach(add);
   return results;
 };

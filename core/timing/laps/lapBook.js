@@ -1,98 +1,139 @@
+import { fitsLayoutLength } from "../../model/track.js";
+import { median } from "../../utils/statistics.js";
+import { cutsShort } from "./route.js";
+
+// From the specification.
 const TOO_SHORT_SHARE = 0.5;
 const TOO_SLOW_TIMES = 3;
-// A listed length may be a few percent off the racing line; a length that was driven is not.
-const LISTED_SLACK = 0.06;
-const DRIVEN_SLACK = 0.045;
+// Every other figure is assumed.
 const TWO_LAPS_SHARE = 1.6;
+// The latest laps vote, and their verdicts stay open. So a lap costs the same in a race's last hour.
+const OPEN_LAPS = 25;
+// A lap of the listed length counts for more, and one with a hole in its fixes for less.
+const VOTES = { listed: 3, holed: 0.4 };
+// Laps differ in length by the first for their lines alone, and agree within the second.
+const SAME_LINE = { metres: 15, share: 0.005 };
+const AGREE_SHARE = 0.04;
+// A best lap this badly timed must be borne out by another, or lead by more than error can explain.
+const DOUBTFUL = { errorMs: 1000, leastSigmas: 1, mostSigmas: 3 };
+const TAG_REASONS = { in: "pit", out: "pit", formation: "grid", standing: "grid" };
+const COMPARE_US_A_CRUMB = 12;
 
-const isWithin = (value, of, slack) => Math.abs(value / of - 1) < slack;
+const sum = (records, valueOf) => records.reduce((total, record) => total + valueOf(record), 0);
+const quicker = (one, other) => (!one || other.timeMs < one.timeMs ? other : one);
 
-/** The public form of a lap. */
-export const lapOf = ({ number, startMs, timeMs, sectorMs, invalidReason, tag }) => ({
-  number,
-  startMs,
-  timeMs,
-  sectorMs,
-  valid: invalidReason === null,
-  invalidReason,
-  tag,
-});
+const owesLeadToError = ({ timeMs, errorMs }, second) => {
+  const sigmas = (second.timeMs - timeMs) / errorMs;
+  return (
+    errorMs > DOUBTFUL.errorMs && sigmas > DOUBTFUL.leastSigmas && sigmas < DOUBTFUL.mostSigmas
+  );
+};
+
+const seenFault = (record) => {
+  if (record.tag) return TAG_REASONS[record.tag];
+  if (record.hasStopped) return "stopped";
+  if (record.hasGap) return "gap";
+  return record.hasMissedLine ? "missedLine" : null;
+};
 
 /**
- * The session's laps and their validity. A record holds what was seen of a lap: `drivenM`, `tag`,
- * `missedLine`, `hasGap`, `hasSkipped` and `isCourseUnproven`. A later lap can change the verdict
- * on an earlier one.
+ * The verdicts on the laps of one direction. They rest on the usual route, that of a lap of median
+ * length, so an odd first lap or a wrong listed length is outvoted as laps arrive. A record holds
+ * what was seen of a lap: `route`, `tag`, `hasStopped`, `hasGap`, `hasHole` and `hasMissedLine`.
  */
 export const createLapBook = (listedM) => {
-  const records = [];
-  const state = { best: null, last: null, count: 0, expectedM: listedM, isMeasured: false };
-  let matchesListing = false;
-  let lastWhole = null;
+  // `expectedM` is the usual length by position, and `isMeasured` once two laps agree on it.
+  const state = { best: null, route: null, expectedM: listedM, isMeasured: false };
+  const open = [];
+  let closedBest = null;
 
-  const isTooShort = (record) =>
-    record.drivenM < TOO_SHORT_SHARE * (listedM ?? state.expectedM ?? 0);
+  const fitsListing = ({ lengthM, pathM }) =>
+    listedM !== null && (fitsLayoutLength(lengthM, listedM) || fitsLayoutLength(pathM, listedM));
 
-  const seenFault = (record) => {
-    if (record.tag) return "pit";
-    if (record.hasGap) return "gap";
-    if (record.missedLine) return "missedLine";
-    if (isTooShort(record)) return "tooShort";
-    return record.hasSkipped ? "cut" : null;
+  const votesOf = ({ route, hasHole }) =>
+    (fitsListing(route) ? VOTES.listed : 1) * (hasHole ? VOTES.holed : 1);
+
+  /** The voters whose length is the weighted median, or as good as. A tie gives both sides. */
+  const middling = (voters) => {
+    const half = sum(voters, votesOf) / 2;
+    const lengths = voters.map((voter) => ({ metres: voter.route.lengthM, votes: votesOf(voter) }));
+    return voters.filter(({ route: { lengthM } }) => {
+      const slackM = Math.max(SAME_LINE.metres, SAME_LINE.share * lengthM);
+      const beyond = (side) =>
+        sum(lengths, ({ metres, votes }) => (side * (metres - lengthM) > slackM ? votes : 0));
+      return beyond(1) <= half && beyond(-1) <= half;
+    });
   };
 
-  const lengthFault = ({ drivenM }) => {
-    if (state.expectedM === null) return null;
-    if (drivenM > TWO_LAPS_SHARE * state.expectedM) return "missedLine";
-    const slack = state.isMeasured ? DRIVEN_SLACK : LISTED_SLACK;
-    return drivenM < (1 - slack) * state.expectedM ? "cut" : null;
+  const compare = (record) => {
+    record.isCut = cutsShort(record.route, state.route);
+    record.needsComparing = false;
   };
 
-  const agreesWithLast = ({ drivenM }) =>
-    lastWhole !== null && isWithin(drivenM, lastWhole.drivenM, DRIVEN_SLACK / 2);
-
-  // The listing may be of another layout, and a first lap may hold a detour. Two laps that agree
-  // outvote either.
-  const learnLength = (record) => {
-    const { drivenM } = record;
-    const fitsListing = listedM !== null && isWithin(drivenM, listedM, LISTED_SLACK);
-    const outvotes = agreesWithLast(record) && !state.isMeasured;
-    if (matchesListing && isWithin(drivenM, state.expectedM, DRIVEN_SLACK)) {
-      state.expectedM += 0.3 * (drivenM - state.expectedM);
-      state.isMeasured = true;
-    } else if (matchesListing ? fitsListing && outvotes : fitsListing || outvotes) {
-      [state.expectedM, state.isMeasured] = [drivenM, agreesWithLast(record)];
-      matchesListing = fitsListing;
+  const elect = () => {
+    const voters = open.filter((record) => record.route && !seenFault(record));
+    if (voters.length === 0) {
+      if (open.some(({ route }) => route === state.route)) state.route = null;
+      return;
     }
-    state.expectedM ??= drivenM;
-    if (record.isCourseUnproven && record.hasSkipped && agreesWithLast(record)) {
-      if (lastWhole.hasSkipped) lastWhole.hasSkipped = record.hasSkipped = false;
+    // What most laps leave out was a detour, and no part of the track.
+    const cut = voters.filter(({ isCut }) => isCut);
+    const isDetour = sum(cut, votesOf) > sum(voters, votesOf) / 2;
+    const candidates = middling(isDetour ? cut : voters);
+    if (!candidates.some(({ route }) => route === state.route)) {
+      state.route = candidates.at(-1).route;
+      for (const record of open) record.needsComparing = record.route !== null;
+      compare(candidates.at(-1));
     }
-    lastWhole = record;
+    const agreeing = voters.filter(
+      ({ route }) => Math.abs(route.lengthM / state.route.lengthM - 1) < AGREE_SHARE,
+    );
+    state.isMeasured = agreeing.length > 1;
+    state.expectedM = median(agreeing.map(({ route }) => route.pathM));
   };
 
-  /** Judges every lap afresh, and returns the records whose verdict changed. */
+  const lengthFault = ({ route, drivenM, isCut, hasHole }) => {
+    const trustsListing = listedM !== null && !state.isMeasured;
+    const share = drivenM / (trustsListing ? listedM : (state.route?.lengthM ?? drivenM));
+    if (share < TOO_SHORT_SHARE) return "tooShort";
+    if (share > TWO_LAPS_SHARE) return hasHole ? "gap" : "missedLine";
+    const isUnderListing = trustsListing && !hasHole && route?.pathM < listedM && share < 1;
+    return isCut || (isUnderListing && !fitsListing(route)) ? "cut" : null;
+  };
+
+  /** Judges the open laps afresh. It sets each one's `invalidReason`, and returns them. */
   const review = () => {
-    const faults = records.map((record) => seenFault(record) ?? lengthFault(record));
-    state.best = null;
-    records.forEach((record, i) => {
-      if (!faults[i] && record.timeMs < (state.best?.timeMs ?? Infinity)) state.best = record;
-    });
-    return records.filter((record, i) => {
-      const before = record.invalidReason;
-      const isTooSlow = record.timeMs > TOO_SLOW_TIMES * (state.best?.timeMs ?? Infinity);
-      record.invalidReason = faults[i] ?? (isTooSlow ? "tooSlow" : null);
-      return before !== undefined && before !== record.invalidReason;
-    });
+    elect();
+    for (const record of open) record.invalidReason = seenFault(record) ?? lengthFault(record);
+    const [first = null, second] = [closedBest, ...open]
+      .filter((record) => record && !record.invalidReason)
+      .sort((a, b) => a.timeMs - b.timeMs);
+    state.best = first !== closedBest && second && owesLeadToError(first, second) ? second : first;
+    if (state.best !== first) first.invalidReason = "poorFix";
+    for (const record of open) {
+      if (record.timeMs > TOO_SLOW_TIMES * state.best?.timeMs) record.invalidReason ??= "tooSlow";
+    }
+    return open;
   };
 
   const add = (record) => {
-    record.number = state.count = records.push(record);
-    state.last = record;
-    if (!record.tag && !record.hasGap && !record.missedLine && !isTooShort(record)) {
-      learnLength(record);
+    if (open.push(record) > OPEN_LAPS) {
+      const closed = open.shift();
+      if (!closed.invalidReason) closedBest = quicker(closedBest, closed);
     }
-    return review();
+    record.needsComparing = record.route !== null;
+    if (record.route && state.route && !seenFault(record)) compare(record);
   };
 
-  return { add, review, state };
+  /** A job that holds earlier laps against a newly elected route. True if there were any. */
+  function* compareAgain() {
+    const due = open.filter((record) => record.needsComparing && !seenFault(record));
+    for (const record of due) {
+      yield COMPARE_US_A_CRUMB * record.route.crumbs.length;
+      if (state.route) compare(record);
+    }
+    return due.length > 0;
+  }
+
+  return { add, review, compareAgain, state };
 };

@@ -1,6 +1,10 @@
+import { distanceM } from "../../utils/geo.js";
+
 const DAY_MS = 86_400_000;
 const WRAP_SLACK_MS = 10_000;
-const SUSPECT_LEAP_MS = 10_000;
+// Assumed: a leap of the clock is believed once it has lasted this long, or the car has gone further
+// than it could between two fixes.
+const LEAP = { suspectMs: 10_000, fixes: 8, lastsMs: 3000, steps: 2, slackM: 10 };
 const FASTEST_KPH = 700;
 const NONE = [];
 
@@ -15,10 +19,10 @@ const isPlace = ({ lat, lon }) =>
  * that steps by whole days has wrapped (midnight, the GPS week, the week counter) and is carried on.
  */
 export const createFixGuard = () => {
-  let lastMs = -Infinity;
+  let [before, last, lastMs] = [null, null, -Infinity];
   let wrappedMs = 0;
-  // One stamp far in the future would make every later fix look late, so a leap needs a second fix.
-  let leap = null;
+  // Stamps far in the future would make every later fix look late, so the fixes after a leap wait.
+  let leapt = NONE;
 
   const wrapAt = (tMs) => {
     const stepMs = tMs + wrappedMs - lastMs;
@@ -26,11 +30,19 @@ export const createFixGuard = () => {
     return Math.abs(stepMs - days * DAY_MS) < WRAP_SLACK_MS ? days * DAY_MS : 0;
   };
 
+  const followLeap = (fix) => {
+    leapt = [...leapt.filter(({ tMs }) => tMs < fix.tMs), fix];
+    const hasLasted = leapt.length >= LEAP.fixes && fix.tMs - leapt[0].tMs >= LEAP.lastsMs;
+    const nearM = LEAP.slackM + LEAP.steps * distanceM(before ?? last, last);
+    const hasMoved = leapt.length > 1 && distanceM(last, leapt[0]) > nearM;
+    return hasLasted || hasMoved ? leapt : NONE;
+  };
+
   const admit = (fix) => {
     if (!Number.isFinite(fix?.tMs) || !isPlace(fix)) return NONE;
     wrappedMs -= wrapAt(fix.tMs);
     const tMs = fix.tMs + wrappedMs;
-    if (tMs <= lastMs || tMs === leap?.tMs) return NONE;
+    if (tMs <= lastMs) return NONE;
     const clean = {
       tMs,
       lat: fix.lat,
@@ -39,12 +51,14 @@ export const createFixGuard = () => {
       heading: within(fix.heading, 0, 360),
       accuracyM: within(fix.accuracyM, Number.MIN_VALUE, Number.MAX_VALUE),
     };
-    const held = leap;
-    const confirmsLeap = held !== null && tMs > held.tMs;
-    leap = !confirmsLeap && tMs - lastMs > SUSPECT_LEAP_MS && lastMs > -Infinity ? clean : null;
-    if (leap) return NONE;
+    const isLeap = tMs - lastMs > LEAP.suspectMs && last !== null;
+    const admitted = isLeap ? followLeap(clean) : [clean];
+    if (admitted === NONE) return NONE;
+    leapt = NONE;
+    before = last;
+    last = clean;
     lastMs = tMs;
-    return confirmsLeap ? [held, clean] : [clean];
+    return admitted;
   };
 
   return { admit, unwrap: (tMs) => tMs + wrappedMs - wrapAt(tMs), lastMs: () => lastMs };

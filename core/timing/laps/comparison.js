@@ -1,0 +1,86 @@
+import { knotOfGate } from "../delta/course.js";
+import { createLiveDelta } from "../delta/liveDelta.js";
+import { createReferenceKeeper } from "../delta/referenceKeeper.js";
+import { createSplitCaller } from "../delta/splitCaller.js";
+import { isPrecise } from "../signal/receiverWatch.js";
+import { GRACE_M } from "./gate.js";
+import { createTimedPath } from "./timedPath.js";
+
+/** Joins the laps of one direction to the estimator: the reference, the delta and the corner calls. */
+export const createComparison = (session, isReversed) => {
+  const { plane, gate, finishGate, trace, jobs, emit, against, isDeltaWanted } = session;
+  const live = createLiveDelta(finishGate ?? gate);
+  const [splits, pathTo] = [createSplitCaller(live), createTimedPath(live)];
+  let [course, gates, startMs] = [null, [], null];
+  // Lap times need the estimator only to take a poor receiver's drift out of them.
+  let isNeeded = true;
+
+  const lapSamples = () => (startMs === null ? [] : trace.between(startMs).map((p) => p.sample));
+  const calls = {
+    push: (split) => emit(isReversed ? { ...split, index: gates.length - 1 - split.index } : split),
+  };
+
+  function* placeGates(wanted) {
+    const placed = [];
+    for (const each of wanted) {
+      const reachM = GRACE_M + Math.max(0, each.usual.beyondM);
+      placed.push({ ...each, knot: course && (yield* knotOfGate(course, each, reachM)) });
+    }
+    gates = placed;
+  }
+
+  function* useReference(change) {
+    live.use(change, lapSamples());
+    course = change.course;
+    if (change.isNewCourse) yield* placeGates(gates);
+  }
+  const options = { against, isOpen: Boolean(finishGate), gates: () => gates };
+  const keeper = createReferenceKeeper(useReference, options);
+
+  function* adoptOutside(lap) {
+    const isAdopted = yield* keeper.adoptOutside(lap, plane, gate, finishGate);
+    if (lap && !isAdopted) emit({ type: "referenceRejected" });
+  }
+
+  /** The timed path from the last sample to this one. */
+  const follow = (sample) => {
+    isNeeded = isDeltaWanted || !isPrecise(sample);
+    if (isNeeded) live.add(sample);
+    return pathTo(sample);
+  };
+
+  const beginLap = (pass) => {
+    startMs = pass.tMs;
+    const samples = lapSamples();
+    const isOnTime = samples[0].tMs < startMs && !pass.isUnseen && pass.speed > 0;
+    live.beginLap(Math.round(startMs), samples, isOnTime);
+    splits.beginLap();
+  };
+
+  const fillFrame = (frame, tMs, isDeltaShown) => {
+    const reference = live.reference();
+    frame.refStartMs = reference?.startMs ?? null;
+    frame.refLapMs = reference?.timeMs ?? null;
+    if (startMs === null) return;
+    frame.distM = live.distM() ?? frame.distM;
+    if (isDeltaShown) Object.assign(frame, live.readingAt(tMs));
+  };
+
+  return {
+    follow,
+    beginLap,
+    leaveLap: () => {
+      startMs = null;
+      live.endLap();
+    },
+    /** After `ended` is added to the book or, with none, after a verdict has changed. */
+    update: (ended) => isNeeded && jobs.add(keeper.update(ended, ended && live.trail())),
+    placeGates,
+    callSplits: (tMs) => isDeltaWanted && startMs !== null && splits.check(gates, calls, tMs),
+    addMotion: live.addMotion,
+    setReference: (lap) => jobs.add(adoptOutside(lap)),
+    referenceTrace: live.referenceTrace,
+    crossingErrorMs: live.crossingErrorMs,
+    fillFrame,
+  };
+};

@@ -1,0 +1,57 @@
+import { offsetOnGateM } from "./gate.js";
+import { isSlowBeside } from "./usualCrossing.js";
+
+const TAGS = { pit: { to: "in", from: "out" }, grid: { to: "formation", from: "standing" } };
+
+// Every figure here is assumed.
+// A pit box or a grid slot lies no further than this from the line.
+const LONGEST_LANE = { metres: 600, lapShare: 0.4 };
+// A stop that leaves the car more than this share of its usual speed at the line has cost little.
+const UP_TO_SPEED_SHARE = 0.75;
+// The grid is on the line's own straight, which may bend by this much for each metre.
+const GRID = { asideM: 12, bend: 0.05 };
+// A car that is slow at the line this soon after its log began is leaving the pits.
+const SETTING_OUT_M = 250;
+// A spin stops a car for less.
+const LONGEST_SPIN_MS = 20_000;
+// A car this far beside the usual crossing, and further than its receiver strays, took another road.
+const MISSED_LINE = { metres: 40, sigmas: 4 };
+
+const isMissed = (pass) =>
+  pass.usual.asideM(pass) > MISSED_LINE.metres + MISSED_LINE.sigmas * pass.usual.strayM(pass);
+
+export const laneLengthM = (lapM) =>
+  Math.min(LONGEST_LANE.metres, LONGEST_LANE.lapShare * (lapM ?? Infinity));
+
+/** How the car came over the line: `via` the "pit" lane, the "grid" or neither, and its stops there. */
+const passageOf = (pass, pits, lapM) => {
+  const { usual } = pass;
+  const awayM = (stop) => Math.abs(stop.travelM - pass.travelM);
+  const isSlowed = pass.speed < UP_TO_SPEED_SHARE * usual.speed;
+  const stops = isSlowed ? pits.state.stops.filter((stop) => awayM(stop) < laneLengthM(lapM)) : [];
+  const isOnGrid = (stop) =>
+    stop.isLaunch &&
+    Math.max(usual.asideM(pass), usual.asideM({ offsetM: offsetOnGateM(pits.gate, stop) })) <
+      GRID.asideM + usual.strayM(pass) + GRID.bend * awayM(stop);
+  if (stops.some(isOnGrid)) return { via: "grid", stops };
+  const isSettingOut = pass.travelM < SETTING_OUT_M && isSlowBeside(pass, usual.speed);
+  const isInLane = isSettingOut || usual.isInLane(pass) || stops.some(pits.isPitStop);
+  return isInLane ? { via: "pit", stops } : { stops: [] };
+};
+
+/** What the stops and the two passes of the line say of a lap. */
+export const tagsOf = ({ start, end }, pits, lapM) => {
+  const [opening, closing] = [start, end].map((pass) => passageOf(pass, pits, lapM));
+  const isInside = (stop) =>
+    stop.toMs > start.tMs &&
+    stop.fromMs < end.tMs &&
+    !opening.stops.includes(stop) &&
+    !closing.stops.includes(stop);
+  const stops = pits.state.stops.filter(isInside);
+  const endsVia = stops.some(pits.isPitStop) ? "pit" : closing.via;
+  return {
+    tag: TAGS[endsVia]?.to ?? TAGS[opening.via]?.from ?? null,
+    hasStopped: stops.some(({ fromMs, toMs }) => toMs - fromMs > LONGEST_SPIN_MS),
+    hasMissedLine: isMissed(start) || isMissed(end),
+  };
+};

@@ -1,0 +1,66 @@
+import { floorIndex, lengthOf, mix } from "../numbers.js";
+import { LONGEST_BRIDGE_MS } from "../signal/motionFilter.js";
+import { OUTAGE_MS } from "../signal/prediction.js";
+
+// Assumed: half an hour of driving. A longer lap is timed, but cannot become the reference.
+const MOST_POINTS = 9000;
+// Fitted: a receiver's swings are twice its measured error. Its slow drift cannot be measured from
+// one fix to the next, and is taken as half of the accuracy that it claims, within reason.
+const STRAY = { errors: 2, accuracyShare: 0.5, mostDriftM: 5 };
+const PARKED = { mps: 1, intervalMs: 1000 };
+
+/**
+ * The recent drive, as points `{tMs, x, y, speed, strayM, travelM, path, sample}`. `strayM` is how far
+ * the place may be off, as a standard deviation. `travelM` sums the speed,
+ * so a stray position adds nothing to it. `path` is the timed path since the sample
+ * before, which is empty after a gap that is too long to time a gate across.
+ */
+export const createTrace = () => {
+  const points = [];
+  let last = null;
+
+  const stepM = (sample) => {
+    const bySpeedM = ((last.speed + sample.speed) * sample.gapMs) / 2000;
+    if (sample.gapMs <= OUTAGE_MS) return bySpeedM;
+    const chordM = lengthOf(sample.x - last.x, sample.y - last.y);
+    return sample.gapMs > LONGEST_BRIDGE_MS ? chordM : Math.max(chordM, bySpeedM);
+  };
+
+  const add = (sample, path) => {
+    const { tMs, x, y, speed, errorM, accuracyM } = sample;
+    const driftM = Math.min(STRAY.mostDriftM, STRAY.accuracyShare * accuracyM);
+    const strayM = lengthOf(STRAY.errors * errorM, driftM);
+    const travelM = last ? last.travelM + stepM(sample) : 0;
+    last = { tMs, x, y, speed, strayM, travelM, path, sample };
+    const sinceMs = points.length > 0 ? tMs - points[points.length - 1].tMs : Infinity;
+    const isKept = speed > PARKED.mps || sinceMs >= PARKED.intervalMs;
+    if (isKept && points.push(last) > 1.1 * MOST_POINTS) {
+      points.splice(0, points.length - MOST_POINTS);
+    }
+    return last;
+  };
+
+  const indexAt = (tMs) => floorIndex(points.length, (i) => points[i].tMs, tMs);
+
+  /** Where the car was every `strideM` before `travelM`, nearest first, back to the last long gap. */
+  const placesBefore = (travelM, strideM, count) => {
+    const places = [];
+    for (let i = points.length - 1; i > 0 && places.length < count;) {
+      const [from, to] = [points[i - 1], points[i]];
+      const wantedM = travelM - strideM * (places.length + 1);
+      if (to.tMs - from.tMs > LONGEST_BRIDGE_MS) break;
+      const share = (wantedM - from.travelM) / (to.travelM - from.travelM);
+      if (from.travelM >= wantedM) i--;
+      else places.push({ x: mix(from.x, to.x, share), y: mix(from.y, to.y, share) });
+    }
+    return places;
+  };
+
+  return {
+    add,
+    placesBefore,
+    /** From the point before `fromMs` to the one after `toMs`, as far as they are held. */
+    between: (fromMs, toMs = Infinity) => points.slice(indexAt(fromMs), indexAt(toMs) + 2),
+    forgetBefore: (tMs) => points.splice(0, indexAt(tMs)),
+  };
+};
