@@ -43,7 +43,7 @@ await markGap(db, session.id, { deviceId: "obd", startMs: 5000, endMs: 9000 });
 await saveTrack(db, session.track);
 await saveLayout(db, { ...DEFAULT_LAYOUT, name: "Speed" });
 await saveMathChannel(db, { id: "half", name: "half", expression: "speedKph / 2", unit: "km/h" });
-await createDrafts({ db }).save("draft", TICKET);
+await createDrafts({ db, account: { get: () => null } }).save("draft", TICKET);
 const status = { id: "obd", type: "obd", lastStatus: "connected", rateHz: 15, addedAt: 1 };
 await createDeviceStore({ db, secrets: NO_SECRETS }).save({
   ...simulatedRecord("elm327"),

@@ -8,6 +8,7 @@ import * as migration007 from "./007_video.js";
 import * as migration008 from "./008_laps.js";
 import * as migration009 from "./009_catalogue.js";
 import * as migration010 from "./010_backup.js";
+import * as migration011 from "./011_tickets.js";
 
 // A released migration never changes. A new schema gets a new number.
 export const migrations = {
@@ -21,4 +22,5 @@ export const migrations = {
   "008_laps": migration008,
   "009_catalogue": migration009,
   "010_backup": migration010,
+  "011_tickets": migration011,
 };
