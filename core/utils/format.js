@@ -57,12 +57,15 @@ export const formatBytes = (bytes) => {
   return `${(bytes / 1e9).toFixed(1)} GB`;
 };
 
-const dateTimeFormat = new Intl.DateTimeFormat(undefined, {
+const DATE_AND_TIME = {
   day: "numeric",
   month: "short",
   year: "numeric",
   hour: "numeric",
   minute: "2-digit",
-});
+};
+// Made on first use: it is slow to make, and the command line never needs it.
+let dateTimeFormat;
 
-export const formatDateTime = (time) => dateTimeFormat.format(new Date(time));
+export const formatDateTime = (time) =>
+  (dateTimeFormat ??= new Intl.DateTimeFormat(undefined, DATE_AND_TIME)).format(new Date(time));
