@@ -14,7 +14,8 @@ const INVALID_REASONS = {
   pit: "pit lane",
   missedLine: "missed the start line",
   gap: "GPS was lost",
-  abandoned: "stopped on the course",
+  stopped: "stopped on the track",
+  poorFix: "GPS was too poor",
 };
 
 const noteOn = (lap, bests) => {

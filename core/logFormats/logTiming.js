@@ -17,7 +17,7 @@ const withRuling = (lap, rulings) => {
 };
 
 /** Times samples as they are read. `finish()` gives `{track, laps}`, with the driver's `rulings`. */
-export const createLogTiming = (track, rulings) => {
+export const createLogTiming = (track, rulings = []) => {
   const timer = createLapTimer({ track, isDeltaWanted: false });
   const { add, results } = createResults(track);
   return {

@@ -1,6 +1,6 @@
 import { t } from "../../core/text/i18n.js";
 
-const SLICE_MS = 12;
+const SLICE_MS = 8;
 
 /**
  * For long work on the app's one thread. `await pace()` between its steps lets the screen draw

@@ -9,7 +9,7 @@ import { runReaderAsync } from "../../../core/logFormats/source.js";
 import { insertBlocks } from "./samples.js";
 
 /** A block of more values takes longer than a frame to encode. */
-const BLOCK_VALUES = 6000;
+const BLOCK_VALUES = 4000;
 const BLOCKS_A_WRITE = 40;
 const PATH = { stepMs: 900, mostFixes: 100_000 };
 
