@@ -3,13 +3,17 @@ export const cloudPages = [
     id: "cloud",
     title: "Uploading and sharing",
     summary: "Archive a session, and choose who sees it.",
-    keywords: "cloud backup upload failed stuck waiting transfer",
+    keywords: "cloud upload failed stuck waiting transfer",
     screens: ["Cloud"],
-    related: ["teams", "mobile-data", "account"],
+    related: ["backup", "teams", "mobile-data", "account"],
     sections: [
       {
         heading: "Upload",
         text: "Sign in, open a session from Home and tap “Upload”. Nothing is uploaded until you ask. A transfer that is waiting says why, and one that was cut off goes on from where it stopped. After “Upload failed”, tap “Retry”.",
+      },
+      {
+        heading: "After a change",
+        text: "A session that you edit says “Changed since its upload”. “Update” sends only what changed, and the cloud keeps its earlier copy until that has arrived. Your other phones take the change in by themselves.",
       },
       {
         heading: "Share",
@@ -17,7 +21,33 @@ export const cloudPages = [
       },
       {
         heading: "Compare with a teammate",
-        text: "Under “Team logs”, tap “Add to Analysis”. The log is downloaded, so it works offline afterwards.",
+        text: "Under “Team logs”, tap “Add to Analysis”. The log is downloaded, so it works offline afterwards. It shows only while you are signed in.",
+      },
+    ],
+  },
+  {
+    id: "backup",
+    title: "Backup and a new phone",
+    summary: "Keep everything in the cloud, and bring it back in one step.",
+    keywords: "restore sync lost stolen move two phones conflict",
+    screens: ["Backup"],
+    related: ["cloud", "mobile-data", "deleting-data"],
+    sections: [
+      {
+        heading: "Back up",
+        text: "On the Cloud tab, open “Backup” and switch on “Back up everything”. Sessions, your tracks and lines, vehicles, maths channels, layouts and settings then go up by themselves while the app is open, under your Data use rules. Video goes only with “Back up video too”. Paired devices, passwords and the names of networks stay on the phone.",
+      },
+      {
+        heading: "On a new phone",
+        steps: [
+          "Sign in on the Cloud tab.",
+          "Open “Backup” and tap “Restore”. The newest sessions come first, and video last.",
+          "Pair your devices again, and switch backup on.",
+        ],
+      },
+      {
+        heading: "Two phones",
+        text: "A change on one phone reaches the other's copy. If both changed the same thing, neither is overwritten: you choose “Keep this phone's” or “Take the cloud's”. A choice about one lap settles all the laps of that session. New sessions and settings come over only with “Restore”, and deleting on one phone never deletes from another.",
       },
     ],
   },
@@ -35,7 +65,11 @@ export const cloudPages = [
       },
       {
         heading: "Passwords",
-        text: "“Change password” signs out your other phones. A forgotten password cannot be reset from the app, so keep it somewhere safe.",
+        text: "Sign in with your handle or your email. “Forgot password?” mails a code that works once, for 30 minutes; on a server with no mail, ask its operator for one. That, and “Change password”, sign out your other phones.",
+      },
+      {
+        heading: "Signing out",
+        text: "Your unfinished transfers and downloaded team logs are hidden from whoever signs in next, and come back when you do. The phone's own sessions stay in view.",
       },
       {
         heading: "The server",
@@ -101,19 +135,24 @@ export const cloudPages = [
     title: "Deleting your data",
     summary: "From this phone, from the cloud, or your whole account.",
     keywords: "erase remove privacy gdpr",
+    screens: ["CloudStorage"],
     related: ["account", "my-tickets"],
     sections: [
       {
         heading: "One session",
-        text: "Open it and tap the bin. Its laps, samples, clips and exports leave this phone. An uploaded copy stays until you choose “Delete from the cloud” on it.",
+        text: "Open it and tap the bin. Its laps, samples, clips and exports leave this phone. The question says what the cloud has of it. That copy stays, unless you switch on “Delete from the cloud too”.",
+      },
+      {
+        heading: "One thing in the cloud",
+        text: "“Stored in the cloud”, under Backup, lists all that the server holds for you, each with its own bin. With no signal a delete waits under “Transfers”, and is done when the server can be reached.",
       },
       {
         heading: "Everything in the cloud",
-        text: "“Delete my cloud data” removes your uploaded logs, video, exports, ticket attachments and streaming key from the server. Your account, your teams and the sessions on this phone stay.",
+        text: "“Delete my cloud data” removes your backup, logs, video, exports, streaming key and your tickets' attachments and diagnostics from the server, and switches backup off on your phones. Your account, teams and ticket conversations stay, and so do the sessions on this phone.",
       },
       {
         heading: "Your account",
-        text: "“Delete my account”, under Account, removes all of that, the account, and the tickets you sent while signed in. A team that you own passes to its longest-standing member. Delete a ticket that you sent while signed out from My tickets.",
+        text: "“Delete my account”, under Account, removes all of that, the account, and the tickets you sent while signed in, from this phone too. A team that you own passes to its longest-standing member. Delete a ticket that you sent while signed out from My tickets, or the server does after 90 days.",
       },
       {
         heading: "What is out of reach",

@@ -1,27 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DeleteCloudDataRow } from "../components/cloud/AccountRows.js";
+import { BackupRow } from "../components/cloud/BackupRow.js";
 import { DataUseRow } from "../components/cloud/DataUseRow.js";
 import { DownloadedLogs } from "../components/cloud/DownloadedLogs.js";
 import { LogList } from "../components/cloud/LogList.js";
+import { SignInPrompt } from "../components/cloud/SignInPrompt.js";
 import { TeamList } from "../components/cloud/TeamList.js";
 import { TransferList } from "../components/cloud/TransferList.js";
-import {
-  Button,
-  Card,
-  ChoiceRow,
-  EmptyState,
-  IconButton,
-  ListRow,
-  Screen,
-  Section,
-} from "../components/common/index.js";
+import { ChoiceRow, IconButton, ListRow, Screen, Section } from "../components/common/index.js";
 import { useSignedInUser } from "../hooks/cloud/useAccount.js";
 import { refreshCloudData, useOwnLogs, useTeamLogs } from "../hooks/cloud/useCloudData.js";
-import { showNotice } from "../services/noticeService.js";
 
-// A log's download shows on the log's own card.
-const hasNoCard = (job) => job.type !== "logDownload";
+// A team log's download shows on the log's own card.
+const hasNoCard = (job) => job.type !== "teamLog";
 
 const Logs = () => {
   const { t } = useTranslation("cloud");
@@ -60,11 +52,9 @@ export const CloudScreen = ({ navigation }) => {
           onPress={openAccount}
         />
       ) : (
-        <Card size="hero">
-          <EmptyState icon="cloud-upload" title={t("pitch.title")} message={t("pitch.message")} />
-          <Button label={t("pitch.action")} onPress={openAccount} />
-        </Card>
+        <SignInPrompt />
       )}
+      {user && <BackupRow onPress={() => navigation.navigate("Backup")} />}
       <DataUseRow onPress={() => navigation.navigate("DataUse")} />
       <TransferList matches={hasNoCard} />
       {user && (
@@ -76,7 +66,7 @@ export const CloudScreen = ({ navigation }) => {
       <DownloadedLogs
         onOpen={(sessionId) => navigation.navigate("SessionSummary", { sessionId })}
       />
-      {user && <DeleteCloudDataRow onDone={() => showNotice(t("erase.done"), "success")} />}
+      {user && <DeleteCloudDataRow />}
     </Screen>
   );
 };

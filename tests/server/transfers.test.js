@@ -278,7 +278,7 @@ test("deleting cloud data stops what is on its way, so nothing comes back", asyn
   const sessionId = await withFilm(phone);
   await phone.uploadSession(sessionId);
   await phone.until("clip:film", isUnderWay);
-  await phone.deleteCloudData();
+  await phone.transfers.whenDone(await phone.deleteCloudData());
   expect([phone.transfers.get(), await uploadState(phone, sessionId)]).toEqual([[], "local"]);
   expect(
     await server.db.selectFrom("uploads").selectAll().where("ownerId", "=", user.id).execute(),

@@ -46,7 +46,7 @@ export const PasswordRow = ({ onDone }) => {
   );
 };
 
-export const DeleteCloudDataRow = ({ onDone }) => {
+export const DeleteCloudDataRow = () => {
   const { t } = useTranslation("cloud");
   return (
     <Confirmed
@@ -54,7 +54,6 @@ export const DeleteCloudDataRow = ({ onDone }) => {
       title={t("erase.question")}
       message={t("erase.why")}
       confirmLabel={t("common:delete")}
-      onDone={onDone}
     >
       {(ask) => (
         <ListRow icon="cloud-remove" tone="danger" title={t("erase.title")} onPress={ask} />

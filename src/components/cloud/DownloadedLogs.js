@@ -3,7 +3,7 @@ import { useDownloadedLogs } from "../../hooks/home/useRecentSessions.js";
 import { Section } from "../common/index.js";
 import { SessionRow } from "../home/SessionRow.js";
 
-/** Teammates' logs stay on the phone, signed in or not, until they are opened and deleted. */
+/** Teammates' logs stay with the account that fetched them, until they are opened and deleted. */
 export const DownloadedLogs = ({ onOpen }) => {
   const { t } = useTranslation("cloud");
   const sessions = useDownloadedLogs();

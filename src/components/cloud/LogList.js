@@ -3,13 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatBytes, formatDateTime, formatLapTime } from "../../../core/utils/format.js";
 import { useSignedInUser } from "../../hooks/cloud/useAccount.js";
+import { useUploadDeletion } from "../../hooks/cloud/useCloudData.js";
 import { useLogDownload, useTransfer } from "../../hooks/cloud/useTransfers.js";
 import { AppText, Button, Card, EmptyState, QueryView, Row } from "../common/index.js";
+import { UnofficialBadge } from "../tracks/UnofficialBadge.js";
 import { AudienceBadge } from "./AudienceBadge.js";
+import { dotted } from "./itemLabel.js";
 import { ShareButton } from "./ShareButton.js";
 import { TransferRow } from "./TransferRow.js";
-
-const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 
 const LogCard = ({ log }) => {
   const { t } = useTranslation("cloud");
@@ -17,6 +18,7 @@ const LogCard = ({ log }) => {
   const isOwn = useSignedInUser()?.id === log.ownerId;
   const { download, transferId } = useLogDownload(log);
   const isInQueue = useTransfer(transferId) !== undefined;
+  const { jobId: removalId } = useUploadDeletion(log);
   const { trackName, vehicleName, startedAt, lapCount, bestLapMs } = log.summary;
   const driver = dotted(!isOwn && log.ownerHandle, vehicleName);
 
@@ -43,7 +45,11 @@ const LogCard = ({ log }) => {
           formatBytes(log.sizeBytes),
         )}
       </AppText>
-      <AudienceBadge log={log} />
+      <Row wrap>
+        <AudienceBadge log={log} />
+        <UnofficialBadge track={log.summary} />
+      </Row>
+      {isOwn && <TransferRow transferId={removalId} />}
       <TransferRow transferId={transferId} />
       <Row wrap>
         {!isInQueue && (

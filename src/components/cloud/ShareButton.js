@@ -9,7 +9,7 @@ export const ShareButton = ({ log, style }) => {
   const [isOpen, setOpen] = useState(false);
   const teams = useTeams(isOpen);
   const sharing = useLogSharing(log.sessionId);
-  const deletion = useUploadDeletion(log.sessionId);
+  const { deletion } = useUploadDeletion(log);
   const close = () => setOpen(false);
 
   const option = ({ id, name }) => (

@@ -4,13 +4,15 @@ import { formatBytes } from "../../../core/utils/format.js";
 import { transferActions, useTransfer } from "../../hooks/cloud/useTransfers.js";
 import { AppText, Button, IconButton, ProgressBar, Row } from "../common/index.js";
 import { ReportThisButton } from "../support/ReportThisButton.js";
+import { kindName } from "./itemLabel.js";
 import { NetworkQuestion } from "./NetworkQuestion.js";
 
 const TONES = { failed: "danger", waiting: "warning", paused: "neutral" };
 
-const statusText = (t, { status, reason, error, offset, totalBytes }) => {
+const statusText = (t, { status, reason, error, offset, totalBytes, direction, retryAt }) => {
   if (status === "waiting") return t(`waiting.${reason}`);
-  if (status === "failed") return error.message;
+  if (status === "failed") return retryAt ? t("transfer.willRetry", error) : error.message;
+  if (direction === "remove") return t("storage.deleting");
   return t(`transfer.${status}`, { done: formatBytes(offset), total: formatBytes(totalBytes) });
 };
 
@@ -20,10 +22,14 @@ export const TransferRow = ({ transferId }) => {
   const job = useTransfer(transferId);
   if (!job) return null;
 
-  const { status, reason } = job;
-  const title = [t(`transfer.kinds.${job.kind}`), job.title].filter(Boolean).join(": ");
+  const { status, reason, direction } = job;
+  const isRemoval = direction === "remove";
+  const what = isRemoval
+    ? t("share.delete")
+    : kindName(t, job.type === "sync" ? job.payload.kind : job.kind);
+  const title = [what, job.title].filter(Boolean).join(": ");
   const act = (action) => () => transferActions[action](transferId);
-  const isHeldByPolicy = reason && reason !== "signedOut" && status !== "paused";
+  const isHeldByPolicy = reason && !["deleting", "offline"].includes(reason) && status !== "paused";
   const size = formatBytes(job.remainingBytes);
 
   return (
@@ -32,14 +38,27 @@ export const TransferRow = ({ transferId }) => {
         <AppText variant="strong" style={styles.title}>
           {title}
         </AppText>
-        {status === "paused" ? (
+        {status === "paused" && (
           <IconButton icon="play" label={t("transfer.resume")} onPress={act("resume")} />
-        ) : (
+        )}
+        {status !== "paused" && !isRemoval && (
           <IconButton icon="pause" label={t("transfer.pause")} onPress={act("pause")} />
         )}
-        <IconButton icon="close" label={t("transfer.cancel")} onPress={act("cancel")} />
+        {!job.isAutomatic && !job.isTidying && (
+          <IconButton
+            icon="close"
+            label={t(isRemoval ? "transfer.keep" : "transfer.cancel")}
+            onPress={act("cancel")}
+          />
+        )}
       </Row>
-      <ProgressBar value={job.offset / job.totalBytes} label={title} tone={TONES[status]} />
+      {!isRemoval && (
+        <ProgressBar
+          value={job.offset / (job.totalBytes || 1)}
+          label={title}
+          tone={TONES[status]}
+        />
+      )}
       <AppText variant="secondary" tone={TONES[status]}>
         {statusText(t, job)}
       </AppText>
@@ -49,9 +68,7 @@ export const TransferRow = ({ transferId }) => {
       {isHeldByPolicy && reason === "askNetwork" && <NetworkQuestion />}
       {isHeldByPolicy && (
         <Button
-          label={t(/download/i.test(job.type) ? "transfer.downloadNow" : "transfer.sendNow", {
-            size,
-          })}
+          label={t(`transfer.now.${direction}`, { size })}
           variant="secondary"
           onPress={act("sendNow")}
         />

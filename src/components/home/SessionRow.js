@@ -2,6 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { formatDateTime, formatLapTime } from "../../../core/utils/format.js";
 import { AppText, Badge, ListRow, Row } from "../common/index.js";
+import { UnofficialBadge } from "../tracks/UnofficialBadge.js";
 
 export const SessionKindBadge = ({ kind }) => {
   const { t } = useTranslation("home");
@@ -32,6 +33,10 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }) {
             .join(" · ")}
         </AppText>
         <SessionKindBadge kind={kind} />
+        {!options.logOnly && <UnofficialBadge track={track} />}
+        {session.uploadState === "failed" && (
+          <Badge icon="cloud-alert" tone="danger" label={t("cloud:upload.states.failed")} />
+        )}
       </Row>
     </ListRow>
   );

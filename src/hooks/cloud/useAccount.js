@@ -10,6 +10,9 @@ const addressSchema = serverAddressSchema(addressOptions);
 /** `{id, handle}`, or null when signed out. */
 export const useSignedInUser = () => useObserved(account)?.user ?? null;
 
+/** The handle of an account that the server has signed out, or null. */
+export const useEndedSignIn = () => useObserved(account.endedFor);
+
 export const useServerAddress = () => ({
   address: useSetting(serverUrl)[0],
   schema: addressSchema,

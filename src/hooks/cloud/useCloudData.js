@@ -1,8 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 import { LOGS_PER_PAGE } from "../../../core/api/logSummary.js";
+import { t } from "../../../core/text/i18n.js";
+import { itemPath } from "../../services/cloud/backup/standing.js";
 import { api } from "../../services/cloud/cloudService.js";
-import { cloudSync } from "../../services/cloud/transferService.js";
+import { sessionItem } from "../../services/cloud/sessionSync.js";
+import { removalId } from "../../services/cloud/transfers/removal.js";
+import { cloudSync, transfers } from "../../services/cloud/transferService.js";
+import { showNotice } from "../../services/noticeService.js";
 import { queryClient } from "../../services/queryClient.js";
 import { useSignedInUser } from "./useAccount.js";
 
@@ -35,6 +40,11 @@ const thenRefresh = async (call) => {
 
 const write = (method, path, body) => thenRefresh(api.request(method, path, { body }));
 
+/** Asks the server what has changed in the backup, which costs a few hundred bytes. */
+export const useCloudCheck = () =>
+  useQuery({ ...useWhileShown("check"), queryFn: () => cloudSync.checkCloud().then(() => true) });
+
+export const useStorage = () => useCloudQuery("/storage");
 export const useTeams = (enabled) => useCloudQuery("/teams", enabled);
 export const useTeam = (teamId) => useCloudQuery(`/teams/${teamId}`);
 export const useOwnLog = (sessionId, enabled) => useCloudQuery(`/sessions/${sessionId}`, enabled);
@@ -55,8 +65,22 @@ export const useTeamActions = (teamId) => ({
 export const useLogSharing = (sessionId) =>
   useMutation({ mutationFn: (teamId) => write("PATCH", `/sessions/${sessionId}`, { teamId }) });
 
-export const useUploadDeletion = (sessionId) =>
-  useMutation({ mutationFn: () => thenRefresh(cloudSync.deleteUpload(sessionId)) });
+/** A delete that cannot be done at once stays in the queue, and the driver is told so. */
+const useDeletion = (queue, doneText) =>
+  useMutation({
+    mutationFn: async () => thenRefresh(transfers.isDoneAtOnce(await queue())),
+    onSuccess: (isDone) =>
+      isDone ? showNotice(t(doneText), "success") : showNotice(t("cloud:storage.queued")),
+  });
+
+/** `target` is an item of the backup, or `{path}`, with a `title`. */
+export const useCloudDeletion = (target) => ({
+  jobId: removalId(target.path ?? itemPath(target)),
+  deletion: useDeletion(() => cloudSync.deleteFromCloud(target), "cloud:storage.deleted"),
+});
+
+export const useUploadDeletion = ({ sessionId, summary }) =>
+  useCloudDeletion({ ...sessionItem(sessionId), title: summary.trackName });
 
 export const useCloudDataDeletion = () =>
-  useMutation({ mutationFn: () => thenRefresh(cloudSync.deleteCloudData()) });
+  useDeletion(cloudSync.deleteCloudData, "cloud:erase.done");

@@ -2,9 +2,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { logJobId } from "../../services/cloud/sessionSync.js";
 import { cloudSync, transfers } from "../../services/cloud/transferService.js";
-import { getSession } from "../../services/logbook/sessions.js";
 import { showError } from "../../services/noticeService.js";
-import { useLogbookQuery } from "../common/useLogbook.js";
 import { useSignedInUser } from "./useAccount.js";
 
 const showingErrors = (action) => (id) => action(id).catch(showError);
@@ -31,12 +29,19 @@ export const useTransferIds = (matches = () => true) => {
 export const useTransfer = (id) =>
   useSyncExternalStore(transfers.subscribe, () => transfers.get().find((job) => job.id === id));
 
-export const useSessionUpload = (sessionId) => ({
-  session: useLogbookQuery(["sessions"], ["upload", sessionId], (db) => getSession(db, sessionId))
-    .data,
-  transferIds: useTransferIds((job) => job.sessionId === sessionId && job.kind !== "attachment"),
-  upload: useMutation({ mutationFn: () => cloudSync.uploadSession(sessionId) }),
-});
+const FAILURES_SHOWN = 3;
+
+/** Of the backup's own transfers that match: one that is moving or waiting, and a few failures. */
+export const useBackupTransferIds = (matches) => {
+  const having =
+    (...statuses) =>
+    (job) =>
+      job.isAutomatic && matches(job) && statuses.includes(job.status);
+  const running = useTransferIds(having("running"));
+  const [current] = [...running, ...useTransferIds(having("queued", "waiting"))];
+  const failed = useTransferIds(having("failed")).slice(0, FAILURES_SHOWN);
+  return [current, ...useTransferIds(having("paused")), ...failed].filter(Boolean);
+};
 
 export const useLogDownload = (cloudLog) => ({
   transferId: logJobId(cloudLog, useSignedInUser()?.id),

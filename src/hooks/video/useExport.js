@@ -11,6 +11,8 @@ import { buildOverlay } from "../../services/video/overlayData.js";
 import { exporter, whyExportWaits } from "../../services/video/videoService.js";
 import { useLogbookMutation, useLogbookQuery } from "../common/useLogbook.js";
 
+const DOUBLE_TAP_MS = 700;
+
 const titleOf = (t, session, laps) => {
   const [first, last] = [laps[0].number, laps.at(-1).number];
   const range = first === last ? t("lap", { number: first }) : t("laps", { first, last });
@@ -32,6 +34,8 @@ export const useExport = (session) => {
       approved,
     });
     if (error) throw new Error(error);
+    // Export takes Cancel's place on the screen, and stays busy through the rest of a double tap.
+    if (state === "cancelled") await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_MS));
     if (state === "done") showNotice(t("export.saved"), "success");
   });
 

@@ -1,3 +1,4 @@
+import { t } from "../../../core/text/i18n.js";
 import { changePlan, ERASED } from "./backup/plans.js";
 import { isSameOwner, ownerKey } from "./owners.js";
 import { sendRemoval } from "./transfers/removal.js";
@@ -79,11 +80,14 @@ export const createCloudActions = ({
     /** `erase({owner, deletingAccount})` is awaited once the server has deleted an account's data. */
     onErased: (erase) => void erasers.push(erase),
 
-    /** Resolves to whether it could be done at once. If not, it waits in the queue. */
-    deleteCloudData: async () =>
-      transfers.isDoneAtOnce(
-        await transfers.addRemoval({ type: "erasure", path: "/me/data", holdsAll: true }),
-      ),
+    /** Resolves to the id of its job in the queue. */
+    deleteCloudData: () =>
+      transfers.addRemoval({
+        type: "erasure",
+        path: "/me/data",
+        holdsAll: true,
+        title: t("cloud:erase.all"),
+      }),
 
     deleteAccount: async (body) => {
       const { owner } = account.required();

@@ -26,7 +26,11 @@ export const createCloudSync = (given) => {
   };
 
   const items = createItems(given);
-  const index = createCloudIndex({ ...given, onChecked: showStates });
+  const onChecked = (changed) => {
+    if (changed.length > 0) given.onCloudChanged?.();
+    return showStates(changed.flatMap(({ sessionId }) => sessionId ?? []));
+  };
+  const index = createCloudIndex({ ...given, onChecked });
   const onChange = ({ sessionId }) => showStates(sessionId ? [sessionId] : []);
   const itemJobs = createItemJobs({ db, items, index, transfers, onChange });
   const dependencies = { ...given, transfers, items, index, itemJobs, showStates };

@@ -7,7 +7,8 @@ import { ownerOfKey } from "./owners.js";
 import { createTeamLogs, teamLogJobId } from "./teamLogs.js";
 import { isBeingDeleted } from "./uploadStates.js";
 
-export const sessionJobId = (sessionId) => itemId({ kind: SESSION, key: sessionId });
+export const sessionItem = (sessionId) => ({ kind: SESSION, key: sessionId, sessionId });
+export const sessionJobId = (sessionId) => itemId(sessionItem(sessionId));
 
 export const logJobId = (cloudLog, userId) =>
   cloudLog.ownerId === userId ? sessionJobId(cloudLog.sessionId) : teamLogJobId(cloudLog.id);
@@ -47,7 +48,7 @@ export const createSessionSync = (dependencies) => {
 
   const fetchOwnLog = async ({ sessionId, checksum, sizeBytes, summary }) => {
     const { owner } = account.required();
-    const look = () => items.look(owner, { kind: SESSION, key: sessionId });
+    const look = () => items.look(owner, sessionItem(sessionId));
     const log = { ...(await look()), sessionId };
     if (log.parts && log.checksum === checksum && log.standing !== "newer") {
       // The session opens at once, and with no signal too. Its video may have arrived since.
@@ -130,14 +131,16 @@ export const createSessionSync = (dependencies) => {
         { direction: side === "mine" ? "up" : "down" },
       ),
 
-    deleteItem: (item) => itemJobs.deleteFromCloud(account.required().owner, item),
-    deleteUpload: (sessionId, title) =>
-      itemJobs.deleteFromCloud(account.required().owner, {
-        kind: SESSION,
-        key: sessionId,
-        sessionId,
-        title,
-      }),
+    sendItems: async (chosen) => {
+      for (const item of chosen)
+        await itemJobs.sync(account.required().owner, item, { send: true });
+    },
+
+    /** Queues the deletion of an item, or of whatever else is at `path`. Resolves to the job's id. */
+    deleteFromCloud: async ({ path, ...item }) =>
+      path
+        ? transfers.addRemoval({ path, title: item.title })
+        : itemJobs.deleteFromCloud(account.required().owner, item),
 
     /** Takes back the video that went up only for an export. */
     dropClipsWithNoLog: async (owner, sessionId) => {

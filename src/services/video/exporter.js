@@ -129,8 +129,11 @@ export const createExporter = ({
     return transfer(() => cloud.downloadFile({ ...source, ...job }), signal);
   };
 
-  const removeFromServer = (id, { owner, title }) =>
-    transfers.addRemoval({ owner, title, path: `/exports/${id}`, isTidying: true });
+  // With a poor signal the export ends on the phone, and the queue sees to the server.
+  const removeFromServer = async (id, { owner, title }) => {
+    const removal = { owner, title, path: `/exports/${id}`, isTidying: true };
+    await transfers.isDoneAtOnce(await transfers.addRemoval(removal));
+  };
 
   const run = async (id, plan, signal) => {
     const { sessionId, footage, lapId, title, overlay } = plan;

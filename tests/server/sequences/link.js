@@ -4,7 +4,8 @@
  */
 export const createLink = ({ isOnline, onRequest }) => {
   let [left, fault] = [Infinity, null];
-  let [releases, onHeld] = [[], () => {}];
+  const releases = [];
+  let onHeld = () => {};
 
   const hold = (signal) =>
     new Promise((resolve, reject) => {

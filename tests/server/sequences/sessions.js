@@ -1,5 +1,6 @@
 // What drivers do with their sessions, and what the model then expects of the cloud.
 import { randomBytes } from "node:crypto";
+import { sessionItem } from "../../../src/services/cloud/sessionSync.js";
 import { listLaps } from "../../../src/services/logbook/laps.js";
 import { sampleExtent } from "../../../src/services/logbook/samples.js";
 import {
@@ -136,7 +137,7 @@ export const actions = {
     onOwnSession(async ({ id, ...context }) => {
       if (!context.random.chance(0.5)) return;
       await expectDeleted(context, [id]);
-      await context.phone.deleteUpload(id);
+      await context.phone.deleteFromCloud(sessionItem(id));
     }),
   ),
   deleteCloudData: signedIn(async (context) => {

@@ -2,6 +2,7 @@ import { CLIP } from "../../../../core/api/backupParts.js";
 import { startRepeatingJob } from "../../../../core/utils/repeatingJob.js";
 import { createObservable } from "../../../utils/observable.js";
 import { isSameOwner } from "../owners.js";
+import { sizeOf } from "./backupReport.js";
 import { itemId } from "./cloudIndex.js";
 import { changePlan, readPlan } from "./plans.js";
 import { clashOf, hasFile, isToBackUp, isToRestore } from "./standing.js";
@@ -14,11 +15,6 @@ const JOBS_AT_ONCE = 20;
 const MAX_STUCK_JOBS = 20;
 
 const NOTHING = { plan: {}, items: [] };
-
-export const sizeOf = (items) => ({
-  count: items.length,
-  bytes: items.reduce((sum, { about }) => sum + (about?.sizeBytes ?? 0), 0),
-});
 
 /** What the `plan` wants done with an item, as the wishes of a sync job, or null. */
 const wishesFor = (item, plan) => {

@@ -21,7 +21,7 @@ export const clipItems = ({ db, files }) => {
   const guessedParts = async ({ key, sessionId, session }) => ({
     takeId: key,
     source: "phone",
-    name: t("cloud:transfer.kinds.video"),
+    name: t("cloud:items.clip"),
     extension: "mp4",
     offsetMs: 0,
     durationMs: (await sampleExtent(db, sessionId)).lastMs ?? 0,

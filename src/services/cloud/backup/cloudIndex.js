@@ -19,7 +19,7 @@ const summaries = (db, owner) =>
     .select(["kind", "key", "clash", ...LISTED])
     .select(sql`agreed ->> 'print'`.as("agreedPrint"))
     .select(sql`agreed ->> 'version'`.as("agreedVersion"));
-const fromRow = (row) => ({ ...row, about: JSON.parse(row.about) });
+const fromRow = (row) => ({ ...row, about: JSON.parse(row.about), clash: JSON.parse(row.clash) });
 
 export const listCloudItems = async (db, owner, match = {}) =>
   (
@@ -31,7 +31,7 @@ export const listCloudItems = async (db, owner, match = {}) =>
 /** With the whole of `agreed`, and of what was `sent` and is not known to have arrived. */
 export const getCloudItem = async (db, owner, id) => {
   const row = await summaries(db, owner)
-    .select(["agreed", "sent"])
+    .select(["agreed", "sent", "clash"])
     .where(isItem(owner, id))
     .executeTakeFirst();
   if (!row) return { kind: id.kind, key: id.key, ...UNLISTED };
@@ -87,7 +87,7 @@ const stopBackupIfErased = async (trx, owner, items) => {
 
 export const itemId = ({ kind, key }) => `${kind}:${key}`;
 
-/** `onChecked(sessionIds)` is awaited after each check, with the sessions that it concerned. */
+/** `onChecked(items)` is awaited after each check, with the items that have changed. */
 export const createCloudIndex = ({ db, api, onChecked, now = Date.now }) => {
   let last = { owner: null, at: 0 };
   let turn = Promise.resolve();
@@ -116,7 +116,7 @@ export const createCloudIndex = ({ db, api, onChecked, now = Date.now }) => {
         .where(sql`sent ->> 'version' = version`)
         .execute();
     });
-    await onChecked(items.flatMap(({ sessionId }) => sessionId ?? []));
+    await onChecked(items);
     return (await totalsOf(db, owner)).tally === page.tally;
   };
 

@@ -2,8 +2,8 @@ import { CLIP, SESSION } from "../../../../core/api/backupParts.js";
 import { isSameOwner } from "../owners.js";
 import { sendRemoval } from "../transfers/removal.js";
 import { itemId, listCloudItems } from "./cloudIndex.js";
-import { itemPath, syncItem } from "./itemSync.js";
-import { hasFile } from "./standing.js";
+import { syncItem } from "./itemSync.js";
+import { hasFile, itemPath } from "./standing.js";
 
 const TYPICAL_CHANGE_BYTES = 3000;
 
@@ -68,14 +68,13 @@ export const createItemJobs = ({ db, items, index, transfers, onChange }) => {
       });
     },
 
-    /** Queues an item's deletion from the cloud. Resolves to whether it could be done at once. */
+    /** Queues an item's deletion from the cloud. Resolves to the job's id. */
     deleteFromCloud: async (owner, { kind, key, sessionId, title }) => {
       const isConcerned = (job) =>
         kind === SESSION ? job.sessionId === key : job.id === itemId({ kind, key });
       await transfers.cancelWhere(isSyncOf(owner, isConcerned), { isBeingDeleted: true });
-      const path = hasFile({ kind }) ? `/${kind}s/${key}` : itemPath({ kind, key });
-      const removal = { owner, path, title, sessionId, itemId: itemId({ kind, key }) };
-      return transfers.isDoneAtOnce(await addRemoval(removal));
+      const id = { kind, key };
+      return addRemoval({ owner, title, sessionId, path: itemPath(id), itemId: itemId(id) });
     },
   };
 };

@@ -10,7 +10,7 @@ import { ApiError } from "../apiError.js";
 import { getCloudItem, noteOnItem } from "./cloudIndex.js";
 import { agreementOf, mergeParts, printsWith } from "./mergeParts.js";
 import { readPlan } from "./plans.js";
-import { clashOf, hasFile, isToBackUp } from "./standing.js";
+import { clashOf, hasFile, itemPath, isToBackUp } from "./standing.js";
 
 const MAX_STEPS = 6;
 const OVERTAKEN = ["changed", "not_found"];
@@ -38,7 +38,9 @@ export const syncItem = async ({ db, items, index }, { owner, payload, isAutomat
     if (revision !== item.revision) throw changedError();
     const cloudParts = withChanges(item.parts ?? {}, changes);
     const merged = mergeParts(item, cloudParts, { ...kind, keep: choiceFor(item) });
-    if (!merged) return noteOnItem(db, owner, id, { clash: clashOf(item) });
+    if (merged.clashes) {
+      return noteOnItem(db, owner, id, { clash: { id: clashOf(item), names: merged.clashes } });
+    }
 
     const needsFile = !item.parts || kind.needsDownload?.(merged.taken);
     const downloaded = needsFile ? await kind.download?.(tools, item, cloudParts) : null;
@@ -100,5 +102,3 @@ export const syncItem = async ({ db, items, index }, { owner, payload, isAutomat
   }
   throw changedError();
 };
-
-export const itemPath = ({ kind, key }) => `/backup?kind=${kind}&key=${encodeURIComponent(key)}`;

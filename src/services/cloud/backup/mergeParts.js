@@ -35,7 +35,7 @@ const lastAgreed = ({ agreed, sent }, theirs) => {
 
 /**
  * Joins the phone's `item.parts` and the `cloudParts`, each part from the side that changed it.
- * Where both did, `keep` ("mine" or "theirs") settles that part's group; with none, it gives null.
+ * Where both did, `keep` ("mine" or "theirs") settles that part's group; else it gives `clashes`.
  * `taken` names what comes from the cloud, and `agree(prints)` takes the parts' prints as written.
  */
 export const mergeParts = (item, cloudParts, { keep, groupOf = String, localParts = [] }) => {
@@ -45,8 +45,9 @@ export const mergeParts = (item, cloudParts, { keep, groupOf = String, localPart
   const theyChanged = (name) => theirs[name] !== remote[name];
 
   const differing = differingNames(mine, theirs);
-  const clashing = new Set(differing.filter(iChanged).filter(theyChanged).map(groupOf));
-  if (clashing.size > 0 && !keep) return null;
+  const clashes = differing.filter(iChanged).filter(theyChanged);
+  if (clashes.length > 0 && !keep) return { clashes };
+  const clashing = new Set(clashes.map(groupOf));
   const wonBy = (side, hasChanged) =>
     differing.filter((name) => (clashing.has(groupOf(name)) ? keep === side : hasChanged(name)));
   const [taken, unsent] = [wonBy("theirs", theyChanged), wonBy("mine", iChanged)];

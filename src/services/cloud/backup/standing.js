@@ -3,6 +3,10 @@ import { SETTING } from "./settingItems.js";
 
 export const hasFile = ({ kind }) => kind === SESSION || kind === CLIP;
 
+/** Where the server takes an item's DELETE. */
+export const itemPath = ({ kind, key }) =>
+  hasFile({ kind }) ? `/${kind}s/${key}` : `/backup?kind=${kind}&key=${encodeURIComponent(key)}`;
+
 /** Names the two copies that clash, so that a choice between them holds for no later ones. */
 export const clashOf = ({ print, version }) => `${print} ${version}`;
 
@@ -21,7 +25,7 @@ export const standingOf = (item) => {
   if (!print) return hasFile(item) || isBehind ? "missing" : "removed";
   if (!version) return wasDeleted && (hasFile(item) || !isEdited) ? "leftOut" : "new";
   if (!isBehind) return isEdited ? "edited" : "same";
-  if (clash === clashOf(item)) return "conflict";
+  if (clash?.id === clashOf(item)) return "conflict";
   // Another phone's settings, such as what may use mobile data, come only with Restore.
   return kind === SETTING && !isEdited ? "missing" : "newer";
 };

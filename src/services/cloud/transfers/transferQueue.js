@@ -5,8 +5,10 @@ import { cancelledError, signedOutError } from "../apiError.js";
 import { remainingBytes } from "./jobStatus.js";
 import { createJobStore, jobKey } from "./jobStore.js";
 import { allowanceFor } from "./pacing.js";
-import { sendRemoval } from "./removal.js";
+import { removalId, sendRemoval } from "./removal.js";
 import { createTransferRunner, QUEUED } from "./transferRunner.js";
+
+const AT_ONCE_MS = 5000;
 
 /**
  * All that waits to be sent to a server, fetched from it or deleted there. It survives restarts.
@@ -112,11 +114,12 @@ export const createTransferQueue = (dependencies) => {
   };
 
   /** Resolves to true once the job is done or unknown, and to false if `givesUp(job)` first. */
-  const follow = (id, givesUp) =>
+  const follow = (id, givesUp, patienceMs) =>
     new Promise((resolve, reject) => {
       const key = find(id)?.key;
       if (!key) return resolve(true);
       const leave = () => {
+        clearTimeout(timer);
         unsubscribe();
         endings.off(key, onEnd);
       };
@@ -124,11 +127,14 @@ export const createTransferQueue = (dependencies) => {
         leave();
         ended.then(() => (error ? reject(error) : resolve(true)), reject);
       };
-      const look = () => {
-        if (!store.get(key) || (find(id)?.key === key && !givesUp(find(id)))) return;
+      const giveUp = () => {
         leave();
         resolve(false);
       };
+      const look = () => {
+        if (store.get(key) && (find(id)?.key !== key || givesUp(find(id)))) giveUp();
+      };
+      const timer = patienceMs && setTimeout(giveUp, patienceMs);
       const unsubscribe = view.subscribe(look);
       endings.on(key, onEnd);
       look();
@@ -154,7 +160,7 @@ export const createTransferQueue = (dependencies) => {
     /** Queues `DELETE path`, which is tried until it is done. */
     addRemoval: ({ path, headers, ...fields }) =>
       add({
-        id: `remove:${path}`,
+        id: removalId(path),
         type: "removal",
         ...fields,
         direction: "remove",
@@ -166,8 +172,9 @@ export const createTransferQueue = (dependencies) => {
     whenDone: async (id) => {
       if (!(await follow(id, () => false))) throw signedOutError();
     },
-    /** Resolves to whether the job got done without failing or having to wait. */
-    isDoneAtOnce: (id) => follow(id, ({ status }) => !["queued", "running"].includes(status)),
+    /** Resolves to whether the job got done soon, without failing or having to wait. */
+    isDoneAtOnce: (id) =>
+      follow(id, ({ status }) => !["queued", "running"].includes(status), AT_ONCE_MS),
 
     define: (type, handler) => {
       handlers.set(type, handler);
