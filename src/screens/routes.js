@@ -1,7 +1,9 @@
 import { AccountScreen } from "./AccountScreen.js";
 import { AddDeviceScreen } from "./AddDeviceScreen.js";
 import { AnalysisScreen } from "./AnalysisScreen.js";
+import { BackupScreen } from "./BackupScreen.js";
 import { CloudScreen } from "./CloudScreen.js";
+import { CloudStorageScreen } from "./CloudStorageScreen.js";
 import { DataUseScreen } from "./DataUseScreen.js";
 import { DeviceDetailScreen } from "./DeviceDetailScreen.js";
 import { DevicesScreen } from "./DevicesScreen.js";
@@ -44,6 +46,8 @@ export const STACK_ROUTES = {
   AddDevice: { component: AddDeviceScreen },
   DeviceDetail: { component: DeviceDetailScreen },
   Account: { component: AccountScreen },
+  Backup: { component: BackupScreen },
+  CloudStorage: { component: CloudStorageScreen },
   Team: { component: TeamScreen },
   DataUse: { component: DataUseScreen },
   Help: { component: HelpScreen },
