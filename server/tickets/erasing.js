@@ -44,10 +44,21 @@ export const createEraser = ({ db, settings }, attachments) => {
     for (const ticket of tickets) await attachments.remove(ticket);
   };
 
-  const eraseExpired = () => {
-    const oldest = Date.now() - settings.tickets.anonymousKeptMs;
-    return eraseTickets((eb) => eb("userId", "is", null).and("activeAt", "<", oldest));
+  /** Its id is remembered, since a phone that never heard back may send the ticket again. */
+  const eraseForGood = async ({ id }) => {
+    await db
+      .insertInto("deletedTickets")
+      .values({ id, deletedAt: Date.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await eraseTickets((eb) => eb("id", "=", id));
   };
 
-  return { eraseTickets, eraseExtras, eraseExpired };
+  const eraseExpired = async () => {
+    const oldest = Date.now() - settings.tickets.anonymousKeptMs;
+    await eraseTickets((eb) => eb("userId", "is", null).and("activeAt", "<", oldest));
+    await db.deleteFrom("deletedTickets").where("deletedAt", "<", oldest).execute();
+  };
+
+  return { eraseTickets, eraseExtras, eraseForGood, eraseExpired };
 };

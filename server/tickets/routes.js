@@ -34,7 +34,7 @@ export const ticketsRoutes = async (app) => {
   const mail = await startMailService({ db, mailer, attachments, settings, log });
   app.addHook("onClose", mail.stop);
 
-  const { eraseTickets, eraseExtras, eraseExpired } = createEraser(app, attachments);
+  const { eraseTickets, eraseExtras, eraseForGood, eraseExpired } = createEraser(app, attachments);
   app.onEraseUserData(({ userId, deletingAccount }) =>
     (deletingAccount ? eraseTickets : eraseExtras)((eb) => eb("userId", "=", userId)),
   );
@@ -134,8 +134,7 @@ export const ticketsRoutes = async (app) => {
   app.delete("/tickets/:reference", {
     schema: { summary: "Delete a ticket, named by its reference or its id" },
     handler: async (request, reply) => {
-      const { reference } = await deletableTicket(db, request);
-      await eraseTickets((eb) => eb("reference", "=", reference));
+      await eraseForGood(await deletableTicket(db, request));
       return reply.code(204).send();
     },
   });

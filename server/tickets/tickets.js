@@ -34,6 +34,8 @@ export const touchTicket = (trx, reference) =>
 /** Stores a ticket and its mail in one transaction. The same ticket again changes nothing. */
 export const createTicket = (db, limits, { id = randomUUID(), userId, client, ...input }) =>
   db.transaction().execute(async (trx) => {
+    if (await trx.selectFrom("deletedTickets").select("id").where("id", "=", id).executeTakeFirst())
+      throw new HttpError(410, "deleted", "This ticket was deleted. Send a new one.");
     const { subject, body, email } = input;
     const fingerprint = ticketFingerprint(input);
     const ticket = await trx

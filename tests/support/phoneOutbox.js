@@ -6,13 +6,13 @@ import { startPhone as startCloudPhone } from "./cloudPhone.js";
 import { eventually, newTicket } from "./tickets.js";
 
 /** Gives a phone from cloudPhone.js the app's ticket services. Gives the way to stop them. */
-export const startSupportOn = (phone) => {
+export const startSupportOn = (phone, firstRetryMs = 20) => {
   const { db, account } = phone;
   const answered = [];
   const { drafts, outbox, start } = createSupport({
     ...phone,
     cloudSync: phone,
-    firstRetryMs: 20,
+    firstRetryMs,
     onAnswer: ({ id }) => answered.push(id),
   });
   const ticket = (id) => getTicket(db, id, account.get()?.user.id);

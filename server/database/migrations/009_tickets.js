@@ -49,6 +49,12 @@ export const up = async (db, { dataDir }) => {
   await addColumn("tickets", "textBytes", "integer", counter);
   await addColumn("tickets", "extrasErased", "integer", counter);
 
+  await db.schema
+    .createTable("deletedTickets")
+    .addColumn("id", "text", (column) => column.primaryKey())
+    .addColumn("deletedAt", "bigint", (column) => column.notNull())
+    .execute();
+
   // Expiry is new, so its time starts now for the tickets that are already here.
   await sql`
     update tickets set

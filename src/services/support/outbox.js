@@ -16,15 +16,8 @@ const IDLE_MS = 15 * 60_000;
  * Everything a driver does to a ticket is written to the logbook first, and sent when it can be.
  * `serverUrl` and `account` have `get()`.
  */
-export const createOutbox = ({
-  api,
-  account,
-  drafts,
-  onFailure,
-  firstRetryMs = 5000,
-  ...dependencies
-}) => {
-  const { db, attachments, transfers } = dependencies;
+export const createOutbox = ({ api, account, onFailure, firstRetryMs = 5000, ...dependencies }) => {
+  const { db, drafts, attachments, transfers } = dependencies;
   const userId = () => account.get()?.user.id;
   const context = { ...dependencies, userId, ticketApi: createTicketApi(api) };
   const wantedScopes = new Set();

@@ -26,6 +26,9 @@ const sendTicket = async (context, id) => {
       ...{ state: "sent", sentAt: Date.now(), problem: null, willRetry: 0 },
       ...{ server, reference, secret, serverView: JSON.stringify({ delivery }) },
     });
+  } catch (error) {
+    if (error.code !== "deleted") throw error;
+    await context.drafts.discard(id);
   } finally {
     // A ticket deleted on its way may have reached the server after its deletion did.
     const isDeleted = !(await getTicket(db, id, ticket.ownerId));
