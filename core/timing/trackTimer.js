@@ -129,7 +129,7 @@ export const createTrackTimer = ({ track, jobs, emit, against, isDeltaWanted }) 
   };
 
   const frameAt = (tMs, hasFix) => {
-    const { inPit, stintStartMs } = pits.state;
+    const { inPit, enteredMs, stintStartMs } = pits.state;
     const frame = blankFrame();
     frame.inPit = inPit;
     frame.reversed = direction.isReversed;
@@ -142,7 +142,8 @@ export const createTrackTimer = ({ track, jobs, emit, against, isDeltaWanted }) 
       frame.lapElapsedMs = Math.max(0, Math.round(tMs - start.tMs));
       frame.distM = Math.max(0, last.travelM - start.travelM);
     }
-    direction.comparison.fillFrame(frame, tMs, hasFix && !inPit);
+    // For the rest of a lap with a pit stop in it, the delta would only show the length of the stop.
+    direction.comparison.fillFrame(frame, tMs, hasFix && !inPit && enteredMs < start?.tMs);
     return frame;
   };
 

@@ -13,6 +13,10 @@ const BASELINE_MS = 900;
 const SHORTEST_COURSE_M = 150;
 // Hard driving that begins this soon after a stop is a standing start.
 const LAUNCH_MS = 3000;
+// Another run began where the car reached this speed from rest more briskly than a queue moves up.
+const LAUNCHED_MPS = 10;
+const GENTLE_LAUNCH_MPS2 = 1;
+const STAGING = { lengthM: 100, asideM: 15 };
 // The finish goes this long before the last braking, so that a slower run is not braking yet.
 const BEFORE_BRAKING_MS = 500;
 const HEADING_BASELINE_M = 10;
@@ -46,11 +50,29 @@ const withoutLastBraking = (run) => {
   return run.filter(({ tMs }) => tMs <= peak.tMs - BEFORE_BRAKING_MS);
 };
 
+/** Cars stage at different places. Every run must pass the start, so it goes at the foremost. */
+const fromForemostLaunch = (run, samples) => {
+  let [rest, first] = [null, 0];
+  for (const sample of samples) {
+    if (sample.speed < AT_REST_MPS) rest = sample;
+    if (!rest || sample.speed < LAUNCHED_MPS) continue;
+    if (1000 * sample.speed > GENTLE_LAUNCH_MPS2 * (sample.tMs - rest.tMs)) {
+      const staging = run.filter(({ odometerM }) => odometerM - run[0].odometerM < STAGING.lengthM);
+      const awayM = staging.map((place) => apartM(place, rest));
+      const nearestM = Math.min(...awayM);
+      if (nearestM < STAGING.asideM) first = Math.max(first, awayM.indexOf(nearestM));
+    }
+    rest = null;
+  }
+  return run.slice(first);
+};
+
 /** A point-to-point course along the hardest run of a drive, as fields of a Track; null if none. */
 export const proposeCourse = (fixes) => {
   if (fixes.length === 0) return null;
   const plane = planeAround(fixes[fixes.length >> 1]);
-  const run = withoutLastBraking(hardestStretch(runNow(samplesOf(fixes, plane))));
+  const samples = runNow(samplesOf(fixes, plane));
+  const run = fromForemostLaunch(withoutLastBraking(hardestStretch(samples)), samples);
   const lengthM = run.slice(1).reduce((sum, sample, i) => sum + apartM(sample, run[i]), 0);
   const [start, finish] = [run[0], run.at(-1)];
   const ahead = run.find((sample) => apartM(sample, start) > HEADING_BASELINE_M);

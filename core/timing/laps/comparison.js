@@ -11,7 +11,7 @@ export const createComparison = (session, isReversed) => {
   const { plane, gate, finishGate, trace, jobs, emit, against, isDeltaWanted } = session;
   const live = createLiveDelta(finishGate ?? gate);
   const [splits, pathTo] = [createSplitCaller(live), createTimedPath(live)];
-  let [course, gates, startMs] = [null, [], null];
+  let [course, gates, startMs, standIn] = [null, [], null, null];
   // Lap times need the estimator only to take a poor receiver's drift out of them.
   let isNeeded = true;
 
@@ -57,6 +57,16 @@ export const createComparison = (session, isReversed) => {
     splits.beginLap();
   };
 
+  /** After `ended` is added to the book or, with none, after a verdict has changed. */
+  const update = (ended, best) => {
+    if (!isNeeded) return;
+    if (standIn && best) standIn.invalidReason = "pit";
+    // A session that opens with a run from the pit exit has nothing better for its first flying lap.
+    const isStandIn = ended?.number === 1 && ended.tag === "out" && !ended.hasHalted && !ended.hasHole;
+    if (isStandIn) standIn = { ...ended, tag: null, invalidReason: null };
+    jobs.add(keeper.update(isStandIn ? standIn : ended, ended && live.trail()));
+  };
+
   const fillFrame = (frame, tMs, isDeltaShown) => {
     const reference = live.reference();
     frame.refStartMs = reference?.startMs ?? null;
@@ -73,8 +83,7 @@ export const createComparison = (session, isReversed) => {
       startMs = null;
       live.endLap();
     },
-    /** After `ended` is added to the book or, with none, after a verdict has changed. */
-    update: (ended) => isNeeded && jobs.add(keeper.update(ended, ended && live.trail())),
+    update,
     placeGates,
     callSplits: (tMs) => isDeltaWanted && startMs !== null && splits.check(gates, calls, tMs),
     addMotion: live.addMotion,

@@ -42,15 +42,12 @@ const passageOf = (pass, pits, lapM) => {
 /** What the stops and the two passes of the line say of a lap. */
 export const tagsOf = ({ start, end }, pits, lapM) => {
   const [opening, closing] = [start, end].map((pass) => passageOf(pass, pits, lapM));
-  const isInside = (stop) =>
-    stop.toMs > start.tMs &&
-    stop.fromMs < end.tMs &&
-    !opening.stops.includes(stop) &&
-    !closing.stops.includes(stop);
-  const stops = pits.state.stops.filter(isInside);
+  const halts = pits.state.stops.filter((stop) => stop.toMs > start.tMs && stop.fromMs < end.tMs);
+  const stops = halts.filter((stop) => !opening.stops.includes(stop) && !closing.stops.includes(stop));
   const endsVia = stops.some(pits.isPitStop) ? "pit" : closing.via;
   return {
     tag: TAGS[endsVia]?.to ?? TAGS[opening.via]?.from ?? null,
+    hasHalted: halts.length > 0,
     hasStopped: stops.some(({ fromMs, toMs }) => toMs - fromMs > LONGEST_SPIN_MS),
     hasMissedLine: isMissed(start) || isMissed(end),
   };

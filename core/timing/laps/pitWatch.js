@@ -26,7 +26,7 @@ const MOST_STOPS = 100;
  */
 export const createPitWatch = (gate, usualRoute, onChange) => {
   // `trackM` is the distance driven outside the pits.
-  const state = { inPit: false, stintStartMs: null, trackM: 0, stops: [] };
+  const state = { inPit: false, enteredMs: -Infinity, stintStartMs: null, trackM: 0, stops: [] };
   let [stop, launch, rejoin] = [null, null, null];
   let [seenTopSpeed, lookedMs, fastMs, inPitM] = [0, -Infinity, -Infinity, 0];
 
@@ -41,7 +41,7 @@ export const createPitWatch = (gate, usualRoute, onChange) => {
   };
 
   const enter = ({ tMs, travelM }) => {
-    [state.inPit, state.stintStartMs] = [true, null];
+    [state.inPit, state.enteredMs, state.stintStartMs] = [true, tMs, null];
     rejoin = { slowMs: tMs, offRouteMs: tMs, travelM };
   };
 

@@ -3,6 +3,9 @@ import { findCornerGates } from "../circuit/cornerGates.js";
 import { repeat, WHOLE_BUDGET_US } from "../jobs.js";
 import { placeLines, sectorTimes } from "./sectors.js";
 
+// The most that the catalogue gives a track. More are corner exits that an earlier session found.
+const MOST_TIMING_LINES = 5;
+
 /** The placed lines in driving order, and then those that are off the track. */
 const inOrder = (gates, lines) => {
   const placed = gates.map(({ line }) => line);
@@ -16,7 +19,7 @@ const inOrder = (gates, lines) => {
 export const createSectorLines = (track, plane, isReversed) => {
   const lines = { sectorLines: track.sectorLines ?? [], cornerLines: track.cornerLines ?? [] };
   const gates = { sectorLines: [], cornerLines: [] };
-  const wantsCorners = track.source === "platform" && lines.cornerLines.length === 0;
+  const wantsCorners = track.source === "platform" && !track.cornerLines && lines.sectorLines.length <= MOST_TIMING_LINES;
   const foundAs = lines.sectorLines.length === 0 ? "sectorLines" : wantsCorners && "cornerLines";
   let [placedOn, searchedOn] = [null, null];
 

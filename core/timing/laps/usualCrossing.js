@@ -24,7 +24,8 @@ export const createUsualCrossing = (way) => {
     // A launch from the grid or the pits may come first, and must not stand for racing speed.
     const speed = voters.length > 2 ? usual.speed : Math.max(pass.speed, usual.speed);
     voters = [...voters, pass].filter((voter) => !isSlowBeside(voter, speed)).slice(-VOTERS);
-    usual.speed = median(voters.map((voter) => voter.speed));
+    const speeds = voters.map((voter) => voter.speed);
+    usual.speed = voters.length > 2 ? median(speeds) : Math.max(...speeds);
     usual.offsetM = median(voters.map((voter) => voter.offsetM));
     scatterM = SIGMAS_A_MEDIAN * median(voters.map(asideM));
   };
