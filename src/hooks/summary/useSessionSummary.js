@@ -2,7 +2,6 @@ import { debrief } from "../../../core/analysis/debrief.js";
 import { listGaps } from "../../services/logbook/gaps.js";
 import { listLaps, overruleLap } from "../../services/logbook/laps.js";
 import { getSession } from "../../services/logbook/sessions.js";
-import { deleteSessionWithMedia } from "../../services/video/sessionMedia.js";
 import { useLogbookMutation, useLogbookQuery } from "../common/useLogbook.js";
 
 const readSummary = async (db, sessionId) => {
@@ -19,6 +18,3 @@ export const useSessionSummary = (sessionId) =>
 
 export const useLapRuling = () =>
   useLogbookMutation((db, { lapId, valid }) => overruleLap(db, lapId, valid));
-
-export const useSessionDeletion = (sessionId, onSuccess) =>
-  useLogbookMutation((db) => deleteSessionWithMedia(db, sessionId), { onSuccess });
