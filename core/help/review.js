@@ -3,7 +3,7 @@ export const reviewPages = [
     id: "session-summary",
     title: "The session summary",
     summary: "Your laps, and the corners that cost the most.",
-    keywords: "results sectors theoretical stint",
+    keywords: "results sectors theoretical stint accuracy grid",
     screens: ["SessionSummary"],
     related: ["analysis", "missing-laps", "cloud"],
     sections: [
@@ -11,13 +11,15 @@ export const reviewPages = [
         heading: "The figures",
         points: [
           "“Best lap” and “Average” come from valid laps only.",
-          "“Optimal” adds up your best run through each sector.",
+          "“Optimal” adds up your best run through each corner.",
+          "The ± figure is how far the times can be trusted, as measured from this session's GPS. Two laps closer than that may have been either way round.",
+          "Laps against the track's direction are marked “Reversed”. They have their own best, and never become your all-time best.",
           "“Where the time goes” shows what a typical lap loses at each corner. Work on the first one.",
         ],
       },
       {
         heading: "The laps",
-        text: "Tap a lap to see its sectors, to analyse it, or to change whether it counts as valid.",
+        text: "Tap a lap to see its sectors, to analyse it, or to change whether it counts as valid. In-laps, out-laps, formation laps and standing starts are listed, but are never your best. On a point-to-point course each run is listed in place of a lap.",
       },
       {
         heading: "What next",

@@ -34,6 +34,9 @@ export const lapEndMs = ({ startMs, timeMs }) => startMs + timeMs;
 /** The times between the lines of `cornerLinesOf(track)`. */
 export const cornerTimesOf = (lap) => lap.cornerMs ?? lap.sectorMs;
 
+/** Nineteen lap times in twenty are within this margin of the truth. In whole hundredths. */
+export const marginMsOf = (errorMs) => 10 * Math.max(1, Math.ceil((2 * errorMs) / 10));
+
 /** For sorting: valid laps first, then those in the track's own direction, each by time. */
 export const fastestFirst = (a, b) =>
   b.valid - a.valid || Boolean(a.reversed) - Boolean(b.reversed) || a.timeMs - b.timeMs;

@@ -62,7 +62,6 @@ export const createTrackTimer = ({ track, jobs, emit, against, isDeltaWanted }) 
   const timer = {
     route,
     lapLengthM: () => direction.lapLengthM(),
-    lapTimeMs: () => route()?.timeMs ?? lastLap.timeMs,
     stamp: (pass) => {
       const { inPit, trackM, stops } = pits.state;
       const isFromPits = pass.travelM - stops.at(-1)?.travelM < laneLengthM(timer.lapLengthM());

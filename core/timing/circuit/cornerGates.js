@@ -1,7 +1,7 @@
 import { RADIANS_PER_DEGREE } from "../../utils/geo.js";
 import { corneringLevel, gateAt, measureLap } from "./lapShape.js";
 
-// Shares of the lap's cornering level, and of a corner's own peak.
+// Every figure here is assumed. The first two are shares of the lap's cornering level, and of a corner's own peak.
 const TURNING_SHARE = 0.25;
 const UNWOUND_SHARE = 0.5;
 const LEAST_TURN_DEG = 35;

@@ -1,6 +1,7 @@
 import { planeAround } from "../../utils/geo.js";
 import { createTrail } from "./trail.js";
 
+// Every figure here is assumed.
 const CRUMB_M = 8;
 const SAME_PLACE_M = 15;
 const SAME_WAY_COSINE = 0.75;
@@ -14,7 +15,7 @@ const LONGEST_STRIDE_M = 500;
 const CONFIRM = { crumbs: 150 / CRUMB_M, shareOfLoop: 0.08, bendCosine: 0.6 };
 const SAME_PASS_CRUMBS = 8;
 const MOST_MISSES = 10;
-const CRAWL = { ms: 12_000, shareOfMeanSpeed: 0.6 };
+const CRAWL = { ms: 12_000, shareOfMeanSpeed: 0.6, straightness: 0.95 };
 
 const cosineBetween = (a, b) => a.east * b.east + a.north * b.north;
 
@@ -36,11 +37,13 @@ const findEarlierPass = (trail, crumb) => {
   return best;
 };
 
-/** The last crumb of a long slow stretch, such as a drive through the pit lane, or null. */
+/** The last crumb of a long, slow and straight stretch, such as a drive through the pit lane, or null. */
 const findCrawlEnd = (loop, meanMps) => {
   const crumbs = Math.ceil((CRAWL.shareOfMeanSpeed * meanMps * CRAWL.ms) / 1000 / CRUMB_M);
   for (let end = loop.length - 1; end >= crumbs; end--) {
-    if (loop[end].tMs - loop[end - crumbs].tMs > CRAWL.ms) return loop[end];
+    const [from, to] = [loop[end - crumbs], loop[end]];
+    if (to.tMs - from.tMs <= CRAWL.ms) continue;
+    if (Math.hypot(to.x - from.x, to.y - from.y) > CRAWL.straightness * crumbs * CRUMB_M) return to;
   }
   return null;
 };

@@ -62,7 +62,8 @@ export const createComparison = (session, isReversed) => {
     if (!isNeeded) return;
     if (standIn && best) standIn.invalidReason = "pit";
     // A session that opens with a run from the pit exit has nothing better for its first flying lap.
-    const isStandIn = ended?.number === 1 && ended.tag === "out" && !ended.hasHalted && !ended.hasHole;
+    const isStandIn =
+      ended?.number === 1 && ended.tag === "out" && !ended.hasHalted && !ended.hasHole;
     if (isStandIn) standIn = { ...ended, tag: null, invalidReason: null };
     jobs.add(keeper.update(isStandIn ? standIn : ended, ended && live.trail()));
   };

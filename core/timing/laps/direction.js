@@ -73,7 +73,7 @@ export const createDirection = (session, isReversed) => {
     if (book.state.route !== route) judge();
     if (book.state.route && sectors.place(book.state.route)) usePlacedLines();
     else if (ended) sectors.time(ended);
-    if (open.filter(publish).length > 0) comparison.update(ended);
+    if (open.filter(publish).length > 0) comparison.update(ended, book.state.best);
     if (ended || book.state.route !== route) jobs.add(followUp());
   };
 

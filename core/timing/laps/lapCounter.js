@@ -1,7 +1,7 @@
 import { median } from "../../utils/statistics.js";
 import { GRACE_M, wayOfHeading } from "./gate.js";
 import { createPassWatch } from "./passes.js";
-import { placeOfCar, valueAt } from "./route.js";
+import { placeOfCar, routeOf, valueAt } from "./route.js";
 import { createUsualCrossing, isSlowBeside } from "./usualCrossing.js";
 
 // Assumed: no lap is shorter, or spends less time away from the line.
@@ -42,7 +42,8 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
   // The last pass that counted, and the one that the lap clock runs from.
   let [start, shown] = [null, null];
   let loose = [];
-  let loopM = null;
+  // The loop that made the usual crossing. It stands in for the usual route until a lap is clean.
+  let loop = null;
   // Until the choice of stretch is settled: every pass, and by how much a rival beat it on each lap.
   let trial = { passes: [], leadsM: [] };
 
@@ -63,12 +64,12 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     Math.abs(offsetM) +
     HANDICAP_M * (Number(beyondM > 0) + Number(way === -listedWay) - Math.log2(1 + speed));
 
-  const lapM = () => timer.route()?.lengthM ?? loopM;
-  const hasBeenRound = (pass) => pass.trackM - start.trackM > ROUND_SHARE * lapM();
+  const usualRoute = () => timer.route() ?? loop;
+  const hasBeenRound = (pass) => pass.trackM - start.trackM > ROUND_SHARE * usualRoute().lengthM;
 
   const isOnOtherStretch = (pass) => {
-    const route = timer.route();
-    const place = route && placeOfCar(route, pass);
+    const route = usualRoute();
+    const place = placeOfCar(route, pass);
     const alongM = place && valueAt(route, place, "travelM");
     return Boolean(place) && Math.min(alongM, route.lengthM - alongM) > LINE_STRETCH_M;
   };
@@ -77,7 +78,8 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     if (pass.isOnRoute || usual.hasApproachOf(pass)) return true;
     if (pass.way !== usual.way || shown !== start || isOnOtherStretch(pass)) return false;
     if (!usual.isAside(pass)) return true;
-    if (isDue(start, pass, lapM()) && usual.asideM(pass) < MISPLACED_LINE.metres) return true;
+    if (isDue(start, pass, usualRoute().lengthM) && usual.asideM(pass) < MISPLACED_LINE.metres)
+      return true;
     return isSlowBeside(pass, usual.speed) && hasBeenRound(pass);
   };
 
@@ -132,11 +134,11 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     usual = createUsualCrossing(pass.way);
     const passes = [first, pass];
     // Now that the lap's length is known, it may account for passes that were too far out before.
-    loopM = pass.travelM - first.travelM;
+    loop = routeOf(trace.between(first.tMs, pass.tMs), first, pass);
     for (const earlier of [...loose].reverse()) {
       const isLaneOutside = earlier.beyondM > 0 && isSlowBeside(earlier, pass.speed);
       if (earlier.way !== pass.way || isLaneOutside) continue;
-      if (isDue(earlier, passes[0], loopM)) passes.unshift(earlier);
+      if (isDue(earlier, passes[0], loop.lengthM)) passes.unshift(earlier);
     }
     passes.forEach(usual.add);
     passes.forEach((each, i) => count(each, passes[i - 1]));
@@ -146,7 +148,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
   const isLikelyStart = (pass) => {
     if (pass.beyondM > (isSlowBeside(pass, Infinity) ? 0 : GRACE_M)) return false;
     if (!usual) return !shown || offCentreM(pass) < offCentreM(shown);
-    const isTurnedRound = pass.way !== usual.way && pass.tMs - start.tMs > 2 * timer.lapTimeMs();
+    const isTurnedRound = pass.way !== usual.way && pass.tMs - start.tMs > 2 * usualRoute().timeMs;
     return isTurnedRound && !usual.isAside(pass) && !isSlowBeside(pass, usual.speed);
   };
 

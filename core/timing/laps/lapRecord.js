@@ -1,19 +1,7 @@
 import { FEWEST_SAMPLES } from "../delta/outsideLap.js";
-import { lengthOf, mix } from "../numbers.js";
+import { lengthOf } from "../numbers.js";
 import { LONGEST_BRIDGE_MS } from "../signal/motionFilter.js";
 import { routeOf } from "./route.js";
-
-const pointAt = (tMs, from, to) => {
-  const at = (name) => mix(from[name], to[name], (tMs - from.tMs) / (to.tMs - from.tMs));
-  return { ...to, tMs, x: at("x"), y: at("y"), travelM: at("travelM") };
-};
-
-/** A phone's fixes may lie a second beyond the line, which would hide a short cut or fake one. */
-const trimmed = (points, start, end) => [
-  pointAt(start.tMs, points[0], points[1]),
-  ...points.slice(1, -1),
-  pointAt(end.tMs, points.at(-2), points.at(-1)),
-];
 
 /** What was seen of the lap between two passes, from its trace points. The lap book judges it. */
 export const recordOf = (number, start, end, points) => {
@@ -33,7 +21,7 @@ export const recordOf = (number, start, end, points) => {
     hasHole: holes.length > 0,
     hasGap: isEndUnseen || holes.some(({ sample }) => sample.gapMs > LONGEST_BRIDGE_MS),
     points: isHeld ? points : null,
-    route: isHeld ? routeOf(trimmed(points, start, end)) : null,
+    route: isHeld ? routeOf(points, start, end) : null,
     samples: isHeld ? points.map(({ sample }) => sample) : null,
     sectorMs: [],
     cornerMs: null,

@@ -43,7 +43,9 @@ const passageOf = (pass, pits, lapM) => {
 export const tagsOf = ({ start, end }, pits, lapM) => {
   const [opening, closing] = [start, end].map((pass) => passageOf(pass, pits, lapM));
   const halts = pits.state.stops.filter((stop) => stop.toMs > start.tMs && stop.fromMs < end.tMs);
-  const stops = halts.filter((stop) => !opening.stops.includes(stop) && !closing.stops.includes(stop));
+  const stops = halts.filter(
+    (stop) => !opening.stops.includes(stop) && !closing.stops.includes(stop),
+  );
   const endsVia = stops.some(pits.isPitStop) ? "pit" : closing.via;
   return {
     tag: TAGS[endsVia]?.to ?? TAGS[opening.via]?.from ?? null,

@@ -13,8 +13,21 @@ const BLIND_PACE = 1.5;
 // up to so many times its stray.
 const SHORT_CUT = { metres: 20, sigmas: 6 };
 
-/** The route of a lap's trace points. Each crumb has distances by speed and by position. */
-export const routeOf = (points) => {
+const pointAt = (tMs, from, to) => {
+  const at = (name) => mix(from[name], to[name], (tMs - from.tMs) / (to.tMs - from.tMs));
+  return { ...to, tMs, x: at("x"), y: at("y"), travelM: at("travelM") };
+};
+
+/** A phone's fixes may lie a second beyond the line, which would hide a short cut or fake one. */
+const trimmed = (points, start, end) => [
+  pointAt(start.tMs, points[0], points[1]),
+  ...points.slice(1, -1),
+  pointAt(end.tMs, points.at(-2), points.at(-1)),
+];
+
+/** The route between two passes. Each crumb has its distance by speed and by position. */
+export const routeOf = (lapPoints, start, end) => {
+  const points = trimmed(lapPoints, start, end);
   const first = points[0];
   const crumbs = [];
   let [before, pathM, blindCount, topSpeed, straySum] = [first, 0, 0, 0, 0];

@@ -19,7 +19,10 @@ const inOrder = (gates, lines) => {
 export const createSectorLines = (track, plane, isReversed) => {
   const lines = { sectorLines: track.sectorLines ?? [], cornerLines: track.cornerLines ?? [] };
   const gates = { sectorLines: [], cornerLines: [] };
-  const wantsCorners = track.source === "platform" && !track.cornerLines && lines.sectorLines.length <= MOST_TIMING_LINES;
+  const wantsCorners =
+    track.source === "platform" &&
+    !track.cornerLines &&
+    lines.sectorLines.length <= MOST_TIMING_LINES;
   const foundAs = lines.sectorLines.length === 0 ? "sectorLines" : wantsCorners && "cornerLines";
   let [placedOn, searchedOn] = [null, null];
 

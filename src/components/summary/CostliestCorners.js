@@ -4,9 +4,9 @@ import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { RADIUS } from "../../constants/theme.js";
 import { AppText, ListRow, Section } from "../common/index.js";
 import { TrackMap } from "../map/TrackMap.js";
-import { sectorName } from "./sectorName.js";
+import { cornerName } from "./lapWording.js";
 
-export const CostliestCorners = ({ figures: { costliest, bestSectorMs }, track }) => {
+export const CostliestCorners = ({ figures: { costliest, bestCornerMs }, track }) => {
   const { t } = useTranslation("summary");
   if (costliest.length === 0) return null;
   return (
@@ -19,7 +19,7 @@ export const CostliestCorners = ({ figures: { costliest, bestSectorMs }, track }
           testID="costly-corner"
           icon="arrow-u-right-top"
           tone="danger"
-          title={sectorName(t, sector, bestSectorMs.length)}
+          title={cornerName(t, track, sector, bestCornerMs.length)}
           subtitle={t("cornerBest", { time: formatLapTime(bestMs, 2) })}
           right={
             <AppText variant="time" tone="danger">

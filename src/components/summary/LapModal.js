@@ -1,46 +1,73 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { figuresFor } from "../../../core/analysis/debrief.js";
+import { cornerTimesOf } from "../../../core/model/lap.js";
 import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { useLapRuling } from "../../hooks/summary/useSessionSummary.js";
 import { AppText, Banner, Button, Card, Row, SheetModal, SwitchRow } from "../common/index.js";
-import { sectorName } from "./sectorName.js";
+import { cornerName, lapContext } from "./lapWording.js";
+import { TrustNote } from "./TrustNote.js";
+
+const SplitCard = ({ times, bests, nameOf }) => {
+  const { t } = useTranslation("summary");
+  return (
+    <Card size="row">
+      {times.map((ms, index) => {
+        const lossMs = (ms ?? NaN) - (bests[index] ?? NaN);
+        return (
+          <Row key={index}>
+            <AppText style={styles.name}>{nameOf(index)}</AppText>
+            <AppText variant="secondary" tone={lossMs <= 0 ? "success" : "muted"}>
+              {lossMs === 0 ? t("bestBadge") : formatDelta(lossMs)}
+            </AppText>
+            <AppText variant="time" style={styles.time}>
+              {formatLapTime(ms, 2)}
+            </AppText>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+};
 
 /** One lap: why it is invalid, the driver's own ruling, and each sector against the best. */
-export const LapModal = ({ lap, bestSectorMs, onAnalyse, onClose }) => {
+export const LapModal = ({ lap, track, onAnalyse, onClose, ...rest }) => {
+  const figures = rest.figures ?? { ...rest, bestCornerMs: rest.bestSectorMs };
   const { t } = useTranslation("summary");
   const ruling = useLapRuling();
+  const { bestSectorMs, bestCornerMs } = figuresFor(lap, figures);
+  const [cornerMs, context] = [cornerTimesOf(lap), lapContext(track)];
   return (
     <SheetModal
       visible
-      title={`${t("lap", { number: lap.number })} · ${formatLapTime(lap.timeMs)}`}
+      title={`${t("lap", { number: lap.number, context })} · ${formatLapTime(lap.timeMs)}`}
       onClose={onClose}
-      footer={<Button label={t("analyseLap")} variant="secondary" onPress={onAnalyse} />}
+      footer={
+        <Button label={t("analyseLap", { context })} variant="secondary" onPress={onAnalyse} />
+      }
     >
       {lap.invalidReason && <Banner tone="warning" message={t(`reasons.${lap.invalidReason}`)} />}
       <SwitchRow
-        title={t("countsAsValid")}
-        subtitle={t("countsAsValidWhy")}
+        title={t("countsAsValid", { context })}
+        subtitle={t("countsAsValidWhy", { context })}
         value={lap.valid}
         onChange={(valid) => ruling.mutate({ lapId: lap.id, valid })}
       />
-      {lap.sectorMs.length > 0 && (
-        <Card size="row">
-          {lap.sectorMs.map((ms, sector) => {
-            const lossMs = (ms ?? NaN) - (bestSectorMs[sector] ?? NaN);
-            return (
-              <Row key={sector}>
-                <AppText style={styles.name}>{sectorName(t, sector, lap.sectorMs.length)}</AppText>
-                <AppText variant="secondary" tone={lossMs <= 0 ? "success" : "muted"}>
-                  {lossMs === 0 ? t("bestBadge") : formatDelta(lossMs)}
-                </AppText>
-                <AppText variant="time" style={styles.time}>
-                  {formatLapTime(ms, 2)}
-                </AppText>
-              </Row>
-            );
-          })}
-        </Card>
+      {lap.cornerMs && (
+        <SplitCard
+          times={lap.sectorMs}
+          bests={bestSectorMs}
+          nameOf={(index) => t("sector", { number: index + 1 })}
+        />
       )}
+      {cornerMs.length > 0 && (
+        <SplitCard
+          times={cornerMs}
+          bests={bestCornerMs}
+          nameOf={(index) => cornerName(t, track, index, cornerMs.length)}
+        />
+      )}
+      <TrustNote name="lapTrust" errorMs={lap.errorMs} />
     </SheetModal>
   );
 };

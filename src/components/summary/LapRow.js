@@ -1,21 +1,26 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { figuresFor } from "../../../core/analysis/debrief.js";
 import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { FONTS } from "../../constants/theme.js";
 import { AppText, Badge, Card, Row } from "../common/index.js";
+import { lapContext } from "./lapWording.js";
 
-export const LapRow = memo(function LapRow({ lap, figures: { bestMs, bestSectorMs }, onOpen }) {
+export const LapRow = memo(function LapRow({ lap, figures, track, onOpen }) {
   const { t } = useTranslation("summary");
-  const { id, number, timeMs, sectorMs, valid, isBest, tag, overruled } = lap;
+  const { id, number, timeMs, sectorMs, valid, reversed, tag, invalidReason, overruled } = lap;
+  const { bestMs, bestSectorMs } = figuresFor(lap, figures);
+  const isBest = valid && timeMs === bestMs;
   return (
     <Card size="row" testID="lap-row" style={styles.card} onPress={() => onOpen(id)}>
       <Row>
         <Row wrap style={styles.fill}>
-          <AppText variant="strong">{t("lap", { number })}</AppText>
+          <AppText variant="strong">{t("lap", { number, context: lapContext(track) })}</AppText>
           {isBest && <Badge label={t("bestBadge")} tone="success" icon="trophy" />}
-          {!valid && <Badge label={t("invalid")} tone="danger" />}
+          {!valid && invalidReason !== "grid" && <Badge label={t("invalid")} tone="danger" />}
           {tag && <Badge label={t(`tags.${tag}`)} />}
+          {reversed && <Badge label={t("reversed")} />}
           {overruled && <Badge label={t("overruled")} tone="info" />}
         </Row>
         {valid && !isBest && <AppText variant="secondary">{formatDelta(timeMs - bestMs)}</AppText>}
@@ -23,6 +28,9 @@ export const LapRow = memo(function LapRow({ lap, figures: { bestMs, bestSectorM
           {formatLapTime(timeMs)}
         </AppText>
       </Row>
+      {!valid && !tag && invalidReason && (
+        <AppText variant="secondary">{t(`reasons.${invalidReason}`)}</AppText>
+      )}
       {sectorMs.length > 0 && (
         <Row wrap style={styles.sectors}>
           {sectorMs.map((ms, sector) => {

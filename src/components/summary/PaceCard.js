@@ -2,19 +2,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { formatLapTime } from "../../../core/utils/format.js";
 import { AppText, Card, Row } from "../common/index.js";
+import { lapContext } from "./lapWording.js";
+import { TrustNote } from "./TrustNote.js";
 
-export const PaceCard = ({ figures, lapCount }) => {
+export const PaceCard = ({ figures, lapCount, track }) => {
   const { t } = useTranslation("summary");
+  const context = lapContext(track);
   const others = {
     optimal: formatLapTime(figures.optimalMs),
     average: formatLapTime(figures.averageMs),
     lapCount,
+    ...(figures.reversed && { bestReversed: formatLapTime(figures.reversed.bestMs) }),
   };
   return (
     <Card size="hero">
       <View>
         <AppText variant="secondary" centered>
-          {t("best")}
+          {t("best", { context })}
         </AppText>
         <AppText variant="hero" centered testID="summary-best">
           {formatLapTime(figures.bestMs)}
@@ -26,10 +30,11 @@ export const PaceCard = ({ figures, lapCount }) => {
             <AppText variant="time" testID={`summary-${name}`}>
               {value}
             </AppText>
-            <AppText variant="secondary">{t(name)}</AppText>
+            <AppText variant="secondary">{t(name, { context })}</AppText>
           </View>
         ))}
       </Row>
+      <TrustNote name="trust" errorMs={figures.errorMs} />
     </Card>
   );
 };
