@@ -10,6 +10,7 @@ import { GapsBanner } from "../components/summary/GapsBanner.js";
 import { LapModal } from "../components/summary/LapModal.js";
 import { LapRow } from "../components/summary/LapRow.js";
 import { LapTimesCard } from "../components/summary/LapTimesCard.js";
+import { lapContext } from "../components/summary/lapWording.js";
 import { PaceCard } from "../components/summary/PaceCard.js";
 import { SessionActions } from "../components/summary/SessionActions.js";
 import { StintList } from "../components/summary/StintList.js";
@@ -24,6 +25,8 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
   const [view, setView] = useState("laps");
   const [openLapId, setOpenLapId] = useState(null);
   const openLap = laps.find((lap) => lap.id === openLapId);
+  const { track } = session;
+  const context = lapContext(track);
   const hasTimes = !isHidden && laps.length > 0;
 
   const analyse = (params) => {
@@ -46,7 +49,9 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
       list={{
         data: hasTimes && view === "laps" ? laps : [],
         initialNumToRender: 20,
-        renderItem: ({ item }) => <LapRow lap={item} figures={figures} onOpen={setOpenLapId} />,
+        renderItem: ({ item }) => (
+          <LapRow lap={item} figures={figures} track={track} onOpen={setOpenLapId} />
+        ),
       }}
     >
       <SessionKindBadge kind={session.kind} />
@@ -56,22 +61,28 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
         </EmptyState>
       )}
       {!isHidden && !hasTimes && (
-        <EmptyState icon="flag-checkered" title={t("noLaps")} message={t("noLapsWhy")} />
+        <EmptyState
+          icon="flag-checkered"
+          title={t("noLaps", { context })}
+          message={t("noLapsWhy")}
+        />
       )}
-      {hasTimes && <PaceCard figures={figures} lapCount={laps.length} />}
+      {hasTimes && <PaceCard figures={figures} lapCount={laps.length} track={track} />}
       <SessionTrackCard session={session} />
       <GapsBanner gaps={gaps} />
       <UploadCard sessionId={session.id} />
       {hasTimes && (
         <ChoiceRow
-          options={VIEWS.map((value) => ({ value, label: t(value) }))}
+          options={VIEWS.map((value) => ({ value, label: t(value, { context }) }))}
           value={view}
           onChange={setView}
         />
       )}
       {hasTimes && view === "debrief" && (
         <>
-          {laps.filter((lap) => lap.valid).length < 2 && <EmptyState title={t("noDebrief")} />}
+          {laps.filter((lap) => lap.valid).length < 2 && (
+            <EmptyState title={t("noDebrief", { context })} />
+          )}
           <LapTimesCard laps={laps} />
           <CostliestCorners figures={figures} track={session.track} />
           <StintList stints={figures.stints} />
@@ -80,7 +91,8 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
       {openLap && (
         <LapModal
           lap={openLap}
-          bestSectorMs={figures.bestSectorMs}
+          figures={figures}
+          track={track}
           onAnalyse={() => analyse({ lapIds: [openLap.id] })}
           onClose={() => setOpenLapId(null)}
         />
