@@ -1,8 +1,19 @@
+import standby from "@mhpdev/react-native-speech";
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 import * as Speech from "expo-speech";
+import { Platform } from "react-native";
 import { hush, prepareVoice, say } from "../../src/services/recording/voice.js";
 
 jest.mock("expo-speech", () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+jest.mock("@mhpdev/react-native-speech", () => ({
+  __esModule: true,
+  default: {
+    speak: jest.fn(async () => {}),
+    stop: async () => {},
+    onFinish: jest.fn(),
+    onError: () => {},
+  },
+}));
 jest.mock("expo-audio", () => ({
   preload: () => {},
   setAudioModeAsync: jest.fn(async () => {}),
@@ -90,3 +101,17 @@ test("while the phone films, the end of a call leaves the camera its audio sessi
   expect(rising.remove).toHaveBeenCalled();
   expect(createAudioPlayer.mock.lastCall[1].keepAudioSessionActive).toBe(true);
 });
+
+if (Platform.OS === "android") {
+  test("the words go on after the app is swiped away, which silences expo-speech for good", async () => {
+    const play = async (text) => {
+      await say({ tone: "rising", text });
+      const player = createAudioPlayer.mock.results.findLast(({ value }) => value.playing).value;
+      [0.3, 1, 2, 3].forEach(player.reach);
+    };
+    Speech.speak.mockImplementationOnce((_, { onStart }) => onStart());
+    for (const text of ["before", "first after", "second after"]) await play(text);
+    expect(standby.speak.mock.calls.map(([text]) => text)).toEqual(["first after", "second after"]);
+    expect(Speech.speak).toHaveBeenCalledTimes(2);
+  });
+}

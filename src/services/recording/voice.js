@@ -1,5 +1,6 @@
 import { createAudioPlayer, preload, setAudioModeAsync } from "expo-audio";
 import * as Speech from "expo-speech";
+import { openStandbyEngine } from "./voiceStandby";
 
 // Each clip is a tone and then six seconds of silence. Speech takes no audio focus of its own,
 // so the silence is what keeps music ducked and a Bluetooth helmet awake under the words.
@@ -10,12 +11,14 @@ const CLIPS = {
   alarm: require("../../assets/tones/alarm.mp3"),
 };
 const TONE_SECONDS = 0.28;
+const ENGINE_DEAD_SECONDS = TONE_SECONDS + 1.2;
 const HELD_UP_MS = 2000;
 
 // A browser could not fetch them once it has lost the network.
 for (const clip of Object.values(CLIPS)) preload(clip);
 
 let [players, keepsAudioActive] = [null, false];
+let engine = Speech;
 let cancelCall = () => {};
 
 /** Loads the tones and asks for audio that plays on silent, in the background and over music. */
@@ -43,7 +46,7 @@ export const prepareVoice = async ({ isFilming = false } = {}) => {
 /** Cuts off the call that is playing. */
 export const hush = () => {
   cancelCall();
-  return Speech.stop();
+  return engine.stop();
 };
 
 /** Plays the tone and then any `text`, cutting off the call before. Needs `prepareVoice` first. */
@@ -60,16 +63,31 @@ export const say = async ({ tone, text, language }) => {
     player.pause();
   };
   cancelCall = finish;
+  let words = "waiting";
+  const speak = () => {
+    words = "asked";
+    const onStart = () => (words = "started");
+    engine.speak(text, { language, onStart, onDone: finish, onError: finish });
+  };
+  const changeEngine = () => {
+    progress.remove();
+    if (words === "started" || engine !== Speech) return;
+    engine = openStandbyEngine() ?? Speech;
+    if (engine !== Speech) speak();
+  };
 
-  await Promise.all([Speech.stop(), player.seekTo(0)]);
+  await Promise.all([engine.stop(), player.seekTo(0)]);
   if (!current) return;
   // The player's events time the words, because Android stops JS timers in the background.
   progress = player.addListener("playbackStatusUpdate", ({ currentTime }) => {
     if (currentTime < TONE_SECONDS) return;
-    progress.remove();
+    if (words !== "waiting") {
+      if (currentTime > ENGINE_DEAD_SECONDS) changeEngine();
+      return;
+    }
     // A phone call can hold the tone back, and the words would then be about the wrong corner.
     if (!text || performance.now() - askedAt > HELD_UP_MS) finish();
-    else Speech.speak(text, { language, onDone: finish, onError: finish });
+    else speak();
   });
   player.play();
 };

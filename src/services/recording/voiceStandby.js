@@ -1,0 +1,2 @@
+/** Only Android needs a second speech engine. */
+export const openStandbyEngine = () => null;
