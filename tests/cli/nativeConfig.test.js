@@ -50,6 +50,7 @@ test("Android declares what the app uses, and strips what plugins would add", ()
       "FOREGROUND_SERVICE_LOCATION",
       "HIGH_SAMPLING_RATE_SENSORS",
       "INTERNET",
+      "POST_NOTIFICATIONS",
       "RECEIVE_BOOT_COMPLETED",
       "RECORD_AUDIO",
     ]),
@@ -61,4 +62,13 @@ test("Android declares what the app uses, and strips what plugins would add", ()
       "READ_MEDIA_VIDEO",
     ]),
   );
+});
+
+test("a new phone gets the logbook and the settings", () => {
+  expect(ios.RCTAsyncStorageExcludeFromBackup).toBe(false);
+  expect(android.application[0].$).toMatchObject({
+    "android:allowBackup": "true",
+    "android:dataExtractionRules": "@xml/extraction_rules",
+    "android:fullBackupContent": "@xml/backup_rules",
+  });
 });
