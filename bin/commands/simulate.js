@@ -8,7 +8,9 @@ import { readLog } from "../../core/logFormats/readLog.js";
 import { serveSimulation } from "../simulatorServer.js";
 
 // A camera is controlled over Bluetooth, but serves its clips over HTTP.
-const SERVED = Object.keys(PROTOCOLS).filter((id) => PROTOCOLS[id].wifi || id === "gopro");
+const SERVED = Object.keys(PROTOCOLS).filter(
+  (id) => (PROTOCOLS[id].wifi && PROTOCOLS[id].createSimulator) || id === "gopro",
+);
 // These would leave nothing to see if they were always on, so they come and go.
 const OUTAGES = ["stall", "powerOff"];
 

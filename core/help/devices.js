@@ -64,7 +64,8 @@ export const devicePages = [
         points: [
           "RaceBox Mini and Micro, by Bluetooth.",
           "Receivers that send NMEA or u-blox UBX, by Bluetooth LE or Wi-Fi.",
-          "Bluetooth Classic receivers, such as Dual XGPS and Garmin GLO, do not show in the scan. Pair one in the phone's settings, on Android through a mock location app, and its positions arrive as “This phone”.",
+          "On Android, Bluetooth Classic receivers such as Dual XGPS, Garmin GLO and Qstarz. Pair one in the phone's settings first.",
+          "On an iPhone, pair an XGPS or GLO in Settings, and its positions arrive as “This phone”.",
         ],
       },
       {
@@ -84,7 +85,7 @@ export const devicePages = [
         heading: "What works",
         points: [
           "RaceCapture, by Wi-Fi: its position and the channels that it logs. Set channels and rates in its own app, then close that app.",
-          "RaceChrono DIY devices, by Bluetooth: their position.",
+          "RaceChrono DIY devices, by Bluetooth: their position, and the CAN channels that you set up under “Car channels”.",
         ],
       },
       {
@@ -98,18 +99,45 @@ export const devicePages = [
     title: "OBD adapters",
     summary: "ELM327 and WiCAN, for engine data.",
     keywords: "obd2 obdii dongle scan tool rpm throttle coolant ignition",
-    related: ["adding-a-device", "devices"],
+    related: ["adding-a-device", "car-channels", "devices"],
     sections: [
       {
         heading: "What works",
         points: [
-          "ELM327 adapters with Bluetooth LE or Wi-Fi. Models sold as Android only use Bluetooth Classic, and do not work.",
-          "WiCAN, by Wi-Fi, with its protocol set to AutoPID. In ELM327 mode, add it as an ELM327.",
+          "ELM327 and OBDLink adapters with Bluetooth LE or Wi-Fi.",
+          "On Android, Bluetooth Classic ones too, such as OBDLink MX+ and LX. Pair one in the phone's settings first. On an iPhone, use one such as OBDLink CX.",
+          "WiCAN and WiCAN Pro, by Wi-Fi, with its protocol set to AutoPID. In ELM327 mode, add it as an ELM327.",
         ],
       },
       {
         heading: "Using it",
         text: "Plug it in where your feet cannot reach it, and turn the ignition on. The car decides which channels there are and how fast they come. The app only reads from the car. Unplug the adapter afterwards, since some drain the battery.",
+      },
+    ],
+  },
+  {
+    id: "car-channels",
+    title: "Brake, steering and oil temperature",
+    summary: "Choosing standard channels, car profiles, custom requests and CAN.",
+    keywords: "pid torque csv canbus mx5 miata brz gt86 gr86 equation",
+    screens: ["CarChannels"],
+    related: ["obd-adapter", "data-logger"],
+    sections: [
+      {
+        heading: "Start from a profile",
+        steps: [
+          "In Devices, open your adapter and tap “Car channels”.",
+          "Tap “Use a car profile” and choose your MX-5 or BRZ/86.",
+          "With the ignition on and the car parked, press the brake and turn the wheel. Check that the values follow: no profile has been tried on a car.",
+        ],
+      },
+      {
+        heading: "Any other car",
+        text: "Owners' forums publish lists for Torque and RaceChrono. Tap “Import a Torque CSV”, or “Add a channel” and type one in: its value shows as you type. A row that cannot be used is named and skipped. Only read requests are sent to the car, whatever a file says.",
+      },
+      {
+        heading: "Asking or listening",
+        text: "An OBD adapter can ask the car for values, or listen to what its modules tell each other over CAN, but not both at once. Listening is faster, above all with an OBDLink. When asking, untick the standard channels that you do not need, and the rest come faster.",
       },
     ],
   },

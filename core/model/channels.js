@@ -17,7 +17,8 @@ export const CHANNELS = {
   rollRateDps: channel("Roll rate", "°/s", 1),
   pitchRateDps: channel("Pitch rate", "°/s", 1),
   yawRateDps: channel("Yaw rate", "°/s", 1),
-  // The phone's own axes: how they lie in the car depends on its mount.
+  // The phone's own axes: how they lie in the car depends on its mount. X is to the right of
+  // the upright screen, Y to its top and Z out of it. At rest the axis that points up reads +1 g.
   phoneXG: channel("Phone force X", "g", 2),
   phoneYG: channel("Phone force Y", "g", 2),
   phoneZG: channel("Phone force Z", "g", 2),
@@ -31,6 +32,7 @@ export const CHANNELS = {
   pedalPct: channel("Accelerator pedal", "%", 0),
   brakeBar: channel("Brake pressure", "bar", 1),
   brakePct: channel("Brake", "%", 0),
+  // Positive to the left.
   steeringDeg: channel("Steering angle", "°", 0),
   engineLoadPct: channel("Engine load", "%", 0),
   manifoldKpa: channel("Manifold pressure", "kPa", 0),

@@ -9,22 +9,20 @@ import {
   Screen,
   SheetModal,
 } from "../components/common/index.js";
-import { DeviceBadges } from "../components/devices/DeviceBadges.js";
 import { DeviceFormModal } from "../components/devices/DeviceFormModal.js";
 import { DeviceLogList } from "../components/devices/DeviceLogList.js";
 import { describeLink } from "../components/devices/deviceLooks.js";
+import { DeviceStatus } from "../components/devices/DeviceStatus.js";
 import { LiveValues } from "../components/devices/LiveValues.js";
-import { ProblemBanner } from "../components/devices/ProblemBanner.js";
 import { SimulatorFaults } from "../components/devices/SimulatorFaults.js";
 import { useDeviceActions } from "../hooks/devices/useDeviceDetail.js";
-import { useDeviceConnections, useDeviceRetry, useDevices } from "../hooks/devices/useDevices.js";
+import { useDeviceConnections, useDevices } from "../hooks/devices/useDevices.js";
 
-const Detail = ({ device }) => {
+const Detail = ({ device, navigation }) => {
   const { t } = useTranslation("devices");
   const [modal, setModal] = useState(null);
   const close = () => setModal(null);
   const { saving, forgetting } = useDeviceActions(device, close);
-  const retry = useDeviceRetry(device.id);
   useDeviceConnections([device]);
   const isPaired = device.type !== "phone";
 
@@ -36,12 +34,13 @@ const Detail = ({ device }) => {
         isPaired && <IconButton icon="pencil" label={t("edit")} onPress={() => setModal("edit")} />
       }
     >
-      <DeviceBadges device={device} />
-      {device.problem && (
-        <ProblemBanner
-          problem={device.problem}
-          subject={device.model}
-          onRetry={device.status === "disconnected" ? retry.mutate : null}
+      <DeviceStatus device={device} />
+      {device.reads.length > 0 && (
+        <ListRow
+          icon="car-cog"
+          title={t("car:title")}
+          subtitle={t(device.reads.includes("can") ? "car:hint" : "car:hintStandard")}
+          onPress={() => navigation.navigate("CarChannels", { deviceId: device.id })}
         />
       )}
       {device.type !== "actioncam" && <LiveValues values={device.values} />}
@@ -79,11 +78,11 @@ const Detail = ({ device }) => {
   );
 };
 
-export const DeviceDetailScreen = ({ route }) => {
+export const DeviceDetailScreen = ({ route, navigation }) => {
   const { t } = useTranslation("devices");
   const { all, isLoaded } = useDevices();
   const device = all.find(({ id }) => id === route.params.deviceId);
-  if (device) return <Detail device={device} />;
+  if (device) return <Detail device={device} navigation={navigation} />;
   return (
     <Screen>{isLoaded && <EmptyState icon="link-off" title={t("problems.forgotten")} />}</Screen>
   );

@@ -1,17 +1,30 @@
-import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from "react-native";
+import { mockDisk } from "expo-file-system";
+import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
 import { createClock } from "../../core/devices/clock.js";
+import { openMediaServer } from "../../core/devices/gopro/mediaServer.js";
 import { createRadios } from "../../src/services/devices/transports/radios";
 import { connectSimulated, withFakeTime } from "../support/devices.js";
+import { classic } from "./support/bluetoothClassic.js";
 import { bluetooth, network } from "./support/deviceRadios.js";
+import { permissions, resetPhone, setAppState } from "./support/phoneSystem.js";
+
+jest.mock("expo-file-system", () => require("./support/expoFileSystem.js"));
 
 const pass = withFakeTime();
 const isAndroid = Platform.OS === "android";
+const NEEDED = [
+  "ACCESS_FINE_LOCATION",
+  "ACCESS_COARSE_LOCATION",
+  "BLUETOOTH_SCAN",
+  "BLUETOOTH_CONNECT",
+].map((name) => `android.permission.${name}`);
+if (isAndroid) jest.spyOn(Platform, "Version", "get").mockReturnValue(34);
 let connected = null;
 
 const connect = (protocol, transport, faults) => {
   const clock = createClock();
   const transports = ({ transports: { ble, tcp } }) => {
-    [bluetooth.peripheral, network.peer] = [ble, tcp];
+    [bluetooth.peripheral, network.peer, classic.peer] = [ble, tcp, tcp];
     return createRadios(clock);
   };
   const record = { transport, address: transport === "wifi" ? "127.0.0.1:35000" : "AA:BB" };
@@ -19,10 +32,14 @@ const connect = (protocol, transport, faults) => {
 };
 
 beforeEach(() => {
-  Object.assign(bluetooth, { state: "PoweredOn", monitorError: null });
-  jest.spyOn(PermissionsAndroid, "check").mockResolvedValue(true);
+  Object.assign(bluetooth, { state: "PoweredOn", monitorError: null, isSeen: false });
+  Object.assign(classic, { isOn: true, dropsAtOnce: false, bonded: [{ address: "AA:BB" }] });
+  resetPhone(...NEEDED);
 });
-afterEach(() => connected?.device.disconnect());
+afterEach(() => {
+  connected?.device.disconnect();
+  expect([...network.crashes.splice(0), ...classic.crashes.splice(0)]).toEqual([]);
+});
 
 test.each(["racebox", "racechrono", "elm327"])("%s is read through ble-plx", async (protocol) => {
   const { device } = connect(protocol, "ble", ["split"]);
@@ -95,6 +112,58 @@ test("a socket with no route means a denied local network only on iOS", async ()
   expect(device.snapshot().problem).toBe(isAndroid ? "wrongNetwork" : "localNetworkDenied");
 });
 
+test("nothing is written to a device that has hung up", async () => {
+  let hangUp;
+  network.peer = {
+    connect: async (_host, _onData, onEnd) => (hangUp = onEnd) && { close: () => {} },
+  };
+  const onDrop = jest.fn();
+  const socket = await createRadios(createClock()).tcp.connect("127.0.0.1:35000", () => {}, onDrop);
+  hangUp();
+  socket.write(Buffer.from("010C\r"));
+  expect(onDrop.mock.calls).toMatchObject([[{ code: "dropped" }]]);
+});
+
+test("a Wi-Fi password that Android would crash on is refused", async () => {
+  const joining = createRadios(createClock()).wifi.join({ ssid: "Box", password: "Nürburgring" });
+  await expect(joining).rejects.toMatchObject({ code: "wifiUnjoinable" });
+});
+
+describe("a camera's video", () => {
+  const video = Buffer.alloc(40e6, "0123456");
+  const download = (options) =>
+    openMediaServer({
+      record: { options: { httpAddress: "127.0.0.1:8080" } },
+      transports: createRadios(createClock()),
+    }).download(
+      { folder: "100GOPRO", name: "GX010001.MP4", sizeBytes: video.length },
+      { onProgress: () => {}, ...options },
+    );
+
+  test("comes by Wi-Fi in ranges, and carries on after a break", async () => {
+    const parts = [];
+    let requests = 0;
+    mockDisk.serve = (_, { Range }) => {
+      if (++requests === 2 || network.isProcessBound !== isAndroid) throw new Error("unreachable");
+      const [from, to] = Range.match(/\d+/g).map(Number);
+      return video.subarray(from, to + 1);
+    };
+    network.isProcessBound = false;
+    const append = (bytes) => parts.push(bytes);
+    await expect(download({ append })).rejects.toMatchObject({ code: "cameraTransfer" });
+    await download({ append, fromByte: parts[0].length });
+    expect(video.equals(Buffer.concat(parts))).toBe(true);
+    expect([network.isProcessBound, mockDisk.entries.size]).toEqual([false, 0]);
+  });
+
+  test("is not read into memory when the camera sends it whole", async () => {
+    mockDisk.serve = () => video;
+    const replace = jest.fn();
+    await download({ replace, fromByte: 5 });
+    expect(mockDisk.entries.get(replace.mock.lastCall[0].uri) === video).toBe(true);
+  });
+});
+
 if (isAndroid) {
   test("the rest of the app keeps mobile data after joining, connecting, and failing to", async () => {
     await createRadios(createClock()).wifi.join({ ssid: "Adapter", password: "" });
@@ -108,10 +177,41 @@ if (isAndroid) {
   });
 
   test("a denied Bluetooth permission is not asked for at every retry", async () => {
-    PermissionsAndroid.check.mockResolvedValue(false);
-    const ask = jest.spyOn(PermissionsAndroid, "requestMultiple").mockResolvedValue({});
+    resetPhone();
+    permissions.refused = new Set(NEEDED);
     const { device } = connect("racebox", "ble");
     await pass(30_000);
-    expect([device.snapshot().problem, ask.mock.calls.length]).toEqual(["bluetoothDenied", 1]);
+    expect([device.snapshot().problem, permissions.asked]).toEqual(["bluetoothDenied", NEEDED]);
+  });
+
+  test.each(["ubx", "nmea", "elm327"])(
+    "%s is read over Bluetooth Classic, in front and behind",
+    async (protocol) => {
+      const { device, samples } = connect(protocol, "classic", ["split"]);
+      for (const state of ["active", "background"]) {
+        setAppState(state);
+        await pass(3000);
+        expect(samples.splice(0).length).toBeGreaterThan(25);
+      }
+      expect(device.snapshot().counts).toMatchObject({ badFrames: 0, drops: 0 });
+    },
+  );
+
+  test.each([
+    [{ dropsAtOnce: true }, "dropped"],
+    [{ isOn: false }, "bluetoothOff"],
+    [{ bonded: [] }, "notPaired"],
+  ])("Bluetooth Classic with %j is %s", async (change, problem) => {
+    Object.assign(classic, change);
+    setAppState("background");
+    const { device } = connect("nmea", "classic");
+    await pass(100);
+    expect(device.snapshot()).toMatchObject({ status: "disconnected", problem });
+  });
+} else {
+  test("a Bluetooth Classic device is said to need Android", async () => {
+    const { device } = connect("nmea", "classic");
+    await pass(100);
+    expect(device.snapshot().problem).toBe("needsAndroid");
   });
 }

@@ -49,3 +49,27 @@ export const withFakeTime = () => {
   afterEach(() => jest.useRealTimers());
   return (ms) => jest.advanceTimersByTimeAsync(ms);
 };
+
+/** Connects over TCP and keeps every request that the car is sent. */
+export const connectOverheard = (protocol, options) => {
+  const sent = [];
+  const transports = ({ transports: { tcp } }) => ({
+    tcp: {
+      connect: async (...args) => {
+        const socket = await tcp.connect(...args);
+        return {
+          ...socket,
+          write: (bytes) => sent.push(Buffer.from(bytes)) && socket.write(bytes),
+        };
+      },
+    },
+  });
+  return {
+    sent,
+    ...connectSimulated(protocol, {
+      transports,
+      ...options,
+      record: { transport: "wifi", ...options?.record },
+    }),
+  };
+};

@@ -4,9 +4,11 @@ import { findSerialPipe } from "../protocols/gatt.js";
 // The payload that every BLE link carries, whatever MTU was agreed.
 const PACKET_BYTES = 20;
 
-/** The device's byte stream, over TCP or a BLE serial service, as `{write, gatt}`. */
+/** The device's byte stream, over TCP, Bluetooth Classic or a BLE serial service, as `{write, gatt}`. */
 export const openByteStream = async (link, onData) => {
-  if (link.record.transport === "wifi") return link.openTcp(link.record.address, onData);
+  const { transport, address } = link.record;
+  if (transport === "wifi") return link.openTcp(address, onData);
+  if (transport === "classic") return link.openClassic(address, onData);
   const gatt = await link.openGatt();
   const pipe = findSerialPipe(gatt.characteristics);
   if (!pipe) throw new DeviceError("wrongDevice");

@@ -8,7 +8,7 @@ import {
   element,
   encodeExlap,
   exlapDigest,
-  readDatValues,
+  readDatValue,
 } from "../protocols/exlap.js";
 import { createConversation } from "./byteStream.js";
 
@@ -29,9 +29,12 @@ export const exlapAdapter = async (link) => {
 
   const readDat = (dat) => {
     const { url } = dat.attributes;
-    const [[member, value] = []] = readDatValues(dat);
-    if (!unitsByUrl.has(url) || value === undefined) return;
-    if (!mappings.has(url)) mappings.set(url, channelFor(url, unitsByUrl.get(url).get(member)));
+    const reading = unitsByUrl.has(url) && readDatValue(dat);
+    if (!reading) return;
+    const { member, value, unit = unitsByUrl.get(url).get(member) } = reading;
+    if (!mappings.has(url) || mappings.get(url).unit !== unit) {
+      mappings.set(url, { unit, ...channelFor(url, unit) });
+    }
     const { name, convert } = mappings.get(url);
     (changed ??= {})[name] = convert(value);
   };

@@ -1,3 +1,4 @@
+import { createCarReader } from "../car/carReader.js";
 import { createHsfzFramer, encodeHsfz, HSFZ } from "../protocols/hsfz.js";
 import { createConversation } from "./byteStream.js";
 import { CAR_SEARCH_EVERY_MS, pollCar } from "./obdPolling.js";
@@ -11,6 +12,7 @@ const READ_SERVICES = [[0x01], [0x22, 0xf4]];
 
 export const hsfzAdapter = async (link) => {
   const conversation = createConversation(link);
+  const car = createCarReader(link);
   let socket = null;
   let expected = [];
   let busyUntilMs = 0;
@@ -44,7 +46,7 @@ export const hsfzAdapter = async (link) => {
     for (;;) {
       for (const request of READ_SERVICES.map(requester)) {
         const firstMap = await request([0]);
-        if (firstMap) await pollCar(link, { firstMap, request, mayBatch: false });
+        if (firstMap) await pollCar(link, car, { firstMap, request, mayBatch: false });
       }
       link.report({ problem: "ignitionOff" });
       await link.wait(CAR_SEARCH_EVERY_MS);

@@ -16,13 +16,13 @@ const ALIASES = {
   throttlePct: "tps throttle throttleposition",
   pedalPct: "acceleratorposition pedal",
   brakeBar: "brake brakepressure",
-  brakePct: "brake",
+  brakePct: "brakeposition brakepedal",
   steeringDeg: "steering wheelangle",
   manifoldKpa: "map",
   boostBar: "boost",
   oilBar: "oilpress oilpressure",
   coolantC: "coolant enginetemp coolanttemperature",
-  oilC: "oiltemp oiltemperature",
+  oilC: "oiltemp engineoiltemp engineoiltemperature",
   gearboxC: "gearboxoiltemperature",
   intakeC: "iat",
   fuelPct: "fuellevel",
@@ -31,6 +31,8 @@ const ALIASES = {
 
 const scaled = (factor) => (value) => value * factor;
 const same = scaled(1);
+const spelt = (names, convert) =>
+  Object.fromEntries(names.split(" ").map((name) => [name, convert]));
 
 // For each of our units, the units that convert to it.
 const CONVERSIONS = {
@@ -39,7 +41,11 @@ const CONVERSIONS = {
   g: { g: same, ms2: scaled(1 / 9.80665) },
   "°": { deg: same, degrees: same, rad: scaled(180 / Math.PI) },
   "°/s": { s: same, degs: same, degsec: same, rads: scaled(180 / Math.PI) },
-  "°C": { c: same, f: (value) => (value - 32) / 1.8, k: (value) => value - 273.15 },
+  "°C": {
+    ...spelt("c degc celsius", same),
+    ...spelt("f degf fahrenheit", (value) => (value - 32) / 1.8),
+    ...spelt("k kelvin", (value) => value - 273.15),
+  },
   bar: { bar: same, psi: scaled(0.0689476), kpa: scaled(0.01) },
   kPa: { kpa: same, psi: scaled(6.89476), bar: scaled(100) },
   "%": { "%": same },
@@ -53,8 +59,12 @@ const plain = (text) =>
     .replace("²", "2")
     .replace(/[^a-z0-9%]/g, "");
 
-const goesBy = (name, alias) =>
-  name.toLowerCase() === alias || ALIASES[name]?.split(" ").includes(alias);
+const NAMES_BY_ALIAS = new Map();
+for (const [name, { label }] of Object.entries(CHANNELS)) {
+  for (const alias of new Set([plain(name), plain(label), ...(ALIASES[name]?.split(" ") ?? [])])) {
+    NAMES_BY_ALIAS.set(alias, [...(NAMES_BY_ALIAS.get(alias) ?? []), name]);
+  }
+}
 
 const conversion = (name, unit) => {
   const known = CONVERSIONS[CHANNELS[name].unit];
@@ -67,9 +77,8 @@ const conversion = (name, unit) => {
  * does not convert, keeps its values under its own name and unit, usable in a maths expression.
  */
 export const channelFor = (label, unit = "") => {
-  const alias = plain(label);
-  for (const name of Object.keys(CHANNELS)) {
-    const convert = goesBy(name, alias) && conversion(name, plain(unit));
+  for (const name of NAMES_BY_ALIAS.get(plain(label)) ?? []) {
+    const convert = conversion(name, plain(unit));
     if (convert) return { name, convert };
   }
   const name = `${label} ${unit}`.replace(/[^A-Za-z0-9]+/g, "_").replace(/^_|_$/g, "");

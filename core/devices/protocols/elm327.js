@@ -1,6 +1,7 @@
 import { createTextFramer } from "./bytes.js";
 
 const PROMPT = 0x3e;
+const REFUSED = 0x7f;
 const MAX_REPLY_BYTES = 4096;
 const NOISE = /^(SEARCHING\.*|BUSINIT:?\.*(OK)?)/;
 // Compared with spaces removed, and before anything is read as hex: several begin with hex digits.
@@ -53,9 +54,10 @@ const addLine = (messages, line) => {
 
 /**
  * One reply to an OBD request, with or without echo, spaces and headers. `answers` maps each ECU
- * ("" with headers off) to the bytes after its `41`; `lines` counts the frames that came.
+ * ("" with headers off) to the bytes after its mode, such as `41`. `refusal` is the code of any
+ * negative answer, and `lines` counts the frames that came.
  */
-export const parseElmReply = (text, command) => {
+export const parseElmReply = (text, command = "01") => {
   const messages = new Map();
   let error = null;
   let lines = 0;
@@ -66,9 +68,12 @@ export const parseElmReply = (text, command) => {
     else error = ERRORS.find(([, pattern]) => pattern.test(line))?.[0] ?? "corrupt";
   }
   const answers = new Map();
+  const answerMode = parseInt(command.slice(0, 2), 16) + 0x40;
+  let refusal;
   for (const [ecu, { bytes, length = bytes.length }] of messages) {
     if (bytes.length < length) error ??= "corrupt";
-    else if (bytes[0] === 0x41) answers.set(ecu, bytes.slice(1, length));
+    else if (bytes[0] === answerMode) answers.set(ecu, bytes.slice(1, length));
+    else if (bytes[0] === REFUSED) refusal = bytes[2];
   }
-  return { answers, error, lines };
+  return { answers, error, lines, refusal };
 };

@@ -88,12 +88,37 @@ export const createExlapFramer = (onEnvelope, onBadFrame) => {
   });
 };
 
-/** The numbers in a `Dat`, as `[member, value]`. A member whose state is not ok has no value. */
-export const readDatValues = (dat) =>
-  descendants(dat)
-    .filter(({ attributes }) => (attributes.state ?? "ok") === "ok" && attributes.val?.trim())
-    .map(({ attributes }) => [attributes.name, Number(attributes.val)])
-    .filter(([, value]) => Number.isFinite(value));
+const gearNumber = (text) => {
+  if (/^r(everse)?$|^gear_?r/i.test(text)) return -1;
+  if (/^(no_?gear|neutral|park|n|p)$/i.test(text)) return 0;
+  return Number(/\d+/.exec(text)?.[0]);
+};
+
+/**
+ * The reading in a `Dat` as `{member, value, unit}`, or null. A member whose state is not ok has no
+ * value. `unit` is given where the `Dat` itself tells it: it follows the dashboard's setting.
+ */
+export const readDatValue = (dat) => {
+  const members = descendants(dat).filter(
+    ({ attributes }) => (attributes.state ?? "ok") === "ok" && attributes.val?.trim(),
+  );
+  const unit = members.find(
+    ({ name, attributes }) => name === "Enm" && /unit/i.test(attributes.name),
+  );
+  for (const { name, attributes } of members) {
+    const reading = {
+      member: attributes.name,
+      value: Number(attributes.val),
+      unit: unit?.attributes.val,
+    };
+    if (name === "Rel") Object.assign(reading, { value: reading.value * 100, unit: "%" });
+    else if (name === "Enm" && /gear$/i.test(dat.attributes.url))
+      reading.value = gearNumber(attributes.val);
+    else if (name !== "Abs") continue;
+    if (Number.isFinite(reading.value)) return reading;
+  }
+  return null;
+};
 
 /** The sign-in digest of the published specification. Nonces and the result are base64. */
 export const exlapDigest = ({ user, password, nonce, cnonce }) => {

@@ -20,7 +20,13 @@ export const SERIAL_PIPES = {
 
 export const MODEL_NAME = uuid16("2a24");
 export const BATTERY_LEVEL = uuid16("2a19");
-export const RACECHRONO = { service: uuid16("1ff8"), main: uuid16("0003"), time: uuid16("0004") };
+export const RACECHRONO = {
+  service: uuid16("1ff8"),
+  can: uuid16("0001"),
+  canFilter: uuid16("0002"),
+  main: uuid16("0003"),
+  time: uuid16("0004"),
+};
 
 const isStandard = (service) => /^000018[0-5]/.test(service);
 

@@ -2,11 +2,21 @@ import { createExlapFramer, element, encodeExlap, exlapDigest } from "../protoco
 
 const NONCE = "AAECAwQFBgcICQoLDA0ODw==";
 
+const member = (kind, name, val) => element(kind, { name, val: val.toFixed?.(3) ?? val });
+const absolute = (unit, read) => ({ unit, members: (url, car) => [member("Abs", url, read(car))] });
+// The car's dashboard is set to miles and Fahrenheit.
+const asShown = (unit, read) => ({
+  members: (url, car) => [member("Abs", url, read(car)), member("Enm", "unit", unit)],
+});
+
 const OBJECTS = new Map([
-  ["engineSpeed", { unit: "1/min", read: ({ rpm }) => Math.round(rpm) }],
-  ["vehicleSpeed", { unit: "km/h", read: ({ wheelSpeedKph }) => wheelSpeedKph }],
-  ["brakePressure", { unit: "bar", read: ({ brakeBar }) => brakeBar }],
-  ["lateralAcceleration", { unit: "m/s^2", read: ({ lateralG }) => lateralG * 9.80665 }],
+  ["engineSpeed", absolute("1/min", ({ rpm }) => Math.round(rpm))],
+  ["vehicleSpeed", asShown("mph", ({ wheelSpeedKph }) => wheelSpeedKph / 1.609344)],
+  ["oilTemperature", asShown("F", ({ oilC }) => oilC * 1.8 + 32)],
+  ["brakePressure", absolute("bar", ({ brakeBar }) => brakeBar)],
+  ["lateralAcceleration", absolute("m/s^2", ({ lateralG }) => lateralG * 9.80665)],
+  ["acceleratorPosition", { members: (url, { pedalPct }) => [member("Rel", url, pedalPct / 100)] }],
+  ["currentGear", { members: (url, { gear }) => [member("Enm", url, `Gear${gear}`)] }],
 ]);
 
 /** Given an `account`, it lists nothing until that account has signed in. */
@@ -37,8 +47,11 @@ export const createExlapSimulator = ({ playback, account = null, restartEveryMs 
         return [element("UrlList", {}, ...urls.map((url) => element("Match", { url })))];
       },
       Interface: ({ url }) => {
-        const member = element("Absolute", { name: url, unit: OBJECTS.get(url)?.unit });
-        return OBJECTS.has(url) ? [element("Object", { url }, member)] : "noMatchingUrl";
+        if (!OBJECTS.has(url)) return "noMatchingUrl";
+        const { unit } = OBJECTS.get(url);
+        return [
+          element("Object", { url }, ...(unit ? [element("Absolute", { name: url, unit })] : [])),
+        ];
       },
       Subscribe: ({ url }) => {
         if (!isSignedIn || !OBJECTS.has(url)) return "noMatchingUrl";
@@ -59,8 +72,7 @@ export const createExlapSimulator = ({ playback, account = null, restartEveryMs 
     peer.every(100, () => {
       const channels = playback.channels();
       for (const url of subscribed) {
-        const val = OBJECTS.get(url).read(channels).toFixed(2);
-        send("Dat", { url }, element("Abs", { name: url, val }));
+        send("Dat", { url }, ...OBJECTS.get(url).members(url, channels));
       }
     });
     return createExlapFramer(onEnvelope, () => {}).push;

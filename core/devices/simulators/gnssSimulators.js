@@ -10,6 +10,7 @@ import {
   WEEK_MS,
 } from "../protocols/ubx.js";
 import { serialSimulator } from "./serialSimulator.js";
+import { BROADCASTS } from "./simulatedCar.js";
 
 // The start of GPS time, less the leap seconds by which it runs ahead of UTC.
 const GPS_EPOCH_MS = Date.UTC(1980, 0, 6) - 18_000;
@@ -117,13 +118,38 @@ const encodeRaceChronoFix = ({ tMs, lat, lon, speedKph, heading }) => {
   return bytes;
 };
 
+/** Gives the handler of the CAN filter: 0 denies every id, and 2 allows one at an interval. */
+const forwardCan = (peer, playback) => {
+  let allowed = [];
+  return (_uuid, command) => {
+    if (command[0] === 0) return void (allowed = []);
+    const view = viewOf(command);
+    const source = BROADCASTS.find(({ id }) => id === view.getUint32(3));
+    const forward = () => {
+      if (!source || !allowed.includes(forward)) return;
+      const { id, everyMs, payload } = source;
+      peer.notify(
+        RACECHRONO.can,
+        Uint8Array.of(id, id >> 8, 0, 0, ...payload(playback.channels())),
+      );
+      peer.after(Math.max(everyMs, view.getUint16(1)), forward);
+    };
+    allowed.push(forward);
+    forward();
+  };
+};
+
 /** Like the reference device it sends each fix twice; like many others it never notifies the hour. */
-export const createRaceChronoSimulator = ({ playback, clock }) => ({
-  characteristics: [RACECHRONO.main, RACECHRONO.time].map((uuid) => ({
+export const createRaceChronoSimulator = ({ playback, clock, hasGps = true }) => ({
+  characteristics: [
+    RACECHRONO.can,
+    RACECHRONO.canFilter,
+    ...(hasGps ? [RACECHRONO.main, RACECHRONO.time] : []),
+  ].map((uuid) => ({
     service: RACECHRONO.service,
     uuid,
-    canNotify: true,
-    canWrite: false,
+    canNotify: uuid !== RACECHRONO.canFilter,
+    canWrite: uuid === RACECHRONO.canFilter,
   })),
   onBle: (peer) => {
     playback.follow(peer, (fix) => {
@@ -135,6 +161,6 @@ export const createRaceChronoSimulator = ({ playback, clock }) => ({
       const count = (year - 2000) * 8928 + (month - 1) * 744 + (day - 1) * 24 + hour;
       return stamped(clock.now(), count, 3);
     };
-    return { onRead };
+    return { onRead, onWrite: forwardCan(peer, playback) };
   },
 });

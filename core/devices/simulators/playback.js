@@ -15,6 +15,7 @@ const carChannels = (before, fix) => {
     longitudinalG,
     lateralG: clamp((yawRateDps * speedKph) / 2023, -3, 3),
     yawRateDps,
+    steeringDeg: clamp((-140 * yawRateDps) / Math.max(20, speedKph), -450, 450),
     gear,
     rpm: Math.max(900, (7200 * speedKph) / GEAR_TOPS_KPH[gear - 1]),
     wheelSpeedKph: speedKph,

@@ -4,11 +4,12 @@ import { useAddDevice } from "../../hooks/devices/useAddDevice.js";
 import { AppText, Banner, ListRow, Section } from "../common/index.js";
 import { BluetoothScan } from "./BluetoothScan.js";
 import { DeviceFormModal, SaveError } from "./DeviceFormModal.js";
+import { PairedDevices } from "./PairedDevices.js";
 
 /** Every way to add a device of one type. */
 export const ConnectionChoices = ({ type }) => {
   const { t } = useTranslation("devices");
-  const { canScan, wifiProtocols, simulators, adding, addFound, addWifi, addSimulator } =
+  const { canScan, classic, wifiProtocols, simulators, adding, addFound, addWifi, addSimulator } =
     useAddDevice(type);
   const [openForm, setOpenForm] = useState(null);
   const showForm = (protocol) => {
@@ -22,14 +23,14 @@ export const ConnectionChoices = ({ type }) => {
       {simulators.length > 0 && (
         <Section title={t("transports.simulated")}>
           <AppText variant="secondary">{t("simulator.why")}</AppText>
-          {simulators.map(({ id, label }) => (
+          {simulators.map(({ id, variant, label }) => (
             <ListRow
-              key={id}
+              key={label}
               icon="flask-outline"
               tone="warning"
               title={t("simulator.name", { label })}
               disabled={adding.isPending}
-              onPress={() => addSimulator(id)}
+              onPress={() => addSimulator(id, variant)}
             />
           ))}
         </Section>
@@ -56,7 +57,9 @@ export const ConnectionChoices = ({ type }) => {
           ))}
         </Section>
       )}
+      {classic === "offered" && <PairedDevices type={type} onChoose={addFound} />}
       {canScan && <BluetoothScan type={type} onChoose={addFound} />}
+      {classic === "missing" && <Banner tone="neutral" message={t(`classic.instead.${type}`)} />}
       <Banner tone="neutral" message={t(`types.${type}.note`)} />
     </>
   );

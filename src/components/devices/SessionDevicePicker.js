@@ -8,7 +8,7 @@ import { DeviceRow } from "./DeviceRow.js";
 export const SessionDevicePicker = ({ value, onChange }) => {
   const { t } = useTranslation("devices");
   const navigation = useNavigation();
-  const { phone, paired, chosen, clash } = useSessionDevices(value);
+  const { phone, paired, chosen, clash } = useSessionDevices(value, onChange);
   const ids = chosen.map(({ id }) => id);
   const toggle = (id) =>
     onChange(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);

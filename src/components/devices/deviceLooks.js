@@ -1,3 +1,6 @@
+import { describeChannel } from "../../../core/model/channels.js";
+import { formatNumber, formatSpeed } from "../../../core/utils/format.js";
+
 /** The types that can be added, in the order offered. */
 export const DEVICE_TYPES = ["gnss", "logger", "obd", "carwifi", "actioncam"];
 
@@ -15,3 +18,10 @@ export const describeLink = (t, { model, type, transport, options }) =>
   type === "phone"
     ? t("types.phone.hint")
     : `${model} · ${t(`transports.${options.simulated ? "simulated" : transport}`)}`;
+
+/** "112 °C", or a dash for no value. */
+export const formatChannel = (name, value, units) => {
+  if (value === undefined) return "–";
+  const { unit, decimals } = describeChannel(name);
+  return unit === "km/h" ? formatSpeed(value, units) : `${formatNumber(value, decimals)} ${unit}`;
+};

@@ -1,10 +1,24 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
+import { Linking } from "react-native";
 import { problemOf } from "../../../core/devices/deviceError.js";
-import { protocolsOfType, rankScanResults } from "../../../core/devices/protocolTable.js";
-import { bleRecord, simulatedRecord, wifiRecord } from "../../services/devices/deviceRecords.js";
-import { deviceHub, hasRadios, scanBluetooth } from "../../services/devices/deviceService.js";
+import {
+  protocolsOfType,
+  rankScanResults,
+  simulatorsOfType,
+} from "../../../core/devices/protocolTable.js";
+import {
+  bluetoothRecord,
+  simulatedRecord,
+  wifiRecord,
+} from "../../services/devices/deviceRecords.js";
+import {
+  deviceHub,
+  hasRadios,
+  listPairedDevices,
+  scanBluetooth,
+} from "../../services/devices/deviceService.js";
 
 const SCAN_MS = 30_000;
 // Rows that moved with every advertisement could not be tapped.
@@ -17,17 +31,32 @@ export const useAddDevice = (type) => {
   const adding = useMutation({
     mutationFn: deviceHub.add,
     onSuccess: (deviceId) => navigation.replace("DeviceDetail", { deviceId }),
+    meta: { showsOwnError: true },
   });
   const protocols = protocolsOfType(type);
   return {
-    hasRadios,
+    classic:
+      protocols.some(({ classic }) => classic) && (listPairedDevices ? "offered" : "missing"),
     canScan: hasRadios && protocols.some(({ ble }) => ble),
     wifiProtocols: protocols.filter(({ wifi }) => wifi),
-    simulators: hasRadios ? [] : protocols,
+    simulators: hasRadios ? [] : simulatorsOfType(type),
     adding,
-    addFound: (found) => adding.mutate(bleRecord(found)),
+    addFound: (found) => adding.mutate(bluetoothRecord(found)),
     addWifi: (protocol, values) => adding.mutate(wifiRecord(protocol, values)),
-    addSimulator: (protocol) => adding.mutate(simulatedRecord(protocol)),
+    addSimulator: (protocol, variant) => adding.mutate(simulatedRecord(protocol, variant)),
+  };
+};
+
+/** The Bluetooth Classic devices that could be of `type`. Pairing happens in the phone's settings. */
+export const usePairedDevices = (type) => {
+  const { data = [] } = useQuery({
+    queryKey: ["pairedDevices"],
+    queryFn: listPairedDevices,
+    refetchInterval: RESORT_EVERY_MS,
+  });
+  return {
+    paired: rankScanResults(type, data, "classic"),
+    openSettings: () => Linking.sendIntent("android.settings.BLUETOOTH_SETTINGS"),
   };
 };
 

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useCallback } from "react";
+import { useCallback, useEffect, useEffectEvent } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { findWifiClash, PHONE_ID } from "../../services/devices/deviceRecords.js";
 import { deviceHub } from "../../services/devices/deviceService.js";
@@ -59,8 +59,15 @@ export const useDeviceRetry = (id) =>
   });
 
 /** For Session setup: connects the chosen devices, and finds two that need different networks. */
-export const useSessionDevices = (deviceIds) => {
+export const useSessionDevices = (deviceIds, onChange) => {
   const { phone, paired } = useDevices();
+  // Whoever adds a device from here means to use it.
+  const choose = useEffectEvent((id) => onChange([...deviceIds, id]));
+  useEffect(() => {
+    const onAdded = (id) => choose(id);
+    deviceHub.events.on("added", onAdded);
+    return () => void deviceHub.events.off("added", onAdded);
+  }, []);
   const chosen = paired.filter(({ id }) => deviceIds.includes(id));
   useDeviceConnections(phone ? [phone, ...chosen] : chosen);
   return { phone, paired, chosen, clash: findWifiClash(chosen) };

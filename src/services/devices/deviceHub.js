@@ -2,6 +2,7 @@ import { EventEmitter } from "eventemitter3";
 import { DeviceError } from "../../../core/devices/deviceError.js";
 import { PROTOCOLS } from "../../../core/devices/protocolTable.js";
 import { createSimulatedDevice } from "../../../core/devices/simulators/simulatedDevice.js";
+import { DEFAULT_CAR_SETUP } from "../../../core/model/carSetup.js";
 import { MAX_DEVICES, PHONE_ID } from "./deviceRecords.js";
 import { createSupervisedDevice } from "./supervisedDevice.js";
 import { createWifiNetworks } from "./wifiNetworks.js";
@@ -27,7 +28,7 @@ export const diagnosticSource = ({ id, protocol }) =>
 
 /**
  * The paired devices. One is connected while anything holds it: a screen, a session or a download.
- * Emits `records`, `status` and `wifi` through `events`.
+ * Emits `records`, `added`, `status` and `wifi` through `events`.
  */
 export const createDeviceHub = ({ store, transports, clock, log, playback }) => {
   const events = new EventEmitter();
@@ -41,7 +42,10 @@ export const createDeviceHub = ({ store, transports, clock, log, playback }) => 
 
   const register = (record) => {
     const protocol = PROTOCOLS[record.protocol];
-    const simulator = record.options.simulated && protocol.createSimulator({ clock, playback });
+    const { simulated, variant } = record.options;
+    const simulator =
+      simulated &&
+      protocol.createSimulator({ clock, playback, ...protocol.variants?.[variant]?.options });
     const simulation = simulator ? createSimulatedDevice({ clock, simulator }) : null;
     const device = createSupervisedDevice({
       record,
@@ -101,6 +105,7 @@ export const createDeviceHub = ({ store, transports, clock, log, playback }) => 
     await store.save(record);
     register(record);
     events.emit("records");
+    events.emit("added", record.id);
     return record.id;
   };
 
@@ -109,10 +114,24 @@ export const createDeviceHub = ({ store, transports, clock, log, playback }) => 
     const entry = entryFor(id);
     disconnect(entry);
     try {
-      await update(id, details);
+      await update(id, { ...details, options: { ...entry.record.options, ...details.options } });
     } finally {
       if (entry.holders > 0) entry.device.connect();
     }
+  };
+
+  // In turn, so that each of several quick edits builds on the one before.
+  let carTurn = Promise.resolve();
+  /** Saves `change(setup)` as the device's CarSetup. A connected adapter follows it at once. */
+  const changeCarSetup = (id, change) => {
+    const changing = carTurn.then(async () => {
+      const { record, device } = entryFor(id);
+      const car = change(record.options.car ?? DEFAULT_CAR_SETUP);
+      await update(id, { options: { ...record.options, car } });
+      device.forgetValues();
+    });
+    carTurn = changing.catch(() => {});
+    return changing;
   };
 
   const forget = async (id) => {
@@ -164,6 +183,9 @@ export const createDeviceHub = ({ store, transports, clock, log, playback }) => 
     add,
     rename: (id, name) => update(id, { name }),
     reconfigure,
+    changeCarSetup,
+    /** What a channel that is being edited reads now. Null ends the preview. */
+    preview: (id, channel) => entries.get(id)?.device.controls()?.preview?.(channel) ?? null,
     forget,
     check,
     snapshots: () =>

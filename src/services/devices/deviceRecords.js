@@ -39,22 +39,27 @@ export const wifiRecord = (protocol, { name, host, port, ...options }) => ({
   options,
 });
 
-export const bleRecord = ({ protocol, address, name, model }) => ({
+export const bluetoothRecord = ({ protocol, transport, address, name, model }) => ({
   protocol,
   name: (name || model).slice(0, 60),
-  transport: "ble",
+  transport,
   address,
   options: {},
 });
 
-export const simulatedRecord = (protocol) => {
-  const { label, ble, wifi } = PROTOCOLS[protocol];
+export const simulatedRecord = (protocol, variant) => {
+  const { ble, wifi, variants, ...row } = PROTOCOLS[protocol];
+  const { label, transport = ble ? "ble" : "wifi" } = variants?.[variant] ?? row;
   return {
     protocol,
     name: t("devices:names.simulated", { label }),
-    transport: ble ? "ble" : "wifi",
-    address: ble ? `simulated-${protocol}` : `127.0.0.1:${wifi.port}`,
-    options: { simulated: true, ...(ble ? { httpAddress: "127.0.0.1:8080" } : { ssid: label }) },
+    transport,
+    address: ble ? `simulated-${variant ?? protocol}` : `127.0.0.1:${wifi.port}`,
+    options: {
+      simulated: true,
+      variant,
+      ...(ble ? { httpAddress: "127.0.0.1:8080" } : { ssid: label }),
+    },
   };
 };
 

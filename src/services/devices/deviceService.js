@@ -18,6 +18,8 @@ const radios = createRadios(clock);
 
 export { hasRadios };
 export const scanBluetooth = radios.ble.scan;
+/** Undefined where there is no Bluetooth Classic. */
+export const listPairedDevices = radios.classic?.listPaired;
 
 export const deviceHub = createDeviceHub({
   store: createDeviceStore({ db, secrets: secretStore }),
@@ -56,10 +58,11 @@ export const onDeviceWifiChange = (listener) => {
 };
 
 // Passwords stay out of the store.
-const forDisplay = ({ options: { ssid, simulated }, ...record }) => ({
+const forDisplay = ({ options: { ssid, simulated, car }, ...record }) => ({
   ...record,
   model: PROTOCOLS[record.protocol].label,
-  options: { ssid, simulated },
+  reads: PROTOCOLS[record.protocol].reads ?? [],
+  options: { ssid, simulated, car },
 });
 
 /** Loads the paired devices, and reports their list and their status from then on. */

@@ -71,13 +71,16 @@ export const createLink = ({ record, transports, clock, onEnd, onBytes, ...super
     return { ...gatt, subscribe: (uuid, onData) => gatt.subscribe(uuid, receiving(onData)) };
   };
 
-  const openTcp = async (address, onData, onDrop = fail) => {
-    if (endedBy) throw endedBy;
-    const socket = await transports.tcp.connect(address, receiving(onData), onDrop);
-    const withdraw = onClose(socket.close);
-    if (endedBy) throw endedBy;
-    return { write: socket.write, close: () => withdraw() && socket.close() };
-  };
+  const opener =
+    (transport) =>
+    async (address, onData, onDrop = fail) => {
+      if (endedBy) throw endedBy;
+      if (!transport) throw new DeviceError("needsAndroid");
+      const socket = await transport.connect(address, receiving(onData), onDrop);
+      const withdraw = onClose(socket.close);
+      if (endedBy) throw endedBy;
+      return { write: socket.write, close: () => withdraw() && socket.close() };
+    };
 
   const link = {
     record,
@@ -93,7 +96,8 @@ export const createLink = ({ record, transports, clock, onEnd, onBytes, ...super
     wait,
     run: (task) => void task().catch(fail),
     openGatt,
-    openTcp,
+    openTcp: opener(transports.tcp),
+    openClassic: opener(transports.classic),
   };
   return { ...link, httpGet: createHttpClient(link) };
 };

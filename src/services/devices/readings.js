@@ -24,6 +24,7 @@ export const createReadings = (protocol, clock) => {
 
   return {
     start: () => (startedAtMs = clock.now()),
+    forgetValues: () => void (values = {}),
     report: (news) => void Object.assign(info, news),
     add: (sample) => {
       sampleAtMs = clock.now();
@@ -43,7 +44,7 @@ export const createReadings = (protocol, clock) => {
         if (!info.problem && isRecent(startedAtMs)) return ["connecting", null];
         return ["nodata", info.problem ?? (protocol.type === "phone" ? "noFix" : "noData")];
       }
-      const needsFix = protocol.needsFix || info.fixType !== undefined;
+      const needsFix = info.hasGps ?? (protocol.needsFix || info.fixType !== undefined);
       return ["connected", info.problem ?? (needsFix && !isRecent(fixAtMs) ? "noFix" : null)];
     },
     snapshot: () => {

@@ -137,6 +137,7 @@ export const createSupervisedDevice = ({ record, protocol, transports, clock, lo
     },
     status: () => state.status,
     rateHz: () => (controls ? readings.rateHz() : 0),
+    forgetValues: () => readings.forgetValues(),
     subscribe: listen("sample"),
     onStatus: listen("status"),
     /** What the adapter returned, such as a camera's shutter. Null while the link is down. */

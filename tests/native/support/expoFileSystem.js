@@ -1,7 +1,8 @@
 // expo-file-system in memory. As on Android, it will move or delete a `content://` document when
-// told to. It has no `bytes()`, so reading a whole file fails.
+// told to. `mockDisk.serve(url, headers)` answers downloads.
 export const mockDisk = { entries: new Map(), root: "file:///first", openHandles: 0 };
 const { entries } = mockDisk;
+const MOST_IN_MEMORY = 20e6;
 
 export class Directory {
   constructor(...parts) {
@@ -11,6 +12,17 @@ export class Directory {
 }
 
 export class File extends Directory {
+  static async downloadFileAsync(url, to, { headers, idempotent, onProgress }) {
+    if (to.exists && !idempotent) throw new Error("Destination already exists");
+    entries.set(to.uri, []);
+    const body = mockDisk.serve(url, headers);
+    entries.set(to.uri, body);
+    onProgress({ bytesWritten: body.length, totalBytes: body.length });
+  }
+  async bytes() {
+    if (this.size > MOST_IN_MEMORY) throw new Error("OutOfMemoryError");
+    return new Uint8Array(entries.get(this.uri));
+  }
   get exists() {
     return entries.has(this.uri);
   }

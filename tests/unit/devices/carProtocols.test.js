@@ -5,7 +5,7 @@ import {
   element,
   encodeExlap,
   exlapDigest,
-  readDatValues,
+  readDatValue,
 } from "../../../core/devices/protocols/exlap.js";
 import { createHsfzFramer, encodeHsfz } from "../../../core/devices/protocols/hsfz.js";
 import { decodePids, decodeSupportMap } from "../../../core/devices/protocols/obd.js";
@@ -84,13 +84,27 @@ describe("EXLAP", () => {
   test("envelopes are split by depth", () => {
     const envelopes = parse(examples.EXLAP_STREAM);
     expect(envelopes.map(({ name }) => name)).toEqual(["Status", "Rsp", "Rsp", "Dat"]);
-    expect(readDatValues(envelopes[3])).toEqual([["VehicleSpeed", 100.34]]);
+    expect(readDatValue(envelopes[3])).toEqual({ member: "VehicleSpeed", value: 100.34 });
   });
 
   test("a member with no data is not zero", () => {
     expect(
-      readDatValues(parse('<Dat url="a"><Abs name="a" val="0" state="nodata"/></Dat>')[0]),
-    ).toEqual([]);
+      readDatValue(parse('<Dat url="a"><Abs name="a" val="0" state="nodata"/></Dat>')[0]),
+    ).toBeNull();
+  });
+
+  test.each([
+    ["acceleratorPosition", '<Rel name="a" val="0.78"/>', { value: 78, unit: "%" }],
+    ["currentGear", '<Enm name="currentGear" val="Gear3"/>', { value: 3 }],
+    ["currentGear", '<Enm name="currentGear" val="NoGear"/>', { value: 0 }],
+    ["currentGear", '<Enm name="currentGear" val="Reverse"/>', { value: -1 }],
+    [
+      "vehicleSpeed",
+      '<Enm name="unit" val="mph"/><Abs name="speed" val="60"/>',
+      { value: 60, unit: "mph" },
+    ],
+  ])("%s reads %s", (url, members, reading) => {
+    expect(readDatValue(parse(`<Dat url="${url}">${members}</Dat>`)[0])).toMatchObject(reading);
   });
 
   test("the sign-in digest", () => {

@@ -1,10 +1,10 @@
 import { DeviceError, problemOf } from "../../../../core/devices/deviceError.js";
 import { NO_BYTES, toBytes, toText } from "../../../../core/devices/protocols/bytes.js";
+import { createBleScanner } from "./bleScanner.js";
 
 const CONNECT_MS = 4500;
 const LARGEST_MTU = 247;
 const HIGH_PRIORITY = 1;
-const LOW_LATENCY_SCAN = 2;
 const STATE_PROBLEMS = {
   PoweredOff: "bluetoothOff",
   Unauthorized: "bluetoothDenied",
@@ -27,8 +27,14 @@ const translate = (error, otherwise) => {
 
 const bytesOf = ({ value }) => (value ? toBytes(value, "base64") : NO_BYTES);
 
-/** Bluetooth LE for devices, over a ble-plx manager. `isPermitted` may ask the user. */
-export const createBleTransport = ({ getManager, isPermitted }) => {
+/**
+ * Bluetooth LE for devices, over a ble-plx manager. `isPermitted` may ask the user. Android
+ * `mustScanFirst`: it reaches a random address only once it has seen it since Bluetooth came on.
+ */
+export const createBleTransport = ({ getManager, isPermitted, mustScanFirst, clock }) => {
+  const scanner = createBleScanner(clock);
+  const reached = new Set();
+
   const whenReady = async () => {
     if (!(await isPermitted())) throw new DeviceError("bluetoothDenied");
     const manager = getManager();
@@ -55,6 +61,7 @@ export const createBleTransport = ({ getManager, isPermitted }) => {
 
   const connect = async (address, onDrop) => {
     const manager = await whenReady();
+    if (mustScanFirst && !reached.delete(address)) await scanner.lookFor(manager, address);
     const subscriptions = [];
     let isClosed = false;
     const close = async () => {
@@ -72,6 +79,7 @@ export const createBleTransport = ({ getManager, isPermitted }) => {
       const device = await manager.connectToDevice(address, { timeout: CONNECT_MS });
       subscriptions.push(device.onDisconnected(drop));
       found = await discover(device);
+      reached.add(address);
     } catch (error) {
       await close();
       throw translate(error, "outOfRange");
@@ -107,7 +115,7 @@ export const createBleTransport = ({ getManager, isPermitted }) => {
 
   /** Calls `onFound({address, name, rssi, services})` until the returned function is called. */
   const scan = (onFound, onError) => {
-    let manager = null;
+    let stopListening = null;
     let isStopped = false;
     const fail = (error) => !isStopped && onError(translate(error, "failed"));
     const listener = (error, device) => {
@@ -116,15 +124,13 @@ export const createBleTransport = ({ getManager, isPermitted }) => {
       return onFound({ address: id, name: localName ?? name, rssi, services: serviceUUIDs ?? [] });
     };
     whenReady()
-      .then((ready) => {
-        if (isStopped) return null;
-        manager = ready;
-        return manager.startDeviceScan(null, { scanMode: LOW_LATENCY_SCAN }, listener);
+      .then((manager) => {
+        if (!isStopped) stopListening = scanner.listen(manager, listener);
       })
       .catch(fail);
     return () => {
       isStopped = true;
-      manager?.stopDeviceScan().catch(() => {});
+      stopListening?.();
     };
   };
 

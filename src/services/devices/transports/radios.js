@@ -1,10 +1,14 @@
-import { PermissionsAndroid, Platform } from "react-native";
+import { AppState, PermissionsAndroid, Platform } from "react-native";
 import { BleManager } from "react-native-ble-plx";
+import BluetoothClassic from "react-native-bluetooth-classic";
 import TcpSocket from "react-native-tcp-socket";
+import { askUnlessHeld } from "../phone/permissionPrompts.js";
 import { createBleTransport } from "./bleTransport.js";
+import { createClassicTransport } from "./classicTransport.js";
 import { createTcpTransport } from "./tcpTransport.js";
 import { releaseProcess, wifi } from "./wifi.js";
 
+const isAndroid = Platform.OS === "android";
 const ANDROID_12 = 31;
 const RELEASE_AFTER_MS = 200;
 const ASK_AGAIN_AFTER_MS = 60_000;
@@ -13,22 +17,22 @@ const ASK_AGAIN_AFTER_MS = 60_000;
 let manager = null;
 const getManager = () => (manager ??= new BleManager());
 
-let refusedAtMs = -Infinity;
+let askedAtMs = -Infinity;
 const isPermitted = async () => {
-  if (Platform.OS !== "android") return true;
-  const { PERMISSIONS, RESULTS } = PermissionsAndroid;
+  if (!isAndroid) return true;
+  const { PERMISSIONS } = PermissionsAndroid;
   const needed = [PERMISSIONS.ACCESS_FINE_LOCATION, PERMISSIONS.ACCESS_COARSE_LOCATION];
   if (Platform.Version >= ANDROID_12) {
     needed.push(PERMISSIONS.BLUETOOTH_SCAN, PERMISSIONS.BLUETOOTH_CONNECT);
   }
-  const held = await Promise.all(needed.map((name) => PermissionsAndroid.check(name)));
-  if (held.every(Boolean)) return true;
-  // A retry every few seconds must not become a prompt every few seconds.
-  if (Date.now() - refusedAtMs < ASK_AGAIN_AFTER_MS) return false;
-  const answers = await PermissionsAndroid.requestMultiple(needed);
-  const isGranted = needed.every((name) => answers[name] === RESULTS.GRANTED);
-  if (!isGranted) refusedAtMs = Date.now();
-  return isGranted;
+  const isHeld = async () =>
+    (await Promise.all(needed.map((name) => PermissionsAndroid.check(name)))).every(Boolean);
+  return askUnlessHeld(isHeld, async () => {
+    // A retry every few seconds must not become a prompt every few seconds.
+    if (performance.now() - askedAtMs < ASK_AGAIN_AFTER_MS) return;
+    await PermissionsAndroid.requestMultiple(needed);
+    askedAtMs = performance.now();
+  });
 };
 
 const createWifiConnection = (clock) => (options) => {
@@ -43,7 +47,16 @@ const createWifiConnection = (clock) => (options) => {
 export const hasRadios = true;
 
 export const createRadios = (clock) => ({
-  ble: createBleTransport({ getManager, isPermitted }),
+  ble: createBleTransport({ getManager, isPermitted, mustScanFirst: isAndroid, clock }),
+  // iOS lets an app use Bluetooth Classic only with the leave of each device's maker.
+  classic: isAndroid
+    ? createClassicTransport({
+        library: BluetoothClassic,
+        isPermitted,
+        isInFront: () => AppState.currentState !== "background",
+        clock,
+      })
+    : null,
   tcp: createTcpTransport({
     clock,
     createConnection: createWifiConnection(clock),

@@ -7,7 +7,7 @@ const splitAddress = (address) => {
   return { host, port: Number(port) };
 };
 
-// Node gives an Error; react-native-tcp-socket gives the system's text.
+// A `close` carries the system's text in place of an Error.
 const problemFor = (error, asksForLocalNetwork) => {
   const text = String(error?.message ?? error);
   if (/refused/i.test(text)) return "refused";
@@ -36,13 +36,16 @@ export const createTcpTransport = ({ createConnection, clock, asksForLocalNetwor
         if (isOpen) onDrop(new DeviceError("dropped", error));
         else reject(new DeviceError(problemFor(error, asksForLocalNetwork), error));
       };
-      // While iOS shows its local network prompt, a connection neither opens nor fails.
+      // While iOS shows its local network prompt, a connection neither opens nor fails. Android's
+      // always ends, and one destroyed before it began would open later and never be closed.
       const stopTimer = clock.after(CONNECT_MS + 500, () => {
         lose(new Error("timed out"));
-        socket.destroy();
+        if (asksForLocalNetwork) socket.destroy();
       });
 
       socket.on("error", lose);
+      // After `end` the library forgets the socket, and a write would crash the app.
+      socket.on("end", lose);
       socket.on("close", lose);
       socket.on("data", (bytes) => !isClosed && onData(bytes));
       socket.on("connect", () => {
