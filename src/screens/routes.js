@@ -2,6 +2,7 @@ import { AccountScreen } from "./AccountScreen.js";
 import { AddDeviceScreen } from "./AddDeviceScreen.js";
 import { AnalysisScreen } from "./AnalysisScreen.js";
 import { BackupScreen } from "./BackupScreen.js";
+import { CarChannelsScreen } from "./CarChannelsScreen.js";
 import { CloudScreen } from "./CloudScreen.js";
 import { CloudStorageScreen } from "./CloudStorageScreen.js";
 import { DataUseScreen } from "./DataUseScreen.js";
@@ -45,6 +46,7 @@ export const STACK_ROUTES = {
   LiveTimer: { component: LiveTimerScreen, options: { gestureEnabled: false, animation: "fade" } },
   AddDevice: { component: AddDeviceScreen },
   DeviceDetail: { component: DeviceDetailScreen },
+  CarChannels: { component: CarChannelsScreen },
   Account: { component: AccountScreen },
   Backup: { component: BackupScreen },
   CloudStorage: { component: CloudStorageScreen },

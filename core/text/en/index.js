@@ -1,5 +1,6 @@
 import account from "./account.json" with { type: "json" };
 import analysis from "./analysis.json" with { type: "json" };
+import car from "./car.json" with { type: "json" };
 import cloud from "./cloud.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
 import devices from "./devices.json" with { type: "json" };
@@ -15,6 +16,7 @@ import video from "./video.json" with { type: "json" };
 export const en = {
   account,
   analysis,
+  car,
   cloud,
   common,
   devices,
