@@ -19,6 +19,7 @@ export const trackNameOf = (session, t) => session.track?.name ?? t("unknownTrac
 
 /** Whose session it is, or for the driver's own, when it was. */
 export const originOf = ({ kind, options, startedAt }, t) => {
+  if (kind === "guest") return options.ownerHandle || t("home:kinds.guest");
   if (kind !== "shared") return formatDateTime(startedAt);
   return options.ownerHandle
     ? t("laps.sharedBy", { owner: options.ownerHandle })

@@ -16,9 +16,10 @@ export const listSessionsWithLaps = async (db) => {
 const suggestLaps = async (db, session) => {
   const laps = await listLaps(db, session.id);
   laps.sort(fastestFirst);
-  const isTeammates = session.kind === "shared" && session.track?.startLine;
+  const isAnothers = ({ kind }) => kind === "shared" || kind === "guest";
+  const isTeammates = isAnothers(session) && session.track?.startLine;
   const atTrack = isTeammates ? await listReferenceSessions(db, session.track) : [];
-  const own = atTrack.find(({ kind }) => kind !== "shared");
+  const own = atTrack.find((other) => !isAnothers(other));
   const ownBest = own ? (await listLaps(db, own.id)).filter((lap) => lap.isBest) : [];
   return [...ownBest, ...laps].slice(0, 2);
 };
