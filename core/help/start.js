@@ -1,3 +1,5 @@
+import { trackPages } from "./tracks.js";
+
 export const startPages = [
   {
     id: "getting-started",
@@ -72,53 +74,7 @@ export const startPages = [
       },
     ],
   },
-  {
-    id: "tracks",
-    title: "Finding a track",
-    summary: "Search the list, or let the app learn the circuit.",
-    keywords: "circuit venue catalogue missing listed nearby",
-    topic: "tracks",
-    screens: ["Tracks"],
-    related: ["track-lines", "session-setup"],
-    sections: [
-      {
-        heading: "In the list",
-        text: "Search by name or country, or tap “Nearby” to sort by distance. The list is loaded once and then works offline. A track with no start line gets one on your first lap.",
-      },
-      {
-        heading: "Not in the list",
-        text: "Just drive. Choose “Learn the track as I drive” in Session setup, and tap “Save track” in the summary afterwards. To place the lines yourself first, tap + in Tracks.",
-      },
-    ],
-  },
-  {
-    id: "track-lines",
-    title: "Start and sector lines",
-    summary: "Place, move and widen the lines that time you.",
-    keywords: "finish gate custom track edit corner split",
-    topic: "tracks",
-    screens: ["TrackDetail"],
-    related: ["tracks", "missing-laps"],
-    sections: [
-      {
-        heading: "Edit the lines",
-        steps: [
-          "Open the track and tap “Edit”.",
-          "Tap a line, then move, turn or widen it until it lies across the whole track.",
-          "Tap “Add sector” and then a corner's exit. Your gain or loss is called there.",
-          "Save. Your sessions at this track are timed again on the new lines.",
-        ],
-      },
-      {
-        heading: "Good places",
-        text: "Put the start line on a fast straight with open sky, away from other parts of the circuit. With no sector lines, corner exits are found on your first clean lap.",
-      },
-      {
-        heading: "Tracks from the list",
-        text: "Editing one makes your own version, which is kept when the list is refreshed. Deleting a track never deletes its sessions.",
-      },
-    ],
-  },
+  ...trackPages,
   {
     id: "permissions",
     title: "Permissions",
