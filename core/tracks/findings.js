@@ -1,4 +1,5 @@
 import { cornerLinesOf, startHeadingOf } from "../model/track.js";
+import { runsAgainst } from "./drivenShape.js";
 import { orderAlongOutline } from "./outline.js";
 import { hasSameEnds } from "./trackLines.js";
 
@@ -7,18 +8,18 @@ import { hasSameEnds } from "./trackLines.js";
  * that drive's outline. Kept apart like this, findings never stand in the way of an update.
  */
 export const withFindings = (track, learned) => {
-  const shaped = track.outline
-    ? track
-    : { ...track, outline: learned.outline, lengthM: track.lengthM ?? learned.lengthM };
+  const outline = track.outline ?? learned.outline;
+  // No corner lines: the sector lines are the corner exits, and the timer looks for no others.
+  const shaped = { ...track, outline, lengthM: track.lengthM ?? learned.lengthM, cornerLines: [] };
   if (!track.startLine) {
     const { startLine, finishLine, isLineLearned, headingDeg, sectorLines, lengthM } = learned;
     return { ...shaped, startLine, finishLine, isLineLearned, headingDeg, sectorLines, lengthM };
   }
   if (!learned.outline) return track;
-  const inOrder = (lines) =>
-    orderAlongOutline(learned.outline, track.startLine, lines, Boolean(learned.finishLine));
-  const headingDeg =
-    startHeadingOf(track) ?? (hasSameEnds(track, learned) ? learned.headingDeg : null);
+  const path = { outline: learned.outline, isOpen: Boolean(learned.finishLine) };
+  const points = runsAgainst(path, track) ? [...path.outline].reverse() : path.outline;
+  const inOrder = (lines) => orderAlongOutline(points, track.startLine, lines, path.isOpen);
+  const headingDeg = startHeadingOf(track) ?? (hasSameEnds(track, learned) ? learned.headingDeg : null);
   if (track.sectorLines.length === 0) {
     return { ...shaped, headingDeg, sectorLines: inOrder(cornerLinesOf(learned)) };
   }

@@ -6,6 +6,10 @@ const ROOM_FOR_LAYOUT = 24;
 
 const plain = (name) => searchWords(name).join(" ");
 
+/** Whether a name is only what the app calls a track until the driver names it. */
+export const isStandIn = (name) =>
+  ["new", "imported", "unnamed"].some((key) => name.startsWith(t(`tracks:names.${key}`)));
+
 /** "Silverstone", of "Silverstone (National)". */
 export const venueName = ({ name }) => name.replace(/ \([^()]*\)$/, "");
 

@@ -7,6 +7,7 @@ import { searchTextOf, searchWords } from "./searchText.js";
 // How a track is stored and searched. The phone's table and the server's share these columns.
 
 export const MAX_QUERY_LENGTH = 100;
+const MAX_QUERY_WORDS = 12;
 export const CATALOGUE_PAGE_SIZE = 250;
 
 // Between points on a unit sphere, a larger dot product is a shorter way, across the date line too.
@@ -34,7 +35,7 @@ export const trackToRow = (track) => ({
 
 export const trackFromRow = ({ packed }) => unpackTrack(JSON.parse(packed));
 
-const wordsOf = (query) => searchWords(query.slice(0, MAX_QUERY_LENGTH));
+const wordsOf = (query) => searchWords(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_QUERY_WORDS);
 const holds = (text) => sql`('| ' || "searchText" || ' ') like ${`%${text}%`}`;
 
 // Inside other words, "uk" would find Suzuka.

@@ -1,8 +1,12 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { generateDrive } from "../../core/timing/generatedDrive.js";
+import { csvOfDrive } from "../support/driveLog.js";
 import { platformEntry, runImport } from "../support/venues.js";
 import { button, openTab } from "./support/controls.js";
 import { expect, openApp, test } from "./support/fixtures.js";
+import { inspect } from "./support/inspection.js";
+import { importFile } from "./support/logs.js";
 
 const rows = (page) => page.getByTestId("track-row");
 const search = (page, text) => page.getByLabel("Search tracks").fill(text);
@@ -123,4 +127,34 @@ test("a line dragged on a catalogue venue survives a refresh, and can be dropped
   await button(app, "Restore the catalogue's track").click();
   await button(app, "Drop my lines").click();
   await expect(app.getByText("Corner exits are found on your first clean lap.")).toBeVisible();
+});
+
+test("a learned line is called unofficial until it is moved, and a corner is named", async ({ app }) => {
+  const { fixes } = generateDrive({ laps: 4, rateHz: 2 });
+  await importFile(app, { name: "drive.csv", mimeType: "text/csv", buffer: csvOfDrive({ fixes }) });
+  const mark = app.getByText("This start line is a best guess");
+  await expect(mark).toBeVisible();
+  await button(app, "Move the line").click();
+  const place = await centreOf(button(app, "Sector line 2"));
+  await app.mouse.click(place.x, place.y + 24);
+  await button(app, "Sector line 3").click();
+  await button(app, "Name the corner").click();
+  await app.getByLabel("Corner name").fill("Carousel");
+  await button(app, "Done").click();
+  await expect(app.getByText(/Carousel, \d+ m wide/)).toBeVisible();
+  await inspect(app, "track-editor");
+  await button(app, "Save").click();
+  await expect(app.getByText("1 session re-timed")).toBeVisible();
+  await button(app, "Back").click();
+  await expect(button(app, /Change track/)).toBeVisible();
+  await expect(mark).toBeHidden();
+});
+
+test("allowing location in Session setup brings the suggestion", async ({ app, context }) => {
+  await button(app, "New session").click();
+  await expect(app.getByTestId("track-picker")).toContainText("No set-up needed");
+  await context.setGeolocation({ latitude: 38.161, longitude: -122.455 });
+  await context.grantPermissions(["geolocation"]);
+  await expect(app.getByTestId("track-picker")).toContainText(/Sonoma Raceway.*4\.06 km/);
+  await app.getByTestId("track-picker").click(); await expect(rows(app).nth(2)).toBeVisible(); await inspect(app, "choose"); console.log(await rows(app).first().evaluate((e) => [e.parentElement, e.parentElement.parentElement].map((p) => p.className + getComputedStyle(p).gap + getComputedStyle(p).display))); //TMP
 });

@@ -32,6 +32,8 @@ const describeCountry = (given, { lat, lon }) => {
   return country ? { country, countryName: countryNames.of(country) } : { country: "" };
 };
 
+const onOneLine = (text) => (typeof text === "string" ? text.replace(/[\p{Cc}\s]+/gu, " ") : text);
+
 /** A point or a line, to about a centimetre. */
 const rounded = (degrees) =>
   Object.fromEntries(Object.entries(degrees).map(([key, value]) => [key, +value.toFixed(7)]));
@@ -82,7 +84,8 @@ const linesAcross = (outline, { start, finish, sectorPoints = [] }) => {
  * outline. Throws if it is unusable.
  */
 export const trackFromVenue = (venue) => {
-  const { key, name, alsoKnownAs, town, dataSet, outlineDataSet = dataSet } = venue;
+  const [name, town] = [venue.name, venue.town].map(onOneLine);
+  const { key, alsoKnownAs, dataSet, outlineDataSet = dataSet } = venue;
   const isOpen = Boolean(venue.finish ?? venue.lines?.finishLine);
   const outline = outlineOf(venue.outline ?? [], isOpen);
   const lines = venue.lines ?? linesAcross(outline, venue);

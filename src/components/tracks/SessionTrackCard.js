@@ -5,11 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { useUnits } from "../../contexts/PreferencesContext.js";
 import { useAcceptTrackOffer, useSessionTrack } from "../../hooks/tracks/useSessionTrack.js";
 import { useTrack } from "../../hooks/tracks/useTracks.js";
-import { AppText, Button, Card, FormField, Row } from "../common/index.js";
+import { AppText, Banner, Button, Card, FormField, ListRow } from "../common/index.js";
 import { TrackThumbnail } from "../map/TrackThumbnail.js";
 import { TrackChoiceModal } from "./TrackChoiceModal.js";
 import { trackFacts } from "./trackFacts.js";
-import { UnofficialBadge } from "./UnofficialBadge.js";
 
 const Offer = ({ session, offer }) => {
   const { t } = useTranslation("tracks");
@@ -37,38 +36,28 @@ const TrackOfSession = ({ session }) => {
   const { isBusy, offer, place, moveTo } = useSessionTrack(session);
   const saved = useTrack(trackId).data;
   const [isChoosing, setChoosing] = useState(false);
-  const note = track?.isLineLearned ? t("unofficial.why") : track && trackFacts(track, units);
+  const facts = (track && trackFacts(track, units)) || t("move.hint");
   return (
     <>
-      <Card testID="session-track">
-        <Row style={styles.heading}>
-          <TrackThumbnail track={offer?.track ?? saved ?? track} />
-          <View style={[styles.lines, styles.fill]}>
-            <UnofficialBadge track={track} />
-            <AppText variant="secondary">
-              {isBusy ? t("move.busy") : note || t("move.hint")}
-            </AppText>
-          </View>
-        </Row>
-        <Row wrap>
+      {track?.isLineLearned && (
+        <Banner tone="warning" title={t("unofficial.badge")} message={t("unofficial.why")}>
           {saved?.isLineLearned && (
             <Button
               label={t("unofficial.move")}
               variant="secondary"
               disabled={isBusy}
               onPress={() => navigation.navigate("TrackDetail", { trackId, opensEditor: true })}
-              style={styles.grow}
             />
           )}
-          <Button
-            label={t("move.action")}
-            variant="secondary"
-            busy={isBusy}
-            onPress={() => setChoosing(true)}
-            style={styles.grow}
-          />
-        </Row>
-      </Card>
+        </Banner>
+      )}
+      <ListRow
+        left={<TrackThumbnail track={offer?.track ?? saved ?? track} size={40} />}
+        title={t("move.action")}
+        subtitle={isBusy ? t("move.busy") : facts}
+        disabled={isBusy}
+        onPress={() => setChoosing(true)}
+      />
       {offer && <Offer key={offer.kind} session={session} offer={offer} />}
       <TrackChoiceModal
         visible={isChoosing}
@@ -85,9 +74,4 @@ const TrackOfSession = ({ session }) => {
 export const SessionTrackCard = ({ session }) =>
   ["demo", "shared"].includes(session.kind) ? null : <TrackOfSession session={session} />;
 
-const styles = StyleSheet.create({
-  heading: { gap: 12 },
-  lines: { gap: 4 },
-  fill: { flex: 1 },
-  grow: { flexGrow: 1 },
-});
+const styles = StyleSheet.create({ lines: { gap: 4 } });

@@ -13,7 +13,7 @@ import {
   shapesOf,
   tellingLaps,
 } from "../../../core/tracks/drivenShape.js";
-import { distinctName, venueName } from "../../../core/tracks/layoutName.js";
+import { distinctName, isStandIn, venueName } from "../../../core/tracks/layoutName.js";
 import { nearestOnOutline } from "../../../core/tracks/outline.js";
 import { hasSameEnds, linesOf } from "../../../core/tracks/trackLines.js";
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
@@ -49,7 +49,7 @@ export const findLaps = async (sample, tracks, fewestValid = 0) => {
     if (timed.laps.filter(({ valid }) => valid).length < fewestValid) continue;
     const shapes = shapesOf(sample, timed);
     if (shapes.length > 0)
-      return { track: track ?? { ...timed.track, isLineLearned: true }, shapes };
+      return { track: track ?? timed.track, shapes };
   }
   return null;
 };
@@ -78,16 +78,16 @@ export const linesDriven = ({ track, shapes: [{ outline, lengthM }] }) => ({
 const isBeside = ({ outline }, track) =>
   nearestOnOutline(outline, trackLocation(track)).awayM < NEAR_VENUE_M;
 
-/** A track that is not among the `layouts` at its place. With no `name` it takes their venue's. */
-export const newLayout = (lines, layouts, name) => {
+/** A track that is not among the `layouts` at its place. With no real `name` it takes their venue's. */
+export const newLayout = (lines, layouts, name = t("tracks:names.new")) => {
   const neighbour =
     layouts.find((track) => hasSameEnds(track, lines)) ??
     layouts.find((track) => isBeside(lines, track));
   const { town, country = "", countryName } = neighbour ?? {};
-  const track = { id: newId(), source: "user", town, country, countryName, ...lines };
-  track.name = name ?? (neighbour ? venueName(neighbour) : t("tracks:names.new"));
-  const taken = neighbour && !name ? [track, ...layouts] : layouts;
-  return { ...track, name: distinctName(track, taken) };
+  const track = { id: newId(), name, source: "user", town, country, countryName, ...lines };
+  if (!neighbour || !isStandIn(name)) return { ...track, name: distinctName(track, layouts) };
+  const ofVenue = { ...track, name: venueName(neighbour) };
+  return { ...track, name: distinctName(ofVenue, [ofVenue, ...layouts]) };
 };
 
 /**
@@ -116,15 +116,14 @@ export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
   if (fitting) return fitting;
 
   const lines = linesDriven(driven);
-  if (driven.track === given) lines.sectorLines = given.sectorLines ?? [];
+  if (driven.track === given) Object.assign(lines, { sectorLines: given.sectorLines ?? [], cornerLines: given.cornerLines });
   const venue = layouts.find(
     (track) =>
       !track.startLine && fitsLayoutLength(lines.lengthM, track.lengthM) && isBeside(lines, track),
   );
-  const isNamed = !given?.id && given?.name !== t("tracks:names.new");
-  return venue
-    ? { ...venue, ...lines }
-    : newLayout(lines, layouts, isNamed ? given?.name : undefined);
+  if (venue) return { ...venue, ...lines };
+  const isAnotherTrack = given?.id && (await getTrack(db, given.id));
+  return newLayout(lines, layouts, isAnotherTrack ? undefined : given?.name);
 };
 
 /** The path of a session's best lap, in its track's own direction, or null. */

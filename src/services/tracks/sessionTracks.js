@@ -2,7 +2,7 @@ import { FIX_STREAM } from "../../../core/logFormats/blocks.js";
 import { bestLap, lapRange } from "../../../core/model/lap.js";
 import { t } from "../../../core/text/i18n.js";
 import { createThinner, sampleOf } from "../../../core/tracks/drivenShape.js";
-import { timesAlike } from "../../../core/tracks/trackLines.js";
+import { linesOf, timesAlike } from "../../../core/tracks/trackLines.js";
 import { listLaps } from "../logbook/laps.js";
 import { findLaps, keepFindings, linesDriven, newLayout, pickLayout } from "../logbook/layouts.js";
 import { forEachFixBlock, readFixes, sampleExtent } from "../logbook/samples.js";
@@ -107,6 +107,8 @@ export const moveSession = async (db, sessionId, target) => {
   return getSession(db, sessionId);
 };
 
+const namesIn = (track) => JSON.stringify([track.name, ...linesOf(track).map(({ line }) => line.name)]);
+
 /** Saves a track, and shows its sessions under the names that it and its corners have now. */
 export const saveAndRename = async (db, input) => {
   const track = await saveTrack(db, input);
@@ -114,6 +116,7 @@ export const saveAndRename = async (db, input) => {
     const renamed = timesAlike(track, timed)
       ? asTimed(track, timed)
       : { ...timed, name: track.name };
+    if (namesIn(renamed) === namesIn(timed)) continue;
     await updateSession(db, id, { track: renamed, trackId: track.id });
   }
   return track;

@@ -1,5 +1,6 @@
 import { cornerLinesOf, trackLocation } from "../../../core/model/track.js";
-import { t } from "../../../core/text/i18n.js";
+import { isStandIn } from "../../../core/tracks/layoutName.js";
+import { proposeCourse } from "../../../core/timing/circuit/proposeCourse.js";
 import { FIT, fitOf, shapeOf } from "../../../core/tracks/drivenShape.js";
 import { hasSameEnds } from "../../../core/tracks/trackLines.js";
 import { newLayout } from "../logbook/layouts.js";
@@ -24,8 +25,6 @@ import {
 } from "./sessionTracks.js";
 
 // Changes to a driver's lines and times that are made only on a yes.
-
-const proposeCourse = () => null;
 
 const hasRealLine = (track) => Boolean(track?.startLine) && !track.isLineLearned && !track.isOwn;
 
@@ -64,7 +63,7 @@ const offerForLaps = async (db, session, track) => {
     const listed = hasRealLine(track) ? track : await findListedLine(db, track);
     if (listed) return { kind: "listed", track, listed };
   }
-  return track.name.startsWith(t("tracks:names.new")) ? { kind: "name", track } : null;
+  return isStandIn(track.name) ? { kind: "name", track } : null;
 };
 
 const offerForNoLaps = async (db, session, track) => {

@@ -48,7 +48,7 @@ const accept = async (session, kind) => {
 describe("what a session teaches", () => {
   test("a learned track is kept unasked, suggested next time, and joined by later drives", async () => {
     const { trackId, bestLapMs } = await drive(null);
-    expect(await suggestTrack(db, fixes[0])).toMatchObject({ id: trackId });
+    expect(await suggestTrack(db, fixes[0])).toMatchObject({ id: trackId, isLineLearned: true });
     expect((await findAllTimeBest(db, { trackId })).timeMs).toBe(bestLapMs);
     expect((await drive(null, fixes.slice(40))).trackId).toBe(trackId);
   });
