@@ -1,25 +1,22 @@
-import { createLapTimer, createResults } from "../../../core/timing/lapTimer.js";
+import { createLogTiming } from "../../../core/logFormats/logTiming.js";
 import { createPacer } from "../../utils/pacer.js";
 
-const ROWS_BETWEEN_PAUSES = 64;
+// After a lap, each fix carries a few milliseconds of the timer's deferred work.
+const ROWS_BETWEEN_PAUSES = 8;
 
 /** Times a recorded drive from its rows `{tMs, fix, channels}`, and lets the screen draw meanwhile. */
-export const createPacedTimer = (track) => {
-  const timer = createLapTimer({ track, isDeltaWanted: false });
-  const { add, results } = createResults(track);
-  const pace = createPacer();
+export const createPacedTimer = (track, { rulings, signal } = {}) => {
+  const { addChannels, addFix, finish } = createLogTiming(track, rulings);
+  const pace = createPacer(signal);
   let count = 0;
   return {
     add: async (rows) => {
       for (const row of rows) {
-        if (row.channels) timer.addChannels?.(row).forEach(add);
-        if (row.fix) timer.addFix(row.fix).forEach(add);
-        if (++count % ROWS_BETWEEN_PAUSES === 0) await pace();
+        if (count++ % ROWS_BETWEEN_PAUSES === 0) await pace();
+        if (row.channels) addChannels(row);
+        if (row.fix) addFix(row.fix);
       }
     },
-    finish: () => {
-      timer.finish().forEach(add);
-      return results;
-    },
+    finish,
   };
 };
