@@ -1,7 +1,13 @@
-import { bestLap, lapRange, lapsSameWayAs, samplesIn } from "../model/lap.js";
+import { bestLap, lapsSameWayAs } from "../model/lap.js";
 import { fitsLayoutLength, startHeadingOf } from "../model/track.js";
 import { distanceM, lineCentre } from "../utils/geo.js";
-import { isOpposite, nearestOnOutline, outlineLengthM, simplifyOutline } from "./outline.js";
+import {
+  distancesFromOutline,
+  isOpposite,
+  nearestOnOutline,
+  outlineLengthM,
+  simplifyOutline,
+} from "./outline.js";
 import { endsOf } from "./trackLines.js";
 
 // A shape is the path of one lap or run, in driving order: `{outline, lengthM, isOpen}`.
@@ -11,6 +17,8 @@ const OUTLINE_TOLERANCE_M = 1.5;
 const MOST_SHAPES = 3;
 // How far a lap may lie from its layout's outline: the road's width, and a phone's drift.
 const STRAY_M = { shareOfLap: 0.012, least: 18, most: 40 };
+const MOST_SCATTER_M = 80;
+const SCATTER_MARGIN = 2;
 const MOST_STRAYING = 0.05;
 const COMPARED_POINTS = 60;
 
@@ -51,31 +59,41 @@ export const tellingLaps = (laps) => {
   return usable.sort((a, b) => a.timeMs - b.timeMs).slice(0, MOST_SHAPES);
 };
 
-export const shapesOf = (fixes, { laps, track }) =>
-  tellingLaps(laps)
-    .map((lap) => shapeOf(samplesIn(fixes, lapRange(lap, 0)), Boolean(track.finishLine)))
-    .filter(Boolean);
+/** How far `points` lie from `outline`, but for the furthest few. */
+const reachM = (points, outline) => {
+  const stride = Math.ceil(points.length / COMPARED_POINTS);
+  const compared = points.filter((_, index) => index % stride === 0);
+  const awayM = distancesFromOutline(outline, compared).sort((a, b) => b - a);
+  return awayM[Math.floor(MOST_STRAYING * awayM.length)];
+};
 
-const strayLimitM = ({ lengthM }) =>
-  Math.min(STRAY_M.most, Math.max(STRAY_M.least, STRAY_M.shareOfLap * lengthM));
+const gapM = (outline, other) => Math.max(reachM(outline, other), reachM(other, outline));
+
+/**
+ * The shapes of some laps' fixes, the most typical first. Their `scatterM` is how far they lie
+ * from each other, which is the receiver's doing and must not be taken for another layout.
+ */
+export const shapesOf = (laps, isOpen) => {
+  const shapes = laps.map((fixes) => shapeOf(fixes, isOpen)).filter(Boolean);
+  const gaps = shapes.map(({ outline }, index) => gapM(outline, shapes.at(index - 1).outline));
+  const scatterM = Math.min(MOST_SCATTER_M, Math.max(...gaps));
+  return shapes
+    .map((shape, index) => ({ shape, awayM: gaps[index] + gaps[(index + 1) % gaps.length] }))
+    .sort((a, b) => a.awayM - b.awayM)
+    .map(({ shape }) => ({ ...shape, scatterM }));
+};
 
 /** The heading with which a shape passes through `line`, or null if it does not. */
 export const headingThrough = (shape, line) => {
   const nearest = nearestOnOutline(shape.outline, lineCentre(line), shape.isOpen);
-  const reachM = distanceM(...endsOf(line)) / 2 + STRAY_M.least;
-  return nearest?.awayM <= reachM ? Math.round(nearest.headingDeg) % 360 : null;
+  const withinM = distanceM(...endsOf(line)) / 2 + Math.max(STRAY_M.least, shape.scatterM ?? 0);
+  return nearest?.awayM <= withinM ? Math.round(nearest.headingDeg) % 360 : null;
 };
 
-const liesAlong = (points, outline, limitM) => {
-  const stride = Math.ceil(points.length / COMPARED_POINTS);
-  const compared = points.filter((_, index) => index % stride === 0);
-  const straying = compared.filter((point) => nearestOnOutline(outline, point)?.awayM > limitM);
-  return straying.length <= MOST_STRAYING * compared.length;
+export const followsOutline = ({ outline, lengthM, scatterM = 0 }, other) => {
+  const strayM = Math.min(STRAY_M.most, Math.max(STRAY_M.least, STRAY_M.shareOfLap * lengthM));
+  return gapM(outline, other) <= Math.max(strayM, SCATTER_MARGIN * scatterM);
 };
-
-export const followsOutline = (shape, outline) =>
-  liesAlong(shape.outline, outline, strayLimitM(shape)) &&
-  liesAlong(outline, shape.outline, strayLimitM(shape));
 
 export const FIT = { none: 0, startLine: 1, length: 2, outline: 3 };
 

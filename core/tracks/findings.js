@@ -19,7 +19,8 @@ export const withFindings = (track, learned) => {
   const path = { outline: learned.outline, isOpen: Boolean(learned.finishLine) };
   const points = runsAgainst(path, track) ? [...path.outline].reverse() : path.outline;
   const inOrder = (lines) => orderAlongOutline(points, track.startLine, lines, path.isOpen);
-  const headingDeg = startHeadingOf(track) ?? (hasSameEnds(track, learned) ? learned.headingDeg : null);
+  const headingDeg =
+    startHeadingOf(track) ?? (hasSameEnds(track, learned) ? learned.headingDeg : null);
   if (track.sectorLines.length === 0) {
     return { ...shaped, headingDeg, sectorLines: inOrder(cornerLinesOf(learned)) };
   }

@@ -32,10 +32,12 @@ export const isOpposite = (headingDeg, otherDeg) =>
 
 /** The point of the segment `from`-`to` that is nearest to `point`, all as `{x, y}`. */
 const footOnSegment = (point, from, to) => {
-  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
   const reach = ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy) || 0;
-  const share = Math.min(1, Math.max(0, reach));
-  const [x, y] = [from.x + share * dx, from.y + share * dy];
+  const share = reach < 0 ? 0 : reach > 1 ? 1 : reach;
+  const x = from.x + share * dx;
+  const y = from.y + share * dy;
   return { x, y, share, awayM: Math.hypot(point.x - x, point.y - y) };
 };
 
@@ -56,6 +58,20 @@ export const nearestOnOutline = (outline, place, isOpen = false) => {
     nearest = { point: plane.toLatLon(x, y), awayM, headingDeg, progress: index + share };
   });
   return nearest;
+};
+
+/** How far each of `places` lies from a closed outline. */
+export const distancesFromOutline = (outline, places) => {
+  const plane = planeAround(outline[0]);
+  const toXY = ({ lat, lon }) => plane.toXY(lat, lon);
+  const points = [...outline, outline[0]].map(toXY);
+  return places.map(toXY).map((place) => {
+    let leastM = Infinity;
+    for (let index = 1; index < points.length; index++) {
+      leastM = Math.min(leastM, footOnSegment(place, points[index - 1], points[index]).awayM);
+    }
+    return leastM;
+  });
 };
 
 /** `lines` in the order in which the outline meets them after `startLine`. */

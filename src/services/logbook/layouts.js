@@ -1,4 +1,4 @@
-import { lapRange } from "../../../core/model/lap.js";
+import { lapRange, samplesIn } from "../../../core/model/lap.js";
 import { fitsLayoutLength, startHeadingOf, trackLocation } from "../../../core/model/track.js";
 import { t } from "../../../core/text/i18n.js";
 import {
@@ -9,7 +9,6 @@ import {
   headingThrough,
   runsAgainst,
   sampleOf,
-  shapeOf,
   shapesOf,
   tellingLaps,
 } from "../../../core/tracks/drivenShape.js";
@@ -47,9 +46,9 @@ export const findLaps = async (sample, tracks, fewestValid = 0) => {
     await timer.add(sample.map((fix) => ({ fix })));
     const timed = timer.finish();
     if (timed.laps.filter(({ valid }) => valid).length < fewestValid) continue;
-    const shapes = shapesOf(sample, timed);
-    if (shapes.length > 0)
-      return { track: track ?? timed.track, shapes };
+    const laps = tellingLaps(timed.laps).map((lap) => samplesIn(sample, lapRange(lap, 0)));
+    const shapes = shapesOf(laps, Boolean(track?.finishLine));
+    if (shapes.length > 0) return { track: track ?? timed.track, shapes };
   }
   return null;
 };
@@ -116,7 +115,8 @@ export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
   if (fitting) return fitting;
 
   const lines = linesDriven(driven);
-  if (driven.track === given) Object.assign(lines, { sectorLines: given.sectorLines ?? [], cornerLines: given.cornerLines });
+  if (driven.track === given)
+    Object.assign(lines, { sectorLines: given.sectorLines ?? [], cornerLines: given.cornerLines });
   const venue = layouts.find(
     (track) =>
       !track.startLine && fitsLayoutLength(lines.lengthM, track.lengthM) && isBeside(lines, track),
@@ -126,12 +126,14 @@ export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
   return newLayout(lines, layouts, isAnotherTrack ? undefined : given?.name);
 };
 
-/** The path of a session's best lap, in its track's own direction, or null. */
+/** The path of a session's typical quick lap, in its track's own direction, or null. */
 const shapeOfSession = async (db, { id, track }) => {
-  const [lap] = tellingLaps(await listLaps(db, id));
-  if (!lap?.valid) return null;
-  const fixes = (await readFixes(db, id, lapRange(lap, 0))).filter(createThinner());
-  return shapeOf(lap.reversed ? fixes.reverse() : fixes, Boolean(track.finishLine));
+  const paths = [];
+  for (const lap of tellingLaps(await listLaps(db, id)).filter(({ valid }) => valid)) {
+    const fixes = (await readFixes(db, id, lapRange(lap, 0))).filter(createThinner());
+    paths.push(lap.reversed ? fixes.reverse() : fixes);
+  }
+  return shapesOf(paths, Boolean(track.finishLine))[0] ?? null;
 };
 
 const lacksFindings = (stored, timed) =>

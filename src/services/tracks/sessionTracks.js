@@ -107,7 +107,8 @@ export const moveSession = async (db, sessionId, target) => {
   return getSession(db, sessionId);
 };
 
-const namesIn = (track) => JSON.stringify([track.name, ...linesOf(track).map(({ line }) => line.name)]);
+const namesIn = (track) =>
+  JSON.stringify([track.name, ...linesOf(track).map(({ line }) => line.name)]);
 
 /** Saves a track, and shows its sessions under the names that it and its corners have now. */
 export const saveAndRename = async (db, input) => {

@@ -1,7 +1,7 @@
 import { cornerLinesOf, trackLocation } from "../../../core/model/track.js";
-import { isStandIn } from "../../../core/tracks/layoutName.js";
 import { proposeCourse } from "../../../core/timing/circuit/proposeCourse.js";
 import { FIT, fitOf, shapeOf } from "../../../core/tracks/drivenShape.js";
+import { isStandIn } from "../../../core/tracks/layoutName.js";
 import { hasSameEnds } from "../../../core/tracks/trackLines.js";
 import { newLayout } from "../logbook/layouts.js";
 import { listSessions, updateSession } from "../logbook/sessions.js";

@@ -15,6 +15,8 @@ import { listStaleSessions } from "../../../src/services/tracks/retimeSession.js
 import { fileSession, moveSession } from "../../../src/services/tracks/sessionTracks.js";
 import { acceptTrackOffer, findTrackOffer } from "../../../src/services/tracks/trackOffers.js";
 import { openTestLogbook } from "../../support/logbook.js";
+import { recordingFixes } from "../../support/recordings.js";
+import { sharedDataTest } from "../../support/sharedDataTest.js";
 import { publishTracks, storeDrive } from "../../support/trackSessions.js";
 
 const { track, fixes } = generateDrive({ laps: 3, rateHz: 2, sectors: 3 });
@@ -102,6 +104,12 @@ describe("the layout is told from the driving", () => {
     expect((await drive("ring", shorterFixes)).trackId).toBe(trackId);
   });
 
+  sharedDataTest("a poor phone's scatter is not taken for another layout", async () => {
+    const real = recordingFixes("eustache-car-phone");
+    const { trackId } = await drive(null, real.slice(0, real.length / 2));
+    expect((await drive(trackId, real.slice(real.length / 2))).trackId).toBe(trackId);
+  });
+
   test("a venue with no line takes the learned one, if its length fits", async () => {
     await publishTracks(db, { id: "ring", name: "Ring", location, lengthM });
     expect((await drive("ring", shorterFixes)).trackId).not.toBe("ring");
@@ -169,6 +177,14 @@ describe("the summary's offers", () => {
       track: { startLine, sectorLines },
     });
     expect(await getTrack(db, "mine")).toBeNull();
+  });
+
+  sharedDataTest("a hill climb becomes a course, which the next drive is timed on", async () => {
+    const climb = recordingFixes("shelsley-hillclimb");
+    const { trackId, lapCount, track: course } = await accept(await drive(null, climb), "course");
+    expect(course.finishLine).toBeTruthy();
+    expect(lapCount).toBeGreaterThan(0);
+    expect(await drive(null, climb)).toMatchObject({ trackId, lapCount });
   });
 
   test("laps that missed a misplaced start line are timed on a learned one", async () => {
