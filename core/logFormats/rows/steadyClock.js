@@ -66,24 +66,24 @@ export const steadyClock = (addRow, damage) => {
     return usualMs;
   };
 
+  /** How many of a log's first rows were stamped before its clock was set. */
+  const countUnset = (rows) => {
+    const near = rows.slice(0, 2 * FEW_ROWS).map(({ tMs }) => tMs);
+    const usualMs = quantile(near, 0.5);
+    return near.findIndex((tMs) => Math.abs(tMs - usualMs) < CLOCK_CHANGE_MS);
+  };
+
+  /** How many of `rows` come before the clock jumps back to where it left off. */
   const countStrays = (rows) => {
     let [strayMs, jumps] = [rows[0].tMs + offsetMs - lastMs, 1];
     for (let i = 1; i < rows.length; i++) {
       const stepMs = rows[i].tMs - rows[i - 1].tMs;
-      if (Math.abs(stepMs) <= jumpMs) continue;
+      if (stepMs <= jumpMs && stepMs >= -jumpMs) continue;
       strayMs += stepMs;
       jumps += 1;
-      const isUnset = rowCount + disorder === 0 && stepMs > CLOCK_CHANGE_MS;
-      const isBack = Math.abs(strayMs) <= jumps * jumpMs;
-      const isBlip = i <= FEW_ROWS && (stepMs < 0 || isUnset);
-      if (rows[i].tMs + offsetMs > lastMs && (isBack || isBlip)) {
-        // Near the start, the stray may as well be this row as those before it.
-        const isStrayItself = rows.slice(i, 2 * i + 1).some((row, k, near) => {
-          const returnMs = row.tMs - near[k - 1]?.tMs;
-          return Math.abs(returnMs) > jumpMs && Math.abs(returnMs + stepMs) <= 2 * jumpMs;
-        });
-        return isBack || !isStrayItself ? i : 0;
-      }
+      // Just after a pause the two jumps do not cancel.
+      const isBack = Math.abs(strayMs) <= jumps * jumpMs || (i <= FEW_ROWS && stepMs < 0);
+      if (isBack && rows[i].tMs + offsetMs > lastMs) return i;
     }
     return 0;
   };
@@ -109,7 +109,7 @@ export const steadyClock = (addRow, damage) => {
     const rows = held;
     held = [];
     const stepMs = measureStepMs(rows);
-    const dropped = countStrays(rows) || bridge(rows, stepMs);
+    const dropped = rowCount === 0 ? countUnset(rows) : countStrays(rows) || bridge(rows, stepMs);
     if (dropped === 0) pass(rows[0]);
     rows.slice(0, dropped).forEach(drop);
     rows.slice(dropped || 1).forEach(add);

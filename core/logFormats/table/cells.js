@@ -13,8 +13,9 @@ export const parseNumber = (cell = "", decimalMark = ".") => {
   const plain = decimalMark === "." ? +cell : cell.includes(".") ? NaN : +cell.replace(",", ".");
   if (plain === 0 ? cell.trim() !== "" : plain - plain === 0) return plain;
 
-  let text = cell.trim().replace("−", "-");
+  let text = cell.trim();
   if (text.length > LONGEST_CELL) return NaN;
+  text = text.normalize("NFKC").replace("−", "-");
   if (NO_VALUE.test(text)) return null;
   if (GROUPED[decimalMark].test(text)) {
     text = text.replace(decimalMark === "." ? /[,\s'’]/g : /[.\s'’]/g, "");

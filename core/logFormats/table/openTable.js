@@ -17,10 +17,11 @@ const findDecimalMark = (sample, { lat, lon }) => {
 };
 
 // Some writers leave out empty cells at the end of a row. In other files, a short row was cut.
-const findLeastWidth = ({ columns, sample }) => {
+const findLeastWidth = (sample, columns) => {
   const widths = sample.map((cells) => cells.length);
   const usual = widths.filter((width, i) => widths.indexOf(width) < i);
-  return Math.min(columns.findLastIndex(({ label }) => label !== "") + 1, ...usual);
+  const named = columns.filter((column) => column?.label).map(({ index }) => index);
+  return Math.min(Math.max(...named) + 1, ...usual);
 };
 
 const findStart = ([cells = []], { time, date }) => {
@@ -38,7 +39,8 @@ export const openTable = (file, table, format) => {
   const isTime = (column) => new Set(cellsOf(column)).size > 1;
   const { roles, others } = assignRoles(columns, format.roles, isTime);
   const decimalMark = findDecimalMark(sample, roles);
-  const isRemark = (cell) => Number.isNaN(parseNumber(cell, decimalMark));
+  // A number with its unit typed after it is no remark: it is counted as a value that was lost.
+  const isRemark = (cell) => Number.isNaN(parseNumber(cell, decimalMark)) && !/^\W?[\d.,]+\D{1,6}$/.test(shownCell(cell));
   const holdsNumbers = (column) => !cellsOf(column).every(isRemark) || !cellsOf(column)[0];
   // A logger may leave a standard column at 0, and put the readings in another of the same name.
   const isIdle = (column) => cellsOf(column).every((cell) => !parseNumber(cell, decimalMark));
@@ -54,7 +56,8 @@ export const openTable = (file, table, format) => {
     unit: format.timeUnit ?? roles.time.unit,
     sample: cellsOf(roles.time),
   };
-  const [width, leastWidth] = [columns.length, findLeastWidth(table)];
+  const width = columns.length;
+  const leastWidth = findLeastWidth(sample, [...Object.values(roles), ...numeric]);
 
   const isHeading = (cells) =>
     headingRows.some((heading) => heading.every((cell, i) => cell.trim() === cells[i]?.trim()));

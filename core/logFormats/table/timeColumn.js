@@ -19,6 +19,8 @@ const MS_PER_UNIT = [
 ];
 // No lap timer logs less often than this in seconds, or more often than this in milliseconds.
 const LEAST_STEP_IN_MS = 5;
+const CLOCK_SET_BACK_MS = 2 * 3_600_000;
+const AGREEING = { rows: 10, withinMs: 60_000 };
 
 /** Unix time in any of its usual units as ms, or null if `value` is no such time. */
 export const unixToMs = (value) => MS_PER_UNIT.map(([, ms]) => value * ms).find(isEpochMs) ?? null;
@@ -45,14 +47,18 @@ const secondsOrHhmmss = () => {
   };
 };
 
-// Only a step of most of a day is midnight: one wild stamp must not carry the clock a day off.
+// A time of day that is hours earlier is the next day's. It is set beside a time that several rows
+// have agreed on, so that a wild stamp cannot carry the clock a day off.
 const overMidnight = (toMs) => {
-  let [dayMs, lastMs] = [0, NaN];
+  let [agreedMs, lastMs, agreeing] = [null, NaN, 0];
   return (value) => {
-    const ms = toMs(value);
-    if (Math.abs(ms - lastMs) > 0.75 * DAY_MS) dayMs += DAY_MS * Math.round((lastMs - ms) / DAY_MS);
-    if (ms >= 0) lastMs = ms;
-    return ms + dayMs;
+    const ofDayMs = toMs(value);
+    if (!(ofDayMs >= 0)) return NaN;
+    const earliestMs = (agreedMs ??= ofDayMs) - CLOCK_SET_BACK_MS;
+    const ms = ofDayMs + DAY_MS * Math.ceil((earliestMs - ofDayMs) / DAY_MS);
+    agreeing = Math.abs(ms - lastMs) < AGREEING.withinMs ? agreeing + 1 : 0;
+    if (agreeing >= AGREEING.rows) agreedMs = ms;
+    return (lastMs = ms);
   };
 };
 

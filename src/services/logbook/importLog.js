@@ -1,6 +1,5 @@
 import { CHANNEL_STREAM, FIX_STREAM } from "../../../core/logFormats/blocks.js";
 import { isEpochMs } from "../../../core/logFormats/dates.js";
-import { createLogTiming } from "../../../core/logFormats/logTiming.js";
 import { openLog } from "../../../core/logFormats/readLog.js";
 import { fileOfBytes, runReaderAsync } from "../../../core/logFormats/source.js";
 import { parseTrack } from "../../../core/model/track.js";
@@ -11,6 +10,7 @@ import { findSameDrive } from "./importedBefore.js";
 import { importSamples } from "./importSamples.js";
 import { replaceLaps } from "./laps.js";
 import { keepFindings, pickLayout } from "./layouts.js";
+import { createPacedTimer } from "./pacedTimer.js";
 import { createSession, deleteSession, updateSession } from "./sessions.js";
 import { forEachStoredRows } from "./storedRows.js";
 import { suggestTrack } from "./tracks.js";
@@ -18,21 +18,28 @@ import { vehicleNamed } from "./vehicles.js";
 import { atomically } from "./writes.js";
 
 const READING_SHARE = 0.7;
-const ROWS_A_STEP = 50;
 const SAME_LINE_M = 1;
 
+const findLayout = async (db, { path, track, venue }) => {
+  const named = venue && parseTrack({ name: venue });
+  return (
+    (await pickLayout(db, path, track ?? named)) ??
+    track ??
+    (await suggestTrack(db, path[path.length >> 1])) ??
+    named
+  );
+};
+
 // From the stored samples, so that timing the session again, or its export, gives the same laps.
-const timeSession = async (db, sessionId, timing, { hasMotion, pace, onShare }) => {
-  const streams = hasMotion ? [FIX_STREAM, CHANNEL_STREAM] : [FIX_STREAM];
-  await forEachStoredRows(db, sessionId, streams, async (rows, share) => {
-    for (let i = 0; i < rows.length; i++) {
-      if (i % ROWS_A_STEP === 0) await pace();
-      if (rows[i].channels) timing.addChannels(rows[i]);
-      if (rows[i].fix) timing.addFix(rows[i].fix);
-    }
+const timeSession = async (db, sessionId, log, signal, onShare) => {
+  const rulings = log.rulings.map((lap) => ({ ...lap, startMs: lap.startMs - log.firstMs }));
+  const timer = createPacedTimer(await findLayout(db, log), { rulings, signal });
+  const streams = log.hasMotion ? [FIX_STREAM, CHANNEL_STREAM] : [FIX_STREAM];
+  await forEachStoredRows(db, sessionId, streams, (rows, share) => {
     onShare(share);
+    return timer.add(rows);
   });
-  return timing.finish();
+  return timer.finish();
 };
 
 const isOnOtherLine = (own, used) =>
@@ -63,28 +70,20 @@ export const importLog = async (db, source, choices = {}) => {
   let isSaved = false;
   try {
     let readBytes = 0;
-    const { path, hasMotion, notes } = await importSamples(db, id, log, {
+    const stored = await importSamples(db, id, log, {
       pace,
       readRange: (offset, length) => {
         onProgress(READING_SHARE * Math.min(1, (readBytes += length) / file.size));
         return readRange(offset, length);
       },
     });
+    const { path, notes } = stored;
     const earlierId = await findSameDrive(db, path, startedAt);
     if (earlierId) return { id: earlierId, isDuplicate: true };
 
-    const named = log.venue && { name: log.venue };
-    const layout =
-      (await pickLayout(db, path, log.track ?? named)) ??
-      log.track ??
-      (await suggestTrack(db, path[path.length >> 1])) ??
-      (named && parseTrack(named));
-    const rulings = log.rulings.map((lap) => ({ ...lap, startMs: lap.startMs - log.firstMs }));
-    const { track, laps } = await timeSession(db, id, createLogTiming(layout, rulings), {
-      hasMotion,
-      pace,
-      onShare: (share) => onProgress(READING_SHARE + (1 - READING_SHARE) * share),
-    });
+    const { track, laps } = await timeSession(db, id, { ...log, ...stored }, signal, (share) =>
+      onProgress(READING_SHARE + (1 - READING_SHARE) * share),
+    );
     if (isOnOtherLine(log.track, track))
       notes.push(t("logs:notes.savedLine", { name: track.name }));
     if (startedAt !== datedAt) notes.push(t("logs:notes.undated"));
