@@ -38,7 +38,10 @@ export const NO_ROLES = Object.fromEntries(Object.keys(USUAL_ROLES).map((role) =
  */
 export const describeColumns = (headings, units = [], sources = []) =>
   headings.map((heading, index) => {
-    const [name, source = sources[index] ?? ""] = heading.slice(0, LONGEST_HEADING).normalize("NFKC").split("*");
+    const [name, source = sources[index] ?? ""] = heading
+      .slice(0, LONGEST_HEADING)
+      .normalize("NFKC")
+      .split("*");
     const [label, unit = units[index] ?? ""] = name.split(/[()[\]|]/);
     return { index, label: label.trim(), key: labelKey(label), unit: unit.trim(), source };
   });

@@ -29,7 +29,8 @@ const namesPosition = (headings) => {
   return [USUAL_ROLES.lat, USUAL_ROLES.lon].every((keys) => columnsNamed(columns, keys).length > 0);
 };
 
-const isData = (cells) => /^\s*\d+\s*$/.test(cells[0]) || cells.some((cell) => /\d[.,:]\d/.test(cell));
+const isData = (cells) =>
+  /^\s*\d+\s*$/.test(cells[0]) || cells.some((cell) => /\d[.,:]\d/.test(cell));
 
 const tableAt = (lines, index, delimiter, headings) => {
   const split = rowSplitter(delimiter, headings.length);

@@ -40,7 +40,8 @@ export const openTable = (file, table, format) => {
   const { roles, others } = assignRoles(columns, format.roles, isTime);
   const decimalMark = findDecimalMark(sample, roles);
   // A number with its unit typed after it is no remark: it is counted as a value that was lost.
-  const isRemark = (cell) => Number.isNaN(parseNumber(cell, decimalMark)) && !/^\W?[\d.,]+\D{1,6}$/.test(shownCell(cell));
+  const isRemark = (cell) =>
+    Number.isNaN(parseNumber(cell, decimalMark)) && !/^\W?[\d.,]+\D{1,6}$/.test(shownCell(cell));
   const holdsNumbers = (column) => !cellsOf(column).every(isRemark) || !cellsOf(column)[0];
   // A logger may leave a standard column at 0, and put the readings in another of the same name.
   const isIdle = (column) => cellsOf(column).every((cell) => !parseNumber(cell, decimalMark));

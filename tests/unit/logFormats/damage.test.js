@@ -11,7 +11,8 @@ const TIMES = FIXES.map(({ tMs }) => tMs);
 const lineOf = ({ tMs, lat, lon }) => `${tMs},${lat},${lon},4000`;
 const LINES = FIXES.map(lineOf);
 const read = (lines) => readLog(Buffer.from(["tMs,lat,lon,rpm", ...lines].join("\n")));
-const readRestamped = (timeOf) => read(FIXES.map((fix, i) => lineOf({ ...fix, tMs: timeOf(fix.tMs, i) })));
+const readRestamped = (timeOf) =>
+  read(FIXES.map((fix, i) => lineOf({ ...fix, tMs: timeOf(fix.tMs, i) })));
 const timesOf = ({ fixes }) => fixes.map(({ tMs }) => tMs);
 
 test.each([
@@ -31,19 +32,26 @@ test.each([
 test("a bad reading is empty, and its row is kept", () => {
   const log = read(LINES.with(0, LINES[0].replace(/4000$/, "1.#QNAN")));
   expect([log.fixes.length, log.channelRows.length]).toEqual([FIXES.length, FIXES.length - 1]);
-  expect(log.notes).toEqual([expect.stringContaining('1 value was left empty. Line 2 has "1.#QNAN"')]);
+  expect(log.notes).toEqual([
+    expect.stringContaining('1 value was left empty. Line 2 has "1.#QNAN"'),
+  ]);
 });
 
 test("a few rows stamped ahead or behind, anywhere, cost only themselves", () => {
   const shifts = [HOUR_MS, -HOUR_MS, 65_000, -65_000, 2000, 1.7e12];
   fc.assert(
-    fc.property(fc.nat(FIXES.length - 20), fc.integer({ min: 1, max: 8 }), fc.constantFrom(...shifts), (at, count, shiftMs) => {
-      // At the very start, a stamp that is a little out is a pause or a reset like any other.
-      fc.pre(at > 0 || Math.abs(shiftMs) >= HOUR_MS);
-      const log = readRestamped((tMs, i) => (i >= at && i < at + count ? tMs + shiftMs : tMs));
-      expect(timesOf(log)).toEqual(TIMES.toSpliced(at, count));
-      expect(log.rowsLeftOut).toBe(count);
-    }),
+    fc.property(
+      fc.nat(FIXES.length - 20),
+      fc.integer({ min: 1, max: 8 }),
+      fc.constantFrom(...shifts),
+      (at, count, shiftMs) => {
+        // At the very start, a stamp that is a little out is a pause or a reset like any other.
+        fc.pre(at > 0 || Math.abs(shiftMs) >= HOUR_MS);
+        const log = readRestamped((tMs, i) => (i >= at && i < at + count ? tMs + shiftMs : tMs));
+        expect(timesOf(log)).toEqual(TIMES.toSpliced(at, count));
+        expect(log.rowsLeftOut).toBe(count);
+      },
+    ),
     { seed: 3, numRuns: 150 },
   );
 });
@@ -60,7 +68,10 @@ test.each([
 });
 
 test("an outage and a pause keep their length", () => {
-  const kept = FIXES.filter((_, i) => i % 200 < 150).map((fix, i) => ({ ...fix, tMs: fix.tMs + (i >= 300 ? HOUR_MS : 0) }));
+  const kept = FIXES.filter((_, i) => i % 200 < 150).map((fix, i) => ({
+    ...fix,
+    tMs: fix.tMs + (i >= 300 ? HOUR_MS : 0),
+  }));
   const log = read(kept.map(lineOf));
   expect([timesOf(log), log.notes]).toEqual([timesOf({ fixes: kept }), []]);
 });

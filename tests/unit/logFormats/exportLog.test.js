@@ -11,7 +11,13 @@ import { csvOfDrive } from "../../support/driveLog.js";
 import { openTestLogbook } from "../../support/logbook.js";
 
 const OVER_MIDNIGHT = Date.UTC(2025, 11, 31, 23, 59, 0, 250);
-const drive = generateDrive({ laps: 3, lengthM: 1000, sectors: 3, rateHz: 5, place: { lat: -33, lon: -70 } });
+const drive = generateDrive({
+  laps: 3,
+  lengthM: 1000,
+  sectors: 3,
+  rateHz: 5,
+  place: { lat: -33, lon: -70 },
+});
 
 let db, id;
 beforeEach(async () => {
@@ -32,11 +38,19 @@ describe.each(["csv", "vbo"])("an export as %s", (format) => {
     const other = await openTestLogbook();
     const copy = await importLog(other, await exported(format));
 
-    const lapsIn = async (...session) => (await listLaps(...session)).map(({ id, sessionId, ...lap }) => lap);
+    const lapsIn = async (...session) =>
+      (await listLaps(...session)).map(({ id, sessionId, ...lap }) => lap);
     expect(await lapsIn(other, copy.id)).toEqual(await lapsIn(db, id));
-    expect((await lapsIn(other, copy.id)).map(({ overruled }) => overruled)).toEqual([false, true, false]);
+    expect((await lapsIn(other, copy.id)).map(({ overruled }) => overruled)).toEqual([
+      false,
+      true,
+      false,
+    ]);
     expect(await readFixes(other, copy.id)).toEqual(await readFixes(db, id));
-    expect(await getSession(other, copy.id)).toMatchObject({ startedAt: OVER_MIDNIGHT, track: { name: drive.track.name } });
+    expect(await getSession(other, copy.id)).toMatchObject({
+      startedAt: OVER_MIDNIGHT,
+      track: { name: drive.track.name },
+    });
     expect(copy.notes).toEqual([]);
     await other.destroy();
   });
@@ -62,7 +76,13 @@ describe.each(["csv", "vbo"])("an export as %s", (format) => {
     await insertBlocks(db, id, toBlocks(CHANNEL_STREAM, rows));
     const { channelRows, notes } = readLog(await exported(format));
     const readingAt = (ms) => channelRows.find(({ tMs }) => tMs >= ms).channels.Tyre_left;
-    expect([2000, 10_000, 21_000, 49_000, 60_000].map(readingAt)).toEqual([undefined, 80, undefined, undefined, 80]);
+    expect([2000, 10_000, 21_000, 49_000, 60_000].map(readingAt)).toEqual([
+      undefined,
+      80,
+      undefined,
+      undefined,
+      80,
+    ]);
     expect(notes).toEqual([]);
   });
 });

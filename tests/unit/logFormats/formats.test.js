@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { strToU8, zipSync } from "fflate";
 import { LOG_FORMATS } from "../../../core/logFormats/formats/index.js";
 import { createLogTiming } from "../../../core/logFormats/logTiming.js";
@@ -30,13 +31,25 @@ const table = (head, cellsOf, delimiter = ",") =>
 const bytesOf = (Type, values) => new Uint8Array(Type.from(values).buffer);
 
 const rczArrays = (folder, rows) => {
-  const times = bytesOf(BigInt64Array, rows.map(({ tMs }) => BigInt(START + tMs)));
+  const times = bytesOf(
+    BigInt64Array,
+    rows.map(({ tMs }) => BigInt(START + tMs)),
+  );
   return {
     [`${folder}channel_1_100_0_1_1`]: times,
-    [`${folder}channel_1_100_0_3_1`]: bytesOf(Int32Array, rows.flatMap((r) => [r.lat * 6e6, r.lon * 6e6])),
-    [`${folder}channel_1_100_0_4_0`]: bytesOf(Int32Array, rows.map((r) => r.ms * 1000)),
+    [`${folder}channel_1_100_0_3_1`]: bytesOf(
+      Int32Array,
+      rows.flatMap((r) => [r.lat * 6e6, r.lon * 6e6]),
+    ),
+    [`${folder}channel_1_100_0_4_0`]: bytesOf(
+      Int32Array,
+      rows.map((r) => r.ms * 1000),
+    ),
     [`${folder}channel_5_200_10024_1_1`]: [times, { level: 0 }],
-    [`${folder}channel2_5_200_10024_10024_3`]: bytesOf(Float64Array, rows.map(() => 4000)),
+    [`${folder}channel2_5_200_10024_10024_3`]: bytesOf(
+      Float64Array,
+      rows.map(() => 4000),
+    ),
   };
 };
 const RCZ = zipSync({
@@ -76,41 +89,75 @@ const FILES = {
         `"Beacon Markers",${[...CROSSINGS, ROWS.at(-1).tMs].map((ms) => `"${ms / 1000}"`)}\n`,
         '"Time","GPS Speed","GPS Heading","GPS Latitude","GPS Longitude","Water Temp"\n"s","mph","deg","deg","deg","°F"\n',
       ],
-      (r) => [r.s, r.mph, r.heading - (r.heading > 180 ? 360 : 0), r.lat, r.lon, 212].map((v) => `"${v}"`),
+      (r) =>
+        [r.s, r.mph, r.heading - (r.heading > 180 ? 360 : 0), r.lat, r.lon, 212].map(
+          (v) => `"${v}"`,
+        ),
     ),
     channels: { coolantC: 100 },
     facts: { startedAt: LOCAL_START, venue: "Hill" },
   },
   racebox: {
-    bytes: table(["Record,Time,Latitude,Longitude,Speed,GForceX,Lap"], (r, i) => [i + 1, r.iso, r.lat, r.lon, r.mph, 0, r.lap]),
+    bytes: table(["Record,Time,Latitude,Longitude,Speed,GForceX,Lap"], (r, i) => [
+      i + 1,
+      r.iso,
+      r.lat,
+      r.lon,
+      r.mph,
+      0,
+      r.lap,
+    ]),
     channels: { longitudinalG: 0 },
   },
   racecapture: {
     bytes: table(
-      ['"Interval"|"ms"|0|0|1,"Utc"|"ms"|0|0|1,"OilPress"|"PSI"|0|150|1,"Latitude"|"Degrees"|0|0|10,"Longitude"|"Degrees"|0|0|10,"Speed"|"MPH"|0|150|10,"LapCount"|""|0|0|10'],
-      (r, i) => [9000 + r.tMs, START + r.tMs - (i % 2) * 700, i % 5 ? "" : 145.038, r.lat, r.lon, r.mph, r.lap],
+      [
+        '"Interval"|"ms"|0|0|1,"Utc"|"ms"|0|0|1,"OilPress"|"PSI"|0|150|1,"Latitude"|"Degrees"|0|0|10,"Longitude"|"Degrees"|0|0|10,"Speed"|"MPH"|0|150|10,"LapCount"|""|0|0|10',
+      ],
+      (r, i) => [
+        9000 + r.tMs,
+        START + r.tMs - (i % 2) * 700,
+        i % 5 ? "" : 145.038,
+        r.lat,
+        r.lon,
+        r.mph,
+        r.lap,
+      ],
     ),
     channels: { oilBar: expect.closeTo(10) },
   },
   racechrono: {
     bytes: table(
-      ['This file is created using RaceChrono\nTrack name,"Hill, east"\n', "Time (s),Lap #,Speed (m/s) *obd,Speed (m/s),Latitude (deg),Longitude (deg),Brake pressure (kPa) *canbus"],
+      [
+        'This file is created using RaceChrono\nTrack name,"Hill, east"\n',
+        "Time (s),Lap #,Speed (m/s) *obd,Speed (m/s),Latitude (deg),Longitude (deg),Brake pressure (kPa) *canbus",
+      ],
       (r) => [(START + r.tMs) / 1000, r.lap || "", 10, r.ms, r.lat, r.lon, 2500],
     ),
     channels: { wheelSpeedKph: 36, brakeBar: 25 },
     facts: { venue: "Hill, east" },
   },
-  rcz: { bytes: RCZ, channels: { rpm: 4000 }, facts: { venue: "Hill", rulings: [{ startMs: CROSSINGS[1], valid: false }] } },
+  rcz: {
+    bytes: RCZ,
+    channels: { rpm: 4000 },
+    facts: { venue: "Hill", rulings: [{ startMs: CROSSINGS[1], valid: false }] },
+  },
   gpx: {
     bytes: table(
-      [`<gpx><metadata><time>2020-01-01T00:00:00Z</time></metadata><wpt lat="${LINE.lat}" lon="${LINE.lon}"><name>Start</name></wpt>`],
-      (r) => [`<trkpt lon='${r.lon}'\n lat='${r.lat}'><ele>12</ele><time>${r.iso}</time><extensions><x:speed>${r.ms}</x:speed></extensions></trkpt>`],
+      [
+        `<gpx><metadata><time>2020-01-01T00:00:00Z</time></metadata><wpt lat="${LINE.lat}" lon="${LINE.lon}"><name>Start</name></wpt>`,
+      ],
+      (r) => [
+        `<trkpt lon='${r.lon}'\n lat='${r.lat}'><ele>12</ele><time>${r.iso}</time><extensions><x:speed>${r.ms}</x:speed></extensions></trkpt>`,
+      ],
     ),
     channels: { altitudeM: 12 },
   },
   tesla: {
     bytes: table(
-      ["Lap,Elapsed Time (ms),Speed (MPH),Latitude (decimal),Longitude (decimal),Yaw Rate (rad/s),State of Charge (%),Tire Pressure Front Left (bar),Battery Temp (%)"],
+      [
+        "Lap,Elapsed Time (ms),Speed (MPH),Latitude (decimal),Longitude (decimal),Yaw Rate (rad/s),State of Charge (%),Tire Pressure Front Left (bar),Battery Temp (%)",
+      ],
       (r) => [r.lap, r.inLapMs, r.mph, r.lat, r.lon, Math.PI / 2, 96, 0, 0.5],
     ),
     channels: { yawRateDps: 90, State_of_Charge: 96, Battery_Temp: 50 },
@@ -127,17 +174,38 @@ const FILES = {
       " ",
     ),
     channels: { pedalPct: 50 },
-    facts: { startedAt: START + 6 * 3_600_000, notes: [expect.stringContaining("they are m/s"), expect.stringContaining("headings")] },
+    facts: {
+      startedAt: START + 6 * 3_600_000,
+      notes: [expect.stringContaining("they are m/s"), expect.stringContaining("headings")],
+    },
   },
   porschecsv: {
-    bytes: table(["laptime,pedalForce,speed,timestamp,latitude,longitude"], (r) => [r.inLapMs, 0.5, r.kph, START + r.tMs, r.lat, r.lon]),
+    bytes: table(["laptime,pedalForce,speed,timestamp,latitude,longitude"], (r) => [
+      r.inLapMs,
+      0.5,
+      r.kph,
+      START + r.tMs,
+      r.lat,
+      r.lon,
+    ]),
     channels: { pedalPct: 50 },
   },
   table: {
-    bytes: table(["DATE;TIME;LAPINDEX;LATITUDE;N/S;LONGITUDE;E/W;SPEED_MPH;RPM"], (r) => [
-      ...["21-JUN-25", r.iso.slice(11, 23), 380 + r.lap],
-      ...[Math.abs(r.lat), r.lat < 0 ? "S" : "N", Math.abs(r.lon), r.lon < 0 ? "W" : "E", r.mph, "4,000"],
-    ], ";"),
+    bytes: table(
+      ["DATE;TIME;LAPINDEX;LATITUDE;N/S;LONGITUDE;E/W;SPEED_MPH;RPM"],
+      (r) => [
+        ...["21-JUN-25", r.iso.slice(11, 23), 380 + r.lap],
+        ...[
+          Math.abs(r.lat),
+          r.lat < 0 ? "S" : "N",
+          Math.abs(r.lon),
+          r.lon < 0 ? "W" : "E",
+          r.mph,
+          "4,000",
+        ],
+      ],
+      ";",
+    ),
     channels: { rpm: 4000 },
     facts: { startedAt: LOCAL_START },
   },
@@ -161,7 +229,16 @@ test.each(Object.keys(FILES))("%s gives the laps, speeds, channels, date and lin
 });
 
 test("every format has a file above, or is read in readLog.test.js", () => {
-  expect(LOG_FORMATS.map(({ id }) => id).sort()).toEqual([...Object.keys(FILES), "csv", "gnss", "vbo"].sort());
+  expect(LOG_FORMATS.map(({ id }) => id).sort()).toEqual(
+    [...Object.keys(FILES), "csv", "gnss", "vbo"].sort(),
+  );
+});
+
+test("the manual lists every format", () => {
+  const manual = readFileSync("docs/file-formats.md", "utf8").toLowerCase();
+  expect(LOG_FORMATS.filter(({ name }) => !manual.includes(`| ${name.toLowerCase()} `))).toEqual(
+    [],
+  );
 });
 
 test.each([
@@ -181,7 +258,9 @@ test.each([
 
 test("lap numbers that open in one place and close in another give a start and a finish", () => {
   const [from, to] = [ROWS[60], ROWS[160]];
-  const { track } = readLog(table(["time,lat,lon,lap"], (r) => [r.s, r.lat, r.lon, Number(r.s >= from.s && r.s < to.s)]));
+  const { track } = readLog(
+    table(["time,lat,lon,lap"], (r) => [r.s, r.lat, r.lon, Number(r.s >= from.s && r.s < to.s)]),
+  );
   expect(distanceM(lineCentre(track.startLine), from)).toBeLessThan(6);
   expect(distanceM(lineCentre(track.finishLine), to)).toBeLessThan(6);
 });
@@ -206,7 +285,9 @@ describe("against the path", () => {
     ["minutes, east positive", 60, 60],
   ])("a VBO in %s lies where it was driven", (_name, north, east) => {
     const head = ["[column names]\ntime lat long velocity heading\n[data]"];
-    const log = readLog(table(head, (r) => [r.hhmmss, r.lat * north, r.lon * east, r.kph, r.heading], " "));
+    const log = readLog(
+      table(head, (r) => [r.hhmmss, r.lat * north, r.lon * east, r.kph, r.heading], " "),
+    );
     expect(distanceM(log.fixes[0], ROWS[0])).toBeLessThan(0.01);
     expect(log.notes).toEqual([]);
   });
@@ -218,7 +299,10 @@ describe("against the path", () => {
     };
     const { channelRows } = readWith("AccelX,AccelY", (r, i) => [cornering(r, i), 0]);
     expect(channelRows.map(({ channels }) => channels)).toEqual(
-      ROWS.map((r, i) => ({ lateralG: expect.closeTo(cornering(r, i) / 9.80665), longitudinalG: 0 })),
+      ROWS.map((r, i) => ({
+        lateralG: expect.closeTo(cornering(r, i) / 9.80665),
+        longitudinalG: 0,
+      })),
     );
   });
 
@@ -232,7 +316,10 @@ describe("against the path", () => {
 test("RaceChrono's interpolated rows give channels, but no fixes", () => {
   const head = ["timestamp,fragment_id,latitude,longitude,device_update_rate,rpm"];
   const log = readLog(table(head, (r) => [(START + r.tMs) / 1000, 0, r.lat, r.lon, 1, 900]));
-  expect([log.fixes.length, log.channelRows.length]).toEqual([Math.ceil(ROWS.length / 5), ROWS.length]);
+  expect([log.fixes.length, log.channelRows.length]).toEqual([
+    Math.ceil(ROWS.length / 5),
+    ROWS.length,
+  ]);
 });
 
 describe("a zip", () => {
@@ -247,7 +334,11 @@ describe("a zip", () => {
     ["that understates its size", withStatedSize(8), "cut off or damaged"],
     ["that is cut off", RCZ.subarray(0, -40), "cut off or damaged"],
     ["of a vehicle profile", zipSync({ "vehicleProfile.json": strToU8("{}") }), "vehicle profile"],
-    ["of anything else", zipSync({ "xl/workbook.xml": strToU8("<a/>") }), "zip archive or a workbook"],
+    [
+      "of anything else",
+      zipSync({ "xl/workbook.xml": strToU8("<a/>") }),
+      "zip archive or a workbook",
+    ],
   ])("%s is refused", (_name, bytes, cause) => {
     expect(() => readLog(bytes)).toThrow(cause);
   });

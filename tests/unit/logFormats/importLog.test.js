@@ -5,7 +5,11 @@ import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { createImportBatch } from "../../../src/services/logbook/importBatch.js";
 import { deleteUnfinishedImports, importLog } from "../../../src/services/logbook/importLog.js";
 import { findAllTimeBest, listLaps } from "../../../src/services/logbook/laps.js";
-import { findUnfinishedSession, getSession, listSessions } from "../../../src/services/logbook/sessions.js";
+import {
+  findUnfinishedSession,
+  getSession,
+  listSessions,
+} from "../../../src/services/logbook/sessions.js";
 import { getTrack, saveTrack } from "../../../src/services/logbook/tracks.js";
 import { csvOfDrive } from "../../support/driveLog.js";
 import { openTestLogbook } from "../../support/logbook.js";
@@ -40,15 +44,30 @@ test("a log at a known track is timed there, and can hold its vehicle's all-time
 });
 
 test("someone else's log is listed, but holds no record", async () => {
-  const { id } = await importLog(db, withoutLine, { isGuest: true, driverName: "Sam ", vehicleName: "GT3" });
+  const { id } = await importLog(db, withoutLine, {
+    isGuest: true,
+    driverName: "Sam ",
+    vehicleName: "GT3",
+  });
   const [session] = await listSessions(db);
-  expect(session).toMatchObject({ id, kind: "guest", vehicleName: "GT3", options: { driverName: "Sam" } });
+  expect(session).toMatchObject({
+    id,
+    kind: "guest",
+    vehicleName: "GT3",
+    options: { driverName: "Sam" },
+  });
   expect(await findAllTimeBest(db, session)).toBeNull();
 });
 
 test("laps timed on a saved track's line, and not on the file's, say so", async () => {
   const [startLine] = drive.track.sectorLines;
-  await saveTrack(db, { ...drive.track, name: "Club", startLine, sectorLines: [], headingDeg: null });
+  await saveTrack(db, {
+    ...drive.track,
+    name: "Club",
+    startLine,
+    sectorLines: [],
+    headingDeg: null,
+  });
   const { notes } = await importLog(db, csvOfDrive(drive));
   expect(notes).toEqual([expect.stringContaining("start line of Club, not on the file's own")]);
 });
@@ -63,7 +82,11 @@ test("a log at a new place learns its track, which is kept", async () => {
 test("a drive is known again in another format, undated, or cut to a lap; another is not", async () => {
   const { id } = await importLog(db, withoutLine);
   const rowCount = await countRows();
-  const rows = readLog(withoutLine).fixes.map(({ tMs, lat, lon }) => [tMs / 1000, lat.toFixed(6), lon.toFixed(6)]);
+  const rows = readLog(withoutLine).fixes.map(({ tMs, lat, lon }) => [
+    tMs / 1000,
+    lat.toFixed(6),
+    lon.toFixed(6),
+  ]);
   const undated = Buffer.from(["Time,Latitude,Longitude", ...rows].join("\n"));
   const oneLap = csvOfDrive({ ...drive, fixes: drive.fixes.slice(200, 450) });
   for (const bytes of [withoutLine, undated, oneLap]) {
@@ -85,16 +108,23 @@ test("an import that is killed is never shown, and goes at the next start", asyn
   const file = fileOfBytes(withoutLine);
   await new Promise((onKilled) => {
     let isStoring = false;
-    const readRange = (...range) => (isStoring ? new Promise(() => onKilled()) : file.readRange(...range));
+    const readRange = (...range) =>
+      isStoring ? new Promise(() => onKilled()) : file.readRange(...range);
     importLog(db, { ...file, readRange }, { onProgress: () => (isStoring = true) });
   });
-  expect([await countRows(), await listSessions(db), await findUnfinishedSession(db)]).toEqual([1, [], null]);
+  expect([await countRows(), await listSessions(db), await findUnfinishedSession(db)]).toEqual([
+    1,
+    [],
+    null,
+  ]);
   await deleteUnfinishedImports(db);
   expect(await countRows()).toBe(0);
 });
 
 test("a write that fails part-way leaves nothing", async () => {
-  await sql`create trigger full before insert on laps begin select raise(abort, 'disk full'); end`.execute(db);
+  await sql`create trigger full before insert on laps begin select raise(abort, 'disk full'); end`.execute(
+    db,
+  );
   await expect(importLog(db, csvOfDrive(drive))).rejects.toMatchObject({ message: "disk full" });
   expect(await countRows()).toBe(0);
 });
@@ -102,8 +132,15 @@ test("a write that fails part-way leaves nothing", async () => {
 describe("a batch", () => {
   const open = () => {
     const releaseFile = jest.fn(async () => {});
-    const batch = createImportBatch({ importFile: (file, choices) => importLog(db, file, choices), releaseFile });
-    batch.pick([withoutLine, Buffer.from("Dear diary"), withoutLine, anotherDrive].map((bytes) => fileOfBytes(bytes)));
+    const batch = createImportBatch({
+      importFile: (file, choices) => importLog(db, file, choices),
+      releaseFile,
+    });
+    batch.pick(
+      [withoutLine, Buffer.from("Dear diary"), withoutLine, anotherDrive].map((bytes) =>
+        fileOfBytes(bytes),
+      ),
+    );
     return { ...batch, releaseFile };
   };
 
@@ -112,7 +149,12 @@ describe("a batch", () => {
     const progress = [];
     state.subscribe((now) => progress.push(now.progress));
     const [items] = await Promise.all([start({}), start({})]);
-    expect(items.map(({ status }) => status)).toEqual(["imported", "failed", "duplicate", "imported"]);
+    expect(items.map(({ status }) => status)).toEqual([
+      "imported",
+      "failed",
+      "duplicate",
+      "imported",
+    ]);
     expect(items[1].error.message).toMatch("format is unknown");
     expect([progress, progress.at(-1)]).toEqual([progress.toSorted((a, b) => a - b), 1]);
   });
@@ -120,7 +162,12 @@ describe("a batch", () => {
   test("keeps what was done when it is cancelled, and lets go of every file", async () => {
     const { start, state, cancel, releaseFile } = open();
     state.subscribe(({ items }) => items[2].status === "reading" && cancel());
-    expect((await start({})).map(({ status }) => status)).toEqual(["imported", "failed", "cancelled", "cancelled"]);
+    expect((await start({})).map(({ status }) => status)).toEqual([
+      "imported",
+      "failed",
+      "cancelled",
+      "cancelled",
+    ]);
     expect(releaseFile).toHaveBeenCalledTimes(4);
   });
 });
