@@ -3,7 +3,7 @@ import { generateDrive } from "../../core/timing/generatedDrive.js";
 import { csvOfDrive } from "../support/driveLog.js";
 import { button, pickWith } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
-import { inspect } from "./support/inspect.js";
+import { inspect } from "./support/inspection.js";
 
 const LOG = csvOfDrive(generateDrive({ laps: 3, lengthM: 900 }));
 const fileOf = (name, buffer) => ({ name, buffer, mimeType: "text/plain" });

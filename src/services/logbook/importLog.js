@@ -98,7 +98,7 @@ export const importLog = async (db, source, choices = {}) => {
         vehicleId: isGuest ? null : ((await vehicleNamed(transaction, vehicleName))?.id ?? null),
         endedAt: startedAt + Math.round(path.at(-1).tMs),
         options: isGuest
-          ? { driverName: driverName.trim(), vehicleName: vehicleName.trim() || null }
+          ? { ownerHandle: driverName.trim(), vehicleName: vehicleName.trim() || null }
           : {},
       });
       await keepFindings(transaction, id);

@@ -54,7 +54,7 @@ test("someone else's log is listed, but holds no record", async () => {
     id,
     kind: "guest",
     vehicleName: "GT3",
-    options: { driverName: "Sam" },
+    options: { ownerHandle: "Sam" },
   });
   expect(await findAllTimeBest(db, session)).toBeNull();
 });
