@@ -13,7 +13,7 @@ import { endsOf } from "./trackLines.js";
 // A shape is the path of one lap or run, in driving order: `{outline, lengthM, isOpen}`.
 
 const SAMPLE = { intervalMs: 450, mostFixes: 2400 };
-const OUTLINE_TOLERANCE_M = 1.5;
+const OUTLINE_TOLERANCE_M = 1;
 const MOST_SHAPES = 3;
 // How far a lap may lie from its layout's outline: the road's width, and a phone's drift.
 const STRAY_M = { shareOfLap: 0.012, least: 18, most: 40 };

@@ -3,11 +3,11 @@ import { formatDistance } from "../../../core/utils/format.js";
 
 const joined = (parts, separator) => parts.filter(Boolean).join(separator);
 
-/** "Monza, Italy · 5.79 km", leaving out what is not known. */
-export const trackFacts = ({ town, countryName, country, lengthM, finishLine }, units) =>
+/** "Stavelot, Belgium · 6.99 km", leaving out what is not known or is in the name. */
+export const trackFacts = ({ name, town, countryName, country, lengthM, finishLine }, units) =>
   joined(
     [
-      joined([town, countryName || country], ", "),
+      joined([!name?.includes(town) && town, countryName || country], ", "),
       lengthM && formatDistance(lengthM, units),
       finishLine && t("tracks:names.pointToPoint"),
     ],

@@ -20,8 +20,10 @@ export const useTrackActions = (track) => {
     },
     onSettled: () => setProgress(null),
   });
-  const save = useLogbookMutation(saveAndRename, {
-    onSuccess: (saved) => timesAlike(saved, track) || retime.mutate(saved),
+  const save = useLogbookMutation(async (db, edited) => {
+    const saved = await saveAndRename(db, edited);
+    if (!timesAlike(saved, track)) retime.mutate(saved);
+    return saved;
   });
   const { data: listed } = useLogbookQuery(
     ["tracks"],
