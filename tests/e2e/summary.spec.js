@@ -1,7 +1,11 @@
+import { generateDrive } from "../../core/timing/generatedDrive.js";
 import { formatLapTime } from "../../core/utils/format.js";
+import { replaceLaps } from "../../src/services/logbook/laps.js";
+import { haltAt } from "../support/drives.js";
 import { seedSession } from "../support/seedSession.js";
 import { withBrowserLogbook } from "./support/browserLogbook.js";
 import { expect, test } from "./support/fixtures.js";
+import { inspect } from "./support/inspection.js";
 import { recordDemoSession } from "./support/recording.js";
 
 const countRows = (db) =>
@@ -57,4 +61,41 @@ test("a log-only session keeps its times hidden until they are asked for", async
   await expect(app.getByText(/\d\.\d{3}/)).toHaveCount(0);
   await app.getByRole("button", { name: "Show times" }).click();
   await expect(app.getByTestId("lap-row")).toHaveCount(2);
+});
+
+test("the summary shows grid laps, each direction's best, corner names and the margin", async ({
+  app,
+}) => {
+  const drive = {
+    ...{ seed: 4, laps: 6, sectors: 3, rateHz: 1, receiver: "phone" },
+    pitStops: [haltAt(1, -40, 25_000), haltAt(4, -900, 60_000)],
+    pace: (lap) => (lap <= 1 ? 0.35 : 1),
+  };
+  const { track } = generateDrive(drive);
+  track.sectorLines[0].name = "Carousel";
+  const laps = await withBrowserLogbook(app, async (db) => {
+    const { session, laps: timed } = await seedSession(db, drive, { track });
+    Object.assign(timed[5], { reversed: true, timeMs: 60_000 });
+    await replaceLaps(db, session.id, timed);
+    return timed;
+  });
+  await app.getByTestId("session-row").click();
+  await expect(app.getByTestId("summary-best")).toHaveText(
+    formatLapTime(Math.min(laps[2].timeMs, laps[4].timeMs)),
+  );
+  await expect(app.getByTestId("summary-bestReversed")).toHaveText("1:00.000");
+  await expect(app.getByText(/good to about ±0\.\d+ s/)).toBeVisible();
+  await inspect(app, "summary-top");
+  const rows = app.getByTestId("lap-row");
+  await expect(rows).toContainText([
+    "Formation lap",
+    "Standing start",
+    "stopped on the track",
+    "Reversed",
+  ]);
+  await rows.last().scrollIntoViewIfNeeded();
+  await inspect(app, "summary-race");
+  await rows.nth(2).click();
+  await expect(app.getByText("Carousel")).toBeVisible();
+  await inspect(app, "summary-lap");
 });

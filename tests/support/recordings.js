@@ -11,9 +11,9 @@ export const recordingPath = (name, file) => sharedPath("recordings", name, file
 export const recordingJson = (name, file) =>
   JSON.parse(readFileSync(recordingPath(name, file), "utf8"));
 
-/** A recording's fixes.csv, read with none of the product's code. */
-export const recordingFixes = (name) =>
-  readFileSync(recordingPath(name, "fixes.csv"), "utf8")
+/** A file of fixes, read with none of the product's code. */
+const fixesIn = (path) =>
+  readFileSync(path, "utf8")
     .trim()
     .split("\n")
     .slice(1)
@@ -23,3 +23,7 @@ export const recordingFixes = (name) =>
         .map((cell) => (cell.trim() === "" ? null : Number(cell)));
       return { tMs, lat, lon, speedKph, heading, accuracyM: null };
     });
+
+export const recordingFixes = (name) => fixesIn(recordingPath(name, "fixes.csv"));
+
+export const faultFixes = (name) => fixesIn(sharedPath("faults", `${name}.csv`));

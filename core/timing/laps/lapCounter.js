@@ -148,7 +148,9 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
   const isLikelyStart = (pass) => {
     if (pass.beyondM > (isSlowBeside(pass, Infinity) ? 0 : GRACE_M)) return false;
     if (!usual) return !shown || offCentreM(pass) < offCentreM(shown);
-    const isTurnedRound = pass.way !== usual.way && pass.tMs - start.tMs > 2 * usualRoute().timeMs;
+    const hasLeftTrack =
+      pass.pitEntryMs >= start.tMs || pass.tMs - start.tMs > 2 * usualRoute().timeMs;
+    const isTurnedRound = hasLeftTrack && pass.way !== usual.way;
     return isTurnedRound && !usual.isAside(pass) && !isSlowBeside(pass, usual.speed);
   };
 

@@ -30,7 +30,7 @@ export const createUsualCrossing = (way) => {
     scatterM = SIGMAS_A_MEDIAN * median(voters.map(asideM));
   };
 
-  const asideM = ({ offsetM }) => Math.abs(offsetM - usual.offsetM);
+  const asideM = ({ offsetM, isUnseen }) => (isUnseen ? 0 : Math.abs(offsetM - usual.offsetM));
   /** How far this receiver is seen to stray at the line, as a standard deviation. */
   const strayM = (pass) => Math.max(pass.strayM, scatterM);
   const isAside = (pass) => asideM(pass) > Math.hypot(TRACK_SIDE_M, 2 * strayM(pass));

@@ -54,3 +54,19 @@ test("a pit stop ends a stint, whether it shows as one lap or as two", () => {
 test("no laps give no figures", () => {
   expect(debrief([])).toMatchObject({ bestMs: null, optimalMs: null, costliest: [], stints: [] });
 });
+
+test("each direction has its own figures, and corner times come before timing sectors", () => {
+  const [first, second, reversed] = lapsOf(
+    { sectorMs: [30, 30] },
+    { sectorMs: [31, 30] },
+    { sectorMs: [25, 25] },
+  );
+  const figures = debrief([
+    { ...first, cornerMs: [10, 20, 30], errorMs: 20 },
+    { ...second, cornerMs: [13, 18, 30], errorMs: 40 },
+    { ...reversed, reversed: true },
+  ]);
+  expect(figures).toMatchObject({ bestMs: 60, optimalMs: 58, bestSectorMs: [30, 30], errorMs: 30 });
+  expect(figures.reversed).toMatchObject({ bestMs: 50, errorMs: null });
+  expect(figures.stints).toHaveLength(2);
+});

@@ -1,6 +1,8 @@
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { timeLaps } from "../../../core/timing/lapTimer.js";
-import { framesOf, largest, ofType, runTimer } from "./support.js";
+import { distanceM, lineCentre, planeAround } from "../../../core/utils/geo.js";
+import { circling, inTurn, parked } from "../../support/drives.js";
+import { framesOf, largest, layout, ofType, runTimer } from "./support.js";
 
 describe("with no set-up", () => {
   test("corner gates come from the first clean lap, once, and time that lap too", () => {
@@ -45,6 +47,30 @@ describe("with no set-up", () => {
     expect(
       largest(framesOf(frames, laps[2]).map(({ deltaMs }) => deltaMs ?? Infinity)),
     ).toBeLessThan(400);
+  });
+
+  test("the line is learned beside the pit lane, though another straight is faster", () => {
+    const corners = layout([250, 0], [250, 400], [700, 600], [-700, 600], [-250, 400], [-250, 0]);
+    const pitStops = [{ afterLap: 0, stopMs: 30_000, laneOffsetM: 25, laneM: 300, boxM: -60 }];
+    const drive = generateDrive({ corners, pitStops, rateHz: 1, receiver: "phone" });
+    const { track } = timeLaps(drive.fixes, null);
+    expect(track.isLineLearned).toBe(true);
+    expect(distanceM(lineCentre(track.startLine), drive.track.location)).toBeLessThan(200);
+  });
+
+  test.each([
+    ["the paddock", 80, 7.5, 0],
+    ["a ring road", 250, 20, 1],
+  ])("loops of %s, before and after, give way to the circuit", (_, radiusM, mps, withdrawals) => {
+    const drive = generateDrive({ laps: 5, rateHz: 1, receiver: "phone" });
+    const loops = circling(planeAround(drive.fixes[0]).toLatLon(900, 0), radiusM, mps, 3);
+    const day = inTurn(loops, parked(drive.fixes[0], 30), drive.fixes, loops);
+    const { track, laps, events } = runTimer(day, {}, 10_000);
+    expect(track.lengthM / drive.track.lengthM).toBeCloseTo(1, 1);
+    expect(ofType(events, "lapsWithdrawn")).toHaveLength(withdrawals);
+    const times = laps.filter(({ valid }) => valid).map(({ timeMs }) => timeMs);
+    expect(times.length).toBeGreaterThanOrEqual(4);
+    expect(largest(times.map((ms) => ms - drive.truth.laps[1].timeMs))).toBeLessThan(3000);
   });
 
   test("a drive that closes no loop gives no track and no laps", () => {

@@ -1,7 +1,8 @@
 import { timeLaps } from "../../../core/timing/lapTimer.js";
-import { recordingFixes, recordingJson } from "../../support/recordings.js";
+import { distanceM, lineCentre } from "../../../core/utils/geo.js";
+import { faultFixes, recordingFixes, recordingJson } from "../../support/recordings.js";
 import { sharedDataTest } from "../../support/sharedDataTest.js";
-import { largest, runTimer, verdicts } from "./support.js";
+import { VALID, framesOf, largest, runTimer, verdicts } from "./support.js";
 
 const lapsOf = (name) => timeLaps(recordingFixes(name), recordingJson(name, "track.json")).laps;
 
@@ -53,3 +54,62 @@ sharedDataTest("a very bad fix gives no false best lap", () => {
   expect(laps.length).toBeGreaterThan(0);
   expect(laps.filter((lap) => lap.valid && lap.timeMs < 105_000)).toEqual([]);
 });
+
+const bothWays = (name) =>
+  [recordingJson(name, "track.json"), null].map((track) =>
+    runTimer(recordingFixes(name), { track }, 5000),
+  );
+
+sharedDataTest("a phone that runs 50 m wide keeps its laps, and has no false best", () => {
+  for (const { laps } of bothWays("eustache-car-phone")) {
+    const times = laps.filter(({ valid }) => valid).map(({ timeMs }) => timeMs);
+    expect(times.length).toBeGreaterThanOrEqual(14);
+    expect(Math.abs(Math.min(...times) - 66_879)).toBeLessThan(800);
+  }
+});
+
+sharedDataTest("a seven-hour track day on a phone has only valid laps and pit laps", () => {
+  for (const { laps } of bothWays("grange-car-phone")) {
+    expect(new Set(verdicts(laps))).toEqual(new Set(["valid", "in", "out"]));
+  }
+});
+
+sharedDataTest("a real race has its formation lap, its standing start and six flying laps", () => {
+  expect(verdicts(lapsOf("slovakia-moto-race"))).toEqual(["formation", "standing", ...VALID(6)]);
+});
+
+sharedDataTest("a lap from the pit exit is an out-lap, and the next lap has a delta", () => {
+  const [given, learned] = bothWays("ridge-car-trackaddict");
+  for (const { laps, frames } of [given, learned]) {
+    expect(verdicts(laps)).toEqual(["out", ...VALID(9)]);
+    const next = framesOf(frames, laps[1]);
+    expect(next.filter(({ deltaMs }) => deltaMs !== null).length / next.length).toBeGreaterThan(
+      0.8,
+    );
+  }
+  const [real, unofficial] = [given, learned].map(({ track }) => lineCentre(track.startLine));
+  expect(distanceM(real, unofficial)).toBeLessThan(250);
+});
+
+for (const name of ["shelsley-hillclimb", "spielberg-autocross"]) {
+  sharedDataTest(`every run of ${name} is timed`, () => {
+    const [laps, times] = [
+      lapsOf(name),
+      recordingJson(name, "expected.json").linearCrossingLapTimesMs,
+    ];
+    expect(verdicts(laps)).toEqual(VALID(times.length));
+    expect(largest(laps.map((lap, i) => lap.timeMs - times[i]))).toBeLessThan(50);
+  });
+}
+
+for (const [name, ways] of [
+  ["paddock-loop", "00000"],
+  ["five-late-stamps", "00000"],
+  ["second-stint-reversed", "0000011111"],
+  ["early-excursion", "00000000000"],
+]) {
+  sharedDataTest(`${name}.csv gives all of its laps, and no others`, () => {
+    const { laps } = timeLaps(faultFixes(name), null);
+    expect(laps.map((lap) => lap.invalidReason ?? Number(lap.reversed)).join("")).toBe(ways);
+  });
+}

@@ -22,6 +22,30 @@ describe("sectors", () => {
     }
   });
 
+  test("a line that is off the track is left out, and listed last", () => {
+    const [first, ...others] = drive.track.sectorLines;
+    const stray = { ...first, aLat: first.aLat + 0.01, bLat: first.bLat + 0.01 };
+    const sectorLines = [stray, ...others, first];
+    const { track, laps } = timeLaps(drive.fixes, { ...drive.track, sectorLines });
+    expect(track.sectorLines).toEqual([first, ...others, stray]);
+    expect(laps.map(({ sectorMs }) => sectorMs.length)).toEqual([4, 4, 4]);
+    laps.forEach((lap) => expectSectors(lap));
+  });
+
+  test("a catalogue's sectors keep their times, and the calls come at the corner exits", () => {
+    const { track, laps, events } = runTimer(drive.fixes, {
+      track: { ...drive.track, source: "platform" },
+    });
+    expect(track.sectorLines).toEqual(drive.track.sectorLines);
+    expect(track.cornerLines.length).toBeGreaterThan(3);
+    expect(ofType(events, "split")).toHaveLength(2 * track.cornerLines.length);
+    for (const lap of laps) {
+      expectSectors(lap);
+      expect(lap.cornerMs.reduce((sum, ms) => sum + ms)).toBe(lap.timeMs);
+    }
+    expect(timeLaps(drive.fixes, drive.track).track.cornerLines).toBeUndefined();
+  });
+
   test("a missed split leaves the sectors beside it blank, and the others in place", () => {
     const atMs = drive.truth.timeAt(2, 0.5);
     const { laps } = timeLaps(without(drive.fixes, atMs - 4500, atMs + 4500), drive.track);
