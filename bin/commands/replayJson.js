@@ -1,3 +1,4 @@
+import { createCockpit } from "../../core/cockpit/cockpit.js";
 import { NO_GPS_MS } from "../../core/model/frame.js";
 import { createLapTimer, createResults } from "../../core/timing/lapTimer.js";
 
@@ -13,15 +14,22 @@ const createJsonLines = () => {
 
 /**
  * Times samples that come one at a time, in the order of their times, and prints what the Live
- * timer would have shown: the events, a frame at each fix, and ten frames a second between fixes.
+ * timer would have shown: the events, a frame at each fix, ten frames a second between fixes, and
+ * the words that the default settings speak.
  */
 export const createJsonReplay = (track) => {
   const timer = createLapTimer({ track });
   const { add, results } = createResults(track);
   const { write, flush } = createJsonLines();
+  const cockpit = createCockpit({ ...timer, track: () => results.track });
   let [shownMs, fixMs] = [-Infinity, -Infinity];
 
-  const show = (tMs) => write({ type: "frame", tMs: (shownMs = tMs), ...timer.frameAt(tMs) });
+  const show = (tMs) => {
+    const frame = timer.frameAt((shownMs = tMs));
+    write({ type: "frame", tMs, ...frame });
+    const { durationMs, text } = cockpit.advance(tMs, frame) ?? {};
+    if (text) write({ type: "speech", tMs, durationMs, text });
+  };
   const showUntil = (tMs) => {
     while (shownMs + FRAME_MS < tMs && shownMs <= fixMs + NO_GPS_MS && fixMs > -Infinity) {
       show(shownMs + FRAME_MS);
@@ -29,6 +37,7 @@ export const createJsonReplay = (track) => {
   };
   const handle = (event) => {
     add(event);
+    cockpit.addEvent(event);
     if (event.type !== "lap") write(event);
   };
 
@@ -40,7 +49,8 @@ export const createJsonReplay = (track) => {
     },
     addChannels: (row) => {
       showUntil(row.tMs);
-      timer.addChannels?.(row);
+      cockpit.addChannels(row);
+      timer.addChannels(row).forEach(handle);
     },
     finish: () => {
       timer.finish().forEach(handle);

@@ -75,10 +75,7 @@ export const sessionOptionsSchema = z
     /** Of a demo or a replay: how many times faster than life it plays. */
     speed: z.number(),
     driverSeed: z.number(),
-    /** Of an imported log: who drove, and whether a saved track's line replaced the file's. */
-    driverName: z.string(),
-    lineFromSavedTrack: z.boolean(),
-    /** Of a teammate's log: the driver, the car, and which upload this is a copy of. */
+    /** Of a teammate's or a guest's log: the driver, the car, and which upload this is a copy of. */
     ownerHandle: z.string(),
     vehicleName: z.string().nullable(),
     checksum: z.string(),

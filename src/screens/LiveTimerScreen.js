@@ -11,16 +11,15 @@ import { useDashboardMode } from "../hooks/recording/useDashboardMode.js";
 import { useRunningSession } from "../hooks/recording/useRunningSession.js";
 
 export const LiveTimerScreen = () => {
-  const { session, isSaving, problem, stop, leaveUnsaved, nextSpeed } = useRunningSession();
+  const { session, isSaving, problem, stop, leaveUnsaved, nextSpeed, setMuted, dismissAlarm } =
+    useRunningSession();
   const isFocused = useIsFocused();
   useDashboardMode();
 
-  const controls = (
-    <>
-      {session?.speed ? <SpeedButton speed={session.speed} onPress={nextSpeed} /> : null}
-      <HelpButton color={LIVE_COLORS.label} />
-    </>
-  );
+  const controls = [
+    session?.speed && <SpeedButton key="speed" speed={session.speed} onPress={nextSpeed} />,
+    <HelpButton key="help" color={LIVE_COLORS.label} />,
+  ].filter(Boolean);
 
   return (
     <PreferencesProvider appearance="dark">
@@ -35,7 +34,13 @@ export const LiveTimerScreen = () => {
           />
         )}
         {session && !problem && (
-          <LiveDashboard session={session} controls={controls} onStop={stop} />
+          <LiveDashboard
+            session={session}
+            controls={controls}
+            onStop={stop}
+            onMute={setMuted}
+            onDismissAlarm={dismissAlarm}
+          />
         )}
       </View>
     </PreferencesProvider>

@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { AppText, Button, Screen, Section, SwitchRow } from "../components/common/index.js";
 import { SessionDevicePicker } from "../components/devices/SessionDevicePicker.js";
+import { AlarmsOption } from "../components/recording/AlarmsOption.js";
+import { FieldsOption } from "../components/recording/FieldsOption.js";
 import { LocationBanner } from "../components/recording/LocationBanner.js";
+import { PracticeOption } from "../components/recording/PracticeOption.js";
 import { ReferenceOptions } from "../components/recording/ReferenceOptions.js";
 import { VehicleField } from "../components/recording/VehicleField.js";
 import { VoiceOptions } from "../components/recording/VoiceOptions.js";
@@ -13,8 +16,8 @@ import { useSessionSetup } from "../hooks/recording/useSessionSetup.js";
 
 export const SessionSetupScreen = ({ route }) => {
   const { t } = useTranslation("recording");
-  const setup = useSessionSetup();
-  const { values, bind, track } = setup;
+  const setup = useSessionSetup(route.params?.practiceAt);
+  const { values, bind, bindRecalled, track } = setup;
   const access = useLocationAccess();
   const isBlocked = !["granted", "undetermined", undefined].includes(access.state);
 
@@ -53,17 +56,20 @@ export const SessionSetupScreen = ({ route }) => {
           subtitle={t("setup.logOnlyDetail")}
           {...bind("logOnly")}
         />
-        {!values.logOnly && <VoiceOptions voice={bind("voice")} splitMode={bind("splitMode")} />}
+        {!values.logOnly && <VoiceOptions bind={bind} />}
       </Section>
       {!values.logOnly && (
         <ReferenceOptions
-          {...bind("reference")}
+          {...bindRecalled("against")}
           track={track}
           vehicleName={values.vehicleName}
-          lap={setup.referenceLap}
-          onChooseLap={setup.chooseReferenceLap}
         />
       )}
+      <Section title={t("setup.cockpit")}>
+        {!values.logOnly && <PracticeOption {...setup.practice} track={track} />}
+        <FieldsOption {...bind("fields")} />
+        <AlarmsOption {...bindRecalled("alarmLimits")} />
+      </Section>
       <Section title={t("setup.extras")}>
         <CameraOption {...bind("camera")} />
         <StreamingOption {...bind("liveStream")} />

@@ -5,9 +5,9 @@ import { createObservable, derive } from "../utils/observable.js";
  * What happens in the running session, for features that the recorder does not know about.
  *
  *   started {session, resumed}
- *   fix     {sessionId, fix, frame}   fix.tMs counts from session.startedAt
+ *   fix     {sessionId, fix, nowMs, frame}   times count from the session's start
  *   lap     {sessionId, lap}
- *   stopped {sessionId}               everything is in the logbook by then
+ *   stopped {sessionId}                      everything is in the logbook by then
  *
  * Those features emit `mark {name, source, isWorking}` to light their mark on the Live timer.
  * `name` is "filming" or "streaming", and `source` tells one camera from another.

@@ -63,10 +63,10 @@ const checkAfterKill = async (db, sessionId, lastMs) => {
 
 const checkLapsOnClosing = async (db) => {
   const session = await findUnfinishedSession(db);
-  const recorder = await openRecorder({ db, session, wallClock: Date.now });
-  await recorder.close(recorder.lastFixMs());
+  const recorder = await openRecorder({ db, session });
+  await recorder.close(recorder.lastFix().tMs);
   const driven = truth.laps.filter(
-    ({ startMs, timeMs }) => startMs + timeMs < recorder.lastFixMs(),
+    ({ startMs, timeMs }) => startMs + timeMs < recorder.lastFix().tMs,
   );
   const laps = await listLaps(db, session.id);
   expect(laps.map(({ number, valid }) => [number, valid])).toEqual(

@@ -1,13 +1,11 @@
 import { generateDrive } from "../../core/timing/generatedDrive.js";
-import { saveTrack } from "../../src/services/logbook/tracks.js";
 import { hasSharedData, recordingPath } from "../support/recordings.js";
-import { withBrowserLogbook } from "./support/browserLogbook.js";
 import { button } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
 import { untilWritten } from "./support/logbookWrites.js";
-import { installPhoneGps } from "./support/phoneGps.js";
 import {
   holdStop,
+  openSetupAtTrack,
   pickReplayFiles,
   speedUp,
   startReplay,
@@ -39,17 +37,8 @@ const expectSummaryLaps = async (page, timesMs) => {
   shown.forEach((text, i) => expect(Math.abs(toMs(text) - timesMs[i])).toBeLessThan(50));
 };
 
-/** Saves the circuit as a track of the user's, and opens Session setup with the phone beside it. */
-const openSetupAtTrack = async (page, fixes = drive.fixes) => {
-  const gps = await installPhoneGps(page, fixes);
-  await withBrowserLogbook(page, (db) => saveTrack(db, { ...drive.track, name: "Test ring" }));
-  await button(page, "New session").click();
-  await expect(page.getByTestId("track-picker")).toContainText("Test ring");
-  return gps;
-};
-
 test("acceptance 2: Lap count", async ({ app }) => {
-  const gps = await openSetupAtTrack(app);
+  const gps = await openSetupAtTrack(app, drive);
   await button(app, "Go").click();
   await gps.driveTo(Infinity);
   await expect(app.getByTestId("laps")).toHaveText("3");
@@ -61,7 +50,7 @@ test("acceptance 2: Lap count", async ({ app }) => {
 });
 
 test("acceptance 3: Live delta", async ({ app }) => {
-  const gps = await openSetupAtTrack(app);
+  const gps = await openSetupAtTrack(app, drive);
   await button(app, "Go").click();
   await gps.driveTo(timeAt(1, 0.5));
   await expect(app.getByText(/Setting the reference lap/)).toBeVisible();
@@ -99,7 +88,7 @@ test("acceptance 3: Live delta", async ({ app }) => {
 });
 
 test("acceptance 4: Voice off", async ({ app }) => {
-  const gps = await openSetupAtTrack(app);
+  const gps = await openSetupAtTrack(app, drive);
   await button(app, "Sound check").click();
   await expect.poll(gps.spoken).toEqual(["minus two tenths"]);
   await app.getByRole("switch", { name: "Voice" }).click();
@@ -115,7 +104,7 @@ test("acceptance 4: Voice off", async ({ app }) => {
 });
 
 test("acceptance 5: GPS loss", async ({ app }) => {
-  const gps = await openSetupAtTrack(app);
+  const gps = await openSetupAtTrack(app, drive);
   await button(app, "Go").click();
   await gps.driveTo(40_000);
   await gps.loseUntil(43_950);
@@ -130,10 +119,10 @@ test("acceptance 5: GPS loss", async ({ app }) => {
 });
 
 test("a reload in mid-lap at 1 Hz loses no lap, and the voice goes on", async ({ app }) => {
-  const gps = await openSetupAtTrack(
-    app,
-    drive.fixes.filter(({ tMs }) => tMs % 1000 === 0),
-  );
+  const gps = await openSetupAtTrack(app, {
+    ...drive,
+    fixes: drive.fixes.filter(({ tMs }) => tMs % 1000 === 0),
+  });
   await button(app, "Go").click();
   await gps.driveTo(timeAt(2, 0.4));
   await expect(app.getByText("Low GPS rate – delta less accurate")).toBeVisible();
@@ -151,7 +140,7 @@ test("a reload in mid-lap at 1 Hz loses no lap, and the voice goes on", async ({
 });
 
 test("log-only shows no time", async ({ app }) => {
-  const gps = await openSetupAtTrack(app);
+  const gps = await openSetupAtTrack(app, drive);
   await app.getByRole("switch", { name: "Log only" }).click();
   await button(app, "Go").click();
   await gps.driveTo(timeAt(2, 1 / 3) + 500);

@@ -10,13 +10,12 @@ import { openRecorder } from "../../src/services/recording/recorder.js";
 const [file, sessionId, driveFile] = process.argv.slice(2);
 const db = createLogbook(new DurableSqliteDialect(file));
 const fixes = JSON.parse(readFileSync(driveFile, "utf8"));
-let nowMs = 0;
 const session = await getSession(db, sessionId);
-const recorder = await openRecorder({ db, session, wallClock: () => nowMs });
+const recorder = await openRecorder({ db, session });
 
-for (const fix of fixes.filter(({ tMs }) => tMs > (recorder.lastFixMs() ?? -1))) {
-  nowMs = fix.tMs;
+for (const fix of fixes.filter(({ tMs }) => tMs > (recorder.lastFix()?.tMs ?? -1))) {
   writeSync(1, `${fix.tMs}\n`);
   recorder.addFix(fix);
+  recorder.saveIfDue(fix.tMs);
   await setImmediate();
 }

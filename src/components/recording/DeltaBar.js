@@ -2,15 +2,18 @@ import { StyleSheet, View } from "react-native";
 import { useLive } from "../../hooks/recording/useLive.js";
 import { LIVE_COLORS } from "./liveLook.js";
 
-const FULL_SCALE_MS = 1000;
-const TICKS = ["12.5%", "25%", "37.5%", "62.5%", "75%", "87.5%"];
+const HALF_SCALE_MS = 1000;
 
-const percentOfScale = ({ deltaMs }) =>
-  Math.round(100 * Math.max(-1, Math.min(1, (deltaMs ?? 0) / FULL_SCALE_MS)));
+/** Fine near zero and ever coarser further out, so that the bar never reaches its end. */
+const percentOf = (deltaMs) => (100 * deltaMs) / (Math.abs(deltaMs) + HALF_SCALE_MS);
 
-/** Grows to the right for time gained and to the left for time lost; a notch is 0.25 s. */
+const TICKS = [250, 500, 1000, 2000, 5000]
+  .flatMap((ms) => [-ms, ms])
+  .map((ms) => `${50 + percentOf(ms) / 2}%`);
+
+/** Grows to the right for time gained and to the left for time lost. */
 export const DeltaBar = () => {
-  const percent = useLive(percentOfScale);
+  const percent = useLive(({ deltaMs }) => Math.round(2 * percentOf(deltaMs ?? 0)) / 2);
   const side = percent < 0 ? styles.gain : styles.loss;
   return (
     <View style={styles.track} aria-hidden>

@@ -8,7 +8,8 @@ const TRACKING = -0.03;
 /** The height that figures take up. The rest of their line is empty, and is cut off. */
 export const DIGITS_BOX = 0.92;
 
-const widthOf = (text) =>
+/** The width of figures, as a share of their font size. */
+export const widthOf = (text) =>
   [...text].reduce(
     (sum, part) => sum + TRACKING + (".:".includes(part) ? POINT_WIDTH : DIGIT_WIDTH),
     0,
@@ -40,6 +41,7 @@ const styles = StyleSheet.create({
   digits: {
     fontFamily: FONTS.bold,
     fontVariant: ["tabular-nums"],
+    flexShrink: 0,
     includeFontPadding: false,
     textAlign: "center",
     pointerEvents: "none",

@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useLive } from "../../hooks/recording/useLive.js";
 import { LiveLabel } from "./LiveLabel.js";
-import { HEADER_HEIGHT, LIVE_COLORS, SIDE_WIDTH } from "./liveLook.js";
+import { LIVE_COLORS } from "./liveLook.js";
 
 const LIT_BARS = { none: 0, poor: 1, fair: 2, good: 3 };
-const BAR_HEIGHTS = [9, 15, 21];
+const BAR_HEIGHTS = [6, 10, 14];
 
 /** Signal bars and the fix rate. It takes a colour only when the signal is poor or gone. */
 export const GpsMark = () => {
@@ -21,7 +21,7 @@ export const GpsMark = () => {
           return <View key={height} style={[styles.bar, { height, backgroundColor }]} />;
         })}
       </View>
-      <LiveLabel size={12} color={color} maxFontSizeMultiplier={1.1}>
+      <LiveLabel size={13} color={color} maxFontSizeMultiplier={1.1}>
         {rateHz ? t("live.gpsRate", { rateHz }) : t("live.gps")}
       </LiveLabel>
     </View>
@@ -29,13 +29,7 @@ export const GpsMark = () => {
 };
 
 const styles = StyleSheet.create({
-  mark: {
-    width: SIDE_WIDTH,
-    height: HEADER_HEIGHT,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: 4,
-  },
-  bars: { flexDirection: "row", alignItems: "flex-end", gap: 3 },
-  bar: { width: 7, borderRadius: 2 },
+  mark: { flexDirection: "row", alignItems: "center", gap: 6 },
+  bars: { flexDirection: "row", alignItems: "flex-end", gap: 2 },
+  bar: { width: 4, borderRadius: 1 },
 });

@@ -10,7 +10,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { Icon } from "../common/index.js";
 import { LiveLabel } from "./LiveLabel.js";
-import { HEADER_HEIGHT, LIVE_COLORS, SIDE_WIDTH } from "./liveLook.js";
+import { CORNER_BUTTON, LIVE_COLORS } from "./liveLook.js";
 
 const HOLD_MS = 900;
 const FILL = { duration: HOLD_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
@@ -34,7 +34,7 @@ export const HoldToStopButton = ({ onStop }) => {
       onPress={() => setTapped(true)}
       onPressIn={() => held.set(withTiming(1, FILL))}
       onPressOut={() => held.set(withTiming(0, { duration: 150 }))}
-      style={styles.button}
+      style={CORNER_BUTTON}
     >
       <Animated.View style={[styles.fill, fill]} />
       <Icon name="stop" size={24} color={LIVE_COLORS.text} />
@@ -46,14 +46,5 @@ export const HoldToStopButton = ({ onStop }) => {
 };
 
 const styles = StyleSheet.create({
-  button: {
-    width: SIDE_WIDTH,
-    height: HEADER_HEIGHT,
-    borderRadius: 16,
-    overflow: "hidden",
-    alignItems: "center",
-    justifyContent: "center",
-    backgroundColor: LIVE_COLORS.panel,
-  },
   fill: { position: "absolute", left: 0, right: 0, bottom: 0, backgroundColor: LIVE_COLORS.loss },
 });

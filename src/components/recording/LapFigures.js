@@ -6,36 +6,50 @@ import { Digits, fitDigits } from "./Digits.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { LIVE_COLORS } from "./liveLook.js";
 
-const GAP = 22;
-const time = (ms) => formatLapTime(ms, 2);
+const GAP = 18;
+/** How far a figure's coloured ground reaches beyond it. */
+const HALO = 6;
 
 // `room` is the text that a figure keeps space for, so that nothing moves when it first appears.
 const FIGURES = {
-  predicted: { select: (live) => time(live.predictedMs), room: "0:00.00", share: 1.35 },
-  last: { select: (live) => time(live.lastLapMs), room: "0:00.00", share: 1 },
+  predicted: {
+    select: (live) => formatLapTime(live.predictedMs, live.decimals),
+    room: "0:00.00",
+    share: 1.35,
+  },
+  last: {
+    select: (live) => formatLapTime(live.lastLapMs, live.lapDecimals),
+    room: "0:00.00",
+    share: 1,
+  },
   best: {
-    select: (live) => time(live.bestLapMs),
+    select: (live) => formatLapTime(live.bestLapMs, live.lapDecimals),
     room: "0:00.00",
     share: 1,
     color: LIVE_COLORS.best,
   },
-  laps: { select: (live) => String(live.lapCount), room: "00", share: 0.32 },
+  laps: { select: (live) => String(live.lapCount), room: "00", share: 0.38 },
 };
 
 const Figure = ({ name, width, largest }) => {
   const { t } = useTranslation("recording");
   const { select, room, color } = FIGURES[name];
   const text = useLive(select);
+  const context = useLive((live) => live.context);
+  const pace = useLive((live) => (name === "predicted" ? live.bestPace : null));
   const size = fitDigits(text.length > room.length ? text : room, width, largest);
+  const ink = pace ? LIVE_COLORS.page : undefined;
   return (
-    <View style={[styles.figure, { width }]}>
+    <View style={[styles.figure, { width: width + 2 * HALO }, pace && styles.bestPace]}>
       <Digits
         testID={name}
         text={text}
         size={size}
-        color={text === NO_VALUE ? LIVE_COLORS.label : color}
+        color={ink ?? (text === NO_VALUE ? LIVE_COLORS.label : color)}
       />
-      <LiveLabel>{t(`live.figures.${name}`)}</LiveLabel>
+      <LiveLabel color={ink}>
+        {t(pace ? `live.bestPace.${pace}` : `live.figures.${name}`, { context })}
+      </LiveLabel>
     </View>
   );
 };
@@ -55,5 +69,6 @@ export const LapFigures = ({ names, width, largest }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "flex-end", gap: GAP },
-  figure: { alignItems: "center", gap: 2 },
+  figure: { alignItems: "center", marginHorizontal: -HALO, paddingVertical: 1, borderRadius: 12 },
+  bestPace: { backgroundColor: LIVE_COLORS.best },
 });

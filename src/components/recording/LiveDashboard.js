@@ -3,55 +3,72 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TOUCH_SIZE } from "../../constants/theme.js";
 import { ScreenBoundary } from "../shell/ScreenBoundary.js";
 import { SessionCamera } from "../video/SessionCamera.js";
+import { AlarmPanel } from "./AlarmPanel.js";
 import { DeltaBar } from "./DeltaBar.js";
-import { GpsMark } from "./GpsMark.js";
+import { ExtraFields } from "./ExtraFields.js";
 import { HoldToStopButton } from "./HoldToStopButton.js";
 import { LapFigures } from "./LapFigures.js";
 import { LiveCentre } from "./LiveCentre.js";
 import { HEADER_HEIGHT, LIVE_COLORS } from "./liveLook.js";
 import { LiveStatusLine } from "./LiveStatusLine.js";
+import { MuteButton } from "./MuteButton.js";
+import { ReferenceLine } from "./ReferenceLine.js";
 import { SplitFlash } from "./SplitFlash.js";
 
 const MARGIN = 10;
 const GAP = 10;
+const FIELDS_SHARE = 0.2;
 
-const Band = ({ session, style, lines }) => (
+const Band = ({ logOnly, style }) => (
   <View style={[styles.band, style]}>
-    <LiveStatusLine session={session} lines={lines} />
-    {!session.logOnly && <DeltaBar />}
-    <SplitFlash />
+    {!logOnly && (
+      <>
+        <ReferenceLine />
+        <DeltaBar />
+        <SplitFlash />
+      </>
+    )}
   </View>
 );
 
-const Sideways = ({ session, width, height, controls, onStop }) => (
+const Sideways = ({ session, width, height, controls, onStop, onMute, onDismissAlarm }) => (
   <>
     <View style={styles.row}>
-      <GpsMark />
-      <Band session={session} style={styles.fill} lines={1} />
+      <MuteButton session={session} onChange={onMute} />
+      <Band logOnly={session.logOnly} style={styles.fill} />
       <HoldToStopButton onStop={onStop} />
     </View>
-    <LiveCentre logOnly={session.logOnly} />
+    <View style={[styles.fill, styles.middle]}>
+      <LiveCentre logOnly={session.logOnly} />
+      <ExtraFields session={session} width={width * FIELDS_SHARE} largest={height * 0.17} />
+      <AlarmPanel size={height * 0.3} onDismiss={onDismissAlarm} />
+    </View>
     <View style={[styles.row, styles.foot]}>
       <LapFigures
         names={session.logOnly ? ["laps"] : ["predicted", "last", "best", "laps"]}
-        width={width - TOUCH_SIZE - GAP}
-        largest={height * 0.16}
+        width={width - controls.length * (TOUCH_SIZE + GAP)}
+        largest={height * 0.15}
       />
-      <View>{controls}</View>
+      {controls}
     </View>
+    <LiveStatusLine session={session} lines={1} />
   </>
 );
 
-const Upright = ({ session, width, height, controls, onStop }) => (
+const Upright = ({ session, width, height, controls, onStop, onMute, onDismissAlarm }) => (
   <View style={styles.column}>
     <View style={styles.row}>
-      <GpsMark />
+      <MuteButton session={session} onChange={onMute} />
       <View style={[styles.row, styles.fill, styles.centred]}>{controls}</View>
       <HoldToStopButton onStop={onStop} />
     </View>
-    <Band session={session} lines={3} />
-    <LiveCentre logOnly={session.logOnly} />
-    {(session.logOnly ? [["laps"]] : [["predicted"], ["last", "best"], ["laps"]]).map(
+    <Band logOnly={session.logOnly} />
+    <View style={styles.column}>
+      <LiveCentre logOnly={session.logOnly} />
+      <ExtraFields isRow session={session} width={(width - GAP) / 2} largest={height * 0.07} />
+      <AlarmPanel size={width * 0.3} onDismiss={onDismissAlarm} />
+    </View>
+    {(session.logOnly ? [["laps"]] : [["predicted"], ["last", "best", "laps"]]).map(
       (names, row) => (
         <LapFigures
           key={names[0]}
@@ -61,6 +78,7 @@ const Upright = ({ session, width, height, controls, onStop }) => (
         />
       ),
     )}
+    <LiveStatusLine session={session} lines={3} />
   </View>
 );
 
@@ -73,19 +91,16 @@ export const LiveDashboard = (props) => {
   const padding = {
     paddingHorizontal: side,
     paddingTop: Math.max(insets.top, MARGIN),
-    paddingBottom: Math.max(insets.bottom, MARGIN),
+    paddingBottom: Math.max(insets.bottom, MARGIN / 2),
   };
-  const cameraPlace =
-    width > height
-      ? { top: padding.paddingTop + HEADER_HEIGHT }
-      : { bottom: padding.paddingBottom };
+  const cameraTop = padding.paddingTop + (width > height ? 1 : 2) * (HEADER_HEIGHT + GAP);
   return (
     <View style={[styles.page, padding]}>
       <ScreenBoundary wayOut={<HoldToStopButton onStop={props.onStop} />}>
         <Layout {...props} width={width - 2 * side} height={height} />
       </ScreenBoundary>
       {/* Outside both layouts, so that turning the phone does not cut the film. */}
-      <View style={[styles.camera, { left: side }, cameraPlace]}>
+      <View style={[styles.camera, { left: side, top: cameraTop }]}>
         <SessionCamera />
       </View>
     </View>
@@ -96,7 +111,8 @@ const styles = StyleSheet.create({
   page: { flex: 1, overflow: "hidden", backgroundColor: LIVE_COLORS.page },
   row: { flexDirection: "row", alignItems: "center", gap: GAP },
   foot: { alignItems: "flex-end" },
-  column: { flex: 1, gap: 16, paddingBottom: 12 },
+  middle: { flexDirection: "row", gap: GAP },
+  column: { flex: 1, gap: 12 },
   fill: { flex: 1 },
   camera: { position: "absolute" },
   centred: { justifyContent: "center" },

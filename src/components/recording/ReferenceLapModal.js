@@ -5,7 +5,7 @@ import { formatDateTime, formatLapTime } from "../../../core/utils/format.js";
 import { useReferenceSessions, useValidLaps } from "../../hooks/recording/useReferenceLaps.js";
 import { Badge, Button, EmptyState, ListRow, QueryView, SheetModal } from "../common/index.js";
 
-const describeSession = ({ startedAt, vehicleName, options }) =>
+export const describeSession = ({ startedAt, vehicleName, options }) =>
   [options.ownerHandle, vehicleName, formatDateTime(startedAt)].filter(Boolean).join(" · ");
 
 const Rows = ({ query, renderRow, empty }) => (
@@ -57,7 +57,7 @@ const Laps = ({ session, onChoose }) => {
         <ListRow
           title={formatLapTime(lap.timeMs)}
           subtitle={t("reference.lapNumber", { number: lap.number })}
-          onPress={() => onChoose({ ...lap, sessionLabel: describeSession(session) })}
+          onPress={() => onChoose({ ...lap, session })}
         />
       )}
     />

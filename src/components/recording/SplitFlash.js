@@ -6,19 +6,19 @@ import { Digits } from "./Digits.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { differenceColor, LIVE_COLORS } from "./liveLook.js";
 
-const groundOf = (flash) => {
-  if (flash.isBest) return LIVE_COLORS.best;
-  return flash.even ? LIVE_COLORS.text : differenceColor(flash.differenceMs);
+const groundOf = ({ best, even, differenceMs, decimals }) => {
+  if (best) return LIVE_COLORS.best;
+  return even ? LIVE_COLORS.text : differenceColor(differenceMs, decimals);
 };
 
 const wordsOf = (t, flash) => {
-  const { number } = flash;
+  const { number, context, decimals } = flash;
   if (flash.kind === "lap") {
-    const label = flash.isBest ? "bestLap" : flash.valid ? "lap" : "invalidLap";
-    return [t(`live.flash.${label}`, { number }), formatLapTime(flash.timeMs, 2)];
+    const label = flash.best ? `best.${flash.best}` : flash.valid ? "lap" : "invalidLap";
+    return [t(`live.flash.${label}`, { number, context }), formatLapTime(flash.timeMs, decimals)];
   }
-  const figure = flash.even ? t("live.flash.even") : formatDelta(flash.differenceMs);
-  return [t(flash.isTotal ? "live.flash.total" : "live.flash.corner", { number }), figure];
+  const figure = flash.even ? t("live.flash.even") : formatDelta(flash.differenceMs, decimals);
+  return [flash.isTotal ? t("live.flash.total", { context }) : flash.name, figure];
 };
 
 /** A block of colour over the bar, seen from the corner of the eye. The delta stays in view. */
@@ -27,14 +27,17 @@ export const SplitFlash = () => {
   const flash = useLive((live) => live.flash);
   if (!flash) return null;
   const [label, figure] = wordsOf(t, flash);
+  const { slowest } = flash;
   return (
     <View style={styles.cover}>
       <View
         testID={`${flash.kind}-flash`}
         style={[styles.flash, { backgroundColor: groundOf(flash) }]}
       >
-        <LiveLabel size={22} color={LIVE_COLORS.page} maxFontSizeMultiplier={1}>
-          {label}
+        <LiveLabel size={21} color={LIVE_COLORS.page} maxFontSizeMultiplier={1} numberOfLines={2}>
+          {slowest
+            ? t("live.flash.slowest", { ...slowest, gain: formatDelta(1000 * slowest.gain, 0) })
+            : label}
         </LiveLabel>
         <Digits text={figure} size={54} color={LIVE_COLORS.page} />
       </View>

@@ -8,15 +8,25 @@ export const LIVE_COLORS = {
   gain: "#34C759",
   loss: "#FF3B30",
   warning: "#FF9500",
+  alarm: "#FFD60A",
   best: "#D08BFF",
 };
 
-/** The GPS mark and the Stop button are equally wide, which centres the bar over the delta. */
-export const SIDE_WIDTH = 88;
 export const HEADER_HEIGHT = 60;
 
-export const differenceColor = (ms) => {
-  // The display has two decimals, and a figure that reads as zero takes no side.
-  if (ms === null || Math.abs(ms) < 5) return LIVE_COLORS.text;
+/** Mute and Stop are sized for a glove. Being equally wide, they centre the bar over the delta. */
+export const CORNER_BUTTON = {
+  width: 88,
+  height: HEADER_HEIGHT,
+  borderRadius: 16,
+  overflow: "hidden",
+  alignItems: "center",
+  justifyContent: "center",
+  backgroundColor: LIVE_COLORS.panel,
+};
+
+export const differenceColor = (ms, decimals) => {
+  // A figure that reads as zero takes no side.
+  if (ms === null || Math.abs(ms) < 500 / 10 ** decimals) return LIVE_COLORS.text;
   return ms < 0 ? LIVE_COLORS.gain : LIVE_COLORS.loss;
 };

@@ -1,4 +1,4 @@
-import { useSelector } from "react-redux";
+import { shallowEqual, useSelector } from "react-redux";
 
-/** One value from the live frame. Select little: a part draws again only when its value changes. */
-export const useLive = (select) => useSelector(({ live }) => select(live));
+/** Part of the live display. Select little: a part draws again only when what it selects changes. */
+export const useLive = (select) => useSelector(({ live }) => select(live), shallowEqual);

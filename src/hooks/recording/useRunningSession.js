@@ -23,13 +23,15 @@ export const useRunningSession = () => {
   const nextSpeed = () =>
     sessionControl.setSpeed(PLAYBACK_SPEEDS.find((speed) => speed > current.speed) ?? 1);
 
-  const { stop, leaveUnsaved } = sessionControl;
+  const { stop, leaveUnsaved, setMuted, dismissAlarm } = sessionControl;
   return {
     session: current,
     isSaving: status === "saving",
     problem,
     stop,
     leaveUnsaved,
+    setMuted,
+    dismissAlarm,
     nextSpeed,
   };
 };

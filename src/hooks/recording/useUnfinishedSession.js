@@ -3,9 +3,16 @@ import { useMutation } from "@tanstack/react-query";
 import { useSelector } from "react-redux";
 import { findUnfinishedSession } from "../../services/logbook/sessions.js";
 import { resumeSession, sessionControl } from "../../services/recording/recordingService.js";
-import { canResume } from "../../services/recording/sessionControl.js";
+import { breakIn } from "../../services/recording/resuming.js";
 import { useLogbookQuery } from "../common/useLogbook.js";
 import { useSessionStart } from "./useSessionStart.js";
+
+const RECHECK_MS = 60_000;
+
+const readUnfinished = async (db) => {
+  const session = await findUnfinishedSession(db);
+  return session && { ...session, ...(await breakIn(db, session, Date.now())) };
+};
 
 /** The session that a kill or a reload cut off, if any, and the two ways to deal with it. */
 export const useUnfinishedSession = () => {
@@ -14,7 +21,9 @@ export const useUnfinishedSession = () => {
   const { data } = useLogbookQuery(
     ["sessions", "laps"],
     "unfinishedSession",
-    findUnfinishedSession,
+    readUnfinished,
+    // The offer to resume runs out by itself.
+    { refetchInterval: ({ state }) => Boolean(state.data?.canResume) && !current && RECHECK_MS },
   );
 
   const resume = useSessionStart(() => resumeSession(data));
@@ -28,7 +37,7 @@ export const useUnfinishedSession = () => {
   return {
     session: isOffered ? data : null,
     isRunning: current !== null,
-    canResume: Boolean(data) && canResume(data),
+    canResume: Boolean(data?.canResume),
     resume: () => resume.mutate(),
     isResuming: resume.isPending,
     close: () => close.mutate(data),

@@ -1,36 +1,57 @@
 import { sql } from "kysely";
-import { lapRange, referenceLap } from "../../../core/model/lap.js";
+import { bestLap, lapRange, lapsSameWayAs, referenceLap } from "../../../core/model/lap.js";
 import { fitsLayoutLength, SAME_VENUE_M, trackLocation } from "../../../core/model/track.js";
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { findAllTimeBest, getLap } from "./laps.js";
 import { readFixes } from "./samples.js";
-import { IS_SHOWN, VEHICLE_NAME } from "./sessions.js";
+import { getSession, IS_SHOWN, VEHICLE_NAME } from "./sessions.js";
 import { findVehicle } from "./vehicles.js";
 
-/** The driver's record on a track in the vehicle of that name, or null. */
-export const findRecord = async (db, trackId, vehicleName) => {
+export const startOfDay = (epochMs) => new Date(epochMs).setHours(0, 0, 0, 0);
+
+/** The driver's best on a track in the vehicle of that name, in sessions from `since` on, or null. */
+export const findRecord = async (db, { trackId, vehicleName, since }) => {
   const vehicle = await findVehicle(db, vehicleName);
   const isNewVehicle = !vehicle && vehicleName.trim() !== "";
-  return isNewVehicle ? null : findAllTimeBest(db, { trackId, vehicleId: vehicle?.id });
+  return isNewVehicle ? null : findAllTimeBest(db, { trackId, vehicleId: vehicle?.id, since });
 };
 
-const chosenLap = (db, { trackId, vehicleId, options: { reference, referenceLapId } }) => {
-  if (reference === "lap") return getLap(db, referenceLapId);
-  if (reference === "allTimeBest" && trackId) return findAllTimeBest(db, { trackId, vehicleId });
-  return null;
+/** A lap with its `session`, or null if it is gone or is in another account's team log. */
+export const findChosenLap = async (db, lapId) => {
+  const lap = await getLap(db, lapId);
+  const session = lap && (await getSession(db, lap.sessionId));
+  return session && { ...lap, session };
+};
+
+const chosenLap = (db, { trackId, vehicleId, startedAt, options }) => {
+  switch (options.reference) {
+    case "lap":
+      return findChosenLap(db, options.referenceLapId);
+    case "todayBest":
+      return findAllTimeBest(db, { trackId, vehicleId, since: startOfDay(startedAt) });
+    // A target takes its shape from the best lap that there is.
+    case "target":
+    case "allTimeBest":
+      return findAllTimeBest(db, { trackId, vehicleId });
+    default:
+      return null;
+  }
 };
 
 /**
- * The lap that a session starts out against, as the timer takes it, or null. `ownBest` is the
- * session's best so far, when it is resumed. A lap chosen by hand stays even when it is beaten.
+ * The lap that a session starts out against, as the timer takes it, or null. `ownLaps` are the
+ * session's so far, when it is resumed. A lap chosen by hand stays even when it is beaten.
  */
-export const loadReference = async (db, session, ownBest = null) => {
+export const loadReference = async (db, session, ownLaps) => {
   const chosen = await chosenLap(db, session);
   const pinned = Boolean(chosen) && session.options.reference === "lap";
+  const ownBest = bestLap(lapsSameWayAs(ownLaps.at(-1), ownLaps));
   const lap = referenceLap(chosen && { ...chosen, pinned }, ownBest);
   if (!lap) return null;
-  const { sessionId, startMs, timeMs } = lap;
-  return { fixes: await readFixes(db, sessionId, lapRange(lap)), startMs, timeMs, pinned };
+  const { sessionId = session.id, startMs, timeMs, reversed } = lap;
+  const fixes = await readFixes(db, sessionId, lapRange(lap));
+  const driver = lap.session?.options.ownerHandle;
+  return { fixes, startMs, timeMs, reversed, pinned, driver };
 };
 
 // A teammate's or an imported log has its own copy of the track, under another id or none.

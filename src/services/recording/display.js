@@ -1,12 +1,18 @@
-import { blankFrame } from "../../../core/model/frame.js";
+import { blankView } from "../../../core/cockpit/cockpit.js";
 
-/** What the Live timer shows: the engine's Frame, and what only the running session knows. */
+/** What the Live timer shows: the cockpit's View, and what only the running session knows. */
 export const BLANK_DISPLAY = {
-  ...blankFrame(),
-  flash: null,
+  ...blankView(),
   trackName: null,
   hasStartLine: false,
+  isLineLearned: false,
+  /** The i18next context for words about laps. */
+  context: undefined,
+  /** One of REFERENCES, and who drove that lap if it was someone else. */
+  referenceKind: "sessionBest",
+  referenceDriver: null,
+  /** Whether each of `filming`, `streaming` and `devices` works. One not in use is absent. */
+  marks: {},
   saveProblem: null,
-  deviceLost: false,
   isSearching: true,
 };

@@ -1,112 +1,151 @@
+import { CHANNEL_STREAM, FIX_STREAM } from "../../../core/logFormats/blocks.js";
 import { NO_GPS_MS } from "../../../core/model/frame.js";
-import { createLapTimer } from "../../../core/timing/lapTimer.js";
+import { createLapTimer, trackAfter } from "../../../core/timing/lapTimer.js";
 import { logDiagnostic } from "../diagnosticLog.js";
-import { listLaps } from "../logbook/laps.js";
+import { findAllTimeBest, listLaps } from "../logbook/laps.js";
 import { loadReference } from "../logbook/references.js";
-import { forEachFixBlock } from "../logbook/samples.js";
 import { updateSession } from "../logbook/sessions.js";
-import { lapFlash, splitFlash } from "./flashes.js";
+import { forEachStoredRows } from "../logbook/storedRows.js";
+import { LONG_BREAK_MS } from "./resuming.js";
 import { createScoreboard } from "./scoreboard.js";
 import { createSessionSaver } from "./sessionSaver.js";
 
 /** A resumed timer sees this much before the last stored lap, so that it is up to speed by then. */
 const RUN_UP_MS = 10_000;
+const RECORDS = ["todayBest", "allTimeBest"];
+const KEPT_BY_THE_TIMER = ["previous", "optimal"];
 
 /**
- * Takes a session's samples (tMs from its start) to the timer and the logbook. It carries on from
- * whatever the logbook holds, so a new session and a resumed one start alike.
- * Calls `onLap(lap)`, `onFlash(flash)`, `onReferenceRejected()` and `saveCorners(track)`.
+ * Takes a session's samples (tMs from its start) to the timer and the logbook. It carries on at
+ * `fromMs` from whatever the logbook holds, so a new session and a resumed one start alike.
+ * `onEvent` hears the timer's events from then on, with each lap numbered in the session.
  */
-export const openRecorder = async ({ db, session, fallbackReference, wallClock, ...listeners }) => {
-  const storedLaps = await listLaps(db, session.id);
-  const board = createScoreboard(storedLaps);
-  const ownBest = storedLaps.find((lap) => lap.isBest);
-  const reference = (await loadReference(db, session, ownBest)) ?? fallbackReference ?? null;
-  const timer = createLapTimer({ track: session.track, reference });
-  const saver = createSessionSaver({ db, sessionId: session.id, wallClock });
+export const openRecorder = async ({ db, session, fromMs, fallbackReference, onEvent }) => {
+  const saver = createSessionSaver({ db, sessionId: session.id });
+  const { reference: chosen = "sessionBest" } = session.options;
   let { track, options } = session;
-  let outside = reference;
-  let lastFixMs = null;
-  let heard = {};
+  let [board, timer, outside, record] = [null, null, null, null];
+  let isOutsideRejected = false;
+  let lastFix = null;
+  let listener = null;
+  // Live samples that wait while the stored ones are timed again.
+  let [held, moving] = [null, null];
 
-  const changeTrack = (next) => {
-    track = next;
-    const changes = { track, options };
-    saver.add("track", () => updateSession(db, session.id, changes));
+  const startTimer = async (laps) => {
+    const onTrack = { ...session, trackId: track?.id ?? null };
+    outside = (await loadReference(db, onTrack, laps)) ?? fallbackReference ?? null;
+    record = session.kind === "live" ? await findAllTimeBest(db, onTrack) : null;
+    const against = KEPT_BY_THE_TIMER.includes(chosen) ? chosen : "best";
+    timer = createLapTimer({ track, reference: outside, against });
+    [board, isOutsideRejected] = [createScoreboard(laps), false];
   };
 
-  const handlers = {
-    lap: ({ lap: timed, revised }) => {
-      const bestBefore = board.best();
-      const lap = board.add(timed);
+  const changeSession = (nextTrack, addedOptions) => {
+    [track, options] = [nextTrack, { ...options, ...addedOptions }];
+    const changes = { track, options };
+    saver.add("session", () => updateSession(db, session.id, changes));
+  };
+
+  const handle = (event) => {
+    const { type } = event;
+    if (type === "lap") {
+      const lap = board.add(event.lap);
       if (!lap) return;
       saver.addLap(lap);
-      heard.onLap?.(lap);
-      if (!revised) heard.onFlash?.(lapFlash(lap, bestBefore, outside));
-    },
-    split: (split) => heard.onFlash?.(splitFlash(split, options.splitMode)),
-    trackLearned: (event) => {
-      options = { ...options, trackLearned: true };
-      changeTrack(event.track);
-    },
-    cornersFound: ({ sectorLines }) => {
-      changeTrack({ ...track, sectorLines });
-      if (listeners.saveCorners) saver.add("corners", () => listeners.saveCorners(track));
-    },
-    rejectedCrossing: ({ reason }) => logDiagnostic("timing", "rejectedCrossing", { reason }),
-    referenceRejected: () => {
-      outside = null;
-      listeners.onReferenceRejected?.();
-    },
+      return listener?.({ ...event, lap });
+    }
+    if (type === "lapsWithdrawn") {
+      // A resumed timer can speak only for its own laps.
+      board = createScoreboard(board.storedLaps);
+      saver.keepOnlyLaps(board.storedLaps);
+    }
+    if (type === "rejectedCrossing") logDiagnostic("timing", type, { reason: event.reason });
+    if (type === "referenceRejected") isOutsideRejected = true;
+    const next = trackAfter(track, event);
+    if (next !== track) changeSession(next, type === "trackLearned" && { trackLearned: true });
+    listener?.(event);
   };
-  const handle = (event) => handlers[event.type]?.(event);
 
   const markLostPosition = (untilMs) => {
-    if (lastFixMs === null || untilMs - lastFixMs <= NO_GPS_MS) return;
-    saver.addGap({ deviceId: "gps", startMs: lastFixMs, endMs: untilMs });
+    if (!lastFix || untilMs - lastFix.tMs <= NO_GPS_MS) return;
+    saver.addGap({ deviceId: "gps", startMs: lastFix.tMs, endMs: untilMs });
   };
 
-  const time = (fix) => {
+  const timeFix = (fix) => {
     markLostPosition(fix.tMs);
-    lastFixMs = Math.max(lastFixMs ?? -Infinity, fix.tMs);
+    if (!lastFix || fix.tMs > lastFix.tMs) lastFix = fix;
     timer.addFix(fix).forEach(handle);
   };
+  const timeRow = (row) => {
+    if (row.channels) timer.addChannels(row).forEach(handle);
+    if (row.fix) timeFix(row.fix);
+  };
+  const timeLive = (row) => (held ? held.push(row) : timeRow(row));
+  const timeStored = ({ sinceMs, untilMs = Infinity }) => {
+    const visit = (rows) => rows.forEach((row) => row.tMs <= untilMs && timeRow(row));
+    return forEachStoredRows(db, session.id, [FIX_STREAM, CHANNEL_STREAM], visit, sinceMs);
+  };
 
+  /** Times the session again from its start, on the layout that is really being driven. */
+  const moveTo = async (otherTrack) => {
+    held = [];
+    try {
+      await saver.flushSamples();
+      changeSession(otherTrack, { trackLearned: false });
+      await startTimer([]);
+      handle({ type: "lapsWithdrawn" });
+      await timeStored({ untilMs: lastFix.tMs });
+    } catch ({ code }) {
+      logDiagnostic("timing", "moveFailed", { code });
+    }
+    held.forEach(timeRow);
+    held = null;
+  };
+
+  const storedLaps = await listLaps(db, session.id);
+  await startTimer(storedLaps);
   // In silence: this also finds a lap whose fixes were stored just before a kill.
-  await forEachFixBlock(db, session.id, (fixes) => fixes.forEach(time), {
-    fromMs: storedLaps.at(-1)?.startMs - RUN_UP_MS,
-  });
-  heard = listeners;
+  await timeStored(storedLaps.length > 0 ? { sinceMs: storedLaps.at(-1).startMs - RUN_UP_MS } : {});
+  if (lastFix && fromMs - lastFix.tMs >= LONG_BREAK_MS) {
+    timer.finish().forEach(handle);
+    await startTimer(board.laps);
+  }
+  listener = onEvent;
+
+  /** What a frame's reference is, and who drove it if that was someone else. */
+  const referenceOf = ({ reversed }) => {
+    const fits = !isOutsideRejected && Boolean(reversed) === Boolean(outside?.reversed);
+    const isInUse = chosen === "lap" ? fits && outside?.pinned : fits || !RECORDS.includes(chosen);
+    return {
+      referenceKind: isInUse ? chosen : "sessionBest",
+      referenceDriver: (isInUse && outside?.driver) || null,
+    };
+  };
 
   return {
     addFix: (fix) => {
       saver.addFix(fix);
-      time(fix);
-      saver.saveIfDue();
+      timeLive({ fix });
     },
     addChannels: (row) => {
       saver.addChannels(row);
-      saver.saveIfDue();
+      timeLive(row);
     },
     addGap: saver.addGap,
+    addOptions: (added) => changeSession(track, added),
     saveIfDue: saver.saveIfDue,
     saveProblem: saver.problem,
+    moveTo: (otherTrack) => (moving = moveTo(otherTrack)),
     track: () => track,
-    lastFixMs: () => lastFixMs,
-
-    /** The timer's frame, with the laps from before a resume counted in. */
-    frameAt: (tMs) => {
-      const frame = timer.frameAt(tMs);
-      frame.lapCount = board.last()?.number ?? 0;
-      frame.lapNumber &&= frame.lapCount + 1;
-      frame.lastLapMs = board.last()?.timeMs ?? null;
-      frame.bestLapMs = board.best()?.timeMs ?? null;
-      return frame;
-    },
+    recordMs: () => record?.timeMs,
+    lastFix: () => lastFix,
+    frameAt: (tMs) => board.countInto(timer.frameAt(tMs)),
+    referenceTrace: () => timer.referenceTrace(),
+    referenceOf,
 
     /** Saves the session as ended at `endMs`. If it rejects, it can be called again. */
-    close: (endMs) => {
-      heard = { onLap: listeners.onLap };
+    close: async (endMs) => {
+      await moving;
       timer.finish().forEach(handle);
       markLostPosition(endMs);
       return saver.close(session.startedAt + endMs);

@@ -1,27 +1,26 @@
 import EventEmitter from "eventemitter3";
+import { createVenueWatch } from "../../../core/cockpit/venue.js";
 import { usesPhoneCamera } from "../../../core/model/session.js";
+import { t } from "../../../core/text/i18n.js";
 import { logDiagnostic } from "../diagnosticLog.js";
-import { sampleExtent } from "../logbook/samples.js";
 import { createSession, deleteSession, updateSession } from "../logbook/sessions.js";
 import { vehicleNamed } from "../logbook/vehicles.js";
-import { keepCornerGates } from "./cornerGates.js";
 import { demoDrive } from "./demoDrive.js";
 import { openPlaybackFeed } from "./playbackFeed.js";
 import { openRecorder } from "./recorder.js";
+import { breakIn, carryOnAtMs } from "./resuming.js";
 import { startSessionRun } from "./sessionRun.js";
 import { saveProblemOf } from "./sessionSaver.js";
-
-/** A replay cannot go on without its file, which the app does not keep. */
-export const canResume = (session) => session.kind !== "replay";
 
 const fromZero = (samples, zeroMs) =>
   samples.map((sample) => ({ ...sample, tMs: sample.tMs - zeroMs }));
 
 /**
  * Starts, stops and resumes sessions, one at a time, and keeps `state` (see runningSession.js).
- * `changes` emits `display` and `referenceRejected`.
+ * `changes` emits `display` and `referenceRejected`. The `wallClock` only dates a session.
  */
-export const createSessionControl = ({ db, state, events, openLiveFeed, voice, t, wallClock }) => {
+export const createSessionControl = (app) => {
+  const { db, state, events, openLiveFeed, watchLayout, voice, units, wallClock } = app;
   const changes = new EventEmitter();
   let run = null;
 
@@ -30,8 +29,17 @@ export const createSessionControl = ({ db, state, events, openLiveFeed, voice, t
 
   const noteVoiceFailure = ({ code }) => logDiagnostic("recording", "voiceFailed", { code });
 
+  const emit = (name, payload) => {
+    try {
+      events.emit(name, payload);
+    } catch (error) {
+      // A fault in streaming or filming must not cost the driver the session.
+      logDiagnostic("recording", "listenerFailed", { name, code: error.name });
+    }
+  };
+
   const end = (savedId) => {
-    run.announceStopped();
+    emit("stopped", { sessionId: state.get().current.id });
     run = null;
     change({ status: "idle", current: null, savedId, problem: null });
   };
@@ -50,19 +58,19 @@ export const createSessionControl = ({ db, state, events, openLiveFeed, voice, t
     end(state.get().current.id);
   };
 
-  /** `source` is `{openFeed}`, with `fallbackReference` or `saveCorners` for the recorder. */
+  /** `source` is where the samples come from: see `liveSource` and `playbackSource`. */
   const launch = async (session, source) => {
     const { id, kind, startedAt, options } = session;
-    const isFilming = usesPhoneCamera(options);
-    if (options.voice) await voice.prepare({ isFilming }).catch(noteVoiceFailure);
+    // With the voice off too, for the alarms.
+    await voice.prepare({ isFilming: usesPhoneCamera(options) }).catch(noteVoiceFailure);
     await updateSession(db, id, { state: "running" });
     run = await startSessionRun(
       { session: { ...session, state: "running" }, ...source },
       {
         db,
         events,
-        t,
-        wallClock,
+        emit,
+        units: units?.get(),
         say: (call) => voice.say(call).catch(noteVoiceFailure),
         onDisplay: (display) => changes.emit("display", display),
         onReferenceRejected: () => changes.emit("referenceRejected"),
@@ -96,12 +104,15 @@ export const createSessionControl = ({ db, state, events, openLiveFeed, voice, t
     }
   };
 
-  const liveSource = ({ deviceIds }) => ({
+  const liveSource = ({ id, startedAt, deviceIds }, lastMs = 0) => ({
+    fromMs: () => carryOnAtMs(lastMs, wallClock() - startedAt),
+    watchLayout: (onOtherLayout) => watchLayout?.(db, id, onOtherLayout),
+    whereIs: createVenueWatch(),
     openFeed: (listeners) => openLiveFeed({ deviceIds, ...listeners }),
-    saveCorners: (track) => keepCornerGates(db, track),
   });
 
   const playbackSource = ({ startedAt, options }, log, afterMs) => ({
+    fromMs: () => afterMs ?? 0,
     fallbackReference: log.reference,
     openFeed: (listeners) =>
       openPlaybackFeed({ ...log, startedAt, speed: options.speed, afterMs }, listeners),
@@ -134,21 +145,29 @@ export const createSessionControl = ({ db, state, events, openLiveFeed, voice, t
     }),
 
     resume: exclusively(async (session) => {
-      if (session.kind === "live") return launch(session, liveSource(session));
-      const { lastMs } = await sampleExtent(db, session.id);
+      const { canResume, lastMs } = await breakIn(db, session, wallClock());
+      if (!canResume) throw new Error(t("recording:errors.tooLateToResume"));
+      if (session.kind === "live") return launch(session, liveSource(session, lastMs));
       const drive = demoDrive(session.options.driverSeed);
-      return launch(session, playbackSource(session, drive, lastMs ?? undefined));
+      return launch(session, playbackSource(session, drive, lastMs));
     }),
 
     /** Saves an interrupted session as it stands, with any lap that its fixes still complete. */
     closeUnfinished: async (session) => {
-      const recorder = await openRecorder({ db, session, wallClock });
-      const { lastMs } = await sampleExtent(db, session.id);
-      await recorder.close(lastMs ?? 0);
+      const { lastMs } = await breakIn(db, session, wallClock());
+      const recorder = await openRecorder({ db, session });
+      await recorder.close(lastMs);
+      emit("stopped", { sessionId: session.id });
     },
 
     /** Gives up on what could not be written. The rest stays, as an unfinished session. */
     leaveUnsaved: () => isIn("unsaved") && end(null),
+
+    setMuted: (isMuted) => {
+      run?.setMuted(isMuted);
+      if (isMuted) voice.hush().catch(noteVoiceFailure);
+    },
+    dismissAlarm: () => run?.dismissAlarm(),
 
     setSpeed: (speed) => {
       if (!isIn("running")) return;

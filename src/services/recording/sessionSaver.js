@@ -1,6 +1,6 @@
 import { logDiagnostic } from "../diagnosticLog.js";
 import { markGap } from "../logbook/gaps.js";
-import { addLap } from "../logbook/laps.js";
+import { addLap, replaceLaps } from "../logbook/laps.js";
 import { createSampleWriter } from "../logbook/sampleWriter.js";
 import { updateSession } from "../logbook/sessions.js";
 
@@ -17,7 +17,7 @@ export const saveProblemOf = (error) =>
  * Everything that a running session writes. Nothing here throws at the recorder or makes it wait:
  * what cannot be written stays in memory, is tried again, and shows as `problem()`.
  */
-export const createSessionSaver = ({ db, sessionId, wallClock }) => {
+export const createSessionSaver = ({ db, sessionId }) => {
   const samples = createSampleWriter(db, sessionId);
   // By what they write, so that a newer version of a lap replaces one that is still waiting.
   const waiting = new Map();
@@ -64,16 +64,21 @@ export const createSessionSaver = ({ db, sessionId, wallClock }) => {
     addChannels: hold(samples.addChannels),
     addGap,
     addLap: (lap) => waiting.set(`lap ${lap.number}`, () => addLap(db, sessionId, lap)),
+    keepOnlyLaps: (laps) => {
+      for (const key of waiting.keys()) if (key.startsWith("lap")) waiting.delete(key);
+      waiting.set("laps", () => replaceLaps(db, sessionId, laps));
+    },
     /** Queues any other write. It replaces the one with the same `key`, if that still waits. */
     add: (key, run) => waiting.set(key, run),
+    flushSamples: samples.flush,
     problem: () => problem,
 
-    /** Cheap enough to call for every sample, as it must be where timers stop in the background. */
-    saveIfDue: () => {
-      const sinceMs = Math.abs(wallClock() - triedAt);
+    /** `nowMs` runs at the pace of real time. A jump in it only brings one save forward. */
+    saveIfDue: (nowMs) => {
+      const sinceMs = Math.abs(nowMs - triedAt);
       if (underWay || sinceMs < (problem ? RETRY_EVERY_MS : SAVE_EVERY_MS)) return;
       if (unsavedCount === 0 && waiting.size === 0) return;
-      triedAt = wallClock();
+      triedAt = nowMs;
       underWay = write(samples.flush)
         .catch(noteFailure)
         .finally(() => {

@@ -1,7 +1,19 @@
 import { expect } from "@playwright/test";
+import { saveTrack } from "../../../src/services/logbook/tracks.js";
+import { withBrowserLogbook } from "./browserLogbook.js";
 import { button, pickWith } from "./controls.js";
+import { installPhoneGps } from "./phoneGps.js";
 
 const SUMMARY_TIMEOUT_MS = 90_000;
+
+/** Saves a drive's circuit as the user's, and opens Session setup with the phone beside it. */
+export const openSetupAtTrack = async (page, { track, fixes }) => {
+  const gps = await installPhoneGps(page, fixes);
+  await withBrowserLogbook(page, (db) => saveTrack(db, { ...track, name: "Test ring" }));
+  await button(page, "New session").click();
+  await expect(page.getByTestId("track-picker")).toContainText("Test ring");
+  return gps;
+};
 
 export const holdStop = async (page) => {
   const stop = button(page, "Stop");

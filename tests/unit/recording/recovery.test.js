@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
+import * as lapTimer from "../../../core/timing/lapTimer.js";
 import { listGaps } from "../../../src/services/logbook/gaps.js";
 import { listLaps } from "../../../src/services/logbook/laps.js";
 import { readFixes, sampleExtent } from "../../../src/services/logbook/samples.js";
@@ -74,6 +75,75 @@ test("a killed session resumes with its laps, its reference and the lap in hand"
   expect(await listGaps(rig.db, rig.sessionId)).toMatchObject([{ deviceId: "gps" }]);
 });
 
+describe("resuming later", () => {
+  const killMs = truth.timeAt(3, 0.3);
+  const HOUR_MS = 3_600_000;
+  const killedAgo = async (breakMs) => {
+    const before = await openRig();
+    await before.start(track);
+    await before.drive(between(fixes, 0, killMs), { timers: false });
+    const rig = await before.killAndRestart();
+    jest.advanceTimersByTime(breakMs);
+    return rig;
+  };
+  /** Goes out again for the drive's last lap, and gives each lap of the session in seconds. */
+  const resumeAndLap = async (rig) => {
+    await rig.control.resume(await findUnfinishedSession(rig.db));
+    rig.startedAt = Date.now() - truth.timeAt(4, 0.7);
+    await rig.drive(between(fixes, truth.timeAt(4, 0.7), truth.timeAt(5, 0.5)));
+    expect(Math.round(rig.display().refLapMs / 1000)).toBe(43);
+    rig.clockSetByMs -= HOUR_MS;
+    await rig.drive(between(fixes, truth.timeAt(5, 0.5)));
+    await rig.control.stop();
+    return (await listLaps(rig.db, rig.sessionId)).map(
+      ({ timeMs }) => Math.round(timeMs / 100) / 10,
+    );
+  };
+
+  test("after an hour, the break is no lap", async () => {
+    expect(await resumeAndLap(await killedAgo(HOUR_MS))).toEqual([45, 43, 44.2]);
+  });
+
+  test("with the clock set back, the log still runs forward", async () => {
+    const rig = await killedAgo(10_000);
+    rig.clockSetByMs = -HOUR_MS;
+    expect(await resumeAndLap(rig)).toEqual([45, 43, 44.2]);
+    const times = (await readFixes(rig.db, rig.sessionId)).map(({ tMs }) => tMs);
+    expect(times).toEqual([...times].sort((a, b) => a - b));
+  });
+
+  test("the next day it is refused, and the session can still be closed", async () => {
+    const rig = await killedAgo(20 * HOUR_MS);
+    const session = await findUnfinishedSession(rig.db);
+    await expect(rig.control.resume(session)).rejects.toThrow("too long ago");
+    await rig.control.closeUnfinished(session);
+    expect(await getSession(rig.db, session.id)).toMatchObject({ state: "saved", lapCount: 2 });
+  });
+});
+
+test("the timer gets channel rows among the fixes, and the same again on resuming", async () => {
+  const { createLapTimer } = lapTimer;
+  const fed = [];
+  const spy = jest.spyOn(lapTimer, "createLapTimer").mockImplementation((setup) => ({
+    ...createLapTimer(setup),
+    addFix: ({ tMs }) => fed.push(`fix ${tMs}`) && [],
+    addChannels: ({ tMs, channels }) => fed.push(`${channels.phoneZDps} at ${tMs}`) && [],
+  }));
+  const before = await openRig();
+  await before.start(track);
+  for (const tMs of [1000, 2000]) {
+    before.feed.onChannels({ tMs: before.startedAt + tMs - 50, channels: { phoneZDps: 12.5 } });
+    await before.drive([{ ...fixes[0], tMs }], { timers: false });
+  }
+  await before.drive([{ ...fixes[0], tMs: 3000 }]);
+  const driven = fed.splice(0);
+  const rig = await before.killAndRestart();
+  await rig.control.resume(await findUnfinishedSession(rig.db));
+  spy.mockRestore();
+  const sent = ["12.5 at 950", "fix 1000", "12.5 at 1950", "fix 2000"];
+  expect([driven.slice(0, 4), fed.slice(0, 4)]).toEqual([sent, sent]);
+});
+
 test("closing a killed session finds a lap whose row was never written", async () => {
   const before = await openRig();
   await before.start(track);
@@ -134,7 +204,7 @@ describe("on a full disk", () => {
   test("memory is bounded, and what was dropped is marked as a gap", async () => {
     const { db } = await openRig();
     const { id } = await createSession(db, { startedAt: 0 });
-    const saver = createSessionSaver({ db, sessionId: id, wallClock: Date.now });
+    const saver = createSessionSaver({ db, sessionId: id });
     for (let tMs = 0; tMs < MAX_UNSAVED_SAMPLES + 100; tMs++)
       saver.addChannels({ tMs, channels: {} });
     await saver.close(0);

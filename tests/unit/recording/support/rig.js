@@ -1,5 +1,4 @@
 import EventEmitter from "eventemitter3";
-import { t } from "../../../../core/text/i18n.js";
 import { createSessionControl } from "../../../../src/services/recording/sessionControl.js";
 import { NO_SESSION } from "../../../../src/services/runningSession.js";
 import { createObservable } from "../../../../src/utils/observable.js";
@@ -20,16 +19,17 @@ export const openRig = async (existingDb) => {
   const db = existingDb ?? (await openTestLogbook());
   const events = new EventEmitter();
   const state = createObservable(NO_SESSION);
-  const rig = { db, state, events, calls: [], displays: [], feed: null };
+  const rig = { db, state, events, calls: [], displays: [], feed: null, clockSetByMs: 0 };
   rig.control = createSessionControl({
     db,
     state,
     events,
-    t,
-    wallClock: () => Date.now(),
+    // Jest's clock stands for the feed's, which never steps.
+    wallClock: () => Date.now() + rig.clockSetByMs,
     voice: {
       prepare: async () => {},
-      say: async (call) => rig.calls.push({ ...call, at: Date.now() }),
+      say: async (call) => rig.calls.push(call),
+      hush: async () => rig.calls.push("hush"),
     },
     openLiveFeed: (listeners) => {
       rig.feed = listeners;
@@ -38,6 +38,7 @@ export const openRig = async (existingDb) => {
   });
   rig.control.changes.on("display", (display) => rig.displays.push(display));
   rig.display = () => rig.displays.at(-1);
+  rig.spoken = () => rig.calls.flatMap(({ text }) => text ?? []);
   rig.flashes = (kind) =>
     [...new Set(rig.displays.map(({ flash }) => flash))].filter((flash) => flash?.kind === kind);
 
@@ -53,14 +54,23 @@ export const openRig = async (existingDb) => {
       const tMs = rig.startedAt + fix.tMs;
       if (timers) jest.advanceTimersByTime(Math.max(0, tMs - Date.now()));
       else jest.setSystemTime(tMs);
-      rig.feed.onFix({ ...fix, tMs });
+      rig.feed?.onFix({ ...fix, tMs });
+      await settle();
+    }
+  };
+
+  rig.untilIdle = async () => {
+    while (state.get().status !== "idle") {
+      jest.advanceTimersByTime(100);
       await settle();
     }
   };
 
   /** A new app on the same logbook, with all that was only in memory gone. */
   rig.killAndRestart = async () => {
+    const now = Date.now();
     jest.clearAllTimers();
+    jest.setSystemTime(now);
     const { startedAt, sessionId } = rig;
     return Object.assign(await openRig(db), { startedAt, sessionId });
   };
