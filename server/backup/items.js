@@ -1,11 +1,20 @@
 // The list of all that an account has backed up. Each change takes the account's next revision, so
 // a phone asks only for what came after the last one that it saw.
 import { sql } from "kysely";
-import { ERASURE, printOf, printsOf, TALLY_MODULUS } from "../../core/api/backupParts.js";
+import {
+  changesTo,
+  differingNames,
+  ERASURE,
+  printOf,
+  printsOf,
+  TALLY_MODULUS,
+} from "../../core/api/backupParts.js";
 import { lockUser } from "../accounts/queries.js";
 import { HttpError } from "../http/errors.js";
 
 const ITEMS_PER_PAGE = 500;
+const EDITS_KEPT = 20;
+const MAX_NAMES_IN_EDIT = 100;
 const MAX_ITEMS = 100_000;
 // Some 25 KB for each of the 20,000 sessions that an account may have.
 const MAX_PARTS_TOTAL = 500e6;
@@ -51,12 +60,31 @@ const totalsOf = (db, ownerId) =>
 // From the clock, so that a server which was put back to an earlier state repeats none.
 const revisionAfter = ({ revision }) => Math.max(revision + 1, Date.now());
 
+const editsAfter = ({ edits, version }, names) =>
+  names.length > MAX_NAMES_IN_EDIT
+    ? []
+    : [...JSON.parse(edits), { from: version, names }].slice(-EDITS_KEPT);
+
+/** The changes to an item since it had the version `since`, or null if that was too long ago. */
+export const editsSince = ({ version, edits, parts }, since) => {
+  const steps = [...JSON.parse(edits), { from: version, names: [] }];
+  const first = steps.findLastIndex(({ from }) => from === since);
+  return first < 0
+    ? null
+    : changesTo(
+        parts,
+        steps.slice(first).flatMap(({ names }) => names),
+      );
+};
+
 /** `partsFrom` is given the item's last parts. Call it within `changeItems`. */
 export const putItem = async (trx, id, { partsFrom, about, sessionId = null }) => {
   const old = await rowOf(trx, id).selectAll().executeTakeFirst();
-  const parts = partsFrom(JSON.parse(old?.parts ?? "{}"));
+  const oldParts = JSON.parse(old?.parts ?? "{}");
+  const parts = partsFrom(oldParts);
+  const prints = printsOf(parts);
   const content = {
-    version: printOf(printsOf(parts)),
+    version: printOf(prints),
     about: JSON.stringify(about),
     parts: JSON.stringify(parts),
   };
@@ -73,6 +101,9 @@ export const putItem = async (trx, id, { partsFrom, about, sessionId = null }) =
     sessionId,
     revision,
     firstRevision: old?.version ? old.firstRevision : revision,
+    edits: JSON.stringify(
+      old?.version ? editsAfter(old, differingNames(printsOf(oldParts), prints)) : [],
+    ),
     wasDeleted: 0,
     partsBytes: content.parts.length,
   };

@@ -23,6 +23,7 @@ import {
   changedError,
   changeItems,
   deleteItems,
+  editsSince,
   eraseItems,
   findItem,
   listChanges,
@@ -87,14 +88,15 @@ export const backupRoutes = async (app) => {
   app.post("/backup/read", {
     ...options,
     schema: {
-      summary: "The parts of an item that differ from the prints that you know",
-      body: itemSchema.extend({ known: partsSchema.default({}) }),
+      summary: "The parts of an item that differ from the version `since`, or the `known` prints",
+      body: itemSchema.extend({ since: baseSchema.optional(), known: partsSchema.optional() }),
     },
-    handler: async ({ user, body: { kind, key, known } }) => {
+    handler: async ({ user, body: { kind, key, since, known } }) => {
       await filesByKind.get(kind)?.requireWhole({ ownerId: user.id, itemId: key });
       const item = await findItem(db, { ownerId: user.id, kind, key });
       if (!item) throw notFound("That item");
-      return { revision: item.revision, ...changesSince(known, item.parts) };
+      const changes = known ? changesSince(known, item.parts) : editsSince(item, since);
+      return { revision: item.revision, ...(changes ? { changes } : { parts: item.parts }) };
     },
   });
 

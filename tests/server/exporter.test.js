@@ -103,6 +103,21 @@ test.each(["upload", "queued", "download"])(
   },
 );
 
+test("cancelled with no signal, it leaves the server once the signal is back", async () => {
+  const { start, when, cancel, send, network } = await startPhone();
+  const loseSignalAndCancel = () => {
+    send.mockRejectedValue(new Error());
+    return Promise.resolve().then(cancel);
+  };
+  when((progress) => progress.step === "download", loseSignalAndCancel);
+  expect(await start()).toEqual({ state: "cancelled" });
+  expect((await user.call("GET", "/storage")).body.exports).toHaveLength(1);
+  send.mockImplementation(fetch);
+  network.set(WIFI);
+  await expectNothingLeft("cancelled");
+  expect((await user.call("GET", `/clips/${phone.clip.id}`)).status).toBe(404);
+});
+
 test("a lost signal while it renders is ridden out", async () => {
   const { start, when, send } = await startPhone();
   const loseSignal = () =>

@@ -1,5 +1,5 @@
 import { randomBytes } from "node:crypto";
-import { existsSync, readdirSync, writeFileSync } from "node:fs";
+import { existsSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { channelsOf, fixesOf } from "../../core/logFormats/blocks.js";
 import { unpackLog } from "../../core/logFormats/logArchive.js";
@@ -66,7 +66,7 @@ const suite = (server) => {
     const anyone = caller(server.url);
     const { paths } = (await anyone("GET", "/openapi.json")).body;
     const guarded = Object.keys(paths).filter((path) =>
-      /^\/(me|teams|sessions|shared|clips)/.test(path),
+      /^\/(me|teams|sessions|shared|clips|backup|storage)/.test(path),
     );
     expect(guarded.length).toBeGreaterThan(12);
     for (const path of guarded) {
@@ -166,6 +166,65 @@ const suite = (server) => {
 
     const offEarth = { ...session, samples: [{ ...samples[0], lat: 91 }] };
     expect((await user.call("POST", "/sessions", offEarth)).body.field).toBe("samples.0.lat");
+  });
+
+  test.each([
+    ["two million empty samples", Array(2e6).fill({}), "objects and lists"],
+    [
+      "300,000 samples off the earth",
+      Array(3e5).fill({ tMs: 0, lat: 99, lon: 0 }),
+      "samples.0.lat",
+    ],
+    [
+      "a channel for each of 4,000 samples",
+      Array.from({ length: 4000 }, (_, tMs) => ({ tMs, lat: 1, lon: 1, channels: { [tMs]: 1 } })),
+      "too many channels",
+    ],
+  ])("a session with %s is refused", async (_name, samples, reason) => {
+    const [user] = await users(1);
+    const { status, body } = await user.call("POST", "/sessions", { id: "s", laps: [], samples });
+    expect([status, body.message]).toEqual([400, expect.stringContaining(reason)]);
+  });
+
+  test("a log is replaced only by a whole one, made from the version that the server holds", async () => {
+    const [user] = await users(1);
+    const held = async () => String((await user.call("GET", "/sessions/s/log")).body);
+    const begin = async (text, fields) =>
+      user.call("POST", "/sessions", {
+        id: "s",
+        summary: SUMMARY,
+        ...(await contentOf(Buffer.from(text))),
+        ...fields,
+      });
+    await uploadLog(user, "s");
+    const [{ version: base }] = (await user.call("GET", "/backup")).body.items;
+    expect((await begin("newer", { base: null })).body.code).toBe("changed");
+    await begin("newer", { base });
+    await user.call("PUT", "/sessions/s/log?offset=0", Buffer.from("new"));
+    expect(await held()).toBe("laps");
+
+    const edit = { kind: "session", key: "s", base, set: { "private/notes": "Wet" }, unset: [] };
+    const replies = await Promise.all([1, 2].map(() => user.call("POST", "/backup/write", edit)));
+    expect(replies.map(({ status }) => status).sort()).toEqual([204, 409]);
+    const last = await user.call("PUT", "/sessions/s/log?offset=3", Buffer.from("er"));
+    expect([last.body.code, await held(), filesOf(user).length]).toEqual(["changed", "laps", 1]);
+  });
+
+  test("a row without its file is not called complete, and takes the file again", async () => {
+    const [user] = await users(1);
+    await uploadBytes(user, "/clips/c", Buffer.from("film"));
+    rmSync(folderOf(user), { recursive: true });
+    const begun = await user.call("POST", "/clips/c", await contentOf(Buffer.from("film")));
+    expect(begun.body).toMatchObject({ offset: 0, complete: false });
+    expect([(await user.call("GET", "/clips/c")).status, await listed(user, "/clips")]).toEqual([
+      404,
+      [],
+    ]);
+    await uploadBytes(user, "/clips/c", Buffer.from("film"));
+    expect([
+      String((await user.call("GET", "/clips/c")).body),
+      await listed(user, "/clips"),
+    ]).toEqual(["film", ["c"]]);
   });
 
   test("a file that was damaged on the disk fails its checksum and starts again", async () => {

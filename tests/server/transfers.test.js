@@ -1,6 +1,5 @@
 // The phone's queue, policy and ledger against the real server, through a counting proxy.
 import { randomBytes } from "node:crypto";
-import { openDatabase } from "../../server/database/openDatabase.js";
 import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
 import { sessionJobId } from "../../src/services/cloud/sessionSync.js";
 import {
@@ -13,59 +12,23 @@ import { listLaps } from "../../src/services/logbook/laps.js";
 import { readFixes, sampleExtent } from "../../src/services/logbook/samples.js";
 import { deleteSession, getSession, listSessions } from "../../src/services/logbook/sessions.js";
 import { seedUser } from "../support/api.js";
-import {
-  CELLULAR,
-  OFFLINE,
-  WIFI,
-  addClipRow,
-  saveDrive,
-  startPhone,
-} from "../support/cloudPhone.js";
-import { startCountingProxy } from "../support/countingProxy.js";
-import { startServer } from "../support/server.js";
+import { CELLULAR, OFFLINE, WIFI, saveDrive } from "../support/cloudPhone.js";
+import { saveFilmedDrive, setUpCloudRig, uploaded } from "../support/cloudRig.js";
 import { teamOf } from "../support/uploads.js";
 
 const FILM = randomBytes(4_000_000);
 
+const rig = setUpCloudRig();
+const { newPhone } = rig;
 let server, proxy, user, phones;
+beforeEach(() => void ({ server, proxy, user, phones } = rig));
 
-beforeAll(async () => {
-  server = await startServer();
-  server.db = await openDatabase({ dataDir: server.dataDir });
-});
-afterAll(async () => {
-  await server.db.destroy();
-  await server.stop();
-});
-beforeEach(async () => {
-  [proxy, user, phones] = [await startCountingProxy(server.url), await seedUser(server), []];
-});
-afterEach(async () => {
-  for (const phone of phones) await phone.stop();
-  proxy.stop();
-});
-
-const newPhone = async (options, owner = user) => {
-  phones.push(await startPhone(proxy.url, owner, options));
-  return phones.at(-1);
-};
-
-const withFilm = async (phone, film = FILM) => {
-  const sessionId = await saveDrive(phone.db);
-  await phone.files.appendBytes("film.mp4", film);
-  await addClipRow(phone, sessionId, "film.mp4");
-  return sessionId;
-};
+const withFilm = (phone, film = FILM) => saveFilmedDrive(phone, film);
 
 const sendFilm = async (options, film) => {
   const phone = await newPhone(options);
   const sessionId = await withFilm(phone, film);
   return { phone, sessionId, id: await phone.uploadClip("film") };
-};
-
-const uploaded = async (phone, sessionId) => {
-  await phone.uploadSession(sessionId);
-  for (const { id } of phone.transfers.get()) await phone.transfers.whenDone(id);
 };
 
 const has = (status) => (job) => job.status === status;

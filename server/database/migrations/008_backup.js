@@ -44,6 +44,7 @@ export const up = async (db) => {
     .addColumn("sessionId", "text")
     .addColumn("partsBytes", "integer", required)
     .addColumn("about", "text")
+    .addColumn("edits", "text")
     .addColumn("parts", "text")
     .addPrimaryKeyConstraint("backupItemsKey", ["ownerId", "kind", "key"])
     .execute();

@@ -109,7 +109,9 @@ export const createSessionSync = (dependencies) => {
       const { owner } = account.required();
       const { log, clips } = await lookAtSession(sessionId, owner);
       if (!log.parts) throw new Error(t("cloud:errors.notSaved"));
-      const due = clips.filter(({ parts, standing }) => parts && standing !== "same");
+      // With nothing to send, it makes sure that the server still has every file.
+      const isDue = ({ standing }) => standing !== "same" || log.standing === "same";
+      const due = clips.filter((clip) => clip.parts && isDue(clip));
       for (const item of [log, ...due]) await itemJobs.sync(owner, item, { send: true });
     },
 

@@ -27,8 +27,8 @@ export const fieldsOn = async ({ db }, id) => {
 export const fieldsInCloud = async (user, key) => {
   const { status, body } = await user.call("POST", "/backup/read", { kind: "session", key });
   if (status === 404) return null;
-  const { driverName = null } = JSON.parse(body.set["private/options"]);
-  return [body.set["laps/1"].invalidReason, body.set["laps/2"].invalidReason, driverName];
+  const { driverName = null } = JSON.parse(body.parts["private/options"]);
+  return [body.parts["laps/1"].invalidReason, body.parts["laps/2"].invalidReason, driverName];
 };
 
 const onOwnSession = (act) => async (context) => {

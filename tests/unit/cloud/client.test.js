@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import { strToU8, unzipSync, zipSync } from "fflate";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
+import { encodeChannels } from "../../../core/logFormats/blockCodec.js";
 import { CHANNEL_STREAM, toBlocks } from "../../../core/logFormats/blocks.js";
 import { packLog, unpackLog } from "../../../core/logFormats/logArchive.js";
 import { DEFAULT_POLICY } from "../../../src/constants/dataUse.js";
@@ -95,6 +96,42 @@ describe("a log archive", () => {
       log.blocks.map(({ bytes }) => [...bytes]),
     );
     expect(Object.keys(copy.session)).not.toContain("options");
+  });
+
+  const zeros = (megabytes) => new Uint8Array(megabytes * 1e6);
+  const withHeader = (fields) => {
+    const header = JSON.parse(strFromU8(unzipSync(archive)["log.json"]));
+    return { "log.json": strToU8(JSON.stringify({ ...header, ...fields(header) })) };
+  };
+  const wideBlocks = (count) => {
+    const channels = Object.fromEntries(Array.from({ length: 256 }, (_, name) => [name, 0]));
+    const block = encodeChannels([{ tMs: 0, channels }, ...Array(999).fill({ tMs: 0 })]);
+    return {
+      ...withHeader(() => ({ blocks: Array(count).fill(["channels", 0, 0, 1000, block.length]) })),
+      "blocks.bin": new Uint8Array(Buffer.concat(Array(count).fill(block))),
+    };
+  };
+
+  test.each([
+    ["a million empty laps", () => withHeader(() => ({ laps: Array(1e6).fill({}) }))],
+    ["megabytes of deflated blocks", () => ({ "blocks.bin": zeros(2) })],
+    ["blocks that swell a thousandfold", () => wideBlocks(8)],
+  ])("with %s is refused before it is decoded", (_name, entries) => {
+    const bomb = zipSync({ ...unzipSync(archive), ...entries() });
+    expect(bomb.length).toBeLessThan(20_000);
+    expect(() => unpackLog(bomb)).toThrow("unpacks to far more");
+  });
+
+  test("with many faults is refused at the first", () => {
+    const outline = Array(20_000).fill({});
+    for (const fields of [
+      () => ({ laps: Array(9000).fill({ number: 0.5, startMs: 0, timeMs: 1 }) }),
+      ({ session }) => ({ session: { ...session, track: { ...session.track, outline } } }),
+    ]) {
+      const faulty = zipSync({ ...unzipSync(archive), ...withHeader(fields) });
+      const cause = expect.objectContaining({ issues: [expect.anything()] });
+      expect(() => unpackLog(faulty)).toThrow(expect.objectContaining({ cause }));
+    }
   });
 
   test("that is cut short, or from a newer version, says so", () => {

@@ -31,7 +31,7 @@ export const listCloudItems = async (db, owner, match = {}) =>
 /** With the whole of `agreed`, and of what was `sent` and is not known to have arrived. */
 export const getCloudItem = async (db, owner, id) => {
   const row = await summaries(db, owner)
-    .select(["agreed", "sent", "clash"])
+    .select(["agreed", "sent"])
     .where(isItem(owner, id))
     .executeTakeFirst();
   if (!row) return { kind: id.kind, key: id.key, ...UNLISTED };
@@ -41,7 +41,7 @@ export const getCloudItem = async (db, owner, id) => {
 /** Saves any of `agreed`, `sent` and `clash`. */
 export const noteOnItem = (db, owner, { kind, key }, notes) => {
   const row = { ...notes };
-  for (const name of ["agreed", "sent"]) row[name] &&= JSON.stringify(row[name]);
+  for (const name of ["agreed", "sent", "clash"]) row[name] &&= JSON.stringify(row[name]);
   return db
     .insertInto("cloudItems")
     .values({ owner: ownerKey(owner), kind, key, ...row })

@@ -33,10 +33,12 @@ export const syncItem = async ({ db, items, index }, { owner, payload, isAutomat
   const choiceFor = (item) => (payload.keep?.clash === clashOf(item) ? payload.keep.side : null);
 
   const pull = async (item) => {
-    const body = { ...id, known: item.prints ?? {} };
-    const { revision, ...changes } = await tools.call("POST", "/backup/read", { body });
+    // A copy that is just as the server once had it is named by that version alone.
+    const isVersion = !item.parts || item.print === item.agreedVersion;
+    const body = { ...id, ...(isVersion ? { since: item.print } : { known: item.prints }) };
+    const { revision, parts, changes } = await tools.call("POST", "/backup/read", { body });
     if (revision !== item.revision) throw changedError();
-    const cloudParts = withChanges(item.parts ?? {}, changes);
+    const cloudParts = parts ?? withChanges(item.parts, changes);
     const merged = mergeParts(item, cloudParts, { ...kind, keep: choiceFor(item) });
     if (merged.clashes) {
       return noteOnItem(db, owner, id, { clash: { id: clashOf(item), names: merged.clashes } });

@@ -20,6 +20,10 @@ export const agreementOf = (local, remote) => ({
 
 export const printsWith = (prints, source, names) => withChanges(prints, changesTo(source, names));
 
+const isWithin = (part, other) =>
+  [part, other].every((each) => each && typeof each === "object" && !Array.isArray(each)) &&
+  Object.entries(printsOf(part)).every(([name, print]) => printOf(other[name] ?? null) === print);
+
 // Parts that were `sent` with no reply, and are in the cloud, did arrive.
 const lastAgreed = ({ agreed, sent }, theirs) => {
   const { local = {}, remote = {} } = agreed ?? {};
@@ -41,8 +45,14 @@ const lastAgreed = ({ agreed, sent }, theirs) => {
 export const mergeParts = (item, cloudParts, { keep, groupOf = String, localParts = [] }) => {
   const [mine, theirs] = [printsOf(item.parts ?? {}), printsOf(cloudParts)];
   const { local, remote } = lastAgreed(item.parts ? item : {}, theirs);
-  const iChanged = (name) => mine[name] !== local[name] && !localParts.includes(name);
-  const theyChanged = (name) => theirs[name] !== remote[name];
+  // With no shared past, a part that an upgrade has only added fields to is the later one.
+  const isEarlier = (part, other) => !item.agreed && isWithin(part, other);
+  const iChanged = (name) =>
+    mine[name] !== local[name] &&
+    !localParts.includes(name) &&
+    !isEarlier(item.parts[name], cloudParts[name]);
+  const theyChanged = (name) =>
+    theirs[name] !== remote[name] && !isEarlier(cloudParts[name], item.parts?.[name]);
 
   const differing = differingNames(mine, theirs);
   const clashes = differing.filter(iChanged).filter(theyChanged);
