@@ -4,6 +4,8 @@ import { formatDateTime } from "../../core/utils/format.js";
 import { UploadCard } from "../components/cloud/UploadCard.js";
 import { Button, ChoiceRow, EmptyState, QueryView, Screen } from "../components/common/index.js";
 import { SessionKindBadge } from "../components/home/SessionRow.js";
+import { LeftVenueBanner } from "../components/recording/LeftVenueBanner.js";
+import { PracticeCard } from "../components/recording/PracticeCard.js";
 import { CostliestCorners } from "../components/summary/CostliestCorners.js";
 import { DeleteSessionButton } from "../components/summary/DeleteSessionButton.js";
 import { GapsBanner } from "../components/summary/GapsBanner.js";
@@ -68,6 +70,8 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
         />
       )}
       {hasTimes && <PaceCard figures={figures} lapCount={laps.length} track={track} />}
+      {hasTimes && <PracticeCard session={session} />}
+      <LeftVenueBanner session={session} />
       <SessionTrackCard session={session} />
       <GapsBanner gaps={gaps} />
       <UploadCard sessionId={session.id} />
@@ -84,7 +88,7 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
             <EmptyState title={t("noDebrief", { context })} />
           )}
           <LapTimesCard laps={laps} />
-          <CostliestCorners figures={figures} track={session.track} />
+          <CostliestCorners figures={figures} track={session.track} session={session} />
           <StintList stints={figures.stints} />
         </>
       )}
