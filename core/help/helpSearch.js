@@ -1,7 +1,6 @@
 import MiniSearch from "minisearch";
-import { stemmer } from "stemmer";
 import { QUESTIONS } from "./searchQuestions.js";
-import { termsOf, wordsOf } from "./searchTerms.js";
+import { phraseTermsOf, stemOf, termsOf, wordsOf } from "./searchTerms.js";
 import { SYNONYMS } from "./searchVocabulary.js";
 import { findHelpPage, HELP_PAGES } from "./index.js";
 
@@ -13,58 +12,63 @@ const SUGGESTIONS = 2;
 const MIN_SHARE_OF_BEST = 0.15;
 const BOOSTS = { title: 3, questions: 3, keywords: 3, headings: 1.5, text: 1 };
 
-const fieldsOf = ({ id, title, summary, keywords = "", sections }) => ({
-  title: [title],
-  questions: QUESTIONS[id]?.split(",") ?? [],
-  keywords: keywords.split(" "),
-  headings: [summary, ...sections.map((section) => section.heading)],
-  text: sections.flatMap(({ text = [], steps = [], points = [] }) => [text, steps, points].flat()),
-});
-
 const buildIndex = () => {
   const vocabulary = new Set(SYNONYMS.flat());
+  const read = (texts, toTerms) =>
+    texts.flatMap((text) => {
+      const words = wordsOf(text);
+      for (const word of words) vocabulary.add(word);
+      return toTerms(words);
+    });
   const pages = new MiniSearch({
     fields: Object.keys(BOOSTS),
-    tokenize: (terms) => terms.split(" "),
+    tokenize: (terms) => terms.split(","),
     searchOptions: { boost: BOOSTS },
   });
-  const termsIn = (text) => {
-    const words = wordsOf(text);
-    for (const word of words) vocabulary.add(word);
-    return termsOf(words);
-  };
-  for (const page of HELP_PAGES) {
-    const fields = Object.entries(fieldsOf(page));
-    const terms = fields.map(([name, texts]) => [name, texts.flatMap(termsIn).join(" ")]);
-    pages.add({ id: page.id, ...Object.fromEntries(terms) });
+  for (const { id, title, summary, keywords = "", sections } of HELP_PAGES) {
+    const body = sections.flatMap(({ text, steps, points }) => [text, steps, points].flat());
+    pages.add({
+      id,
+      title: read([title], phraseTermsOf),
+      questions: read(QUESTIONS[id]?.split(",") ?? [], phraseTermsOf),
+      headings: read([summary, ...sections.map(({ heading }) => heading)], phraseTermsOf),
+      keywords: read([keywords], termsOf),
+      text: read([body.join(". ")], termsOf),
+    });
   }
+  return { pages, vocabulary, knownStems: new Set([...vocabulary].map(stemOf)) };
+};
 
-  const spellings = new MiniSearch({ fields: ["id"] });
-  spellings.addAll([...vocabulary].map((id) => ({ id })));
-  return { pages, spellings, knownStems: new Set([...vocabulary].map(stemmer)) };
+const buildSpellings = (vocabulary) => {
+  const built = new MiniSearch({ fields: ["id"] });
+  for (const id of vocabulary) built.add({ id });
+  return built;
 };
 
 let index;
+let spellings;
 
 const typosAllowed = ({ length }) => Number(length > 4) + Number(length > 8);
 
 // Only a word that no page has is corrected, or "sound" would also find "found".
 const readingsOf = (word, isBeingTyped) => {
-  if (index.knownStems.has(stemmer(word))) return [word];
-  const near = (options) => index.spellings.search(word, options).map(({ id }) => id);
+  if (index.knownStems.has(stemOf(word))) return [word];
+  spellings ??= buildSpellings(index.vocabulary);
+  const near = (options) => spellings.search(word, options).map(({ id }) => id);
   const completions = isBeingTyped ? near({ prefix: true }) : [];
   return completions.length > 0 ? completions : near({ fuzzy: typosAllowed(word) }).slice(0, 1);
 };
 
 /** The pages that match, best first. It takes a half-typed word or a whole ticket. */
 export const searchHelp = (query) => {
-  index ??= buildIndex();
   const typed = wordsOf(query.slice(0, MAX_QUERY_CHARS)).slice(0, MAX_QUERY_WORDS);
+  if (typed.length === 0) return [];
+  index ??= buildIndex();
   const readings = typed.map((word, at) => readingsOf(word, at === typed.length - 1));
   const lastReadings = readings.pop() ?? [];
   const earlier = readings.flat();
-  const terms = [earlier, ...lastReadings.map((last) => [...earlier, last])].flatMap(termsOf);
-  const matches = index.pages.search([...new Set(terms)].join(" "));
+  const terms = [earlier, ...lastReadings.map((last) => [...earlier, last])].flatMap(phraseTermsOf);
+  const matches = index.pages.search([...new Set(terms)].join());
   return matches
     .filter(({ score }) => score >= matches[0].score * MIN_SHARE_OF_BEST)
     .slice(0, MAX_RESULTS)

@@ -1,35 +1,49 @@
 import { stemmer } from "stemmer";
 import { COMPOUNDS, NEGATIONS, STOP_WORDS, SYNONYMS } from "./searchVocabulary.js";
 
-const NOT = "not";
+// They count only beside another word, so that "no sound" has nothing in common with "no laps".
+const VAGUE_STEMS = new Set(["not", "app", "work"]);
+const MAX_REMEMBERED = 20_000;
+
 const stopWords = new Set(STOP_WORDS);
 const negations = new Set(NEGATIONS);
-
+const stems = new Map();
 let ideas;
+
+export const stemOf = (word) => {
+  if (stems.size > MAX_REMEMBERED) stems.clear();
+  if (!stems.has(word)) stems.set(word, stemmer(word));
+  return stems.get(word);
+};
+
 const ideaOf = (stem) => {
-  ideas ??= new Map(SYNONYMS.flatMap((words) => words.map((word) => [stemmer(word), words[0]])));
+  ideas ??= new Map(
+    SYNONYMS.flatMap((words) => words.map((word) => [stemOf(word), `~${words[0]}`])),
+  );
   return ideas.get(stem);
 };
 
 /** The words of a text that carry meaning, with every negation as "not". */
 export const wordsOf = (text) => {
   const plain = text.toLowerCase().replace(/['’]/g, "");
-  const joined = COMPOUNDS.reduce((sofar, compound) => sofar.replace(...compound), plain);
+  const joined = COMPOUNDS.reduce(
+    (sofar, [spelling, word]) => sofar.replace(spelling, word),
+    plain,
+  );
   return (joined.match(/[a-z0-9]+/g) ?? [])
     .filter((word) => !stopWords.has(word))
-    .map((word) => (negations.has(word) ? NOT : word));
+    .map((word) => (negations.has(word) ? "not" : word));
 };
 
-/**
- * What words are matched by: each one's stem and idea, and each pair of neighbours in either order.
- * "Not" counts only in a pair, so that "no sound" has nothing in common with "no laps".
- */
+/** What single words are matched by: each one's stem, and its idea if it has synonyms. */
 export const termsOf = (words) => {
-  const stemmed = words.map((word) => stemmer(word));
-  const meanings = stemmed.map((stem) => ideaOf(stem) ?? stem);
-  return [
-    ...stemmed.filter((stem) => stem !== NOT),
-    ...meanings.filter((meaning) => meaning !== NOT).map((meaning) => `~${meaning}`),
-    ...meanings.slice(1).map((meaning, index) => [meanings[index], meaning].sort().join("+")),
-  ];
+  const telling = words.map(stemOf).filter((stem) => !VAGUE_STEMS.has(stem));
+  return [...telling, ...telling.map(ideaOf).filter(Boolean)];
+};
+
+/** As `termsOf`, with each pair of neighbours, in either order. */
+export const phraseTermsOf = (words) => {
+  const meanings = words.map(stemOf).map((stem) => ideaOf(stem) ?? stem);
+  const pairs = meanings.slice(1).map((meaning, at) => [meanings[at], meaning].sort().join("+"));
+  return [...termsOf(words), ...pairs];
 };

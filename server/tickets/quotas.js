@@ -54,6 +54,6 @@ export const spendTextSpace = async (trx, limits, { reference, userId }, text) =
     .executeTakeFirst();
   if (Number(held) <= limits.anonymousBytes * TEXT_SHARE) return;
   const message =
-    "This server has no room for more tickets without an account. Sign in, or try later.";
+    "This server has no room for more tickets without an account. Try later, or sign in and write a new one.";
   throw new HttpError(507, "server_full", message);
 };

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { TransferList } from "../components/cloud/TransferList.js";
 import {
   Banner,
   Button,
@@ -37,6 +38,7 @@ export const TicketsScreen = () => {
       }}
     >
       {heldCount > 0 && <Banner tone="warning" message={t("tickets.held", { count: heldCount })} />}
+      <TransferList matches={({ kind }) => kind === "ticket"} />
     </Screen>
   );
 };

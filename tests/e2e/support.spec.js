@@ -1,14 +1,18 @@
 import { startDovecot } from "../support/dovecot.js";
 import { SUPPORT_EMAIL, writeReply } from "../support/mailClient.js";
-import { startSmtp } from "../support/smtp.js";
+import { smtpError, startSmtp } from "../support/smtp.js";
 import { eventually, mailSettings } from "../support/tickets.js";
+import { connectBy, signInFromTabs } from "./support/cloud.js";
 import { button, pickWith, text } from "./support/controls.js";
 import { test as base, expect } from "./support/fixtures.js";
+import { inspect } from "./support/inspection.js";
 
 const SUBJECT = "GPS rate is low 鈴鹿 🏁";
 const BODY = "Мой приёмник shows 1 Hz.";
 const EMAIL = "driver@example.com";
 const PNG = Buffer.from("89504e470d0a1a0a0000000d49484452", "hex");
+// News comes with the next look at the server.
+const POLL = { timeout: 30_000 };
 
 const withMail = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
@@ -33,6 +37,15 @@ const fillTicket = async (page) => {
   await field(page, "Your email").fill(EMAIL);
 };
 
+const attachPicture = async (page, buffer) => {
+  await pickWith(button(page, /Attach a picture/), {
+    name: "dash.png",
+    mimeType: "image/png",
+    buffer,
+  });
+  await expect(text(page, "dash.png")).toBeVisible();
+};
+
 withMail(
   "a ticket written offline survives a reload, goes once, and gets its answer",
   async ({ app, context, mail }) => {
@@ -44,12 +57,7 @@ withMail(
     await button(app, /See what is sent/).click();
     const previewed = await app.getByTestId("diagnostics-text").textContent();
     await button(app, "Include these").click();
-    await pickWith(button(app, /Attach a picture/), {
-      name: "dash.png",
-      mimeType: "image/png",
-      buffer: PNG,
-    });
-    await expect(text(app, "dash.png")).toBeVisible();
+    await attachPicture(app, PNG);
     await button(app, "Send ticket").click();
     await expect(text(app, "Sending failed, and nothing is lost")).toBeVisible();
 
@@ -77,15 +85,51 @@ withMail(
     );
 
     await dovecot.deliver(await writeReply(sent, { answer: "Set it to 10 Hz ✅" }));
-    await expect(text(app, "Set it to 10 Hz ✅")).toHaveText("Set it to 10 Hz ✅", {
-      timeout: 30_000,
-    });
+    await expect(text(app, "Set it to 10 Hz ✅")).toHaveText("Set it to 10 Hz ✅", POLL);
     await field(app, "Your reply").fill("That worked.");
-    await button(app, "Send reply").click();
+    await button(app, "Send reply").dblclick();
     await eventually(() => smtp.mails.some((each) => each.text.includes("That worked.")));
     await button(app, "Close ticket").click();
     await expect(text(app, /^Closed$/)).toBeVisible();
-    expect(smtp.mails.filter((each) => each.text.includes(BODY))).toHaveLength(1);
+    for (const words of [BODY, "That worked."])
+      expect(smtp.mails.filter((each) => each.text.includes(words))).toHaveLength(1);
+  },
+);
+
+withMail(
+  "each thing that fails says so, and stays with its account",
+  async ({ app, mail: { smtp } }) => {
+    await signInFromTabs(app, "driver", { isNew: true });
+    await connectBy(app, "cellular");
+    smtp.refuse = (address) => smtpError(address === SUPPORT_EMAIL ? 451 : 550, "No");
+    smtp.refuseContent = ({ attachments }) => attachments[0] && smtpError(552, "5.3.4 Too big");
+    let finishUpload;
+    const uploadMayEnd = new Promise((resolve) => (finishUpload = resolve));
+    await app.route(/files\/picture\?offset=[1-9]/, (route) =>
+      uploadMayEnd.then(() => route.continue()),
+    );
+
+    await openHelp(app);
+    await button(app, /Ask support/).click();
+    await fillTicket(app);
+    await attachPicture(app, Buffer.concat([PNG], 1e6));
+    await button(app, "Send ticket").click();
+    await expect(text(app, "Stored, but the email failed")).toBeVisible(POLL);
+    await expect(text(app, "Email to you is refused")).toBeVisible(POLL);
+    await expect(app.getByRole("progressbar", { name: /dash.png/ })).toBeVisible();
+    await inspect(app, "ticket-failed");
+
+    smtp.refuse = () => null;
+    finishUpload();
+    await expect(text(app, "too large for support's mail server")).toBeVisible(POLL);
+    await expect(text(app, /^Emailed$/)).toBeVisible(POLL);
+    await inspect(app, "picture-refused");
+
+    for (let screens = 3; screens > 0; screens -= 1) await button(app, "Back").click();
+    await button(app, /Account/).click();
+    await button(app, /Sign out/).click();
+    await openHelp(app);
+    await expect(text(app, "None yet")).toBeVisible();
   },
 );
 
@@ -98,6 +142,10 @@ base(
     await expect(text(app, "Write a subject.")).toBeVisible();
     await fillTicket(app);
     await expect(text(app, "These may answer it now")).toBeVisible();
+    await button(app, "Help").click();
+    await button(app, "Ask support").click();
+    await expect(field(app, "Message")).toHaveValue(BODY);
+    await expect(app.getByLabel("Message", { exact: true })).toHaveCount(1);
     await button(app, "Back").click();
     await expect(text(app, "1 ticket")).toBeVisible();
 

@@ -27,8 +27,8 @@ export const startMailSender = ({ db, deliver, retryMs, log }) => {
   const onError = (error) => log.error(error);
 
   const afterFailure = ({ reference, attempts }, error) => {
-    const problem = sendingProblem(error);
-    const outcome = problem === "delayed" ? "will be tried again" : "was refused";
+    const problem = error.code === "not_found" ? "lost" : sendingProblem(error);
+    const outcome = problem === "delayed" ? "will be tried again" : "has failed";
     log.warn(`Mail for ticket ${reference} ${outcome}: ${explainMailError(error, "SMTP_URL")}`);
     if (problem !== "delayed") return { state: "failed", problem };
     const waitMs = Math.min(retryMs * 2 ** attempts, LONGEST_WAIT_MS);

@@ -21,10 +21,15 @@ export const senderOf = (mail) => addressesIn(mail.from)[0] ?? "";
  * not for the driver's eyes. Colleagues who discuss a ticket carry its token too, so the token
  * alone proves nothing. `side` is the thread that the mail is in.
  */
-export const judgeReply = (mail, { ticket, side, messages }, { supportEmail, from, staff }) => {
+export const judgeReply = (mail, { ticket, side, messages }, settings) => {
+  const { supportEmail, from, staff, imapUrl } = settings;
   const sender = senderOf(mail);
   const driver = ticket.email.toLowerCase();
-  const desk = [supportEmail, from].map((address) => address.toLowerCase());
+  // SUPPORT_EMAIL may be an alias of the mailbox, whose replies then bear its own address.
+  const mailboxUser = decodeURIComponent(new URL(imapUrl).username);
+  const desk = [supportEmail, from, mailboxUser]
+    .filter(Boolean)
+    .map((address) => address.toLowerCase());
   const isStaff = [...desk, ...staff].includes(sender);
 
   if (!isStaff) {

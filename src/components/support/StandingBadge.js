@@ -5,6 +5,7 @@ const LOOKS = {
   draft: { tone: "neutral", icon: "pencil" },
   sending: { tone: "info", icon: "send" },
   waiting: { tone: "warning", icon: "clock-outline" },
+  following: { tone: "neutral", icon: "clock-outline" },
   failed: { tone: "danger", icon: "alert-circle" },
   queued: { tone: "info", icon: "server" },
   emailed: { tone: "info", icon: "email-check" },

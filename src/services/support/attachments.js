@@ -96,19 +96,29 @@ export const createAttachments = ({ db, files, transfers }) => {
       const waiting = await db
         .selectFrom("ticketFiles")
         .innerJoin("tickets", "tickets.id", "ticketFiles.ticketId")
-        .select(["ref", "ticketId", "kind", "size", "reference", "secret", "server", "ownerId"])
+        .select([
+          "ref",
+          "ticketId",
+          "kind",
+          "label",
+          "size",
+          "reference",
+          "secret",
+          "server",
+          "ownerId",
+        ])
         .where(isOpenTo(userId))
         .where("reference", "is not", null)
         .where("ticketFiles.state", "=", "waiting")
         .orderBy("size")
         .execute();
-      for (const { ref, ticketId, kind, size, reference, secret, ...ticket } of waiting) {
+      for (const { ref, ticketId, kind, label, size, reference, secret, ...ticket } of waiting) {
         await transfers.add({
           id: ref,
           type: JOB_TYPE,
           unlessKnown: true,
           owner: ownerOf(ticket),
-          title: t(`support:files.transfer.${kind}`, { reference }),
+          title: label,
           totalBytes: size,
           payload: { ticketId, path: `${ticketPath(reference)}/files/${kind}`, secret },
         });

@@ -79,7 +79,9 @@ const sendActions = async (context, fail) => {
     } catch (error) {
       fail(error);
       if (!error.status) return;
-      if (canRetry(error)) heldUp.add(action.ticketId);
+      // One Resend too many must not hold up the replies behind it.
+      if (action.type === "resend") await db.deleteFrom("ticketActions").where(isThis).execute();
+      else if (canRetry(error)) heldUp.add(action.ticketId);
       else
         await db
           .updateTable("ticketActions")
