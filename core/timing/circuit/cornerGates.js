@@ -9,6 +9,7 @@ const LEAST_TURN_DEG = 35;
 const LEAST_GAP_S = 5;
 const LEAST_GAP_TO_LINE_S = 2.5;
 const LONGEST_RUN_OUT_S = 4;
+const LATEST_LINE_S = 1;
 
 /** Each stretch of steady turning one way, with where the steering unwinds. */
 const findCorners = (shape) => {
@@ -38,15 +39,18 @@ const findCorners = (shape) => {
 /**
  * Lines across the corner exits of one clean lap `[{tMs, lat, lon}]`, in driving order. Of corners
  * that follow closely, the one that turns most and leads onto the longest straight gets the line.
+ * Each line goes `furtherM` past its exit.
  */
-export const findCornerGates = (lapFixes) => {
+export const findCornerGates = (lapFixes, furtherM = 0) => {
   const shape = measureLap(lapFixes);
   if (!shape) return [];
   const seconds = (from, to) => Math.abs(to - from) * shape.stepS;
   const ranked = findCorners(shape)
     .map(({ exit, turnDeg }, index, corners) => {
       const runOutS = seconds(exit, corners[index + 1]?.entry ?? shape.count);
-      return { exit, weight: Math.sqrt(turnDeg) * (1 + Math.min(runOutS, LONGEST_RUN_OUT_S)) };
+      const laterS = Math.min(LATEST_LINE_S, furtherM / shape.speed[Math.floor(exit)]);
+      const weight = Math.sqrt(turnDeg) * (1 + Math.min(runOutS, LONGEST_RUN_OUT_S));
+      return { exit: exit + laterS / shape.stepS, weight };
     })
     .filter(({ exit }) => seconds(0, exit) >= LEAST_GAP_S)
     .filter(({ exit }) => seconds(exit, shape.count) > LEAST_GAP_TO_LINE_S)

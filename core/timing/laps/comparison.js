@@ -3,36 +3,38 @@ import { createLiveDelta } from "../delta/liveDelta.js";
 import { createReferenceKeeper } from "../delta/referenceKeeper.js";
 import { createSplitCaller } from "../delta/splitCaller.js";
 import { isPrecise } from "../signal/receiverWatch.js";
-import { GRACE_M } from "./gate.js";
 import { createTimedPath } from "./timedPath.js";
 
+// Assumed: a course made of one lap on a poor phone may miss a line by this much.
+const GATE_REACH_M = 25;
+
 /** Joins the laps of one direction to the estimator: the reference, the delta and the corner calls. */
-export const createComparison = (session, isReversed) => {
+export const createComparison = (session) => {
   const { plane, gate, finishGate, trace, jobs, emit, against, isDeltaWanted } = session;
   const live = createLiveDelta(finishGate ?? gate);
   const [splits, pathTo] = [createSplitCaller(live), createTimedPath(live)];
-  let [course, gates, startMs, standIn] = [null, [], null, null];
+  let [course, startMs, standIn] = [null, null, null];
+  let [wantedGates, gates] = [[], []];
   // Lap times need the estimator only to take a poor receiver's drift out of them.
   let isNeeded = true;
 
   const lapSamples = () => (startMs === null ? [] : trace.between(startMs).map((p) => p.sample));
-  const calls = {
-    push: (split) => emit(isReversed ? { ...split, index: gates.length - 1 - split.index } : split),
-  };
+  const calls = { push: (split) => emit({ ...split, index: gates[split.index].index }) };
 
+  /** A job that lays the gates of the calls along the course. Each brings the `index` of its line. */
   function* placeGates(wanted) {
     const placed = [];
-    for (const each of wanted) {
-      const reachM = GRACE_M + Math.max(0, each.usual.beyondM);
-      placed.push({ ...each, knot: course && (yield* knotOfGate(course, each, reachM)) });
+    for (const each of course ? wanted : []) {
+      const knot = yield* knotOfGate(course, each, GATE_REACH_M);
+      if (knot !== null) placed.push({ ...each, knot });
     }
-    gates = placed;
+    [wantedGates, gates] = [wanted, placed.sort((a, b) => a.knot - b.knot)];
   }
 
   function* useReference(change) {
     live.use(change, lapSamples());
     course = change.course;
-    if (change.isNewCourse) yield* placeGates(gates);
+    if (change.isNewCourse) yield* placeGates(wantedGates);
   }
   const options = { against, isOpen: Boolean(finishGate), gates: () => gates };
   const keeper = createReferenceKeeper(useReference, options);

@@ -17,7 +17,8 @@ export const createDirection = (session, isReversed) => {
   const listedM = track.lengthM > 0 ? track.lengthM : null;
   const book = createLapBook(listedM);
   const sectors = createSectorLines(track, plane, isReversed);
-  const comparison = createComparison(session, isReversed);
+  const comparison = createComparison(session);
+  jobs.add(comparison.placeGates(sectors.calledGates()));
   const recent = [];
 
   const lapLengthM = () => book.state.route?.lengthM ?? listedM;

@@ -76,11 +76,11 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
 
   const isOnLineStretch = (pass) => {
     if (pass.isOnRoute || usual.hasApproachOf(pass)) return true;
-    if (pass.way !== usual.way || shown !== start || isOnOtherStretch(pass)) return false;
-    if (!usual.isAside(pass)) return true;
-    if (isDue(start, pass, usualRoute().lengthM) && usual.asideM(pass) < MISPLACED_LINE.metres)
-      return true;
-    return isSlowBeside(pass, usual.speed) && hasBeenRound(pass);
+    if (pass.way !== usual.way || shown !== start) return false;
+    const isNear = usual.asideM(pass) < MISPLACED_LINE.metres;
+    if (isNear && isDue(start, pass, usualRoute().lengthM)) return true;
+    if (isOnOtherStretch(pass)) return false;
+    return !usual.isAside(pass) || (isSlowBeside(pass, usual.speed) && hasBeenRound(pass));
   };
 
   const closesLoop = (first, pass) => {

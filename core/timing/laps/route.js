@@ -59,7 +59,7 @@ export const routeOf = (lapPoints, start, end) => {
 const onRouteM = (strayM) => ON_ROUTE.metres + ON_ROUTE.sigmas * strayM;
 
 /**
- * The nearest place on a route within `reachM`, as `{index, share}` between two crumbs, or null.
+ * The nearest place on a route within `reachM`, as `{index, share, awayM}` between crumbs, or null.
  * With `heading`, any vector, only stretches that run that way count.
  */
 export const placeOn = ({ crumbs }, point, reachM, heading, first = 0, last = Infinity) => {
@@ -79,7 +79,7 @@ export const placeOn = ({ crumbs }, point, reachM, heading, first = 0, last = In
     const share = clamp((x * dx + y * dy) / (stepM * stepM || 1), 0, 1);
     const awayM = lengthOf(x - share * dx, y - share * dy);
     if (awayM > nearestM) continue;
-    place = { index, share };
+    place = { index, share, awayM };
     nearestM = awayM;
   }
   return place;
@@ -97,7 +97,7 @@ const align = (lap, usual) => {
   const reachM = onRouteM(Math.max(lap.strayM, usual.strayM));
   const indexAt = (metres) =>
     floorIndex(usual.crumbs.length, (i) => usual.crumbs[i].travelM, metres);
-  const marks = [{ crumb: lap.crumbs[0], place: { index: 0, share: 0 } }];
+  const marks = [{ crumb: lap.crumbs[0], place: { index: 0, share: 0, awayM: 0 } }];
   for (let i = 1; i < lap.crumbs.length - 1; i++) {
     const [before, crumb, after] = [lap.crumbs[i - 1], lap.crumbs[i], lap.crumbs[i + 1]];
     const heading = { x: after.x - before.x, y: after.y - before.y };
@@ -110,7 +110,10 @@ const align = (lap, usual) => {
       (i % 3 === 0 && before !== mark.crumb ? placeOn(usual, crumb, reachM, heading, due) : null);
     if (place) marks.push({ crumb, place });
   }
-  marks.push({ crumb: lap.crumbs.at(-1), place: { index: usual.crumbs.length - 2, share: 1 } });
+  marks.push({
+    crumb: lap.crumbs.at(-1),
+    place: { index: usual.crumbs.length - 2, share: 1, awayM: 0 },
+  });
   return marks;
 };
 
@@ -128,7 +131,8 @@ export const cutsShort = (lap, usual) => {
     const usually = (name) => valueAt(usual, to.place, name) - valueAt(usual, from.place, name);
     const usualM = Math.min(usually("travelM"), usually("pathM"));
     const blindM = own("blindCount") && (BLIND_PACE * usualM * own("tMs")) / usually("tMs");
-    const savedM = usualM - Math.max(own("travelM"), own("pathM"), blindM);
+    const drivenM = Math.max(own("travelM"), own("pathM"), blindM);
+    const savedM = usualM - drivenM - from.place.awayM - to.place.awayM;
     return savedM > leastM && savedM < mostM;
   });
 };

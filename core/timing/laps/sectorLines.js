@@ -1,10 +1,13 @@
 import { fitsLayoutLength } from "../../model/track.js";
 import { findCornerGates } from "../circuit/cornerGates.js";
 import { repeat, WHOLE_BUDGET_US } from "../jobs.js";
+import { gateOn } from "./gate.js";
 import { placeLines, sectorTimes } from "./sectors.js";
 
 // The most that the catalogue gives a track. More are corner exits that an earlier session found.
 const MOST_TIMING_LINES = 5;
+// Fitted: a phone overshoots a hairpin by this much, and a line placed there misses other laps.
+const RUN_WIDE = { sigmas: 3, steadyM: 2 };
 
 /** The placed lines in driving order, and then those that are off the track. */
 const inOrder = (gates, lines) => {
@@ -53,7 +56,10 @@ export const createSectorLines = (track, plane, isReversed) => {
       fixes.push({ tMs, ...plane.toLatLon(x, y) });
     });
     yield WHOLE_BUDGET_US;
-    lines[foundAs] = findCornerGates(fixes);
+    lines[foundAs] = findCornerGates(
+      fixes,
+      RUN_WIDE.sigmas * Math.max(0, route.strayM - RUN_WIDE.steadyM),
+    );
     yield WHOLE_BUDGET_US;
     placedOn = null;
     return place(route);
@@ -69,7 +75,13 @@ export const createSectorLines = (track, plane, isReversed) => {
     record.cornerMs = gates.cornerLines.length > 0 ? timesOf("cornerLines") : null;
   };
 
-  const calledGates = () => gates[lines.cornerLines.length > 0 ? "cornerLines" : "sectorLines"];
+  /** Before there is a route, a reference from another day can already be called against. */
+  const calledGates = () => {
+    const name = lines.cornerLines.length > 0 ? "cornerLines" : "sectorLines";
+    if (!placedOn) return lines[name].map((line, index) => ({ ...gateOn(plane, line), index }));
+    const inTrackOrder = isReversed ? [...gates[name]].reverse() : gates[name];
+    return inTrackOrder.map((gate, index) => ({ ...gate, index }));
+  };
 
   return { place, findCorners, time, calledGates, lines };
 };

@@ -30,7 +30,7 @@ const visitNear = (gate, points, stepM, reachM, visit) => {
 export const placeLines = (lines, plane, route) => {
   const reachM = GRACE_M + OFF_TRACK_SIGMAS * route.strayM;
   const stepM = longestStepM(route.crumbs);
-  const gates = lines.map((line) => ({ ...gateOn(plane, line), line, usual: null, knot: null }));
+  const gates = lines.map((line) => ({ ...gateOn(plane, line), line, usual: null }));
   for (const gate of gates) {
     visitNear(gate, route.crumbs, stepM, reachM, (from, to) => {
       const crossing = crossingOf(gate, from, to, reachM);

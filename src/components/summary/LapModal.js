@@ -31,8 +31,7 @@ const SplitCard = ({ times, bests, nameOf }) => {
 };
 
 /** One lap: why it is invalid, the driver's own ruling, and each sector against the best. */
-export const LapModal = ({ lap, track, onAnalyse, onClose, ...rest }) => {
-  const figures = rest.figures ?? { ...rest, bestCornerMs: rest.bestSectorMs };
+export const LapModal = ({ lap, figures, track, onAnalyse, onClose }) => {
   const { t } = useTranslation("summary");
   const ruling = useLapRuling();
   const { bestSectorMs, bestCornerMs } = figuresFor(lap, figures);

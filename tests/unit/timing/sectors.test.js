@@ -1,6 +1,6 @@
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { timeLaps } from "../../../core/timing/lapTimer.js";
-import { kart, largest, ofType, runTimer, without } from "./support.js";
+import { kart, lapWithFixes, largest, ofType, runTimer, without } from "./support.js";
 
 describe("sectors", () => {
   const drive = generateDrive({ ...kart, sectors: 4 });
@@ -74,6 +74,15 @@ describe("splits", () => {
     ).toBeLessThan(30);
     expect(largest(third.map(({ tMs }, i) => tMs - truth.timeAt(3, (i + 1) / 4)))).toBeLessThan(60);
     expect(largest(third.map(({ tMs, atMs }) => atMs - tMs))).toBeLessThan(250);
+  });
+
+  test("a reference from another day gets calls from the first lap on", () => {
+    const drive = generateDrive({ ...kart, sectors: 4, laps: 1 });
+    const { events } = runTimer(drive.fixes, {
+      track: drive.track,
+      reference: lapWithFixes(drive, 1),
+    });
+    expect(ofType(events, "split").map(({ index }) => index)).toEqual([0, 1, 2]);
   });
 
   test("on identical laps a phone's noise is called even, and a real loss is not", () => {
