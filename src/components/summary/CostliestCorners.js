@@ -4,9 +4,10 @@ import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { RADIUS } from "../../constants/theme.js";
 import { AppText, ListRow, Section } from "../common/index.js";
 import { TrackMap } from "../map/TrackMap.js";
+import { PractiseButton } from "../recording/PractiseButton.js";
 import { cornerName } from "./lapWording.js";
 
-export const CostliestCorners = ({ figures: { costliest, bestCornerMs }, track }) => {
+export const CostliestCorners = ({ figures: { costliest, bestCornerMs }, track, session }) => {
   const { t } = useTranslation("summary");
   if (costliest.length === 0) return null;
   return (
@@ -26,7 +27,9 @@ export const CostliestCorners = ({ figures: { costliest, bestCornerMs }, track }
               {formatDelta(lossMs)}
             </AppText>
           }
-        />
+        >
+          {session && <PractiseButton session={session} corner={sector} />}
+        </ListRow>
       ))}
     </Section>
   );
