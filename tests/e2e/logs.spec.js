@@ -36,6 +36,7 @@ test("many files import at once, each with its outcome, and an export is known a
   expect((await download).suggestedFilename()).toMatch(/Demo.circuit.2025-06-01.*\.vbo$/);
   const exported = readFileSync(await (await download).path());
   await button(app, "Back").click();
+  await button(app, "Done").click();
   await pickWith(button(app, /Import a log/), fileOf("again.vbo", exported));
   await button(app, "Import 1 file").click();
   await expect(app.getByText("This drive is already in your sessions")).toBeVisible();
@@ -44,17 +45,21 @@ test("many files import at once, each with its outcome, and an export is known a
 });
 
 test("a long import goes on behind Home, and leaves nothing when cancelled", async ({ app }) => {
-  const rows = Array.from({ length: 1_500_000 }, (_, i) => `${i * 40},47.5,14.25`);
-  await pickWith(
-    button(app, /Import a log/),
-    fileOf("day.csv", Buffer.from(`tMs,lat,lon\n${rows.join("\n")}`)),
-  );
+  await app.evaluate(() => {
+    const { arrayBuffer } = Blob.prototype;
+    const diskAnswers = new Promise((resolve) => (globalThis.letDiskAnswer = resolve));
+    Blob.prototype.arrayBuffer = function () {
+      return diskAnswers.then(() => arrayBuffer.call(this));
+    };
+  });
+  await pickWith(button(app, /Import a log/), fileOf("day.csv", LOG));
   await button(app, "Import 1 file").click();
   await button(app, "Back").click();
   await button(app, /Importing…/).click();
   await expect(app.getByRole("progressbar")).toBeVisible();
   await button(app, "Cancel").click();
+  await app.evaluate(() => globalThis.letDiskAnswer());
   await expect(app.getByText("1 cancelled")).toBeVisible();
-  await button(app, "Done").click();
+  await button(app, "Back").click();
   await expect(app.getByText("No sessions yet – start one on track")).toBeVisible();
 });

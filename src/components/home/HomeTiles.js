@@ -8,7 +8,7 @@ export const HomeTiles = () => {
   const { t } = useTranslation("home");
   const navigation = useNavigation();
   const demo = useDemoDrive();
-  const { pickAndImport, isImporting } = useLogImport({
+  const { pickAndImport, phase } = useLogImport({
     onImported: (sessionId) => navigation.navigate("SessionSummary", { sessionId }),
   });
   const opens = (route) => ({ onPress: () => navigation.navigate(route) });
@@ -23,7 +23,7 @@ export const HomeTiles = () => {
       key: "import",
       icon: "file-import",
       tone: "warning",
-      label: isImporting && t("logs:import.running"),
+      label: ["running", "done"].includes(phase) && t(`logs:import.${phase}`),
       onPress: () => pickAndImport(),
     },
     { key: "help", icon: "lifebuoy", tone: "danger", ...opens("Help") },

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
 import { useForm } from "react-hook-form";
 import { useObserved } from "../../contexts/useObserved.js";
 import { importBatch } from "../../services/logFileService.js";
@@ -8,8 +9,10 @@ export const useImportBatch = () => {
   const navigation = useNavigation();
   const { onOpen, ...batch } = useObserved(importBatch.state);
   const form = useForm({ defaultValues: { vehicleName: "", isGuest: false, driverName: "" } });
+  useEffect(() => importBatch.dismiss, []);
 
   const open = (sessionId) => {
+    if (batch.items.length > 1) return navigation.navigate("SessionSummary", { sessionId });
     navigation.goBack();
     onOpen(sessionId);
   };

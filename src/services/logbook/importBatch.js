@@ -62,5 +62,10 @@ export const createImportBatch = ({ importFile, releaseFile }) => {
     },
 
     cancel: () => controller?.abort(),
+
+    /** The user has left the list. A batch that is running stays, so that its outcome is seen. */
+    dismiss: () => {
+      if (state.get().phase !== "running") state.set(EMPTY);
+    },
   };
 };
