@@ -34,39 +34,52 @@ const linesAlone = ({ startLine, finishLine, headingDeg, isLineLearned }) => ({
   sectorLines: [],
 });
 
-/** `{track, shapes}` of the laps at the first of `tracks` that has any, else at a learned line. */
+const lapsAt = async (sample, track) => {
+  const timer = createPacedTimer(track && linesAlone(track));
+  await timer.add(sample.map((fix) => ({ fix })));
+  const timed = timer.finish();
+  const laps = tellingLaps(timed.laps).map((lap) => samplesIn(sample, lapRange(lap, 0)));
+  return {
+    track: track ?? timed.track,
+    shapes: shapesOf(laps, Boolean(track?.finishLine)),
+    validCount: timed.laps.filter(({ valid }) => valid).length,
+  };
+};
+
+/**
+ * `{track, shapes, validCount}` of the laps at the first of `tracks` that has valid ones, else at a
+ * learned line. Invalid laps are the last resort, unless `fewestValid` rules them out.
+ */
 export const findLaps = async (sample, tracks, fewestValid = 0) => {
   const isPassed = ({ startLine }) => {
     const centre = lineCentre(startLine);
     return sample.some((fix) => distanceM(fix, centre) < NEAR_LINE_M);
   };
   const isFirstOnLine = (track) => track === tracks.find((other) => hasSameEnds(track, other));
+  let doubtful = null;
   for (const track of [...tracks.filter(isFirstOnLine).filter(isPassed), null]) {
-    const timer = createPacedTimer(track && linesAlone(track));
-    await timer.add(sample.map((fix) => ({ fix })));
-    const timed = timer.finish();
-    if (timed.laps.filter(({ valid }) => valid).length < fewestValid) continue;
-    const laps = tellingLaps(timed.laps).map((lap) => samplesIn(sample, lapRange(lap, 0)));
-    const shapes = shapesOf(laps, Boolean(track?.finishLine));
-    if (shapes.length > 0) return { track: track ?? timed.track, shapes };
+    const driven = await lapsAt(sample, track);
+    if (driven.shapes.length === 0 || driven.validCount < fewestValid) continue;
+    if (driven.validCount > 0) return driven;
+    doubtful ??= driven;
   }
-  return null;
+  return doubtful;
 };
 
-/** The layout that the laps fit best. The driver's choice stands unless another is surer. */
-const bestFitting = (shapes, layouts, chosen) => {
-  const scored = layouts.map((track) => {
-    const fit = Math.max(...shapes.map((shape) => fitOf(shape, track)));
-    const sureness = track === chosen ? (fit === FIT.startLine ? fit : FIT.outline) + 0.5 : fit;
-    return { track, fit, sureness, isAgainst: runsAgainst(shapes[0], track) };
-  });
-  return scored
+/** The layout that the laps fit best; of equals, one that runs their way, then the earlier. */
+const bestFitting = (shapes, layouts, chosen) =>
+  layouts
+    .map((track) => {
+      const fit = Math.max(...shapes.map((shape) => fitOf(shape, track)));
+      const isConfirmed = track === chosen && fit === FIT.length;
+      return {
+        track,
+        fit: isConfirmed ? FIT.outline : fit,
+        isAgainst: runsAgainst(shapes[0], track),
+      };
+    })
     .filter(({ fit }) => fit > FIT.none)
-    .sort(
-      (a, b) =>
-        a.isAgainst - b.isAgainst || b.sureness - a.sureness || b.track.isOwn - a.track.isOwn,
-    )[0]?.track;
-};
+    .sort((a, b) => b.fit - a.fit || a.isAgainst - b.isAgainst)[0]?.track;
 
 /** The lines and the shape of laps that `findLaps` found, as fields of a Track. */
 export const linesDriven = ({ track, shapes: [{ outline, lengthM }] }) => ({
@@ -99,8 +112,9 @@ export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
   if (sample.length === 0) return null;
   const here = await listLayoutsAt(db, sample[sample.length >> 1]);
   const chosen = here.find(({ id }) => id === given?.id);
-  const circuitsFirst = (a, b) => Boolean(a.finishLine) - Boolean(b.finishLine);
-  const layouts = here.sort((a, b) => (b === chosen) - (a === chosen) || circuitsFirst(a, b));
+  const layouts = here.sort(
+    (a, b) => (b === chosen) - (a === chosen) || !b.finishLine - !a.finishLine || b.isOwn - a.isOwn,
+  );
   const timed = layouts.filter(({ startLine }) => startLine);
   const brought = given?.startLine && !chosen?.startLine ? [given] : [];
 
@@ -113,10 +127,11 @@ export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
   if (!driven) return null;
   const fitting = bestFitting(driven.shapes, timed, chosen);
   if (fitting) return fitting;
+  // Laps through the pits, or cut short, are no proof of another layout.
+  if (driven.validCount === 0 && timed.includes(driven.track)) return driven.track;
 
-  const lines = linesDriven(driven);
-  if (driven.track === given)
-    Object.assign(lines, { sectorLines: given.sectorLines ?? [], cornerLines: given.cornerLines });
+  const { sectorLines = [], cornerLines } = driven.track === given ? given : {};
+  const lines = { ...linesDriven(driven), sectorLines, cornerLines };
   const venue = layouts.find(
     (track) =>
       !track.startLine && fitsLayoutLength(lines.lengthM, track.lengthM) && isBeside(lines, track),

@@ -76,7 +76,7 @@ const offerForNoLaps = async (db, session, track) => {
   const layouts = await listLayoutsAt(db, course.location);
   return {
     kind: "course",
-    track: newLayout({ sectorLines: [], isLineLearned: true, ...course }, layouts),
+    track: newLayout({ sectorLines: [], ...course }, layouts),
   };
 };
 
