@@ -1,4 +1,5 @@
 import { FIX_STREAM } from "../../../core/logFormats/blocks.js";
+import { hasSameEnds } from "../../../core/tracks/trackLines.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import { pickLayout } from "../logbook/layouts.js";
 import { sampleExtent } from "../logbook/samples.js";
@@ -11,6 +12,9 @@ const RECENT_MS = 20 * 60_000;
 // One lap may be a short cut, or a way through the pits.
 const LAPS_TO_BE_SURE = 2;
 
+const hasSavedLine = async (db, track) =>
+  Boolean(track?.id && (await getTrack(db, track.id))?.startLine);
+
 /**
  * What a running session's laps say of its layout: null if nothing yet, else `{isChanged, track}`.
  * A null `track` is a circuit with no known line, which the timer does best to learn by itself.
@@ -21,11 +25,10 @@ export const checkLayout = async (db, sessionId) => {
   const fixes = await readThinned(db, sessionId, { fromMs: lastMs - RECENT_MS });
   const track = await pickLayout(db, fixes, timed, LAPS_TO_BE_SURE);
   if (!track) return null;
-  const isKnown = async (other) => other?.id && Boolean((await getTrack(db, other.id))?.startLine);
-  if (track.isLineLearned && !(await isKnown(track))) {
-    return { isChanged: Boolean(await isKnown(timed)), track: null };
-  }
-  return { isChanged: track.id !== timed?.id, track };
+  if (await hasSavedLine(db, track)) return { isChanged: track.id !== timed?.id, track };
+  const leavesSavedTrack = await hasSavedLine(db, timed);
+  if (track.isLineLearned) return { isChanged: leavesSavedTrack, track: null };
+  return { isChanged: leavesSavedTrack || !hasSameEnds(track, timed), track };
 };
 
 /** Calls `onOtherLayout(track)` once if a running session is not on its track. Returns its stop. */

@@ -9,8 +9,9 @@ import {
   saveTrack,
   suggestTrack,
 } from "../../../src/services/logbook/tracks.js";
+import { findGuide } from "../../../src/services/tracks/editorGuide.js";
 import { checkLayout } from "../../../src/services/tracks/layoutWatch.js";
-import { placeLine, START } from "../../../src/services/tracks/lineEditing.js";
+import { missesPath, placeLine, START } from "../../../src/services/tracks/lineEditing.js";
 import { listStaleSessions } from "../../../src/services/tracks/retimeSession.js";
 import { fileSession, moveSession } from "../../../src/services/tracks/sessionTracks.js";
 import { acceptTrackOffer, findTrackOffer } from "../../../src/services/tracks/trackOffers.js";
@@ -140,6 +141,18 @@ test("a running session is told of another layout after two laps, and not before
   expect(await check("kart", fixes.slice(0, fixes.length / 2))).toBeNull();
   expect(await check("kart", fixes)).toMatchObject({ isChanged: true, track: { id: "ring" } });
   expect(await check("ring", fixes)).toMatchObject({ isChanged: false });
+  await db.deleteFrom("tracks").execute();
+  const unsaved = await storeDrive(db, fixes, track);
+  expect(await checkLayout(db, unsaved.id)).toMatchObject({ isChanged: false });
+});
+
+test("a new track's lines are placed on a drive that was made there", async () => {
+  const blank = { id: "blank", location, sectorLines: [] };
+  expect(await findGuide(db, blank)).toBeNull();
+  await storeDrive(db, fixes, track);
+  const guide = await findGuide(db, blank);
+  const placed = placeLine({ ...blank, guide }, START, { ...location, lat: location.lat + 3e-4 });
+  expect(missesPath(track, placed.track.startLine)).toBe(false);
 });
 
 describe("moving a session", () => {
