@@ -9,7 +9,8 @@ export const createDeviceStore = ({ db, secrets }) => ({
         ...row,
         options: {
           ...JSON.parse(optionsJson),
-          ...JSON.parse((await secrets.read(secretKey(row.id))) ?? "{}"),
+          // A password that the keychain cannot decrypt must not cost the whole list.
+          ...JSON.parse((await secrets.read(secretKey(row.id)).catch(() => null)) ?? "{}"),
         },
       })),
     );

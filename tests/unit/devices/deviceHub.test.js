@@ -3,6 +3,7 @@ import { createClock } from "../../../core/devices/clock.js";
 import { DeviceError } from "../../../core/devices/deviceError.js";
 import { rankScanResults } from "../../../core/devices/protocolTable.js";
 import { createPlayback } from "../../../core/devices/simulators/playback.js";
+import { withStandardToggled } from "../../../core/model/carSetup.js";
 import { createDeviceHub } from "../../../src/services/devices/deviceHub.js";
 import {
   findWifiClash,
@@ -12,6 +13,8 @@ import {
 } from "../../../src/services/devices/deviceRecords.js";
 import { createDeviceStore } from "../../../src/services/devices/deviceStore.js";
 import { openFeed } from "../../../src/services/devices/feed/openFeed.js";
+import { listGaps, markGap } from "../../../src/services/logbook/gaps.js";
+import { createSession } from "../../../src/services/logbook/sessions.js";
 import { simulationOf, STRAIGHT, withFakeTime } from "../../support/devices.js";
 import { openTestLogbook } from "../../support/logbook.js";
 
@@ -53,6 +56,27 @@ const setUp = async () => {
   };
   return { db, clock, vault, wifi, logged, start, hub: await start() };
 };
+
+test("quick edits of a car setup all count, and outlive a new address and a restart", async () => {
+  const { hub, start } = await setUp();
+  const id = await hub.add(wifiRecord("elm327", FORM));
+  const toggle = (name) => hub.changeCarSetup(id, (setup) => withStandardToggled(setup, name));
+  await Promise.all(["rpm", "oilC", "coolantC", "rpm"].map(toggle));
+  await hub.reconfigure(id, wifiRecord("elm327", { ...FORM, port: "35001" }));
+  expect((await start()).records()[1].options.car.skipped).toEqual(["oilC", "coolantC"]);
+});
+
+test("a receiver's dropout is listed once, and a tunnel within another device's is kept", async () => {
+  const db = await openTestLogbook();
+  const { id } = await createSession(db, { startedAt: 0 });
+  const gaps = [
+    { deviceId: "receiver", startMs: 1000, endMs: 16_000 },
+    { deviceId: "obd", startMs: 30_000, endMs: 90_000 },
+    { deviceId: "gps", startMs: 40_000, endMs: 50_000 },
+  ];
+  for (const gap of [...gaps, { ...gaps[0], deviceId: "gps" }]) await markGap(db, id, gap);
+  expect(await listGaps(db, id)).toEqual(gaps);
+});
 
 test("devices outlive a restart, with their passwords kept out of the database", async () => {
   const { db, vault, hub, start } = await setUp();

@@ -53,6 +53,10 @@ describe.each([-3_600_000, -15_000, -2000, 2000, 15_000, 3_600_000])(
       const sent = fixes.map((fix) => ({ ...fix, speedKph: null }));
       steps.forEach((wallAt) => expectUnharmed({ wallAt, stampAt: wallAt, sent }));
     });
+    test("of such fixes from a parked car", () => {
+      const sent = fixes.map(({ tMs }) => ({ ...fixes[0], tMs, speedKph: 0 }));
+      steps.forEach((wallAt) => expectUnharmed({ wallAt, stampAt: wallAt, sent }));
+    });
     test.each(["phone", "gnss"])("of a %s that stamps GPS time", (type) =>
       steps.forEach((wallAt) => expectUnharmed({ wallAt, type })),
     );

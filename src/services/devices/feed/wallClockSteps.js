@@ -6,6 +6,7 @@ const MIN_BACK_MS = 250;
 // A fix stamped before the clock was set can arrive after it.
 const SETTLE_MS = 5000;
 const MIN_SPEED_KPH = 7;
+const SAME_RHYTHM_MS = 50;
 
 /**
  * Gives how far the wall clock has lately jumped against the steady one, or 0. A jump back means
@@ -43,7 +44,10 @@ export const isStepBetween = (beforeLast, last, fix, jumpMs) => {
   if (shorterMs <= 0) return stampedMs - jumpMs > 0;
   const lastKph = last.speedKph ?? (beforeLast ? impliedKph(beforeLast, last) : 0);
   const speedKph = (lastKph + (fix.speedKph ?? lastKph)) / 2;
-  if (!(speedKph >= MIN_SPEED_KPH)) return false;
+  if (!(speedKph >= MIN_SPEED_KPH)) {
+    // A parked car tells nothing, but a phone that slept would not keep its fixes' rhythm.
+    return Math.abs(stampedMs - jumpMs - (last.tMs - beforeLast?.tMs)) < SAME_RHYTHM_MS;
+  }
   const drivenMs = (distanceM(last, fix) / speedKph) * 3600;
   // A straight line understates a winding road, so a longer time is never ruled out by it.
   const isShorter = drivenMs < shorterMs + Math.min(Math.abs(jumpMs) / 2, shorterMs / 2 + 2000);
