@@ -16,11 +16,12 @@ export const withFindings = (track, learned) => {
     return { ...shaped, startLine, finishLine, isLineLearned, headingDeg, sectorLines, lengthM };
   }
   if (!learned.outline) return track;
+  const headingDeg = startHeadingOf(hasSameEnds(track, learned) ? learned : track);
   const path = { outline: learned.outline, isOpen: Boolean(learned.finishLine) };
-  const points = runsAgainst(path, track) ? [...path.outline].reverse() : path.outline;
+  const points = runsAgainst(path, { ...track, headingDeg })
+    ? [...path.outline].reverse()
+    : path.outline;
   const inOrder = (lines) => orderAlongOutline(points, track.startLine, lines, path.isOpen);
-  const headingDeg =
-    startHeadingOf(track) ?? (hasSameEnds(track, learned) ? learned.headingDeg : null);
   if (track.sectorLines.length === 0) {
     return { ...shaped, headingDeg, sectorLines: inOrder(cornerLinesOf(learned)) };
   }

@@ -81,6 +81,13 @@ const bestFitting = (shapes, layouts, chosen) =>
     .filter(({ fit }) => fit > FIT.none)
     .sort((a, b) => b.fit - a.fit || a.isAgainst - b.isAgainst)[0]?.track;
 
+/** A catalogue's direction may be wrong, so it gives way to the first valid laps driven there. */
+const facingTheLaps = (track, { shapes: [shape], validCount }) => {
+  if (!track.isAsListed || validCount === 0 || !runsAgainst(shape, track)) return track;
+  const sectorLines = [...track.sectorLines].reverse();
+  return { ...track, sectorLines, headingDeg: headingThrough(shape, track.startLine) };
+};
+
 /** The lines and the shape of laps that `findLaps` found, as fields of a Track. */
 export const linesDriven = ({ track, shapes: [{ outline, lengthM }] }) => ({
   ...linesAlone(track),
@@ -126,7 +133,7 @@ export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
   );
   if (!driven) return null;
   const fitting = bestFitting(driven.shapes, timed, chosen);
-  if (fitting) return fitting;
+  if (fitting) return facingTheLaps(fitting, driven);
   // Laps through the pits, or cut short, are no proof of another layout.
   if (driven.validCount === 0 && timed.includes(driven.track)) return driven.track;
 
@@ -154,6 +161,7 @@ const shapeOfSession = async (db, { id, track }) => {
 const lacksFindings = (stored, timed) =>
   !stored.outline ||
   startHeadingOf(stored) === null ||
+  startHeadingOf(stored) !== startHeadingOf(timed) ||
   linesOf(stored).length < linesOf(timed).length;
 
 /**

@@ -30,7 +30,7 @@ const shownVersion = (versions) => {
   const listed = listedVersion(versions);
   const track = own ?? listed;
   const shown = track && learned ? withFindings(track, learned) : (track ?? learned);
-  return { ...shown, isOwn: Boolean(own) || !listed };
+  return { ...shown, isOwn: Boolean(own) || !listed, isAsListed: !own && !learned };
 };
 
 const readVersions = async (db, ids) => {

@@ -79,6 +79,21 @@ describe("what a session teaches", () => {
     expect((await getTrack(db, "ring")).sectorLines).toEqual(sectorLines);
   });
 
+  test("a catalogue's wrong direction gives way to the first drive", async () => {
+    const headingDeg = (track.headingDeg + 180) % 360;
+    await publishTracks(db, {
+      ...RING,
+      startLine: { ...startLine, headingDeg },
+      sectorLines: sectorLines.toReversed(),
+    });
+    const { bestLapMs } = await drive("ring");
+    expect(await findAllTimeBest(db, { trackId: "ring" })).toMatchObject({
+      timeMs: bestLapMs,
+      reversed: false,
+    });
+    expect((await getTrack(db, "ring")).sectorLines).toEqual(sectorLines);
+  });
+
   test("a demo teaches nothing", async () => {
     await drive(null, fixes, "demo");
     expect(await listTracks(db, { limit: 5 })).toEqual([]);
