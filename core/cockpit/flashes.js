@@ -1,14 +1,7 @@
 // What the driver is shown at a line. `tMs` is when the car passed it.
-import { cornerLinesOf } from "../model/track.js";
-import { t } from "../text/i18n.js";
+import { cornerName, lapContext } from "../text/trackWording.js";
 
 const EVEN_MS = 50;
-
-/** The i18next context for words about a track's laps, which on a point-to-point course are runs. */
-export const lapContextOf = (track) => (track?.finishLine ? "run" : undefined);
-
-export const cornerName = (track, index) =>
-  cornerLinesOf(track)[index]?.name || t("summary:corner", { number: index + 1 });
 
 /** `splitMode` is "corner" for what that corner gained or lost, or "total" for the lap so far. */
 export const splitFlash = (split, { track, splitMode, deltaErrorMs }) => {
@@ -18,7 +11,7 @@ export const splitFlash = (split, { track, splitMode, deltaErrorMs }) => {
   const isWithinError = Math.abs(differenceMs) < Math.max(EVEN_MS, deltaErrorMs);
   return {
     kind: "split",
-    context: lapContextOf(track),
+    context: lapContext(track),
     name: cornerName(track, index),
     tMs,
     isTotal,
@@ -38,7 +31,7 @@ export const bestBeatenBy = (timeMs, { bestLapMs, recordMs }) => {
 /** Compares a finished lap with the times that stood `before` it ended. */
 export const lapFlash = ({ number, startMs, timeMs, valid }, before, track) => ({
   kind: "lap",
-  context: lapContextOf(track),
+  context: lapContext(track),
   number,
   tMs: startMs + timeMs,
   timeMs,

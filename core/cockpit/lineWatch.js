@@ -1,5 +1,5 @@
 import { cornerLinesOf } from "../model/track.js";
-import { speedIn, speedUnit } from "../utils/format.js";
+import { speedIn } from "../utils/format.js";
 import { createSlowestPoint, slowestOf } from "./cornerSpeed.js";
 import { lapFlash, splitFlash } from "./flashes.js";
 import { cornerAt } from "./practice.js";
@@ -22,7 +22,6 @@ export const createLineWatch = (timing, { splitMode, practiceAt, targetMs, units
     return {
       speed: shown(slowest.kph()),
       gain: shown(slowest.kph() - referenceKph),
-      unit: speedUnit(units),
     };
   };
 

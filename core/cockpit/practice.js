@@ -50,7 +50,8 @@ const median = (values) => {
 export const usualPass = (passes) => ({
   firstLap: passes[0].number,
   lastLap: passes.at(-1).number,
-  timeMs: median(passes.map(({ timeMs }) => timeMs)),
+  // To the hundredth, so that the change is the difference of the times as they are shown.
+  timeMs: 10 * Math.round(median(passes.map(({ timeMs }) => timeMs)) / 10),
   slowestKph: median(passes.map(({ slowestKph }) => slowestKph)),
 });
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { cornerName } from "../../../core/cockpit/flashes.js";
 import { practiceVerdict } from "../../../core/cockpit/practice.js";
+import { cornerName } from "../../../core/text/trackWording.js";
 import { formatLapTime, formatSpeed } from "../../../core/utils/format.js";
 import { useUnits } from "../../contexts/PreferencesContext.js";
 import { usePracticeResult } from "../../hooks/recording/useCockpitData.js";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { cornerName } from "../../../core/cockpit/flashes.js";
 import { cornerAt } from "../../../core/cockpit/practice.js";
 import { cornerLinesOf } from "../../../core/model/track.js";
+import { cornerName } from "../../../core/text/trackWording.js";
 import { lineCentre } from "../../../core/utils/geo.js";
 import { RADIUS } from "../../constants/theme.js";
 import { EmptyState, OptionRow } from "../common/index.js";

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { cornerName } from "../../../core/cockpit/flashes.js";
 import { RECORD_KINDS } from "../../../core/model/session.js";
 import { cornerLinesOf } from "../../../core/model/track.js";
+import { cornerName } from "../../../core/text/trackWording.js";
 import { lineCentre } from "../../../core/utils/geo.js";
 import { Button } from "../common/index.js";
 

@@ -34,7 +34,7 @@ export const ReferenceLine = () => {
           <LiveLabel {...WORDS}>
             {t("live.versus", { name: driver ?? t(`live.references.${kind}`, { context }) })}
           </LiveLabel>
-          <LiveLabel {...WORDS} style={styles.whole}>{` ${time}`}</LiveLabel>
+          <LiveLabel {...WORDS} style={styles.whole}>{`\u00a0${time}`}</LiveLabel>
         </View>
       ) : (
         <LiveLabel size={15}>{t("live.noReference")}</LiveLabel>

@@ -1,6 +1,6 @@
 import { createCockpit } from "../../../core/cockpit/cockpit.js";
-import { lapContextOf } from "../../../core/cockpit/flashes.js";
 import { CALL_SPACING_MS } from "../../../core/cockpit/speechPlanner.js";
+import { lapContext } from "../../../core/text/trackWording.js";
 import { createMarks } from "./marks.js";
 import { openRecorder } from "./recorder.js";
 
@@ -117,7 +117,7 @@ export const startSessionRun = async (
       trackName: track?.name ?? null,
       hasStartLine: Boolean(track?.startLine),
       isLineLearned: Boolean(track?.isLineLearned),
-      context: lapContextOf(track),
+      context: lapContext(track),
       marks: marks.get(),
       saveProblem: recorder.saveProblem(),
       isSearching,

@@ -5,7 +5,7 @@ import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { formatLapTime } from "../../../core/utils/format.js";
 import { lineCentre } from "../../../core/utils/geo.js";
 import { callsDuring, driveCockpit, driveWithBrakes } from "../../support/cockpitDrive.js";
-import { hasSharedData } from "../../support/recordings.js";
+import { sharedDataTest } from "../../support/sharedDataTest.js";
 
 test.each([
   [{ differenceMs: -210 }, "minus two tenths"],
@@ -152,7 +152,7 @@ describe("on a generated circuit", () => {
   });
 });
 
-(hasSharedData ? test : test.skip)("at most 5% of calls overlap real brake pressure", () => {
+sharedDataTest("at most 5% of calls overlap real brake pressure", () => {
   const { spoken, overlapping } = driveWithBrakes("ridge-car-racecapture");
   expect(spoken.length).toBeGreaterThan(100);
   expect(overlapping.length / spoken.length).toBeLessThanOrEqual(0.05);
