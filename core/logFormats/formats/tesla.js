@@ -12,8 +12,9 @@ const ROWS_MEASURED = 10;
 const timeRunUp = (addRow, damage) => {
   let [runUp, timed] = [[], []];
   const release = () => {
-    const stepMs = Math.round((timed.at(-1)?.tMs - timed[0]?.tMs) / (timed.length - 1)) || 0;
-    const lineMs = timed[0]?.tMs ?? 0;
+    if (timed.length === 0) throw new Error(t("logs:errors.teslaUntimed"));
+    const lineMs = timed[0].tMs;
+    const stepMs = Math.round((timed.at(-1).tMs - lineMs) / (timed.length - 1)) || 0;
     runUp.forEach((row, i) => addRow({ ...row, tMs: lineMs - (runUp.length - i) * stepMs }));
     timed.forEach(addRow);
     runUp = timed = null;

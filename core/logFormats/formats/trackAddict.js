@@ -43,6 +43,8 @@ export const trackAddict = csvFormat({
   name: "TrackAddict and RaceRender CSV",
   signature: /RaceRender Data/i,
   keys: ["gpsupdate"],
+  // Outside circuit mode these are in the header, but not in the rows.
+  unwritten: /^predicted/,
   roles: { aid: "gpsupdate" },
   channels: [
     { key: /^x$/, name: "longitudinalG" },

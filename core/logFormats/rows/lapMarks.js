@@ -7,6 +7,7 @@ const TRAIL_ROWS = 2000;
 const BASELINE_M = 10;
 const RUN_ON_MS = 2000;
 const LONGEST_STEP_MS = 5000;
+const FLYING_KPH = 30;
 
 const placeAt = (trail, tMs) => {
   let from = floorIndex(trail.length, (i) => trail[i].tMs, tMs);
@@ -21,6 +22,7 @@ const placeAt = (trail, tMs) => {
     lat: mix(before.lat, after.lat, share),
     lon: mix(before.lon, after.lon, share),
     headingDeg: headingBetween(trail[from], trail[to]),
+    speedKph: (3600 * distanceM(trail[from], trail[to])) / (trail[to].tMs - trail[from].tMs),
   };
 };
 
@@ -85,6 +87,8 @@ export const createLapMarks = (listed = [], hasMarksInRows = false) => {
   /** `{start, finish}`, each a place with its `headingDeg`, or null. A circuit has no finish. */
   const findings = () => {
     placeUpTo(Infinity);
+    // A lone mark as the car moves off is where logging began, and no line.
+    if (placed.length === 1 && placed[0].speedKph < FLYING_KPH) placed.pop();
     const [start, finish, both] = [
       ({ opens }) => opens,
       ({ closes }) => closes,

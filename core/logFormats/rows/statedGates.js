@@ -9,6 +9,8 @@ const FURTHEST_M = 1000;
 /** Enough for a whole lap, even where another stretch of the track runs beside the line. */
 const ENOUGH_PASSES = 4;
 const AWAY_M = 100;
+/** So close a pass cannot have been on another stretch. */
+const THROUGH_M = 5;
 
 /** A Line through `place` for a car that drives at `headingDeg`, or null if that is unknown. */
 export const lineFacing = (place, headingDeg) =>
@@ -33,12 +35,13 @@ export const createStatedGates = (stated = []) => {
   const gates = [startGate, ...stated.filter(({ kind }) => kind !== "start")]
     .slice(0, MAX_SECTOR_LINES)
     .map((gate) => ({ ...gate, ...plane.toXY(gate.place.lat, gate.place.lon), missM: Infinity }));
-  let [from, passes, wasAtStart] = [null, 0, false];
+  let [from, passes, wasAtStart, isDone] = [null, 0, false, false];
 
   const addPosition = ({ lat, lon }) => {
+    if (isDone) return;
     const to = plane.toXY(lat, lon);
     const stepM = from ? lengthOf(to.x - from.x, to.y - from.y) : Infinity;
-    if (stepM < STEP_M || passes >= ENOUGH_PASSES) return;
+    if (stepM < STEP_M) return;
     if (stepM > LONGEST_STEP_M) from = to;
     for (const gate of gates) {
       const missM = missOf(gate, from, to);
@@ -49,6 +52,8 @@ export const createStatedGates = (stated = []) => {
     const isAtStart = missOf(gates[0], from, to) <= (wasAtStart ? AWAY_M : GATE_WIDTH_M);
     if (wasAtStart && !isAtStart) passes += 1;
     [from, wasAtStart] = [to, isAtStart];
+    const isPassed = ({ missM, travelDeg }) => missM <= THROUGH_M && travelDeg !== null;
+    isDone = passes >= ENOUGH_PASSES || (passes > 0 && !isAtStart && gates.every(isPassed));
   };
 
   const linesOf = (wanted) =>
@@ -62,5 +67,5 @@ export const createStatedGates = (stated = []) => {
     return startLine ? { startLine, finishLine, sectorLines: linesOf("split") } : null;
   };
 
-  return { addPosition, isDone: () => passes >= ENOUGH_PASSES, findings };
+  return { addPosition, isDone: () => isDone, findings };
 };

@@ -9,8 +9,9 @@ const LONGEST_UNIT = 8;
 const FILE_LABELS = new Map(
   Object.entries({
     altitudeM: "height heightm alt ele elevation gpsaltitude gnssalt",
-    longitudinalG: "longacc longitudinalacc gpslonacc linealg gforcelong",
-    lateralG: "latacc lateralacc gpslatacc gforcelat",
+    longitudinalG:
+      "longacc longitudinalacc gpslonacc linealg gforcelong indicatedlongitudinalacceleration",
+    lateralG: "latacc lateralacc gpslatacc gforcelat indicatedlateralacceleration",
     verticalG: "vertacc",
     rollRateDps: "xrotationgyroscope rollrate",
     pitchRateDps: "yrotationgyroscope pitchrate",

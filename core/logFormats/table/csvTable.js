@@ -1,4 +1,5 @@
 import Papa from "papaparse";
+import { quantile } from "../rows/quantile.js";
 import { isBlank, labelKey } from "./cells.js";
 import { columnsNamed, describeColumns, USUAL_ROLES } from "./columns.js";
 import { openTable, SAMPLE_ROWS } from "./openTable.js";
@@ -76,12 +77,23 @@ export const findCsvTable = (lines) => {
   return null;
 };
 
+/** The table less the columns that its header names and its rows are short of. */
+const without = (table, unwritten) => {
+  const written = table.columns.filter(({ key }) => !unwritten?.test(key));
+  const width = quantile(
+    table.sample.map((cells) => cells.length),
+    0.5,
+  );
+  if (width !== written.length) return table;
+  return { ...table, columns: written.map((column, index) => ({ ...column, index })) };
+};
+
 /**
  * A format that is a CSV table. It is known by a `signature` in the text above its header, or by
  * having all of `keys` among its columns. `describe(table, file)` gives what that text says of the
  * log. The rest is as `openTable` takes it.
  */
-export const csvFormat = ({ id, name, signature, keys, describe, ...description }) => ({
+export const csvFormat = ({ id, name, signature, keys, unwritten, describe, ...description }) => ({
   id,
   name,
   matches: ({ csv }) =>
@@ -89,6 +101,7 @@ export const csvFormat = ({ id, name, signature, keys, describe, ...description 
     (signature?.test(csv.preamble.join("\n")) ||
       keys?.every((key) => columnsNamed(csv.columns, key).length > 0)),
   *open(file) {
-    return { ...openTable(file, file.csv, description), ...describe?.(file.csv, file) };
+    const table = without(file.csv, unwritten);
+    return { ...openTable(file, table, description), ...describe?.(table, file) };
   },
 });

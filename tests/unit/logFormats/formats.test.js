@@ -322,6 +322,23 @@ test("RaceChrono's interpolated rows give channels, but no fixes", () => {
   ]);
 });
 
+test("TrackAddict's segment mode has fewer values than headings, and its one mark is no line", () => {
+  const head = [
+    "# RaceRender Data",
+    "Time,Lap,Predicted Lap Time,Predicted vs Best Lap,Latitude,Longitude,Altitude (m),Heading",
+  ];
+  const log = readLog(
+    table(head, (r, i) => [r.s * 10, Number(i > 5), r.lat, r.lon, 10, r.heading]),
+  );
+  expect(log.fixes[0]).toMatchObject({ lat: ROWS[0].lat, lon: ROWS[0].lon });
+  expect([log.track, log.notes]).toEqual([null, []]);
+});
+
+test("a Tesla log whose clock never starts is refused", () => {
+  const head = ["Lap,Elapsed Time (ms),Latitude (decimal),Longitude (decimal),Power Level (KW)"];
+  expect(() => readLog(table(head, (r) => [0, 0, r.lat, r.lon, 5]))).toThrow("has no times");
+});
+
 describe("a zip", () => {
   const withStatedSize = (byteCount) => {
     const bytes = Buffer.from(RCZ);
