@@ -82,6 +82,15 @@ describe.each(["phone", "gnss"])("a %s", (type) => {
     }));
 });
 
+test("the session's clock falls in with a receiver that corrects its leap seconds", () => {
+  const { kept, times } = drive({
+    type: "gnss",
+    sent: fixes.slice(0, 70),
+    stampAt: (ms) => (ms > 30_000 ? ms - 3000 : ms),
+  });
+  expect(times.at(-1) - kept.at(-1).tMs).toBeLessThan(500);
+});
+
 test("motion is averaged, and stamped when it was measured, on the clock of the fixes", () => {
   let nowMs = START_MS;
   const clock = { now: () => nowMs };

@@ -1,6 +1,6 @@
 const LEAD_WINDOW_MS = 10_000;
-// A backlog makes every fix of a window late, and must not drag the clock back with it.
-const MAX_RETREAT_MS = 250;
+// A backlog can make every fix of one window late. A clock that has moved makes two alike.
+const AGREEING_MS = 500;
 
 /**
  * The session's time. It starts at `startMs` and runs on the steady `clock`, steered so that the
@@ -9,6 +9,7 @@ const MAX_RETREAT_MS = 250;
 export const createSessionClock = (clock, startMs) => {
   let leadMs = startMs - clock.now();
   let windowLeadMs = -Infinity;
+  let earlierLeadMs = leadMs;
   let windowEndMs = clock.now() + LEAD_WINDOW_MS;
   let latestMs = startMs;
 
@@ -23,7 +24,8 @@ export const createSessionClock = (clock, startMs) => {
       windowLeadMs = Math.max(windowLeadMs, tMs - nowMs);
       leadMs = Math.max(leadMs, windowLeadMs);
       if (nowMs < windowEndMs) return;
-      leadMs = Math.max(windowLeadMs, leadMs - MAX_RETREAT_MS);
+      if (Math.abs(windowLeadMs - earlierLeadMs) < AGREEING_MS) leadMs = windowLeadMs;
+      earlierLeadMs = windowLeadMs;
       windowLeadMs = -Infinity;
       windowEndMs = nowMs + LEAD_WINDOW_MS;
     },
