@@ -13,6 +13,10 @@ const BLIND_PACE = 1.5;
 // up to so many times its stray.
 const SHORT_CUT = { metres: 20, sigmas: 6 };
 
+/** Whether nothing is known of how far the car went since the sample before. */
+const isBlind = ({ dopplerSpeed, hasJumped, gapMs }) =>
+  dopplerSpeed === null ? hasJumped || gapMs > OUTAGE_MS : gapMs > 2 * OUTAGE_MS;
+
 const pointAt = (tMs, from, to) => {
   const at = (name) => mix(from[name], to[name], (tMs - from.tMs) / (to.tMs - from.tMs));
   return { ...to, tMs, x: at("x"), y: at("y"), travelM: at("travelM") };
@@ -33,7 +37,7 @@ export const routeOf = (lapPoints, start, end) => {
   let [before, pathM, blindCount, topSpeed, straySum] = [first, 0, 0, 0, 0];
   for (let i = 0; i < points.length; i++) {
     const point = points[i];
-    if (i > 0 && (point.sample.hasJumped || point.sample.gapMs > OUTAGE_MS)) blindCount++;
+    if (i > 0 && isBlind(point.sample)) blindCount++;
     const isEnd = i === 0 || i === points.length - 1;
     if (!isEnd && point.tMs - before.tMs < CRUMB.ms) continue;
     const { x, y, speed } = point;
@@ -97,7 +101,11 @@ const align = (lap, usual) => {
   const reachM = onRouteM(Math.max(lap.strayM, usual.strayM));
   const indexAt = (metres) =>
     floorIndex(usual.crumbs.length, (i) => usual.crumbs[i].travelM, metres);
-  const marks = [{ crumb: lap.crumbs[0], place: { index: 0, share: 0, awayM: 0 } }];
+  const atLine = (crumb, index, share) => {
+    const { x, y } = usual.crumbs[index + share];
+    return { crumb, place: { index, share, awayM: lengthOf(crumb.x - x, crumb.y - y) } };
+  };
+  const marks = [atLine(lap.crumbs[0], 0, 0)];
   for (let i = 1; i < lap.crumbs.length - 1; i++) {
     const [before, crumb, after] = [lap.crumbs[i - 1], lap.crumbs[i], lap.crumbs[i + 1]];
     const heading = { x: after.x - before.x, y: after.y - before.y };
@@ -110,10 +118,7 @@ const align = (lap, usual) => {
       (i % 3 === 0 && before !== mark.crumb ? placeOn(usual, crumb, reachM, heading, due) : null);
     if (place) marks.push({ crumb, place });
   }
-  marks.push({
-    crumb: lap.crumbs.at(-1),
-    place: { index: usual.crumbs.length - 2, share: 1, awayM: 0 },
-  });
+  marks.push(atLine(lap.crumbs.at(-1), usual.crumbs.length - 2, 1));
   return marks;
 };
 
