@@ -8,6 +8,13 @@ import { createSectorLines } from "./sectorLines.js";
 const RECENT_LAPS = 4;
 const REVISABLE = ["tag", "invalidReason", "sectorMs"];
 
+const US_A_POINT = 3;
+
+/** A job that only accounts for one pass over a lap's points. */
+function* pauseFor({ points }) {
+  yield US_A_POINT * (points?.length ?? 0);
+}
+
 const isSameList = (one = [], other = []) =>
   one.length === other.length && one.every((item, i) => item === other[i]);
 
@@ -46,19 +53,24 @@ export const createDirection = (session, isReversed) => {
     emit({ type: "cornersFound", ...found });
   };
 
-  const usePlacedLines = () => {
-    publishLines();
-    recent.forEach(sectors.time);
-    jobs.add(comparison.placeGates(sectors.calledGates()));
-  };
+  /** A job that puts newly placed lines to use. `timed` is a lap that has been timed on them. */
+  function* usePlacedLines(timed) {
+    yield* comparison.placeGates(sectors.calledGates());
+    for (const record of recent.filter((other) => other !== timed)) {
+      yield* pauseFor(record);
+      sectors.time(record);
+      publish(record);
+    }
+  }
 
   /** A job that does what may follow from a lap, and takes too long to do at the line. */
   function* followUp() {
     if (yield* book.compareAgain()) review();
     const usual = recent.find(({ route }) => route === book.state.route);
     if (!usual || usual.invalidReason || !(yield* sectors.findCorners(usual))) return;
-    usePlacedLines();
-    recent.forEach(publish);
+    publishLines();
+    yield* pauseFor(usual);
+    yield* usePlacedLines(null);
   }
 
   const judge = () => {
@@ -72,8 +84,11 @@ export const createDirection = (session, isReversed) => {
     const open = judge();
     // The tags choose the laps that vote on the route, and the route tells the pits from the track.
     if (book.state.route !== route) judge();
-    if (book.state.route && sectors.place(book.state.route)) usePlacedLines();
-    else if (ended) sectors.time(ended);
+    if (book.state.route && sectors.place(book.state.route)) {
+      publishLines();
+      jobs.add(usePlacedLines(ended));
+    }
+    if (ended) sectors.time(ended);
     if (open.filter(publish).length > 0) comparison.update(ended, book.state.best);
     if (ended || book.state.route !== route) jobs.add(followUp());
   };
@@ -81,6 +96,7 @@ export const createDirection = (session, isReversed) => {
   const addLap = (record) => {
     if (recent.push(record) > RECENT_LAPS) recent.shift().points = null;
     book.add(Object.assign(record, tagsOf(record, lapLengthM())));
+    jobs.add(pauseFor(record));
     review(record);
   };
 

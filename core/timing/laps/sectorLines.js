@@ -67,6 +67,7 @@ export const createSectorLines = (track, plane, isReversed) => {
 
   /** Sets a record's sector and corner times. Those of a reversed lap keep the track's order. */
   const time = (record) => {
+    if (!record.points) return;
     const timesOf = (name) => {
       const times = sectorTimes(gates[name], record);
       return isReversed ? times.reverse() : times;

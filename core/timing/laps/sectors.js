@@ -47,7 +47,7 @@ const pathBetween = (from, to) => [from.path.at(-1) ?? from, ...to.path.slice(1)
 
 /** A lap's times between placed gates. A missed gate blanks the two beside it; else they add up. */
 export const sectorTimes = (gates, { points, start, end }) => {
-  if (gates.length === 0 || !points) return [];
+  if (gates.length === 0) return [];
   const stepM = longestStepM(points);
   const marks = [Math.round(start.tMs)];
   let latestMs = start.tMs;
