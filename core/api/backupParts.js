@@ -23,8 +23,19 @@ const inOneOrder = (_, value) =>
     ? Object.fromEntries(filled(value).sort(([a], [b]) => (a < b ? -1 : 1)))
     : value;
 
-export const printOf = (value) =>
+const hash = (value) =>
   bytesToHex(sha256(strToU8(JSON.stringify(value, inOneOrder))).subarray(0, 7));
+
+// A session's track is most of its bytes, and is the same in one session after another.
+const LARGE_PART_CHARS = 4000;
+let lastLarge = {};
+
+export const printOf = (value) => {
+  const json = JSON.stringify(value);
+  if (json.length < LARGE_PART_CHARS) return hash(value);
+  if (json !== lastLarge.json) lastLarge = { json, print: hash(value) };
+  return lastLarge.print;
+};
 
 /** Each part's print, by name. An item's version is the print of these. */
 export const printsOf = (parts) =>

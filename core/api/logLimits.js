@@ -6,14 +6,15 @@ export const MAX_LAPS = 10_000;
 const MAX_VALUES = 20_000;
 const MAX_LIST_LENGTH = 5000;
 
+const isContainer = (value) => typeof value === "object" && value !== null;
+
 const isSmall = (root) => {
-  const pending = [root];
-  for (let seen = 0; pending.length > 0; seen += 1) {
-    const value = pending.pop();
-    if (typeof value !== "object" || value === null) continue;
-    const inner = Object.values(value);
-    if (inner.length > MAX_LIST_LENGTH || seen + pending.length > MAX_VALUES) return false;
-    pending.push(...inner);
+  const containers = [root].filter(isContainer);
+  let count = 0;
+  for (const container of containers) {
+    const values = Object.values(container);
+    if (values.length > MAX_LIST_LENGTH || (count += values.length) > MAX_VALUES) return false;
+    for (const value of values) if (isContainer(value)) containers.push(value);
   }
   return true;
 };
@@ -24,7 +25,7 @@ export const smallValue = (schema) =>
 
 /** A list of up to `max` small items, which is refused at its first faulty one. */
 export const longList = (itemSchema, max) => {
-  const schema = smallValue(itemSchema);
+  const guarded = smallValue(itemSchema);
   return z
     .unknown()
     .refine(Array.isArray, { error: "Give a list.", abort: true })
@@ -32,7 +33,7 @@ export const longList = (itemSchema, max) => {
     .transform((items, context) => {
       const parsed = [];
       for (const item of items) {
-        const { data, error } = schema.safeParse(item);
+        const { data, error } = (isSmall(item) ? itemSchema : guarded).safeParse(item);
         if (error) {
           const [{ path, message }] = error.issues;
           context.addIssue({ code: "custom", message, path: [parsed.length, ...path] });

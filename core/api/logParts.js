@@ -16,7 +16,12 @@ export const fieldsUnder = (prefix, parts) =>
     ),
   );
 
-/** `samples` stands for the blocks: how many there are, with how many rows and bytes. */
+/** The part that stands for the blocks, from each one's `[rows, bytes]`. */
+export const samplesPart = (sizes) => [
+  sizes.length,
+  ...[0, 1].map((column) => sizes.reduce((sum, size) => sum + size[column], 0)),
+];
+
 export const logToParts = ({ session, laps, gaps, samples }) => ({
   ...prefixed("session/", session),
   ...Object.fromEntries(laps.map((lap) => [`laps/${lap.number}`, lap])),

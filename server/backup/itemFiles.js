@@ -95,7 +95,8 @@ export const createItemFiles = (app, { kind, itemKind, inspect, describe }) => {
         .execute();
       for (const upload of uploads) {
         const isHere = await hasItsFile(settings, upload);
-        if (isHere !== (upload.version !== null)) await (isHere ? list : unlist)(upload);
+        if (isHere === (upload.version !== null)) continue;
+        await (isHere ? list : unlist)(upload).catch((error) => app.log.error(error));
       }
     },
   };

@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { MAX_EDITED_ARCHIVE_BYTES, SESSION, withChanges } from "../../core/api/backupParts.js";
 import { MAX_LAPS } from "../../core/api/logLimits.js";
-import { logFromParts, logToParts, privatePartsOf } from "../../core/api/logParts.js";
+import { logFromParts, logToParts, privatePartsOf, samplesPart } from "../../core/api/logParts.js";
 import { logSummarySchema, summariseLog } from "../../core/api/logSummary.js";
 import { archivedClipsSchema, unzipEntries, zipEntries } from "../../core/logFormats/logArchive.js";
 import { createItemFiles } from "../backup/itemFiles.js";
@@ -9,14 +9,12 @@ import { HttpError } from "../http/errors.js";
 import { uploadPath } from "../media/mediaFiles.js";
 import { findSummary, saveLog } from "./queries.js";
 
-const sumOf = (rows, column) => rows.reduce((sum, row) => sum + row[column], 0);
-
 // The header is not held to this version's schema, since a newer app may have added to it.
 const readHeader = async (path) => {
   const bytes = await readFile(path);
   try {
     const { session, laps, gaps, clips, blocks } = unzipEntries(bytes).header;
-    const samples = [blocks.length, sumOf(blocks, 3), sumOf(blocks, 4)];
+    const samples = samplesPart(blocks.map((block) => block.slice(3)));
     return {
       parts: logToParts({ session, laps: laps.slice(0, MAX_LAPS), gaps, samples }),
       clips: archivedClipsSchema.safeParse(clips).data,

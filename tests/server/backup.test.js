@@ -51,7 +51,7 @@ const fillLogbook = async (phone) => {
   await updateVehicle(db, { ...vehicle, notes: "secret pressures" });
   await updateSession(db, id, {
     vehicleId: vehicle.id,
-    options: { driverName: "secret" },
+    options: { referenceLapId: "secret" },
     deviceIds: ["secret"],
   });
   await overruleLap(db, (await listLaps(db, id))[0].id, false);
@@ -75,7 +75,7 @@ const contentsOf = async ({ db }) => {
   const contents = {};
   for (const table of BACKED_UP) {
     const rows = await db.selectFrom(table).selectAll().execute();
-    const own = { laps: { id: 0 }, sampleBlocks: { id: 0 }, clips: { fileUri: "" } }[table];
+    const own = { sampleBlocks: { id: 0 }, clips: { fileUri: "" } }[table];
     contents[table] = rows
       .map((row) => JSON.stringify({ ...row, ...own, track: undefined }))
       .sort();
@@ -129,7 +129,7 @@ test("nothing private reaches a teammate, and nothing of the phone's own reaches
   const id = await fillLogbook(phone);
   await backUp(phone, { withVideo: true });
   await overruleLap(phone.db, (await listLaps(phone.db, id))[1].id, false);
-  await updateSession(phone.db, id, { options: { driverName: "another secret" } });
+  await updateSession(phone.db, id, { options: { referenceLapId: "another secret" } });
   await phone.settled();
   await rig.user.call("PATCH", `/sessions/${id}`, { teamId: (await teamOf(rig.user, mate)).id });
 

@@ -20,15 +20,19 @@ export const fieldsOn = async ({ db }, id) => {
   const session = await getSession(db, id);
   const laps = await listLaps(db, id);
   return (
-    session && [laps[0].invalidReason, laps[1].invalidReason, session.options.driverName ?? null]
+    session && [
+      laps[0].invalidReason,
+      laps[1].invalidReason,
+      session.options.referenceLapId ?? null,
+    ]
   );
 };
 
 export const fieldsInCloud = async (user, key) => {
   const { status, body } = await user.call("POST", "/backup/read", { kind: "session", key });
   if (status === 404) return null;
-  const { driverName = null } = JSON.parse(body.parts["private/options"]);
-  return [body.parts["laps/1"].invalidReason, body.parts["laps/2"].invalidReason, driverName];
+  const { referenceLapId = null } = JSON.parse(body.parts["private/options"]);
+  return [body.parts["laps/1"].invalidReason, body.parts["laps/2"].invalidReason, referenceLapId];
 };
 
 const onOwnSession = (act) => async (context) => {
@@ -77,7 +81,7 @@ const edit = onOwnSession(({ phone, world, random, id }) =>
     const field = random.pick([0, 1, 2]);
     const value = `${field === 2 ? "private" : "edit"} ${world.replaces.size}`;
     world.replaces.set(value, [(await fieldsOn({ db }, id))[field]]);
-    if (field === 2) return updateSession(db, id, { options: { driverName: value } });
+    if (field === 2) return updateSession(db, id, { options: { referenceLapId: value } });
     const isLap = (eb) => eb.and({ sessionId: id, number: field + 1 });
     await db.updateTable("laps").set({ invalidReason: value }).where(isLap).execute();
   }),

@@ -26,3 +26,6 @@ export const PHONE_ONLY_SETTINGS = {
   dataPolicy: ["networks", "mobileDataPaused"],
   lastSetup: ["deviceIds", "vehicleName", "liveStream"],
 };
+
+/** Settings with an entry for each track or vehicle. Two phones' entries are joined. */
+export const KEYED_SETTINGS = ["referenceChoices", "vehicleAlarms"];

@@ -13,6 +13,8 @@ const IDLE_MS = 3_600_000;
 // A thousand sessions would swamp the queue, so it gets a few logs, and a few videos, at a time.
 const JOBS_AT_ONCE = 20;
 const MAX_STUCK_JOBS = 20;
+// An item whose transfers end with nothing changed must not spend data for ever.
+const MAX_FRUITLESS_TRIES = 3;
 
 const NOTHING = { plan: {}, items: [] };
 
@@ -33,8 +35,15 @@ const newestFirst = (a, b) => startOf(b) - startOf(a);
 export const createBackupPlanner = (dependencies) => {
   const { db, account, items, itemJobs, transfers, traffic, onFailure, onRestored } = dependencies;
   const overview = createObservable(null);
+  const tries = new Map();
   let loop = null;
   let timer = null;
+
+  const tryOf = (item) => `${item.standing} ${item.revision} ${item.print}`;
+  const triesAt = (item) => {
+    const last = tries.get(itemId(item));
+    return last?.at === tryOf(item) ? last.count : 0;
+  };
 
   const feed = async (owner, due, plan) => {
     const jobs = transfers.get();
@@ -46,9 +55,14 @@ export const createBackupPlanner = (dependencies) => {
       const moving = own.filter((job) => !isStuck(job) && job.status !== "paused");
       const next = due
         .filter((item) => (item.kind === CLIP) === isVideo && !queuedIds.has(itemId(item)))
+        .filter((item) => triesAt(item) < MAX_FRUITLESS_TRIES)
         .slice(0, Math.max(0, JOBS_AT_ONCE - moving.length));
       for (const item of next) {
-        await itemJobs.sync(owner, item, wishesFor(item, plan), { isAutomatic: true });
+        tries.set(itemId(item), { at: tryOf(item), count: triesAt(item) + 1 });
+        await itemJobs.sync(owner, item, wishesFor(item, plan), {
+          isAutomatic: true,
+          unlessKnown: true,
+        });
       }
     }
   };
@@ -80,6 +94,7 @@ export const createBackupPlanner = (dependencies) => {
   const replan = async (changes, isUnwanted = () => false) => {
     const { owner } = account.required();
     await changePlan(db, owner, changes);
+    tries.clear();
     await wake();
     await transfers.cancelWhere(
       (job) => job.isAutomatic && isSameOwner(job.owner, owner) && isUnwanted(job),

@@ -1,6 +1,8 @@
 // The phone's copy of the server's list of an account's items, and what the two last agreed on.
 import { sql } from "kysely";
 import { ERASURE, TALLY_MODULUS } from "../../../../core/api/backupParts.js";
+import { t } from "../../../../core/text/i18n.js";
+import { ApiError } from "../apiError.js";
 import { ownerKey } from "../owners.js";
 import { changePlan, ERASED } from "./plans.js";
 
@@ -85,6 +87,12 @@ const stopBackupIfErased = async (trx, owner, items) => {
   if (await backedUp.limit(1).executeTakeFirst()) await changePlan(trx, owner, ERASED);
 };
 
+const explainOldServer = (error) => {
+  throw error.code === "not_found"
+    ? new ApiError("old_server", t("cloud:errors.oldServer"))
+    : error;
+};
+
 export const itemId = ({ kind, key }) => `${kind}:${key}`;
 
 /** `onChecked(items)` is awaited after each check, with the items that have changed. */
@@ -97,7 +105,8 @@ export const createCloudIndex = ({ db, api, onChecked, now = Date.now }) => {
     const items = [];
     let page;
     do {
-      page = await call("GET", `/backup?since=${items.at(-1)?.revision ?? since}`, { owner });
+      const path = `/backup?since=${items.at(-1)?.revision ?? since}`;
+      page = await call("GET", path, { owner }).catch(explainOldServer);
       items.push(...page.items);
     } while (page.more);
 

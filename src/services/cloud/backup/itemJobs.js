@@ -28,7 +28,7 @@ export const createItemJobs = ({ db, items, index, transfers, onChange }) => {
     if (isOnServer) await addRemoval({ owner, sessionId, title, path, isTidying: true });
   };
 
-  const follow = { onState: onChange, onEnd: onChange };
+  const follow = { onState: (job) => job.direction !== "down" && onChange(job), onEnd: onChange };
   transfers.define("sync", {
     kind: "log",
     run: (job, tools) => syncItem({ db, items, index }, job, tools),

@@ -32,23 +32,31 @@ export const syncItem = async ({ db, items, index }, { owner, payload, isAutomat
 
   const choiceFor = (item) => (payload.keep?.clash === clashOf(item) ? payload.keep.side : null);
 
-  const pull = async (item) => {
+  const readCloud = async (item, knownParts) => {
     // A copy that is just as the server once had it is named by that version alone.
-    const isVersion = !item.parts || item.print === item.agreedVersion;
-    const body = { ...id, ...(isVersion ? { since: item.print } : { known: item.prints }) };
-    const { revision, parts, changes } = await tools.call("POST", "/backup/read", { body });
-    if (revision !== item.revision) throw changedError();
-    const cloudParts = parts ?? withChanges(item.parts, changes);
+    const isVersion = !knownParts || (item.parts && item.print === item.agreedVersion);
+    const known = isVersion
+      ? { since: item.print }
+      : { known: item.prints ?? printsOf(knownParts) };
+    const reply = await tools.call("POST", "/backup/read", { body: { ...id, ...known } });
+    if (reply.revision !== item.revision) throw changedError();
+    return reply.parts ?? withChanges(knownParts, reply.changes);
+  };
+
+  const pull = async (item) => {
+    // An archive holds most of its item's parts, which then need not come twice.
+    const archive = !item.parts && kind.partsIn ? await kind.download(tools, item) : null;
+    const cloudParts = await readCloud(item, archive ? kind.partsIn(archive) : item.parts);
     const merged = mergeParts(item, cloudParts, { ...kind, keep: choiceFor(item) });
     if (merged.clashes) {
       return noteOnItem(db, owner, id, { clash: { id: clashOf(item), names: merged.clashes } });
     }
 
-    const needsFile = !item.parts || kind.needsDownload?.(merged.taken);
-    const downloaded = needsFile ? await kind.download?.(tools, item, cloudParts) : null;
+    const needsFile = !archive && (!item.parts || kind.needsDownload?.(merged.taken));
+    const downloaded = needsFile ? await kind.download?.(tools, item, cloudParts) : archive;
     await db.transaction().execute(async (trx) => {
       const now = await items.look(owner, id, trx);
-      if (now.print !== item.print || now.revision !== revision) throw changedError();
+      if (now.print !== item.print || now.revision !== item.revision) throw changedError();
       const isChanged = !item.parts || merged.taken.length > 0;
       if (isChanged) await kind.write(trx, item, merged.parts, downloaded);
       const agreed = merged.agree(isChanged ? printsOf(await kind.read(trx, id.key)) : item.prints);

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { MAX_EDITED_ARCHIVE_BYTES, printOf, printsOf } from "../../../../core/api/backupParts.js";
+import { MAX_EDITED_ARCHIVE_BYTES } from "../../../../core/api/backupParts.js";
 import {
   fieldsUnder,
   isPrivatePart,
@@ -8,6 +8,7 @@ import {
   prefixed,
   PRIVATE,
   privatePartsOf,
+  samplesPart,
 } from "../../../../core/api/logParts.js";
 import { summariseLog } from "../../../../core/api/logSummary.js";
 import { packLog, sharedLog } from "../../../../core/logFormats/logArchive.js";
@@ -37,15 +38,20 @@ const samplesOf = async (db, id) => {
   return [blocks, rows, bytes];
 };
 
+// Settings name a chosen reference lap by its id.
+const lapIdsOf = (laps) => Object.fromEntries(laps.map(({ number, id }) => [number, id]));
+
 const read = async (db, id) => {
   const row = await ownSessions(db).selectAll().where("id", "=", id).executeTakeFirst();
   if (!row) return null;
+  const laps = await listLaps(db, id);
   const log = sharedLog({
     session: await getSession(db, id),
-    laps: await listLaps(db, id),
+    laps,
     gaps: await listGaps(db, id),
   });
   const unshared = without(row, [...PHONE_COLUMNS, ...Object.keys(log.session)]);
+  unshared.lapIds = lapIdsOf(laps);
   for (const table of PRIVATE_SESSION_TABLES) {
     const rows = await rowsOf(db, table, id).selectAll().orderBy("rowid").execute();
     unshared[table] = rows.map((each) => without(each, ["sessionId"]));
@@ -64,17 +70,22 @@ const replaceRows = async (trx, table, sessionId, rows = []) => {
 const write = async (trx, { key: id }, parts, downloaded) => {
   const { session, laps, gaps } = sharedLog(logFromParts(parts));
   const { vehicleName, ...shared } = session;
-  const fields = { ...shared, vehicleId: (await vehicleNamed(trx, vehicleName))?.id ?? null };
-  if (await getSession(trx, id)) await updateSession(trx, id, fields);
-  else await createSession(trx, { ...fields, id, state: "saved" });
+  const fields = { ...shared, vehicleId: null };
+  const isNew = !(await getSession(trx, id));
+  if (isNew) await createSession(trx, { ...fields, id, state: "saved" });
+  else await updateSession(trx, id, fields);
 
   const unshared = without(fieldsUnder(PRIVATE, parts), PHONE_COLUMNS);
   const columns = { ...(await knownColumns(trx, "sessions", unshared)), state: "saved" };
   await trx.updateTable("sessions").set(columns).where("id", "=", id).execute();
   for (const table of PRIVATE_SESSION_TABLES) await replaceRows(trx, table, id, unshared[table]);
+  // A guest's car is named in the session's options, and is none of the driver's vehicles.
+  if ((await getSession(trx, id)).vehicleName !== vehicleName) {
+    await updateSession(trx, id, { vehicleId: (await vehicleNamed(trx, vehicleName))?.id ?? null });
+  }
 
-  const lapIds = new Map((await listLaps(trx, id)).map((lap) => [lap.number, lap.id]));
-  const keepingId = (lap) => ({ ...lap, id: lapIds.get(lap.number) });
+  const lapIds = isNew ? { ...unshared.lapIds } : lapIdsOf(await listLaps(trx, id));
+  const keepingId = (lap) => ({ ...lap, id: lapIds[lap.number] });
   await replaceLaps(trx, id, laps.map(keepingId));
   await replaceRows(trx, "gaps", id, gaps);
   if (!downloaded) return;
@@ -106,6 +117,7 @@ export const sessionItems = ({ db, files }) => ({
   tables: ["sessions", "vehicles", ...CHILD_TABLES],
   trafficKind: "log",
   unfinishedPath: (key) => `/sessions/${key}/unfinished`,
+  localParts: [`${PRIVATE}lapIds`],
   read,
   write,
   // Laps were timed on one set of lines, so a clash in any of them is settled for all.
@@ -118,18 +130,19 @@ export const sessionItems = ({ db, files }) => ({
       .orderBy("startedAt", "desc")
       .execute(),
 
-  /** For a session that `list` gave without a print. */
-  takePrint: (sessionId) =>
-    db.transaction().execute(async (trx) => {
-      const print = printOf(printsOf(await read(trx, sessionId)));
-      await trx.replaceInto("sessionPrints").values({ sessionId, print }).execute();
-      return print;
-    }),
+  /** Saves a print for `list`, which gives none for a session that has changed since. */
+  keepPrint: (trx, sessionId, print) =>
+    trx
+      .insertInto("sessionPrints")
+      .values({ sessionId, print })
+      .onConflict((conflict) => conflict.doUpdateSet({ print }).where("print", "!=", print))
+      .execute(),
 
   describe: async (trx, id) => {
-    const session = await getSession(trx, id);
+    const title = sql`track ->> 'name'`.as("title");
+    const session = await ownSessions(trx).select(title).where("id", "=", id).executeTakeFirst();
     const [, , sizeBytes] = await samplesOf(trx, id);
-    return session && { title: session.track?.name, sizeBytes, sessionId: id };
+    return session && { ...session, sizeBytes, sessionId: id };
   },
 
   /** Whether a change to the parts `names` moves the whole archive. */
@@ -148,6 +161,11 @@ export const sessionItems = ({ db, files }) => ({
     });
   },
 
+  partsIn: ({ blocks, ...log }) =>
+    logToParts({
+      ...log,
+      samples: samplesPart(blocks.map(({ count, bytes }) => [count, bytes.length])),
+    }),
   download: (tools, { key, revision, about }) =>
     downloadLog(files, tools, {
       ...about,

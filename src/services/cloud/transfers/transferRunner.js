@@ -61,8 +61,9 @@ export const createTransferRunner = ({ store, handlers, setState, end, publish }
       // Asked for again meanwhile, it may have more to do.
       if (job().askedAt === askedAt) await end(job());
     } catch (error) {
-      const onlyWaits = signal.aborted || error.code === "signed_out";
-      await (onlyWaits ? store.update(key, tools.settle()) : fail(job(), error, tools.settle()));
+      await (signal.aborted
+        ? store.update(key, tools.settle())
+        : fail(job(), error, tools.settle()));
     }
   };
 
