@@ -1,6 +1,6 @@
 import MiniSearch from "minisearch";
 import { QUESTIONS } from "./searchQuestions.js";
-import { phraseTermsOf, stemOf, termsOf, wordsOf } from "./searchTerms.js";
+import { pairsOf, stemOf, termsOf, wordsOf } from "./searchTerms.js";
 import { SYNONYMS } from "./searchVocabulary.js";
 import { findHelpPage, HELP_PAGES } from "./index.js";
 
@@ -11,6 +11,8 @@ const SUGGESTIONS = 2;
 // A weaker match than this share of the best one is noise.
 const MIN_SHARE_OF_BEST = 0.15;
 const BOOSTS = { title: 3, questions: 3, keywords: 3, headings: 1.5, text: 1 };
+
+const phraseTermsOf = (words) => [...termsOf(words), ...pairsOf(words)];
 
 const buildIndex = () => {
   const vocabulary = new Set(SYNONYMS.flat());
@@ -26,14 +28,20 @@ const buildIndex = () => {
     searchOptions: { boost: BOOSTS },
   });
   for (const { id, title, summary, keywords = "", sections } of HELP_PAGES) {
-    const body = sections.flatMap(({ text, steps, points }) => [text, steps, points].flat());
+    const body = sections
+      .flatMap(({ text, steps, points }) => [text, steps, points].flat())
+      .join(" ");
+    const labels = body.match(/“.+?”/g) ?? [];
     pages.add({
       id,
       title: read([title], phraseTermsOf),
       questions: read(QUESTIONS[id]?.split(",") ?? [], phraseTermsOf),
-      headings: read([summary, ...sections.map(({ heading }) => heading)], phraseTermsOf),
+      headings: read(
+        [summary, ...labels, ...sections.map(({ heading }) => heading)],
+        phraseTermsOf,
+      ),
       keywords: read([keywords], termsOf),
-      text: read([body.join(". ")], termsOf),
+      text: read([body], termsOf),
     });
   }
   return { pages, vocabulary, knownStems: new Set([...vocabulary].map(stemOf)) };
@@ -59,20 +67,31 @@ const readingsOf = (word, isBeingTyped) => {
   return completions.length > 0 ? completions : near({ fuzzy: typosAllowed(word) }).slice(0, 1);
 };
 
+// A part is the terms for one word or one pair. Its score is flattened, so that a page with all
+// the words beats one that repeats a few.
+const rank = (parts) => {
+  const scores = new Map();
+  for (const terms of parts) {
+    for (const { id, score, queryTerms } of index.pages.search(terms)) {
+      scores.set(id, (scores.get(id) ?? 0) + Math.sqrt(score / queryTerms.length));
+    }
+  }
+  return [...scores].sort((a, b) => b[1] - a[1]);
+};
+
 /** The pages that match, best first. It takes a half-typed word or a whole ticket. */
 export const searchHelp = (query) => {
   const typed = wordsOf(query.slice(0, MAX_QUERY_CHARS)).slice(0, MAX_QUERY_WORDS);
   if (typed.length === 0) return [];
   index ??= buildIndex();
   const readings = typed.map((word, at) => readingsOf(word, at === typed.length - 1));
-  const lastReadings = readings.pop() ?? [];
-  const earlier = readings.flat();
-  const terms = [earlier, ...lastReadings.map((last) => [...earlier, last])].flatMap(phraseTermsOf);
-  const matches = index.pages.search([...new Set(terms)].join());
-  return matches
-    .filter(({ score }) => score >= matches[0].score * MIN_SHARE_OF_BEST)
+  const pairs = pairsOf(readings.flatMap((words) => words.slice(0, 1)));
+  const parts = [...readings.map(termsOf), ...pairs.map((pair) => [pair])];
+  const ranked = rank(new Set(parts.map(String)));
+  return ranked
+    .filter(([, score]) => score >= ranked[0][1] * MIN_SHARE_OF_BEST)
     .slice(0, MAX_RESULTS)
-    .map(({ id }) => findHelpPage(id));
+    .map(([id]) => findHelpPage(id));
 };
 
 export const suggestHelp = ({ subject, body }) =>

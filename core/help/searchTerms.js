@@ -41,9 +41,8 @@ export const termsOf = (words) => {
   return [...telling, ...telling.map(ideaOf).filter(Boolean)];
 };
 
-/** As `termsOf`, with each pair of neighbours, in either order. */
-export const phraseTermsOf = (words) => {
+/** Each pair of neighbouring words, by their ideas and in either order. */
+export const pairsOf = (words) => {
   const meanings = words.map(stemOf).map((stem) => ideaOf(stem) ?? stem);
-  const pairs = meanings.slice(1).map((meaning, at) => [meanings[at], meaning].sort().join("+"));
-  return [...termsOf(words), ...pairs];
+  return meanings.slice(1).map((meaning, at) => [meanings[at], meaning].sort().join("+"));
 };

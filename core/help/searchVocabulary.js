@@ -17,6 +17,7 @@ export const COMPOUNDS = [
   [/\bgo-? ?pro\b/g, "gopro"],
   [/\brace (box|chrono|capture)\b/g, "race$1"],
   [/\bobd-? ?(2|ii)\b/g, "obd"],
+  [/\belm[ -]327\b/g, "elm327"],
   [/\bu-blox\b/g, "ublox"],
   [/\be-mail/g, "email"],
   [/\bkm ?\/ ?h\b/g, "kph"],
@@ -25,6 +26,7 @@ export const COMPOUNDS = [
   [/\b(log|sign)(g?ed|g?ing)?[ -]?in(to)?\b/g, "signin"],
   [/\bsign(ed|ing)?[ -]?up\b/g, "signup"],
   [/\bback(ed|ing|s)?[ -]up\b/g, "backup"],
+  [/\b(shuts?[ -]down|force[ -]closed?)\b/g, "shutdown"],
   [/\bset(ting)?[ -]up\b/g, "setup"],
   [/\blap(time|timer)/g, "lap $1"],
 ];
@@ -32,13 +34,13 @@ export const COMPOUNDS = [
 /** Each line is one idea. A word also matches as itself, which counts for more. */
 export const SYNONYMS = `
   sound audio voice speech speak spoken talk hear announce announcement callout
-  headphones earphones earbuds airpods headset intercom speaker
-  quiet loud louder volume mute silent
-  kph kmh mph kilometres kilometers miles metric imperial units
-  crash quit killed freeze froze frozen hang
+  headphones earphones earbuds earpiece airpods headset intercom speaker
+  quiet loud louder volume mute silent silence
+  kph kmh kmph mph kilometres kilometers miles metric imperial units
+  crash shutdown quit killed freeze froze frozen hang
   gps gnss satellite
   accurate accuracy inaccurate precise precision
-  delete erase remove wipe
+  delete erase remove wipe rid clear deactivate
   missing missed lost gone disappeared vanished
   recover restore undelete
   track circuit venue course racetrack raceway
@@ -50,7 +52,7 @@ export const SYNONYMS = `
   disconnect drop dropout
   cellular cell lte 3g 4g 5g roaming
   cap limit allowance quota
-  friend teammate buddy mate coach
+  friend teammate buddy mate
   signup register
   password passcode
   forgot forgotten forget
@@ -69,8 +71,9 @@ export const SYNONYMS = `
   mount holder cradle
   dark night theme appearance
   edit change modify adjust
-  create add make
-  fail error
+  create add
+  choose select pick
+  fail error problem issue trouble
   stuck pending waiting
   stream streaming broadcast livestream
   sync synchronise synchronize align
@@ -79,6 +82,13 @@ export const SYNONYMS = `
   support helpdesk
   permission allow denied
   tyre tire
+  reverse backwards
+  revs rpm
+  temperature temp
+  alarm alert
+  practise practice
+  phone iphone smartphone
+  beep tone chime
   colour color`
   .trim()
   .split("\n")

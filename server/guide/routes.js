@@ -11,8 +11,17 @@ const sendHtml = (reply, page) =>
 // Links are relative, so that the guide also works under a path prefix.
 const rootOf = ({ url }) => `${"../".repeat(url.split("?")[0].split("/").length - 2)}guide`;
 
+// Node refuses an address of over 16 KiB before any route sees it.
+const answerOverlong = ({ code, rawPacket }, socket) => {
+  const url = rawPacket?.toString("latin1", 0, 200).match(/^GET (\/guide\S*)/)?.[1];
+  if (code !== "HPE_HEADER_OVERFLOW" || !url) return;
+  const page = problemPage(rootOf({ url }), "That is too long. Search with a few words.");
+  socket.end(`HTTP/1.1 431 Too Long\r\nContent-Type: text/html; charset=utf-8\r\n\r\n${page}`);
+};
+
 /** People read these in a browser, so every answer is a page, a failure too. */
 export const guideRoutes = async (app) => {
+  app.server.prependListener("clientError", answerOverlong);
   app.setErrorHandler((error, request, reply) => {
     const status = error.statusCode ?? 500;
     if (status >= 500) request.log.error(error);

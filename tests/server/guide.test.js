@@ -41,3 +41,9 @@ test.each([
   expect([statusCode, headers["content-type"]]).toEqual([status, "text/html; charset=utf-8"]);
   expect(body).toContain(part);
 });
+
+test("a search too long for Node to take still gives a page", async () => {
+  const url = await app.listen({ host: "127.0.0.1", port: 0 });
+  const response = await fetch(`${url}/guide?q=${"x".repeat(20_000)}`);
+  expect(await response.text()).toContain("<p>That is too long.");
+});

@@ -6,8 +6,10 @@ import { serverUrl } from "../../services/cloud/cloudService.js";
 import { showError } from "../../services/noticeService.js";
 
 /** The matching pages, or null while there is nothing to look for. */
-export const useHelpSearch = (query) =>
-  useMemo(() => (query.trim() ? searchHelp(query) : null), [query]);
+export const useHelpSearch = (typed) => {
+  const query = useDeferredValue(typed);
+  return useMemo(() => (query.trim() ? searchHelp(query) : null), [query]);
+};
 
 export const useHelpSuggestions = (typedSubject, typedBody) => {
   const subject = useDeferredValue(typedSubject);
