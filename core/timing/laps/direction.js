@@ -22,7 +22,7 @@ const isSameList = (one = [], other = []) =>
 export const createDirection = (session, isReversed) => {
   const { track, plane, gate, jobs, emit, tagsOf } = session;
   const listedM = track.lengthM > 0 ? track.lengthM : null;
-  const book = createLapBook(listedM);
+  const book = createLapBook(listedM, Boolean(track.finishLine));
   const sectors = createSectorLines(track, plane, isReversed);
   const comparison = createComparison(session);
   jobs.add(comparison.placeGates(sectors.calledGates()));
@@ -45,7 +45,7 @@ export const createDirection = (session, isReversed) => {
     const isAsGiven =
       isSameList(sectorLines, session.track.sectorLines) &&
       isSameList(cornerLines, session.track.cornerLines ?? []);
-    if (isReversed || isAsGiven) return;
+    if (isReversed || (isAsGiven && Number.isFinite(known))) return;
     const { way } = recent.at(-1).start;
     const headingDeg = known ?? Math.round(compassHeading(way * gate.normalX, way * gate.normalY));
     const found = { sectorLines, ...(cornerLines.length > 0 && { cornerLines }), headingDeg };

@@ -7,6 +7,8 @@ const TOO_SHORT_SHARE = 0.5;
 const TOO_SLOW_TIMES = 3;
 // Every other figure is assumed.
 const TWO_LAPS_SHARE = 1.6;
+// No line and no receiver makes a whole lap shorter than this.
+const WHOLE_SHARE = 0.85;
 // The latest laps vote, and their verdicts stay open. So a lap costs the same in a race's last hour.
 const OPEN_LAPS = 25;
 // A lap of the listed length counts for more, and one with a hole in its fixes for less.
@@ -41,7 +43,7 @@ const seenFault = (record) => {
  * length, so an odd first lap or a wrong listed length is outvoted as laps arrive. A record holds
  * what was seen of a lap: `route`, `tag`, `hasStopped`, `hasGap`, `hasHole` and `hasMissedLine`.
  */
-export const createLapBook = (listedM) => {
+export const createLapBook = (listedM, isPointToPoint) => {
   // `expectedM` is the usual length by position, and `isMeasured` once two laps agree on it.
   const state = { best: null, route: null, expectedM: listedM, isMeasured: false };
   const open = [];
@@ -66,7 +68,11 @@ export const createLapBook = (listedM) => {
   };
 
   const compare = (record) => {
-    record.isCut = cutsShort(record.route, state.route);
+    const { route, hasHole } = record;
+    const isFarShort = ["lengthM", "pathM"].every(
+      (name) => route[name] < WHOLE_SHARE * state.route[name],
+    );
+    record.isCut = (isFarShort && !hasHole) || cutsShort(route, state.route);
     record.needsComparing = false;
   };
 
@@ -79,7 +85,12 @@ export const createLapBook = (listedM) => {
     // What most laps leave out was a detour, and no part of the track.
     const cut = voters.filter(({ isCut }) => isCut);
     const isDetour = sum(cut, votesOf) > sum(voters, votesOf) / 2;
-    const candidates = middling(isDetour ? cut : voters);
+    const tied = middling(isDetour ? cut : voters);
+    // A day has few runs, so there may be no third to decide. A driver who gives up heads for the finish.
+    const leastM = isPointToPoint
+      ? WHOLE_SHARE * Math.max(...tied.map(({ drivenM }) => drivenM))
+      : 0;
+    const candidates = tied.filter(({ drivenM }) => drivenM >= leastM);
     if (!candidates.some(({ route }) => route === state.route)) {
       state.route = candidates.at(-1).route;
       for (const record of open) record.needsComparing = record.route !== null;

@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { cornerName } from "../../../core/text/trackWording.js";
 import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { RADIUS } from "../../constants/theme.js";
 import { AppText, ListRow, Section } from "../common/index.js";
 import { TrackMap } from "../map/TrackMap.js";
 import { PractiseButton } from "../recording/PractiseButton.js";
-import { cornerName } from "./lapWording.js";
 
 export const CostliestCorners = ({ figures: { costliest, bestCornerMs }, track, session }) => {
   const { t } = useTranslation("summary");
@@ -20,7 +20,7 @@ export const CostliestCorners = ({ figures: { costliest, bestCornerMs }, track, 
           testID="costly-corner"
           icon="arrow-u-right-top"
           tone="danger"
-          title={cornerName(t, track, sector, bestCornerMs.length)}
+          title={cornerName(track, sector, bestCornerMs.length)}
           subtitle={t("cornerBest", { time: formatLapTime(bestMs, 2) })}
           right={
             <AppText variant="time" tone="danger">

@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { figuresFor } from "../../../core/analysis/debrief.js";
 import { cornerTimesOf } from "../../../core/model/lap.js";
+import { cornerName, lapContext } from "../../../core/text/trackWording.js";
 import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { useLapRuling } from "../../hooks/summary/useSessionSummary.js";
 import { AppText, Banner, Button, Card, Row, SheetModal, SwitchRow } from "../common/index.js";
-import { cornerName, lapContext } from "./lapWording.js";
 import { TrustNote } from "./TrustNote.js";
 
 const SplitCard = ({ times, bests, nameOf }) => {
@@ -63,7 +63,7 @@ export const LapModal = ({ lap, figures, track, onAnalyse, onClose }) => {
         <SplitCard
           times={cornerMs}
           bests={bestCornerMs}
-          nameOf={(index) => cornerName(t, track, index, cornerMs.length)}
+          nameOf={(index) => cornerName(track, index, cornerMs.length)}
         />
       )}
       <TrustNote name="lapTrust" errorMs={lap.errorMs} />

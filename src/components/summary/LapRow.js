@@ -2,10 +2,10 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { figuresFor } from "../../../core/analysis/debrief.js";
+import { lapContext } from "../../../core/text/trackWording.js";
 import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { FONTS } from "../../constants/theme.js";
 import { AppText, Badge, Card, Row } from "../common/index.js";
-import { lapContext } from "./lapWording.js";
 
 export const LapRow = memo(function LapRow({ lap, figures, track, onOpen }) {
   const { t } = useTranslation("summary");

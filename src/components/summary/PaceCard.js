@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { lapContext } from "../../../core/text/trackWording.js";
 import { formatLapTime } from "../../../core/utils/format.js";
 import { AppText, Card, Row } from "../common/index.js";
-import { lapContext } from "./lapWording.js";
 import { TrustNote } from "./TrustNote.js";
 
 export const PaceCard = ({ figures, lapCount, track }) => {

@@ -22,6 +22,9 @@ const climb = (options) => {
   return {
     track: { ...track, finishLine, sectorLines: [first, second], lengthM: null },
     fixes: andBack(upTo(0.661)),
+    cutShort: andBack(
+      inTurn(upTo(0.05), during(fixes, truth.timeAt(1, 0.56), truth.timeAt(1, 0.661))),
+    ),
     abandoned: andBack(upTo(0.3)),
     sinceLaunchMs: truth.timeAt(1, 0.6),
     timeMs: truth.timeAt(1, 0.6) - truth.timeAt(1, 0),
@@ -77,6 +80,11 @@ describe.each([
   test("an abandoned run is not listed, and the timer arms itself again", () => {
     const day = inTurn(runs[0].abandoned, runs[1].fixes, runs[0].abandoned, runs[2].fixes);
     expectTimes(timeLaps(day, { ...track, headingDeg: null }).laps, runs.slice(1));
+  });
+
+  test("a first run that gave up and cut across to the finish is struck out by the second", () => {
+    const { laps } = timeLaps(inTurn(runs[0].cutShort, runs[1].fixes), track);
+    expect(laps.map(({ valid }) => valid)).toEqual([false, true]);
   });
 
   test("a course proposed from the drive times every run", () => {
