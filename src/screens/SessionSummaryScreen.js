@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { lapContext } from "../../core/text/trackWording.js";
 import { formatDateTime } from "../../core/utils/format.js";
 import { UploadCard } from "../components/cloud/UploadCard.js";
 import { Button, ChoiceRow, EmptyState, QueryView, Screen } from "../components/common/index.js";
@@ -12,7 +13,6 @@ import { GapsBanner } from "../components/summary/GapsBanner.js";
 import { LapModal } from "../components/summary/LapModal.js";
 import { LapRow } from "../components/summary/LapRow.js";
 import { LapTimesCard } from "../components/summary/LapTimesCard.js";
-import { lapContext } from "../components/summary/lapWording.js";
 import { PaceCard } from "../components/summary/PaceCard.js";
 import { SessionActions } from "../components/summary/SessionActions.js";
 import { StintList } from "../components/summary/StintList.js";
