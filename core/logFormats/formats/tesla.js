@@ -1,3 +1,4 @@
+import { t } from "../../text/i18n.js";
 import { startedOn } from "../dates.js";
 import { csvFormat } from "../table/csvTable.js";
 

@@ -11,7 +11,7 @@ import { insertBlocks } from "./samples.js";
 /** A block of more values takes longer than a frame to encode. */
 const BLOCK_VALUES = 4000;
 const BLOCKS_A_WRITE = 40;
-const PATH = { stepMs: 900, mostFixes: 100_000 };
+const PATH = { stepMs: 900, mostFixes: 40_000 };
 
 /**
  * Stores the samples of an opened log under a session, on a clock that starts with the first.
