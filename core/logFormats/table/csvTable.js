@@ -1,5 +1,4 @@
 import Papa from "papaparse";
-import { quantile } from "../rows/quantile.js";
 import { isBlank, labelKey } from "./cells.js";
 import { columnsNamed, describeColumns, USUAL_ROLES } from "./columns.js";
 import { openTable, SAMPLE_ROWS } from "./openTable.js";
@@ -77,15 +76,14 @@ export const findCsvTable = (lines) => {
   return null;
 };
 
-/** The table less the columns that its header names and its rows are short of. */
+/** The table less its `unwritten` columns, if that is what puts a position under "Latitude". */
 const without = (table, unwritten) => {
-  const written = table.columns.filter(({ key }) => !unwritten?.test(key));
-  const width = quantile(
-    table.sample.map((cells) => cells.length),
-    0.5,
-  );
-  if (width !== written.length) return table;
-  return { ...table, columns: written.map((column, index) => ({ ...column, index })) };
+  const columns = table.columns
+    .filter(({ key }) => !unwritten?.test(key))
+    .map((column, index) => ({ ...column, index }));
+  const [lat] = columnsNamed(columns, USUAL_ROLES.lat);
+  const fits = table.sample.some((cells) => /[.,]\d{5}/.test(cells[lat?.index]));
+  return fits ? { ...table, columns } : table;
 };
 
 /**

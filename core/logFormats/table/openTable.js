@@ -78,8 +78,9 @@ export const openTable = (file, table, format) => {
     yield* readRecords(file, file.newline, (text) => {
       if (++line <= headLines || text === "") return;
       const cells = split(text);
-      const isWhole =
-        cells.length <= width ? cells.length >= leastWidth : isBlank(cells.slice(width));
+      // While the car is not connected, a row may stop short of its readings.
+      const isLongEnough = cells.length >= leastWidth || cells.length === roles.isCarReading?.index;
+      const isWhole = cells.length <= width ? isLongEnough : isBlank(cells.slice(width));
       const tMs = isWhole ? readTime(cells[time.index] ?? "") : NaN;
       if (!Number.isNaN(tMs)) {
         const row = readRow(tMs, cells, line);

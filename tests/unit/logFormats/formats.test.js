@@ -325,10 +325,18 @@ test("RaceChrono's interpolated rows give channels, but no fixes", () => {
 test("TrackAddict's segment mode has fewer values than headings, and its one mark is no line", () => {
   const head = [
     "# RaceRender Data",
-    "Time,Lap,Predicted Lap Time,Predicted vs Best Lap,Latitude,Longitude,Altitude (m),Heading",
+    "Time,Lap,Predicted Lap Time,Predicted vs Best Lap,Latitude,Longitude,Altitude (m),Heading,OBD_Update,RPM *OBD",
   ];
   const log = readLog(
-    table(head, (r, i) => [r.s * 10, Number(i > 5), r.lat, r.lon, 10, r.heading]),
+    table(head, (r, i) => [
+      r.s * 10,
+      Number(i > 5),
+      r.lat,
+      r.lon,
+      10,
+      r.heading,
+      ...(i < 200 ? [1, 900] : []),
+    ]),
   );
   expect(log.fixes[0]).toMatchObject({ lat: ROWS[0].lat, lon: ROWS[0].lon });
   expect([log.track, log.notes]).toEqual([null, []]);
