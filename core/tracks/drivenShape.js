@@ -110,7 +110,8 @@ export const fitOf = (shape, track) => {
   return track.lengthM ? FIT.length : FIT.startLine;
 };
 
+/** A run is always from start to finish, however the fixes wander on the line. */
 export const runsAgainst = (shape, track) => {
   const headings = [headingThrough(shape, track.startLine), startHeadingOf(track)];
-  return !headings.includes(null) && isOpposite(...headings);
+  return !shape.isOpen && !headings.includes(null) && isOpposite(...headings);
 };

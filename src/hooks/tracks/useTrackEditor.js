@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
-import { findGuide } from "../../services/tracks/editorGuide.js";
+import { findGuide, needsGuide } from "../../services/tracks/editorGuide.js";
 import { useLogbookQuery } from "../common/useLogbook.js";
 import { useTrackDraft } from "./useTrackDraft.js";
 
@@ -7,7 +7,7 @@ import { useTrackDraft } from "./useTrackDraft.js";
 export const useTrackEditor = (saved, opensAtOnce) => {
   const draft = useTrackDraft();
   const { track } = draft;
-  const lacksPath = Boolean(track) && !track.outline && !track.guide;
+  const lacksPath = Boolean(track) && needsGuide(track);
   const guide = useLogbookQuery(
     [],
     ["editorGuide", track?.id, track?.location],
@@ -27,5 +27,5 @@ export const useTrackEditor = (saved, opensAtOnce) => {
     if (isOpeningDue) open();
   }, [isOpeningDue]);
 
-  return { ...draft, hasNoPath: lacksPath && guide.data === null };
+  return { ...draft, hasNoPath: lacksPath && !track.outline && guide.data === null };
 };

@@ -54,10 +54,12 @@ const hasPath = (track) => Boolean(track.startLine) && pathOf(track).points?.len
 /** With no heading to go by, the lines that are there show which way round the track is driven. */
 const runsAgainstPath = (track) => {
   if (!hasPath(track)) return false;
-  const heading = startHeadingOf(track);
-  if (heading !== null) {
-    return isOpposite(heading, nearestOnPath(track, lineCentre(track.startLine)).headingDeg);
+  const atStart = nearestOnPath(track, lineCentre(track.startLine));
+  if (track.finishLine && pathOf(track).isOpen) {
+    return nearestOnPath(track, lineCentre(track.finishLine)).progress < atStart.progress;
   }
+  const heading = startHeadingOf(track);
+  if (heading !== null) return isOpposite(heading, atStart.headingDeg);
   const ordered = alongPath(track, track.sectorLines);
   return ordered.indexOf(track.sectorLines[0]) > ordered.indexOf(track.sectorLines.at(-1));
 };

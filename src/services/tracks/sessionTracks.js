@@ -1,5 +1,5 @@
 import { FIX_STREAM } from "../../../core/logFormats/blocks.js";
-import { bestLap, lapRange } from "../../../core/model/lap.js";
+import { bestLap, lapRange, samplesIn } from "../../../core/model/lap.js";
 import { t } from "../../../core/text/i18n.js";
 import { createThinner, sampleOf } from "../../../core/tracks/drivenShape.js";
 import { linesOf, timesAlike } from "../../../core/tracks/trackLines.js";
@@ -22,7 +22,12 @@ const AROUND_BEST_LAP_MS = 10 * 60_000;
 
 export const readThinned = async (db, sessionId, range) => {
   const [fixes, isKept] = [[], createThinner()];
-  await forEachFixBlock(db, sessionId, (block) => fixes.push(...block.filter(isKept)), range);
+  await forEachFixBlock(
+    db,
+    sessionId,
+    (block) => fixes.push(...samplesIn(block, range).filter(isKept)),
+    range,
+  );
   return fixes;
 };
 
