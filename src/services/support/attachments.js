@@ -88,7 +88,6 @@ export const createAttachments = ({ db, files, transfers }) => {
     },
 
     detach,
-
     eraseExtras,
 
     /** Hands the transfer queue the files of tickets that the server has. */
@@ -96,17 +95,8 @@ export const createAttachments = ({ db, files, transfers }) => {
       const waiting = await db
         .selectFrom("ticketFiles")
         .innerJoin("tickets", "tickets.id", "ticketFiles.ticketId")
-        .select([
-          "ref",
-          "ticketId",
-          "kind",
-          "label",
-          "size",
-          "reference",
-          "secret",
-          "server",
-          "ownerId",
-        ])
+        .selectAll("ticketFiles")
+        .select(["reference", "secret", "server", "ownerId"])
         .where(isOpenTo(userId))
         .where("reference", "is not", null)
         .where("ticketFiles.state", "=", "waiting")

@@ -8,20 +8,14 @@ const canRetry = (error) =>
   isTemporary(error) || ["blocked", "noServer", "signed_out"].includes(error.code);
 
 const sendTicket = async (context, id) => {
-  const { db, ticketApi, serverUrl, transfers, userId } = context;
+  const { db, ticketApi, serverUrl, userId } = context;
   const ticket = await getTicket(db, id, userId());
   if (!ticket) return;
   const server = serverUrl.get();
   const triedServers = [...new Set([...ticket.triedServers, server])];
   await updateTicket(db, id, { triedServers: JSON.stringify(triedServers) });
-  // It may arrive just after the erasure, and must not bring back what that deletes.
-  const withheld = awaitsErasure(transfers, ticket) && { diagnostics: null, files: [] };
   try {
-    const { reference, secret, delivery } = await ticketApi.create({
-      ...ticket,
-      ...withheld,
-      server,
-    });
+    const { reference, secret, delivery } = await ticketApi.create({ ...ticket, server });
     await updateTicket(db, id, {
       ...{ state: "sent", sentAt: Date.now(), problem: null, willRetry: 0 },
       ...{ server, reference, secret, serverView: JSON.stringify({ delivery }) },
@@ -37,16 +31,18 @@ const sendTicket = async (context, id) => {
 };
 
 const sendTickets = async (context, fail) => {
-  const { db, userId } = context;
+  const { db, attachments, transfers, userId } = context;
   const unsent = await db
     .selectFrom("tickets")
-    .select("id")
+    .select(["id", "ownerId", "createdAt"])
     .where(isOpenTo(userId()))
     .where((eb) => eb("state", "=", "sending").or("willRetry", "=", 1))
     .orderBy("createdAt")
     .execute();
   let unreachable = null;
-  for (const { id } of unsent) {
+  for (const { id, ...ticket } of unsent) {
+    // It may arrive just after the erasure, and must not bring back what that deletes.
+    if (awaitsErasure(transfers, ticket)) await attachments.eraseExtras(id);
     // With no answer to one, the rest would each wait out the same time-out.
     const error = unreachable ?? (await sendTicket(context, id).catch(fail));
     if (!error) continue;
