@@ -40,7 +40,13 @@ export const runSequence = async (server, { seed, steps, features: more = [] }) 
   const rethrow = () => assert.ifError(world.errors[0]);
 
   try {
-    for (const phone of world.phones) await sessions.actions.record({ phone, world, random });
+    // Most faults need one session on both phones, which chance alone is slow to bring about.
+    for (const name of ["record", "upload", "restore"]) {
+      for (const phone of world.phones) {
+        await sessions.actions[name]({ phone, world, random });
+        await phone.settled();
+      }
+    }
     while (story.length < steps) {
       const [phone, [name, act]] = [random.pick(world.phones), random.pick(actions)];
       const fault = random.pick([null, null, null, "held", "held", "cut", "lost", "lost"]);
