@@ -120,6 +120,11 @@ const settleConflict = signedIn(async ({ phone, world, user, random }) => {
   await phone.settleConflict(item, random.pick(["mine", "theirs"]));
 });
 
+const sendNow = onJob(({ phone, job }) => {
+  phone.yeses.set(job.key, phone.networkName);
+  return phone.transfers.sendNow(job.id);
+});
+
 export const actions = {
   ...{ record, edit, editMore: edit, editStill: edit, upload, update: upload, updateMore: upload },
   ...{ open, openMore: open, settleConflict },
@@ -160,10 +165,12 @@ export const actions = {
     return phone.checkCloud().then(() => phone.backup.restore({ withVideo }));
   }),
 
-  sendNow: onJob(({ phone, job }) => {
-    phone.yeses.set(job.key, phone.networkName);
-    return phone.transfers.sendNow(job.id);
-  }),
+  sendNow,
+  sendVideoAndLeave: async (context) => {
+    context.phone.join("cafe");
+    for (const act of [record, upload, sendNow]) await act(context);
+    context.phone.join("cellular");
+  },
   pause: onJob(async ({ phone, job }) => {
     phone.yeses.delete(job.key);
     await phone.transfers.pause(job.id);
