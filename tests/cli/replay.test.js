@@ -67,6 +67,15 @@ test("with no track it learns one, or says that it could not", () => {
   expect([status, stdout]).toEqual([0, expect.stringMatching(/^No laps: .*--track/)]);
 });
 
+test("what was left out of a damaged log is said under the table", () => {
+  const { stdout } = replay(
+    saved("cut.csv", `${csvOf(drive.fixes)}\n999999,51.`),
+    "--track",
+    track,
+  );
+  expect(stdout).toMatch(/4 laps, 2 valid[^]*\n1 row was left out\. Line \d+ has 2 values.*\n$/);
+});
+
 test.each([
   ["a missing log", () => [join(folder, "none.csv")], /log .*none\.csv: no such file/],
   ["a folder", () => [folder], /it is a folder/],

@@ -15,6 +15,9 @@ export const FileRow = ({ file, icon, label, detail }) => {
         right={file.isReading ? <ActivityIndicator aria-label={t("loading")} /> : undefined}
         onPress={file.pick}
       />
+      {file.content?.notes?.length > 0 && (
+        <Banner tone="warning" message={file.content.notes.join("\n")} />
+      )}
       {file.error && (
         <Banner
           tone="danger"

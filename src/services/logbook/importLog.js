@@ -4,6 +4,7 @@ import { openLog } from "../../../core/logFormats/readLog.js";
 import { fileOfBytes, runReaderAsync } from "../../../core/logFormats/source.js";
 import { parseTrack } from "../../../core/model/track.js";
 import { t } from "../../../core/text/i18n.js";
+import { hasSameEnds } from "../../../core/tracks/trackLines.js";
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { createPacer } from "../../utils/pacer.js";
 import { findSameDrive } from "./importedBefore.js";
@@ -22,12 +23,12 @@ const SAME_LINE_M = 1;
 
 const findLayout = async (db, { path, track, venue }) => {
   const named = venue && parseTrack({ name: venue });
-  return (
-    (await pickLayout(db, path, track ?? named)) ??
-    track ??
-    (await suggestTrack(db, path[path.length >> 1])) ??
-    named
-  );
+  const layout = await pickLayout(db, path, track ?? named);
+  if (!layout) return track ?? (await suggestTrack(db, path[path.length >> 1])) ?? named;
+  if (!hasSameEnds(layout, track)) return layout;
+  // An export from another phone brings the corners, and their names, that this one lacks.
+  const linesIn = (field) => (layout[field]?.length ? layout : track)[field];
+  return { ...layout, sectorLines: linesIn("sectorLines"), cornerLines: linesIn("cornerLines") };
 };
 
 // From the stored samples, so that timing the session again, or its export, gives the same laps.

@@ -7,6 +7,7 @@ import { importLog } from "../../../src/services/logbook/importLog.js";
 import { listLaps, overruleLap } from "../../../src/services/logbook/laps.js";
 import { insertBlocks, readChannels, readFixes } from "../../../src/services/logbook/samples.js";
 import { getSession, updateSession } from "../../../src/services/logbook/sessions.js";
+import { saveTrack } from "../../../src/services/logbook/tracks.js";
 import { csvOfDrive } from "../../support/driveLog.js";
 import { openTestLogbook } from "../../support/logbook.js";
 
@@ -63,10 +64,25 @@ describe.each(["csv", "vbo"])("an export as %s", (format) => {
       cornerLines: [{ ...first, name: "'=Kurve ü" }],
       isLineLearned: true,
     };
-    await updateSession(db, id, { track: { ...drive.track, ...lines, name: "=1+1\n[data]" } });
+    await updateSession(db, id, {
+      track: { ...drive.track, ...lines, lengthM: null, name: "=1+1\n[data]" },
+    });
     const bytes = await exported(format);
     expect(readLog(bytes).track).toMatchObject({ ...lines, name: "=1+1 [data]" });
     expect(bytes.toString()).not.toMatch(/(^|,)"?[=@]/m);
+
+    // The other phone has nothing at this place, or knows only the start and the finish.
+    for (const known of [
+      null,
+      { ...drive.track, finishLine: second, sectorLines: [], lengthM: null, outline: null },
+    ]) {
+      const other = await openTestLogbook();
+      if (known) await saveTrack(other, known);
+      const copy = await importLog(other, bytes);
+      const { isLineLearned, ...kept } = lines;
+      expect(await getSession(other, copy.id)).toMatchObject({ lapCount: 3, track: kept });
+      await other.destroy();
+    }
   });
 
   test("leaves a sensor's dropout empty, under a name with a space", async () => {
