@@ -118,6 +118,21 @@ test("a platform venue with a finish of its own is a point-to-point course", () 
   expect(sectorLines).toHaveLength(2);
 });
 
+test("a GeoJSON circuit that is imported again under another spelling gets no twin", async () => {
+  const coordinates = platformEntry(1).track_map_array.map((point) => point.toReversed());
+  for (const name of ["Moor Ring", "Moor\u00a0Ring\n"]) {
+    const feature = {
+      type: "Feature",
+      properties: { name },
+      geometry: { type: "LineString", coordinates },
+    };
+    await importVenues(db, await readVenueFile(fileOf(JSON.stringify(feature))));
+  }
+  expect(await findTracks(db, { q: "moor ring" })).toMatchObject([
+    { name: "Moor Ring", country: "GB", isLineLearned: true },
+  ]);
+});
+
 describe("LapViz's format", () => {
   const segment = (number, lat) => [number, [lat, -4.0002], [lat, -3.9998]];
   const circuit = (code, fields) => ({

@@ -32,9 +32,9 @@ const likeness = (known, entry) => {
   const isListedApart = isSameList && Boolean(known.importId);
   if (lengthGap > SIMILAR_LENGTH) return 0;
   if (Boolean(known.finishLine) !== Boolean(entry.finishLine)) return 0;
-  // Only LapViz, whose users add circuits, lists a layout twice, and then on the same straight.
+  // A file may list a layout twice, or again under a new name. The platform's ids are reliable.
   const isRepeat =
-    entry.credits?.lines === "lapViz" &&
+    entry.credits?.lines !== "platform" &&
     distanceM(known.location, entry.location) < SAME_STRAIGHT_M;
   if (isListedApart && !isRepeat) return 0;
 

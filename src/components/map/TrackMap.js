@@ -95,7 +95,7 @@ export const TrackMap = ({
           pin={drawnPlaces.length === 0 && fittedGates.length === 0 ? location : null}
         />
       )}
-      <View style={[styles.credit, { top: top + 4, left: left + 8, right: right + 8 }]}>
+      <View style={[styles.credit, top > 0 || left > 0 ? { top, left, right } : null]}>
         <DataCredit
           dataSets={[credits?.lines, credits?.outline, guide?.credit]}
           style={[styles.creditText, { backgroundColor: theme.card }]}
@@ -107,6 +107,21 @@ export const TrackMap = ({
 
 const styles = StyleSheet.create({
   frame: { minHeight: 120, overflow: "hidden" },
-  credit: { position: "absolute", alignItems: "center", pointerEvents: "none" },
-  creditText: { paddingHorizontal: 6, borderRadius: 6, overflow: "hidden" },
+  credit: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    right: 0,
+    padding: 4,
+    alignItems: "center",
+    pointerEvents: "none",
+  },
+  creditText: {
+    fontSize: 10,
+    lineHeight: 13,
+    textAlign: "center",
+    paddingHorizontal: 6,
+    borderRadius: 6,
+    overflow: "hidden",
+  },
 });
