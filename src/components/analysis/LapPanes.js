@@ -6,6 +6,7 @@ import { useUnits } from "../../contexts/PreferencesContext.js";
 import { useLapCursor } from "../../hooks/analysis/useLapCursor.js";
 import { AppText, Row } from "../common/index.js";
 import { TrackMap } from "../map/TrackMap.js";
+import { UnofficialBadge } from "../tracks/UnofficialBadge.js";
 import { SyncedVideo } from "../video/SyncedVideo.js";
 import { GraphCard } from "./GraphCard.js";
 import { formatAxisValue, trackNameOf } from "./labels.js";
@@ -24,7 +25,10 @@ export const LapPanes = ({ comparison: { track, traces }, layout, mathChannels }
   const hasVideo = layout.panes.includes("video") && Boolean(video);
   const screenHeight = useWindowDimensions().height;
   const height = Math.round(screenHeight * HEIGHT_SHARE[hasVideo ? "withVideo" : "mapAlone"]);
-  const startLineOnly = useMemo(() => track && { ...track, sectorLines: [] }, [track]);
+  const startLineOnly = useMemo(
+    () => track && { ...track, sectorLines: [], cornerLines: [] },
+    [track],
+  );
   const cursorText = t("graph.position", {
     x: formatAxisValue(layout.axis, cursor.x, units),
     length: formatAxisValue(layout.axis, cursor.length, units),
@@ -56,8 +60,9 @@ export const LapPanes = ({ comparison: { track, traces }, layout, mathChannels }
       )}
       <Row>
         <AppText variant="secondary" numberOfLines={1} style={styles.fill}>
-          {trackNameOf({ track }, t)}
+          {cursor.cornerName ?? trackNameOf({ track }, t)}
         </AppText>
+        <UnofficialBadge track={track} />
         <AppText testID="cursor-position" variant="secondary" tone="plain" style={styles.digits}>
           {cursorText}
         </AppText>

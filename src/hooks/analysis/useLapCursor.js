@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import { axisLength, placeAt } from "../../../core/analysis/comparison.js";
 import { channelGraphs, deltaGraph } from "../../../core/analysis/graphs.js";
 import { valueAt } from "../../../core/analysis/series.js";
+import { cornerNameAt } from "../../../core/tracks/trackLines.js";
 import { usePalette, useUnits } from "../../contexts/PreferencesContext.js";
 import { listClips } from "../../services/logbook/clips.js";
 import { showsLap } from "../../services/video/clipTimeline.js";
@@ -54,6 +55,7 @@ export const useLapCursor = (traces, layout, mathChannels) => {
     length,
     graphs,
     valuesOf: (graph) => graph.lines.map(({ xs, ys }) => valueAt(xs, ys, x)),
+    cornerName: cornerNameAt(traces[0].session.track, traces[0].lap, places[0].sessionMs),
     paths,
     dots: places.map(({ lat, lon }, i) => ({ id: traces[i].lap.id, color: series[i], lat, lon })),
     video: filmed >= 0 && {
