@@ -72,9 +72,10 @@ export const createRoadAhead = () => {
 
     /** How long words may last from now, if they are to end before the driver brakes. */
     roomMs: () => {
+      if (steadyForMs === 0) return 0;
       if (nowKph < CRAWL_KPH) return Infinity;
-      if (placeMs === null) return steadyForMs >= SETTLED_MS && nowKph < EASY_KPH ? Infinity : 0;
-      return steadyForMs > 0 ? mostRoomWithin(0) : 0;
+      if (placeMs !== null) return mostRoomWithin(0);
+      return steadyForMs >= SETTLED_MS && nowKph < EASY_KPH ? Infinity : 0;
     },
     /** The most room that there will be at any time in the next `ms`. */
     mostRoomWithin: (ms) => (placeMs === null ? Infinity : mostRoomWithin(ms)),

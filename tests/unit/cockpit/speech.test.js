@@ -91,6 +91,9 @@ describe("the planner, on a 60 s lap with braking from 20 to 24 s", () => {
 
 describe("on a generated circuit", () => {
   const drive = generateDrive({ seed: 11, lengthM: 3000, laps: 3, rateHz: 5, variation: 2 });
+  const parked = drive.fixes.at(-1);
+  for (let ms = 200; ms < 4000; ms += 200)
+    drive.fixes.push({ ...parked, tMs: parked.tMs + ms, speedKph: 0 });
   const usual = driveCockpit(drive);
   const isCorner = ({ text }) => /^(plus|minus)/.test(text);
 
