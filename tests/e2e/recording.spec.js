@@ -63,6 +63,7 @@ test("acceptance 3: Live delta", async ({ app }) => {
   await expect(app.getByTestId("best")).toHaveText("1:30.00");
 
   for (const [width, height] of [
+    [568, 320],
     [667, 375],
     [932, 430],
   ]) {
