@@ -55,7 +55,7 @@ export const LapRow = memo(function LapRow({ lap, figures, track, onOpen }) {
 const styles = StyleSheet.create({
   card: { paddingVertical: 12, gap: 6 },
   fill: { flex: 1 },
-  sectors: { columnGap: 4, rowGap: 2 },
+  sectors: { columnGap: 8, rowGap: 2 },
   sector: { minWidth: 36, textAlign: "right", fontVariant: ["tabular-nums"] },
   fastest: { fontFamily: FONTS.bold },
 });

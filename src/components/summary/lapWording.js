@@ -1,1 +1,0 @@
-export { lapContext } from "../../../core/text/trackWording.js";
