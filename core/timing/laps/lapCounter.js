@@ -95,6 +95,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     // A pit lane that passes outside the gate may end a first lap, but begins none.
     if (isSlowBeside(first, pass.speed)) return first.beyondM <= 0 && pass.beyondM <= GRACE_M;
     return (
+      (first.isAtEdge && pass.isAtEdge) ||
       !alone.isAside(pass) ||
       alone.hasApproachOf(pass) ||
       isDue(first, pass, timer.lapLengthM()) ||
@@ -133,8 +134,8 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     forwardWay ??= pass.way;
     usual = createUsualCrossing(pass.way);
     const passes = [first, pass];
-    // Now that the lap's length is known, it may account for passes that were too far out before.
     loop = routeOf(trace.between(first.tMs, pass.tMs), first, pass);
+    // Now that the lap's length is known, it may account for passes that were too far out before.
     for (const earlier of [...loose].reverse()) {
       const isLaneOutside = earlier.beyondM > 0 && isSlowBeside(earlier, pass.speed);
       if (earlier.way !== pass.way || isLaneOutside) continue;

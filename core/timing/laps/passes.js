@@ -50,7 +50,8 @@ export const createPassWatch = (gate, trace, onPass) => {
       ...crossing,
       x: mix(from.x, to.x, share),
       y: mix(from.y, to.y, share),
-      speed: mix(from.speed, to.speed, share),
+      speed:
+        (to.sample.dopplerSpeed === null && crossing.speed) || mix(from.speed, to.speed, share),
       travelM,
       awayMs,
       strayM: to.strayM,
@@ -59,16 +60,17 @@ export const createPassWatch = (gate, trace, onPass) => {
     });
   };
 
-  /** Looks along `path`, which leads from one trace point to the next or just beyond them. */
+  /** Looks along `path`, which leads from one trace point to the next or just beyond the log. */
   const follow = (path, from, to) => {
+    const isAtEdge = path !== to.path;
     for (let i = 1; i < path.length; i++) {
       const crossing = crossingOf(gate, path[i - 1], path[i], REACH_M);
       const isDriven = approachedFrom === -crossing?.way || to.sample.reading.speed > DRIVEN.mps;
-      if (!crossing || (!isDriven && path === to.path)) continue;
+      if (!crossing || !(isDriven || isAtEdge)) continue;
       // The timed path is drawn towards the racing line, which would hide a pit lane.
       crossing.offsetM += offsetOnGateM(gate, to) - offsetOnGateM(gate, to.path.at(-1) ?? to);
       crossing.beyondM = Math.abs(crossing.offsetM) - gate.halfWidthM;
-      report(crossing, from, to);
+      report({ ...crossing, isAtEdge }, from, to);
     }
   };
 
