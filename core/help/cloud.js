@@ -47,7 +47,7 @@ export const cloudPages = [
       },
       {
         heading: "Two phones",
-        text: "A change on one phone reaches the other's copy. If both changed the same thing, neither is overwritten: you choose “Keep this phone's” or “Take the cloud's”. A choice about one lap settles all the laps of that session. New sessions and settings come over only with “Restore”, and deleting on one phone never deletes from another.",
+        text: "A change on one phone reaches the other's copy. If both changed the same thing, neither is overwritten: you choose “Keep this phone's” or “Take the cloud's”. New sessions and settings come over only with “Restore”, and deleting on one phone never deletes from another.",
       },
     ],
   },

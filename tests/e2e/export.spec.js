@@ -22,7 +22,7 @@ test("acceptance 11: Export cancel", async ({ app, server }, testInfo) => {
   await expect.poll(() => ffmpegsOf(server)).toHaveLength(1);
   await expect(app.getByRole("progressbar", { name: "Drawing the overlay" })).toBeVisible();
 
-  await button(app, "Cancel export").click();
+  await button(app, "Cancel export").dblclick({ delay: 150 });
   await expect(text(app, /^Cancelled$/)).toBeVisible();
   expect(ffmpegsOf(server)).toEqual([]);
   expect(readdirSync(join(server.dataDir, "media", "exports"))).toEqual([]);

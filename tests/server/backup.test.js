@@ -225,6 +225,16 @@ test.each([
   },
 );
 
+test("a choice about one lap leaves the other phone's ruling on another", async () => {
+  const { first, second, id } = await twoPhonesInStep();
+  await sql`update laps set errorMs = 10 * number`.execute(first.db);
+  await sql`update laps set errorMs = 99 where number = 1`.execute(second.db);
+  await catchUp(first, second);
+  await second.settleConflict(reportOf(second).conflicts[0], "mine");
+  await catchUp(second, first);
+  expect(await listLaps(first.db, id)).toMatchObject([{ errorMs: 99 }, { errorMs: 20 }]);
+});
+
 test("a vehicle that both phones had made stays one vehicle", async () => {
   const [first, second] = [await newPhone(), await newPhone()];
   await updateVehicle(first.db, { ...(await vehicleNamed(first.db, "Kart")), notes: "Soft" });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useBackupReport } from "../../hooks/cloud/useBackup.js";
-import { ListRow } from "../common/index.js";
+import { useTransfer, useTransferIds } from "../../hooks/cloud/useTransfers.js";
+import { AppText, ListRow } from "../common/index.js";
 import { dotted } from "./itemLabel.js";
 
 /** The state of the backup in a few words, and their tone. */
@@ -20,6 +21,8 @@ export const BackupRow = ({ onPress }) => {
   const { t } = useTranslation("cloud");
   const { report } = useBackupReport();
   const { tone, text } = report ? backupHeadline(t, report) : {};
+  const isHeldUp = (job) => job.isAutomatic && ["failed", "waiting"].includes(job.status);
+  const holdUp = useTransfer(useTransferIds(isHeldUp)[0]);
   const count = !report?.restoring && report?.absent.sessionCount;
   return (
     <ListRow
@@ -28,6 +31,12 @@ export const BackupRow = ({ onPress }) => {
       title={t("backup.title")}
       subtitle={dotted(text, count && t("restore.hint", { count }))}
       onPress={onPress}
-    />
+    >
+      {holdUp && (
+        <AppText variant="secondary" tone={holdUp.error ? "danger" : "warning"}>
+          {holdUp.error?.message ?? t(`waiting.${holdUp.reason}`)}
+        </AppText>
+      )}
+    </ListRow>
   );
 };

@@ -21,7 +21,8 @@ export const createCloudSync = (given) => {
 
   const showStates = async (sessionIds) => {
     if (sessionIds?.length !== 0) await showUploadStates({ db, account, transfers }, sessionIds);
-    if (transfers.get().some((job) => job.isAutomatic && !job.reason)) backup.wakeSoon();
+    const isBusy = transfers.get().some((job) => job.isAutomatic && !job.reason);
+    if (isBusy || traffic.isSessionRunning()) backup.wakeSoon();
     else backup.wake();
   };
 

@@ -55,11 +55,12 @@ export const mergeParts = (item, cloudParts, { keep, groupOf = String, localPart
     theirs[name] !== remote[name] && !isEarlier(cloudParts[name], item.parts?.[name]);
 
   const differing = differingNames(mine, theirs);
-  const clashes = differing.filter(iChanged).filter(theyChanged);
-  if (clashes.length > 0 && !keep) return { clashes };
-  const clashing = new Set(clashes.map(groupOf));
+  const group = (name) => groupOf(name, differing);
+  const clashing = new Set(differing.filter(iChanged).filter(theyChanged).map(group));
+  const isInClash = (name) => clashing.has(group(name));
+  if (clashing.size > 0 && !keep) return { clashes: differing.filter(isInClash) };
   const wonBy = (side, hasChanged) =>
-    differing.filter((name) => (clashing.has(groupOf(name)) ? keep === side : hasChanged(name)));
+    differing.filter((name) => (isInClash(name) ? keep === side : hasChanged(name)));
   const [taken, unsent] = [wonBy("theirs", theyChanged), wonBy("mine", iChanged)];
 
   const blanks = partsWhere(cloudParts, (name) => !(name in theirs));

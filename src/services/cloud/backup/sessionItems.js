@@ -24,6 +24,7 @@ import { PRIVATE_SESSION_TABLES } from "./backedUp.js";
 import { knownColumns, without } from "./rows.js";
 
 const PHONE_COLUMNS = ["id", "vehicleId", "state", "uploadState"];
+const TIMED_ON = ["session/track", "samples"];
 const CHILD_TABLES = ["laps", "gaps", "sampleBlocks", ...PRIVATE_SESSION_TABLES];
 
 const ownSessions = (db) =>
@@ -120,8 +121,11 @@ export const sessionItems = ({ db, files }) => ({
   localParts: [`${PRIVATE}lapIds`],
   read,
   write,
-  // Laps were timed on one set of lines, so a clash in any of them is settled for all.
-  groupOf: (name) => (/^(laps\/|session\/track$|samples$|gaps$)/.test(name) ? "timing" : name),
+  // Laps that were timed on different lines or samples cannot be mixed, so one choice settles all.
+  groupOf: (name, differing) => {
+    const isRetimed = TIMED_ON.some((part) => differing.includes(part));
+    return isRetimed && (name.startsWith("laps/") || TIMED_ON.includes(name)) ? "timing" : name;
+  },
 
   list: () =>
     ownSessions(db)
