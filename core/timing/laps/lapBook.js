@@ -6,7 +6,7 @@ import { cutsShort } from "./route.js";
 const TOO_SHORT_SHARE = 0.5;
 const TOO_SLOW_TIMES = 3;
 // Every other figure is assumed.
-const TWO_LAPS_SHARE = 1.6;
+const TWO_LAPS_SHARE = 1.5;
 // No line and no receiver makes a whole lap shorter than this.
 const WHOLE_SHARE = 0.85;
 // The latest laps vote, and their verdicts stay open. So a lap costs the same in a race's last hour.
@@ -103,8 +103,10 @@ export const createLapBook = (listedM, isPointToPoint) => {
     state.expectedM = median(agreeing.map(({ route }) => route.pathM));
   };
 
-  const lengthFault = ({ route, drivenM, isCut, hasHole }) => {
-    const trustsListing = listedM !== null && !state.isMeasured;
+  const lengthFault = ({ route, drivenM, isCut, hasHole, needsComparing }) => {
+    const isRouteProven =
+      state.isMeasured || (state.route && !needsComparing && fitsListing(state.route));
+    const trustsListing = listedM !== null && !isRouteProven;
     const share = drivenM / (trustsListing ? listedM : (state.route?.lengthM ?? drivenM));
     if (share < TOO_SHORT_SHARE) return "tooShort";
     if (share > TWO_LAPS_SHARE) return hasHole ? "gap" : "missedLine";
