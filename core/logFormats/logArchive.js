@@ -19,8 +19,9 @@ const MAX_HEADER_BYTES = 6e6;
 const MAX_GAPS = 20_000;
 const MAX_BLOCKS = 100_000;
 const MAX_CLIPS = 100;
-// How much an archive of `size` bytes may unpack to. A real drive swells by about 3, and 10 at most.
-const mostUnpacked = (size) => 250_000 + 40 * size;
+// How much an archive of `size` bytes may unpack to. Only data that hardly varies comes near.
+const mostHeaderBytes = (size) => Math.min(MAX_HEADER_BYTES, 250_000 + 40 * size);
+const mostSampleBytes = (size) => 1e6 + 64 * size;
 
 const text = z.string().max(500);
 const epochMs = z.number().min(0).max(8.64e15);
@@ -122,7 +123,7 @@ export const unzipEntries = (bytes) => {
     const stored = parts.length === 1 ? parts[0] : concatBytes(...parts);
     return isDeflated ? inflateWithin(stored, maxBytes) : stored;
   };
-  const json = read("log.json", Math.min(MAX_HEADER_BYTES, mostUnpacked(bytes.length)));
+  const json = read("log.json", mostHeaderBytes(bytes.length));
   // Blocks are deflated already.
   return { header: JSON.parse(strFromU8(json)), body: read("blocks.bin", 4 * bytes.length) };
 };
@@ -146,7 +147,7 @@ export function* unpackLogInSteps(bytes, { isOwn = false } = {}) {
     const log = headerSchema.parse(header);
     const blocks = cutBlocks(log.blocks, body);
     const unpacked = blocks.reduce((sum, block) => sum + blockBodyBytes(block.bytes), 0);
-    if (!isOwn && unpacked > mostUnpacked(bytes.length)) throw tooLargeError();
+    if (!isOwn && unpacked > mostSampleBytes(bytes.length)) throw tooLargeError();
     for (const block of blocks) {
       yield;
       const decode = block.stream === FIX_STREAM ? decodeFixes : decodeChannels;

@@ -59,13 +59,15 @@ export const clipItems = ({ db, files }) => {
     },
 
     download: async (tools, item, parts) => {
-      const { key, sessionId, about } = item;
+      const { key, sessionId, firstRevision, about } = item;
       const { sizeBytes, checksum } = about;
       const clip = { ...(await guessedParts(item)), ...parts };
-      const ref = mediaRef(sessionId, `${key}.${clip.extension}`);
+      // Two accounts on one phone may each be fetching this clip, and must not share a file.
+      const ref = mediaRef(sessionId, `${key}-${firstRevision}.${clip.extension}`);
       await ensureRoom(files, sizeBytes - ((await files.fileSize(ref)) ?? 0));
-      await tools.download({ kind: "video", ref, path: `/clips/${key}`, sizeBytes, checksum });
-      return { ...clip, id: key, sessionId, sizeBytes, fileUri: ref };
+      const source = { path: `/clips/${key}`, sizeBytes, checksum };
+      const fileUri = await tools.download({ ...source, kind: "video", ref });
+      return { ...clip, id: key, sessionId, sizeBytes, fileUri };
     },
 
     write: async (trx, { key }, parts, downloaded) => {

@@ -85,11 +85,10 @@ export const createTransferTools = ({ job, update, signal, pace }, { api, traffi
     });
   };
 
-  const download = async ({ ref, path, sizeBytes, checksum, ...facts }) => {
+  const download = async ({ ref: newRef, path, sizeBytes, checksum, ...facts }) => {
     const { partial } = job();
-    if (partial && (partial.ref !== ref || partial.checksum !== checksum)) {
-      await files.deleteFile(partial.ref);
-    }
+    const ref = partial?.checksum === checksum ? partial.ref : newRef;
+    if (partial && partial.checksum !== checksum) await files.deleteFile(partial.ref);
     const offset = (await files.fileSize(ref)) ?? 0;
     const start = { direction: "down", totalBytes: sizeBytes, offset, partial: { ref, checksum } };
     await report({ ...facts, ...start });
@@ -108,6 +107,7 @@ export const createTransferTools = ({ job, update, signal, pace }, { api, traffi
     if (!isIntact) await files.deleteFile(ref);
     await update({ partial: null, offset: isIntact ? sizeBytes : 0 });
     if (!isIntact) throw new ApiError("bad_checksum", t("cloud:errors.damaged"));
+    return ref;
   };
 
   return { call, upload, download, settle };
