@@ -2,8 +2,8 @@ import { t } from "../text/i18n.js";
 import { planeAround } from "../utils/geo.js";
 import { alignLap } from "./delta/alignment.js";
 import { valueAtKnot } from "./delta/course.js";
-import { courseFromLap } from "./delta/courseBuilder.js";
-import { FEWEST_SAMPLES, OTHER_DAY_VARIANCE, pointAt, samplesOf } from "./delta/outsideLap.js";
+import { courseFromLap, onAnotherDay } from "./delta/courseBuilder.js";
+import { FEWEST_SAMPLES, pointAt, samplesOf } from "./delta/outsideLap.js";
 import { runNow } from "./jobs.js";
 import { clamp, floorIndex, lengthOf } from "./numbers.js";
 
@@ -47,8 +47,7 @@ export const createLapMatcher = (reference) => {
   if (reference.fixes.length === 0) throw new Error(t("analysis:errors.tooFewFixes"));
   const plane = planeAround(reference.fixes[reference.fixes.length >> 1]);
   const first = keptLap(reference, plane);
-  const options = { isOpen: isRun(first), offsetVariance: OTHER_DAY_VARIANCE };
-  const course = runNow(courseFromLap(first, options));
+  const course = onAnotherDay(runNow(courseFromLap(first, isRun(first))));
 
   const distanceOn = (lap) => {
     const aligned =

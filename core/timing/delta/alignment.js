@@ -1,9 +1,9 @@
 import { repeat } from "../jobs.js";
+import { MOST_STATES } from "../motion/fusion.js";
 import { clamp } from "../numbers.js";
 import { hermite } from "../signal/curve.js";
 import { createSmoother } from "./kalman.js";
 import { FEWEST_SAMPLES } from "./outsideLap.js";
-import { STATE_COUNT } from "./processModel.js";
 import { createTracker } from "./tracker.js";
 
 const STEP_US = 70;
@@ -14,7 +14,8 @@ function* trackLap(course, { samples, startMs }) {
   const tracker = createTracker(course);
   for (const sample of samples) {
     if (!tracker.follow(sample, (sample.tMs - startMs) / 1000)) continue;
-    yield tracker.view.isLocked ? STEP_US : 0.1 * course.count;
+    if (sample === samples[1] && !course.isOpen) tracker.beginLap(startMs, true);
+    yield tracker.isLocked() ? STEP_US * (1 + (sample.ticks?.length ?? 0)) : 0.1 * course.count;
   }
   return tracker.trail();
 }
@@ -23,12 +24,13 @@ function* trackLap(course, { samples, startMs }) {
 function* smoothMarks({ journals }) {
   const marks = [];
   for (const journal of [...journals].reverse()) {
-    const { undo, correctionOf } = createSmoother(STATE_COUNT);
+    const { undo, correctionOf } = createSmoother(MOST_STATES);
     yield* repeat(journal.length, 1.2, (back) => {
       const entry = journal[journal.length - 1 - back];
       if (!entry.placeRow) return undo(entry);
       const courseS = entry.courseS + correctionOf(entry.placeRow);
-      if (courseS >= marks.at(-1)?.courseS) return;
+      const later = marks[marks.length - 1];
+      if (later && (courseS >= later.courseS || entry.tMs >= later.tMs)) return;
       marks.push({ tMs: entry.tMs, courseS, pace: entry.pace + correctionOf(entry.paceRow) });
     });
   }

@@ -1,5 +1,5 @@
 import { repeat } from "../jobs.js";
-import { crossingOf } from "../laps/gate.js";
+import { crossingOf, pastGateM } from "../laps/gate.js";
 import { clamp, floorIndex, lengthOf, mix, wrapRadians } from "../numbers.js";
 
 // A course is the usual way round: a line of knots, about five a second, held as columns. `timeS`
@@ -69,6 +69,13 @@ export const placeAt = (course, courseS) => {
     acceleration: course.acceleration[index],
     doubt: course.doubt[index],
   };
+};
+
+/** How far past `gate` the course ends, in seconds, once it is moved by `dx, dy`. */
+export const secondsPastGate = (course, gate, dx, dy) => {
+  const { x, y, east, north, speed } = placeAt(course, course.lapS);
+  const closingMps = speed * (east * gate.normalX + north * gate.normalY);
+  return clamp(pastGateM(gate, { x: x + dx, y: y + dy }) / closingMps || 0, -1, 1);
 };
 
 const SLOPE_REACH = 2;

@@ -1,4 +1,5 @@
 import { repeat } from "../jobs.js";
+import { learnMotion } from "../motion/usualMotion.js";
 import { clamp, mix, square, wrapRadians } from "../numbers.js";
 import { STILL_MPS } from "../signal/odometer.js";
 import { completeCourse } from "./course.js";
@@ -6,37 +7,53 @@ import { profileOf } from "./lapProfile.js";
 
 const KNOT_MS = 200;
 const MOST_KNOTS = 2000;
-const SEAM_KNOTS = 15;
+const SEAM_KNOTS = 10;
+// Assumed: on another day a receiver may sit this far off, however steady it is.
+const OTHER_DAY_M = 1.5;
 export const CONSENSUS = {
   // Assumed: the course goes on following the driver, as the track and the line change.
   leastShare: 0.12,
   // Fitted: the usual pace leaves a slow lap behind, by this share for each share that a lap is faster.
-  catchUp: 15,
+  catchUp: 12,
   // Assumed: two laps took the same way if they lie within this, and so many deviations.
   sameWayM: 10,
   sigmas: 5,
   // Assumed: however many laps took one way, this many that take another replace it.
   mostVotes: 2,
+  // Assumed: lap times follow a move of the course slowly, so that no one lap takes all of it.
+  movedKept: 0.8,
 };
 
-/** Brings the two ends of a column together, a few seconds either side of the line. */
-const closeSeam = (column, apart = column.at(-1) - column[0]) => {
-  const last = column.length - 1;
-  const reach = Math.min(SEAM_KNOTS, last >> 1);
-  for (let i = 0; i < reach; i++) {
-    const shift = (apart / 2) * (1 - i / reach);
-    column[i] += shift;
-    column[last - i] -= shift;
+/**
+ * Leads the end of a circuit into its start. If it falls short or overshoots, the line was crossed
+ * at a wrong moment, so its time changes too. The start stays, since every reference counts from it.
+ */
+const closeSeam = ({ x, y, bearing, speed, timeS }) => {
+  const last = timeS.length - 1;
+  const first = last - Math.min(SEAM_KNOTS, last >> 1);
+  const [gapX, gapY] = [x[0] - x[last], y[0] - y[last]];
+  const [fromS, spanS] = [timeS[first], timeS[last] - timeS[first]];
+  const shortM = gapX * Math.cos(bearing[0]) + gapY * Math.sin(bearing[0]);
+  const addedS = clamp(shortM / speed[last], -spanS / 2, spanS / 2);
+  for (let knot = first; knot <= last; knot++) {
+    const share = (timeS[knot] - fromS) / spanS;
+    x[knot] += share * gapX;
+    y[knot] += share * gapY;
+    timeS[knot] += share * addedS;
   }
 };
 
 const closeCourse = (parts) => {
-  if (!parts.isOpen) {
-    closeSeam(parts.x);
-    closeSeam(parts.y);
-    closeSeam(parts.bearing, wrapRadians(parts.bearing.at(-1) - parts.bearing[0]));
-  }
+  if (!parts.isOpen) closeSeam(parts);
   return completeCourse(parts);
+};
+
+/** How far the end of a course has moved forwards in the columns `x, y`, in seconds. */
+const endMovedS = (course, { x, y }) => {
+  const { count } = course;
+  const [dx, dy] = [x[count] - course.x[count], y[count] - course.y[count]];
+  const bearing = course.bearing[count];
+  return (dx * Math.cos(bearing) + dy * Math.sin(bearing)) / course.speed[count];
 };
 
 // Hindsight smooths away most of the scatter.
@@ -60,25 +77,27 @@ function* knotTimesOf({ samples, startMs, timeMs }) {
   return new Float64Array(times);
 }
 
-/**
- * A job that makes a course of one lap. `offsetVariance` allows for a lap of another day, when the
- * receiver may have sat some metres off.
- */
-export function* courseFromLap(lap, { isOpen, offsetVariance = 0 }) {
+/** A job that makes a course of one lap, or of one run if it `isOpen`. */
+export function* courseFromLap(lap, isOpen) {
+  const { samples, startMs } = lap;
   const timeS = yield* knotTimesOf(lap);
-  const columns = yield* profileOf(lap.samples, lap.startMs, timeS);
-  const votes = new Float64Array(timeS.length);
-  const noise = noiseOf(lap.samples);
   return yield* closeCourse({
-    ...columns,
+    ...(yield* profileOf(samples, startMs, timeS)),
     timeS,
-    votes,
-    noise,
+    votes: new Float64Array(timeS.length),
+    noise: noiseOf(samples),
+    motion: yield* learnMotion(null, samples, { zeroMs: startMs, timeS }, 1),
     isOpen,
-    offsetVariance,
+    movedS: 0,
     lapCount: 1,
   });
 }
+
+/** The course as it stands to a lap of another session, when the receiver may have sat elsewhere. */
+export const onAnotherDay = (course) => ({
+  ...course,
+  noise: { ...course.noise, drift: course.noise.drift + square(OTHER_DAY_M) },
+});
 
 /**
  * A job that takes one more aligned lap into the course. Where the two agree they are averaged, each
@@ -125,8 +144,10 @@ export function* refineCourse(course, samples, aligned) {
     timeS,
     votes,
     noise: { scatter: averaged("scatter"), swing: averaged("swing"), drift: averaged("drift") },
+    swingLagS: mix(course.swingLagS, lap.swingLagS, share),
     isOpen: course.isOpen,
-    offsetVariance: square(1 - share) * course.offsetVariance,
+    motion: yield* learnMotion(course.motion, samples, aligned, pace),
+    movedS: CONSENSUS.movedKept * course.movedS + endMovedS(course, lap),
     lapCount: course.lapCount + 1,
   });
 }

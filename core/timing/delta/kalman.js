@@ -3,7 +3,17 @@
  * notes the steps there, for `createSmoother` to walk back over.
  */
 export const createKalman = (state, covariance, journal) => {
-  const size = state.length;
+  let size = state.length;
+
+  /** Adds states that start at zero with these variances, and are independent of the rest. */
+  const addStates = (variances) => {
+    for (const variance of variances) {
+      covariance.push(new Array(size).fill(0));
+      for (const row of covariance) row.push(0);
+      covariance[size][size] = variance;
+      size = state.push(0);
+    }
+  };
 
   /** state[target] = keep * state[target] + take * state[source] */
   const transition = (target, keep, source, take) => {
@@ -23,6 +33,14 @@ export const createKalman = (state, covariance, journal) => {
     covariance[other][other] += otherVariance;
     covariance[one][other] = covariance[other][one] += shared;
   };
+
+  /** Adds process noise that moves the states `indexes` together, along `direction`. */
+  const addNoiseAlong = (indexes, direction, variance) =>
+    indexes.forEach((row, i) =>
+      indexes.forEach(
+        (column, j) => (covariance[row][column] += variance * direction[i] * direction[j]),
+      ),
+    );
 
   /**
    * One measurement, which moves with the five states `indexes` by `jacobian`. An innovation of
@@ -67,12 +85,19 @@ export const createKalman = (state, covariance, journal) => {
       null,
     );
 
-  const filter = { state, covariance, journal, transition, addNoise, observe, fork };
+  const filter = {
+    state,
+    covariance,
+    journal,
+    addStates,
+    transition,
+    addNoise,
+    addNoiseAlong,
+    observe,
+    fork,
+  };
   return filter;
 };
-
-export const diagonal = (variances) =>
-  variances.map((variance, i) => variances.map((_, j) => (i === j ? variance : 0)));
 
 /**
  * The Bryson-Frazier smoother, which inverts no matrix. `undo` takes a journal's steps, last first.
@@ -82,7 +107,7 @@ export const createSmoother = (size) => {
   const adjoint = new Array(size).fill(0);
   const correctionOf = (row) => {
     let sum = 0;
-    for (let i = 0; i < size; i++) sum += row[i] * adjoint[i];
+    for (let i = 0; i < row.length; i++) sum += row[i] * adjoint[i];
     return sum;
   };
   const undo = (step) => {

@@ -1,60 +1,61 @@
 import { repeat } from "../jobs.js";
 import { clamp, lengthOf, mix, square, wrapRadians } from "../numbers.js";
-import { hermite } from "../signal/curve.js";
+import { curveThrough, slopesOf } from "../signal/curve.js";
 import { OUTAGE_MS } from "../signal/prediction.js";
+import { swingShare } from "../signal/receiverNoise.js";
 import { RECEIVER } from "./processModel.js";
 
 const LEAST_SPEED_MPS = 1;
 // Assumed: the unseen acceleration during an outage, in m/s², and how long a sudden error lingers.
 export const DOUBT = { unseenAcceleration: 3, memoryS: 2 };
+// Fitted: a receiver that swings puts itself right later. This share of a slip was wrong a second before.
+// Of a swing that lasts through a whole corner, hindsight then shows the second share.
+export const HINDSIGHT = { back: 0.65, lastingShare: 0.4 };
 
-/** The slope at each of `values`: that of the parabola through it and its two neighbours. */
-const slopesOf = (times, values) =>
-  values.map((value, i) => {
-    const earlierS = times[i] - times[i - 1];
-    const laterS = times[i + 1] - times[i];
-    const arriving = (value - values[i - 1]) / earlierS;
-    const leaving = (values[i + 1] - value) / laterS;
-    if (i === 0 || i === values.length - 1) return i === 0 ? leaving : arriving;
-    return mix(arriving, leaving, earlierS / (earlierS + laterS));
-  });
-
-/** A smooth curve through `values`, as a function of times that never fall. */
-const curveThrough = (times, values, slopes = slopesOf(times, values)) => {
-  const last = times.length - 1;
-  let i = 0;
-  return (time) => {
-    while (i < last - 1 && times[i + 1] < time) i++;
-    const span = times[i + 1] - times[i];
-    const share = (time - times[i]) / span;
-    if (share < 0) return values[i] + slopes[i] * share * span;
-    if (share > 1) return values[last] + slopes[last] * (share - 1) * span;
-    return hermite(values[i], span * slopes[i], values[i + 1], span * slopes[i + 1], share);
-  };
-};
-
-/** The samples' positions with hindsight (a Rauch-Tung-Striebel pass), and the doubt about each. */
-function* smoothPath(samples) {
+/** A job that gives the variance that sudden errors, before or after, add to each sample. */
+function* doubtsOf(samples) {
   const count = samples.length;
-  const [x, y, doubt] = [[], [], []].map(() => new Array(count).fill(0));
-  const lingering = (i, gapMs) => (doubt[i] ?? 0) * Math.exp(-gapMs / 1000 / DOUBT.memoryS);
-  yield* repeat(count, 1, (i) => {
-    const { slipX, slipY, noise, gapMs } = samples[i];
-    const sudden = square(slipX) + square(slipY) - square(RECEIVER.slipSigmas) * noise.stepVariance;
-    doubt[i] = Math.max(sudden, lingering(i - 1, gapMs));
+  const doubt = new Array(count).fill(0);
+  const lingering = (i, gapMs) => doubt[i] && doubt[i] * Math.exp(-gapMs / 1000 / DOUBT.memoryS);
+  yield* repeat(count - 1, 1, (i) => {
+    const { slipX, slipY, noise, gapMs } = samples[i + 1];
+    doubt[i + 1] = Math.max(square(slipX) + square(slipY) - noise.suddenSlip, lingering(i, gapMs));
   });
-  let [shiftX, shiftY] = [0, 0];
-  yield* repeat(count, 1.5, (back) => {
+  yield* repeat(count - 1, 0.5, (back) => {
     const i = count - 1 - back;
-    const later = samples[i + 1];
-    const gain = later?.tMs - later?.gapMs === samples[i].tMs ? later.smootherGain : 0;
-    shiftX = gain && gain * (shiftX + later.slipX);
-    shiftY = gain && gain * (shiftY + later.slipY);
-    x[i] = samples[i].x + shiftX;
-    y[i] = samples[i].y + shiftY;
-    if (later) doubt[i] = Math.max(doubt[i], lingering(i + 1, later.gapMs));
+    doubt[i - 1] = Math.max(doubt[i - 1], lingering(i, samples[i].gapMs));
   });
-  return { x, y, doubt };
+  return doubt;
+}
+
+/** A job that gives the samples' positions with hindsight: a Rauch-Tung-Striebel pass. */
+function* smoothPath(samples) {
+  const [x, y] = [samples.map((sample) => sample.x), samples.map((sample) => sample.y)];
+  const swingGain = HINDSIGHT.back * swingShare(samples.at(-1).noise.swing);
+  yield* repeat(samples.length - 1, 1, (back) => {
+    const i = samples.length - 1 - back;
+    const later = samples[i];
+    if (later.tMs - later.gapMs !== samples[i - 1].tMs) return;
+    const gain = Math.max(later.smootherGain, swingGain ** (later.gapMs / 1000));
+    x[i - 1] += gain * (x[i] - later.x + later.slipX);
+    y[i - 1] += gain * (y[i] - later.y + later.slipY);
+  });
+  return { x, y };
+}
+
+/** A job that fits the lag, in seconds, by which changes of velocity swing the samples off `path`. */
+function* swingLagOf(samples, path) {
+  let [behindX, behindY, product, weight] = [0, 0, 0, 1];
+  if (samples.at(-1).noise.swing === 0) return 0;
+  yield* repeat(samples.length - 1, 1.5, (i) => {
+    const { x, y, vx, vy, gapMs } = samples[i + 1];
+    const kept = Math.exp(-gapMs / 1000 / RECEIVER.swingMemoryS);
+    behindX = kept * behindX + samples[i].vx - vx;
+    behindY = kept * behindY + samples[i].vy - vy;
+    product += behindX * (x - path.x[i + 1]) + behindY * (y - path.y[i + 1]);
+    weight += square(behindX) + square(behindY);
+  });
+  return product / weight / HINDSIGHT.lastingShare;
 }
 
 /** The speed and the unwrapped bearing at each sample's own time, from the path where unreported. */
@@ -95,6 +96,7 @@ function* velocitiesOf(samples, times, path) {
 export function* profileOf(samples, zeroMs, timeS) {
   const times = samples.map(({ tMs }) => (tMs - zeroMs) / 1000);
   const path = yield* smoothPath(samples);
+  const doubts = yield* doubtsOf(samples);
   const { vx, vy, curves } = yield* velocitiesOf(samples, times, path);
   const [speedAt, bearingAt] = curves;
   const [xAt, yAt] = [curveThrough(times, path.x, vx), curveThrough(times, path.y, vy)];
@@ -109,9 +111,9 @@ export function* profileOf(samples, zeroMs, timeS) {
     while (next < times.length - 1 && times[next] < time) next++;
     const sinceS = time - times[next - 1];
     const gapS = times[next] - times[next - 1];
-    doubt[knot] = mix(path.doubt[next - 1], path.doubt[next], clamp(sinceS / gapS, 0, 1));
+    doubt[knot] = mix(doubts[next - 1], doubts[next], clamp(sinceS / gapS, 0, 1));
     if (1000 * gapS <= OUTAGE_MS) return;
     doubt[knot] += square((DOUBT.unseenAcceleration * sinceS * (gapS - sinceS)) / 2);
   });
-  return { x, y, speed, bearing, doubt };
+  return { x, y, speed, bearing, doubt, swingLagS: yield* swingLagOf(samples, path) };
 }

@@ -1,205 +1,145 @@
-import { pastGateM } from "../laps/gate.js";
-import { clamp, fading, lengthOf, mix } from "../numbers.js";
+import { createTicker, TICK_MS } from "../motion/ticks.js";
+import { clamp } from "../numbers.js";
 import { isPrecise } from "../signal/receiverWatch.js";
-import { placeAt, risingValueAt, valueAtKnot } from "./course.js";
-import { coastS } from "./processModel.js";
+import { risingValueAt } from "./course.js";
+import { createReadout } from "./readout.js";
 import { traceOf } from "./referenceTrace.js";
 import { createTracker } from "./tracker.js";
 
-// Assumed, all of them: they shape the display, and not the estimate.
-const STALE_MS = 5500;
-export const EASE = { ms: 150, share: 1 };
-const HOME = { fromS: 1.2, overS: 1, overrunS: 5 };
-const TREND = { memoryS: 0.7, steadyShare: 0.012 };
-const NEAR_START_S = 3;
+// Assumed: a new tracker is given this many samples at most, which bounds the cost of one fix.
 const CATCH_UP_SAMPLES = 40;
-// Fitted: the reference's place is in doubt as well as the car's.
-const REFERENCE_DOUBT = 1.1;
+// Physical: a phone may hold its fixes back for a minute, while its motion rows keep coming.
+const MOST_WAITING_TICKS = 90_000 / TICK_MS;
+// Physical: between samples closer than this, the motion sensors have nothing to add.
+const SPARSE_MS = 500;
+// Fitted: the filter takes a phone's errors as smooth and even, so it doubts a little too little.
+const CROSSING_DOUBT = 1.1;
+const SLOWEST_CROSSING_MPS = 5;
+// Assumed: a car that has just been found is still joining the track, and its fixes time it better.
+const SETTLING_MS = 15_000;
 
 /**
  * The running delta: the car's place on the course, held against the reference's time there.
  * `gate` is the line that ends a lap.
+ *
+ * The tracker moves only at fixes, each of which brings the motion ticks up to its own time. So laps
+ * do not depend on how late a fix arrives. Later ticks move a fork of it, for the display alone.
  */
 export const createLiveDelta = (gate) => {
+  const [readout, tickOf] = [createReadout(gate), createTicker()];
   let [course, reference, trace, tracker, lap] = [null, null, null, null, null];
-  // All that the display needs until the next step.
-  let basis = null;
-  let lossRate = 0;
+  // The ticks since the last sample, and the fork that has taken them.
+  const waiting = [];
+  let ahead = null;
 
-  const isLocked = () => tracker !== null && tracker.view.isLocked;
-  const referenceMsAt = (courseS) => 1000 * risingValueAt(course, reference.timeS, courseS);
-  const placeAtTime = (tMs) =>
-    basis.courseS + coastS(basis.pace, basis.form, Math.max(0, tMs - basis.tMs) / 1000);
-
-  const easedDeltaAt = (tMs) => {
-    if (!basis || tMs - basis.positionMs > STALE_MS) return null;
-    const easing = clamp(
-      1 - (tMs - basis.tMs) / (EASE.ms + EASE.share * Math.abs(basis.stepMs)),
-      0,
-      1,
-    );
-    const elapsedMs = Math.max(tMs, basis.tMs) - basis.startMs;
-    return elapsedMs - referenceMsAt(placeAtTime(tMs)) + easing * basis.stepMs;
+  const lookAhead = (ticks) => {
+    if (ticks.length === 0 || !course?.motion || !tracker?.isLocked()) return;
+    const { sample } = tracker.viewOf();
+    if (sample.gapMs < SPARSE_MS) return;
+    ahead ??= tracker.fork();
+    for (const tick of ticks) if (readout.isFresh(sample, tick.tMs)) ahead.takeTick(tick);
   };
 
-  /** How far past the line the course would end, in seconds, if it were moved by `dx, dy`. */
-  const pastLineS = (dx, dy) => {
-    const end = placeAt(course, course.lapS);
-    const closing = end.speed * (end.east * gate.normalX + end.north * gate.normalY);
-    return clamp(pastGateM(gate, { x: end.x + dx, y: end.y + dy }) / closing || 0, -1, 1);
+  const show = (isEased) => {
+    const view = lap && reference && tracker?.viewOf(ahead ?? undefined);
+    readout.show(view ? { view, course, reference, startMs: lap.startMs } : null, isEased);
   };
 
-  /**
-   * What the tracked delta at the end of the course lacks of the difference in lap times. It is
-   * blended in over the last second, so that the last prediction is the lap time.
-   */
-  const homeMsOf = (sample, startMs) => {
-    const timedMs = startMs - lap.startMs + referenceMsAt(course.lapS) - reference.timeMs;
-    if (!isPrecise(sample)) return timedMs;
-    const here = placeAt(course, tracker.view.courseS);
-    return timedMs - 1000 * pastLineS(sample.x - here.x, sample.y - here.y);
-  };
-
-  /** The display glides from `shownMs`, if there was one, to what the tracker now says. */
-  const rebase = (shownMs) => {
-    basis = null;
-    if (!isLocked() || !lap || !reference) return;
-    const { tMs, positionMs, courseS, pace, form, startS, sample } = tracker.view;
-    if (courseS > course.lapS + HOME.overrunS) return;
-    const startMs = lap.mark
-      ? lap.mark.tMs - (1000 * risingValueAt(course, course.distM, startS)) / lap.mark.speed
-      : lap.startMs;
-    const isNearHome = course.lapS - courseS < HOME.fromS + NEAR_START_S;
-    const homeMs = isNearHome ? homeMsOf(sample, startMs) : 0;
-    basis = { tMs, positionMs, courseS, pace, form, startMs, homeMs, stepMs: 0 };
-    if (shownMs !== null) basis.stepMs = shownMs - (easedDeltaAt(tMs) ?? shownMs);
-  };
-
-  const followTrend = (seconds) => {
-    const { courseS, pace } = basis;
-    const rate = 1 - (pace * (referenceMsAt(courseS + 0.5) - referenceMsAt(courseS - 0.5))) / 1000;
-    lossRate = mix(lossRate, rate, fading(seconds, TREND.memoryS));
+  const showAfresh = (isEased) => {
+    ahead = null;
+    lookAhead(waiting);
+    show(isEased);
   };
 
   const follow = (sample) => tracker.follow(sample, lap && (sample.tMs - lap.startMs) / 1000);
 
-  /** Takes the next sample. True if the tracker took a step. */
   const add = (sample) => {
-    if (!tracker || !follow(sample)) return false;
-    const before = basis;
-    rebase(easedDeltaAt(sample.tMs));
-    if (basis && before) followTrend((basis.tMs - before.tMs) / 1000);
-    return true;
+    if (waiting.length > 0) {
+      const due = waiting.splice(0, waiting.findLastIndex(({ tMs }) => tMs <= sample.tMs) + 1);
+      if (sample.gapMs >= SPARSE_MS) sample.ticks = due;
+    }
+    if (tracker && follow(sample)) showAfresh(true);
   };
 
-  /** With a step close to the line, the moment of the start is left for the tracker to refine. */
-  const markStart = () => {
-    const { view } = tracker;
-    const sinceS = (view.tMs - lap.startMs) / 1000;
-    tracker.beginLap(sinceS);
-    const isNear =
-      view.isLocked && Math.max(Math.abs(sinceS), Math.abs(view.courseS)) < NEAR_START_S;
-    if (!isNear || !lap.isOnTime) return;
-    const metres = (courseS) => risingValueAt(course, course.distM, courseS);
-    const usualSpeed = metres(view.courseS) / view.courseS || course.speed[0];
-    lap.mark = { tMs: view.tMs, speed: Math.max(2, view.pace * usualSpeed) };
+  const addMotion = (row) => {
+    const tick = tickOf(row);
+    if (!tick?.turn) return;
+    if (waiting.push(tick) > MOST_WAITING_TICKS) waiting.shift();
+    lookAhead([tick]);
+    if (ahead) show(true);
   };
 
   /** Starts a tracker, and has it catch up with the car over `samples`, those of the lap so far. */
   const restart = (samples) => {
     tracker = course && (lap || !course.isOpen) ? createTracker(course) : null;
     if (!tracker || !lap) return;
-    lap.mark = null;
     for (const sample of samples.slice(-CATCH_UP_SAMPLES)) {
       follow(sample);
-      if (sample === samples[1] && !course.isOpen) markStart();
+      if (sample === samples[1] && !course.isOpen) tracker.beginLap(lap.startMs, lap.isOnTime);
     }
   };
 
   /** `samples` are the lap's own: the one before the line, and those since, all of them added. */
   const beginLap = (startMs, samples, isOnTime) => {
-    lap = { startMs, isOnTime, mark: null };
-    if (tracker && !course.isOpen) markStart();
+    lap = { startMs, isOnTime };
+    if (tracker && !course.isOpen) tracker.beginLap(startMs, isOnTime);
     else restart(samples);
-    rebase(null);
+    showAfresh(false);
   };
 
   /** No lap is in hand any more, as after the finish of a run. */
   const endLap = () => {
-    [lap, basis] = [null, null];
+    lap = null;
     if (course?.isOpen) tracker = null;
+    showAfresh(false);
   };
 
   const use = (change, samples) => {
-    const shownMs = change.reference === reference && basis ? easedDeltaAt(basis.tMs) : null;
-    if (change.reference !== reference) trace = null;
+    const isSameReference = change.reference === reference;
+    if (!isSameReference) trace = null;
     ({ course, reference } = change);
     if (change.isNewCourse) restart(samples);
     else tracker?.adopt(course);
-    rebase(shownMs);
-  };
-
-  /** The delta's part of a frame, or null while there is none. */
-  const readingAt = (tMs) => {
-    const easedMs = easedDeltaAt(tMs);
-    if (easedMs === null) return null;
-    const homeShare = (placeAtTime(tMs) - course.lapS + HOME.fromS) / HOME.overS;
-    const deltaMs = Math.round(easedMs + clamp(homeShare, 0, 1) * basis.homeMs) + 0;
-    const { doubtS, sinceStartDoubtS } = tracker.view;
-    const errorS = lap.mark ? sinceStartDoubtS : lengthOf(doubtS, doubtS);
-    const isSteady = Math.abs(lossRate) < TREND.steadyShare;
-    return {
-      deltaMs,
-      deltaErrorMs: Math.round(1000 * REFERENCE_DOUBT * Math.max(doubtS, errorS)),
-      predictedMs: reference.timeMs + deltaMs,
-      refElapsedMs: clamp(Math.round(tMs - lap.startMs - deltaMs), 0, reference.timeMs),
-      trend: isSteady ? "steady" : lossRate < 0 ? "gaining" : "losing",
-    };
-  };
-
-  /** When the car passed `knot`, and the delta there. Null if it is lost, or has not by `nowMs`. */
-  const passingOf = (knot, nowMs) => {
-    if (!basis) return null;
-    const courseS = valueAtKnot(course.timeS, knot);
-    const pastS = placeAtTime(nowMs) - courseS;
-    if (pastS < 0 || nowMs - basis.positionMs > STALE_MS) return null;
-    const tMs = Math.max(nowMs, basis.tMs) - (1000 * pastS) / Math.max(0.3, basis.pace);
-    const deltaMs = tMs - basis.startMs - referenceMsAt(courseS);
-    return { tMs, deltaMs, startMs: basis.startMs, doubtS: tracker.view.doubtS };
+    showAfresh(isSameReference);
   };
 
   /**
-   * The car's place for timing gates, or null. The course shifts as laps are averaged in, so the
-   * place is moved by as much: every lap then ends at the same spot on the ground.
+   * The car's place for timing gates, or null. The course moves as laps are averaged in, so the
+   * place is moved back by as much: a lap then ends where it began.
    */
   const timedPlaceAt = (tMs) => {
-    if (!isLocked()) return null;
-    const { view } = tracker;
-    const sinceS = (view.pace * (tMs - view.tMs)) / 1000;
-    return { course, courseS: view.courseS + sinceS - pastLineS(0, 0), sideM: view.sideM };
+    const view = tracker?.viewOf();
+    if (!view || view.tMs - view.foundMs < SETTLING_MS) return null;
+    const courseS = view.courseS + (view.pace * (tMs - view.tMs)) / 1000;
+    return { course, courseS: courseS - course.movedS, sideM: view.sideM };
+  };
+
+  /** One standard deviation of the moment at which a line is crossed, at this sample. */
+  const crossingErrorMs = (sample) =>
+    tracker?.isLocked() && !isPrecise(sample)
+      ? 1000 * CROSSING_DOUBT * tracker.viewOf().doubtS
+      : (1000 * sample.errorM) / Math.max(SLOWEST_CROSSING_MPS, sample.speed);
+
+  const distM = () => {
+    const view = tracker?.viewOf(ahead ?? undefined);
+    return view
+      ? clamp(risingValueAt(course, course.distM, view.courseS), 0, course.lengthM)
+      : null;
   };
 
   return {
     add,
-    addMotion: () => {},
+    addMotion,
     beginLap,
     endLap,
     use,
-    readingAt,
-    passingOf,
+    timedPlaceAt,
+    crossingErrorMs,
+    distM,
+    readingAt: readout.readingAt,
+    passingOf: readout.passingOf,
     reference: () => reference,
     referenceTrace: () => reference && (trace ??= traceOf(course, reference)),
     trail: () => tracker?.trail(),
-    view: () => tracker && tracker.view,
-    placeAt: timedPlaceAt,
-    distM: () =>
-      isLocked()
-        ? clamp(risingValueAt(course, course.distM, tracker.view.courseS), 0, course.lengthM)
-        : null,
-    /** One standard deviation of the moment at which a line is crossed, at this sample. */
-    crossingErrorMs: (sample) =>
-      isLocked() && !isPrecise(sample)
-        ? 1000 * tracker.view.doubtS
-        : (1000 * sample.errorM) / Math.max(5, sample.speed),
   };
 };

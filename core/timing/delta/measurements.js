@@ -3,12 +3,12 @@ import { square, wrapRadians } from "../numbers.js";
 import {
   DRIFT_X,
   DRIFT_Y,
-  DRIVING,
   LAG,
   PACE,
   PLACE,
   SIDE,
   SIDE_RATE,
+  sidePullOf,
   SWING_X,
   SWING_Y,
 } from "./processModel.js";
@@ -18,19 +18,20 @@ export const ERROR = {
   speedMps: 0.15,
   speedPerAcceleration: 0.04,
   speedPerScatter: 0.04,
-  speedPerSwing: 0.03,
-  bearingRad: 0.01,
+  speedPerSwing: 0.5,
+  speedPerSudden: 1,
+  bearingRad: 0.025,
   bearingPerYawRate: 0.05,
   bearingPerScatter: 0.0003,
-  bearingPerSwing: 0.00005,
+  bearingPerSwing: 0.001,
   alongM: 0.2,
-  acrossM: 0.3,
-  positionPerSwing: 0.05,
+  acrossM: 0.5,
+  positionPerSwing: 0.03,
   // A knot's doubt is shared by the knots around it, so it counts for more than fresh noise would.
   doubtTimes: 3,
 };
 /** Fitted: an innovation of more deviations than this is a sudden act of the driver's. */
-export const SUDDEN = { speed: 2, bearing: 2, along: 3, across: 2 };
+export const SUDDEN = { speed: 2, bearing: 2, along: 5, across: 2 };
 
 const SPEED = [PACE, PLACE, SIDE, LAG, SIDE_RATE];
 const BEARING = [SIDE_RATE, PLACE, SIDE, LAG, PACE];
@@ -40,7 +41,8 @@ const ACROSS = [SIDE, DRIFT_X, DRIFT_Y, SWING_X, SWING_Y];
 /** Metres driven for each second of the course: fewer on the inside of a corner. */
 const strideAt = (place, sideM) => Math.max(place.speed / 2, place.speed - place.yawRate * sideM);
 
-export const observeSpeed = (filter, speed, place, noise) => {
+/** A `sudden` slip between speed and position may be the fault of either. */
+export const observeSpeed = (filter, speed, place, noise, sudden) => {
   const pace = filter.state[PACE];
   const stride = strideAt(place, filter.state[SIDE]);
   const change = pace * place.acceleration;
@@ -49,23 +51,19 @@ export const observeSpeed = (filter, speed, place, noise) => {
     square(ERROR.speedMps) +
     square(ERROR.speedPerAcceleration * change) +
     ERROR.speedPerScatter * noise.scatter +
-    ERROR.speedPerSwing * noise.swing;
+    ERROR.speedPerSwing * noise.swing +
+    ERROR.speedPerSudden * sudden;
   filter.observe(SPEED, jacobian, speed - pace * stride, variance, SUDDEN.speed);
 };
 
 export const observeBearing = (filter, { bearing, speed }, place, lagS, noise) => {
   const { state } = filter;
   const { yawRate } = place;
-  const sideways = state[SIDE_RATE] - state[SIDE] / DRIVING.sideMemoryS;
+  const pull = sidePullOf(state);
+  const sideways = state[SIDE_RATE] - pull * state[SIDE];
   const aheadS = state[PLACE] - (lagS + state[LAG]) * state[PACE] - place.courseS;
   const predicted = place.bearing + yawRate * aheadS + sideways / speed;
-  const jacobian = [
-    1 / speed,
-    yawRate,
-    -1 / (DRIVING.sideMemoryS * speed),
-    -yawRate,
-    -yawRate * lagS,
-  ];
+  const jacobian = [1 / speed, yawRate, -pull / speed, -yawRate, -yawRate * lagS];
   const variance =
     square(ERROR.bearingRad) +
     square(ERROR.bearingPerYawRate * yawRate) +

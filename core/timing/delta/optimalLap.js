@@ -3,7 +3,7 @@ import { valueAtKnot } from "./course.js";
 
 /** For each of `count` corners, the lap that was fastest through it, if any has a time there. */
 export const cornerHolders = (laps, count) => {
-  const timed = laps.filter((lap) => cornerTimesOf(lap)?.length === count);
+  const timed = laps.filter((lap) => cornerTimesOf(lap).length === count);
   return Array.from({ length: count }, (_, corner) => {
     const timeOf = (lap) => (lap && cornerTimesOf(lap)[corner]) ?? Infinity;
     return timed.reduce((best, lap) => (timeOf(lap) < timeOf(best) ? lap : best), null);
@@ -11,22 +11,20 @@ export const cornerHolders = (laps, count) => {
 };
 
 /**
- * The reference that drives each corner as its holder did. `knots` are the gates between the corners
- * and `timesOf(lap)` is a lap's time at each knot. Each piece is stretched to its timed length, so
- * that the whole is the optimal time that the summary shows.
+ * The times of a lap that drives each corner as its piece `{lap, timeS, toKnot}` did. Each is
+ * stretched to its timed length, so that the whole is the optimal time that the summary shows.
  */
-export const stitchCorners = (holders, knots, timesOf) => {
-  const timeS = new Float64Array(timesOf(holders[0]).length);
-  const bounds = [0, ...knots, timeS.length - 1];
-  let timeMs = 0;
-  holders.forEach((lap, corner) => {
-    const [own, cornerMs] = [timesOf(lap), cornerTimesOf(lap)[corner]];
-    const fromS = valueAtKnot(own, bounds[corner]);
-    const spanS = valueAtKnot(own, bounds[corner + 1]) - fromS || 1;
-    for (let knot = Math.ceil(bounds[corner]); knot <= bounds[corner + 1]; knot++) {
+export const stitchCorners = (pieces) => {
+  const timeS = new Float64Array(pieces[0].timeS.length);
+  let [timeMs, fromKnot] = [0, 0];
+  pieces.forEach(({ lap, timeS: own, toKnot = timeS.length - 1 }, corner) => {
+    const cornerMs = cornerTimesOf(lap)[corner];
+    const fromS = valueAtKnot(own, fromKnot);
+    const spanS = valueAtKnot(own, toKnot) - fromS || 1;
+    for (let knot = Math.ceil(fromKnot); knot <= toKnot; knot++) {
       timeS[knot] = (timeMs + (cornerMs * (own[knot] - fromS)) / spanS) / 1000;
     }
-    timeMs += cornerMs;
+    [timeMs, fromKnot] = [timeMs + cornerMs, toKnot];
   });
   return { startMs: null, timeMs, timeS };
 };

@@ -6,8 +6,6 @@ import { createFixGuard } from "../signal/fixGuard.js";
 import { createMotionFilter, SAMPLE_INTERVAL_MS } from "../signal/motionFilter.js";
 
 export const FEWEST_SAMPLES = 8;
-/** Assumed: on another day, a receiver may sit this far off, however steady it is. */
-export const OTHER_DAY_VARIANCE = 2 ** 2;
 
 /** A job that cleans stored fixes into samples. */
 export function* samplesOf(fixes, plane) {

@@ -1,63 +1,69 @@
-import { square } from "../numbers.js";
-import { createKalman, diagonal } from "./kalman.js";
+import { lengthOf, square } from "../numbers.js";
+import { swingShare } from "../signal/receiverNoise.js";
+import { createKalman } from "./kalman.js";
 
-/**
- * The states. Of the car: its place on the course (seconds of the usual lap), its pace (1 is usual),
- * how far left of the line it is, and how fast that grows. Of the receiver: its drift, its swing,
- * and how much later than usual its speed and heading are. START is the place when the lap began,
- * which later corners keep correcting.
- */
-export const [PLACE, PACE, SIDE, SIDE_RATE, DRIFT_X, DRIFT_Y, START, SWING_X, SWING_Y, LAG] = [
-  0, 1, 2, 3, 4, 5, 6, 7, 8, 9,
-];
-export const STATE_COUNT = 10;
+/** The car: its place on the course, in seconds of the usual lap, and its pace, where 1 is usual. */
+export const [PLACE, PACE] = [0, 1];
+/** How far left of the usual line the car is, and how fast that grows. */
+export const [SIDE, SIDE_RATE] = [2, 3];
+/** The receiver's drift and swing, and how much later than usual its speed and heading are. */
+export const [DRIFT_X, DRIFT_Y, SWING_X, SWING_Y, LAG] = [4, 5, 6, 7, 8];
+/** The place at an earlier moment, such as the lap's start, which later fixes keep correcting. */
+export const EARLIER_PLACE = 9;
 
 /** Fitted: how laps differ from the usual one, and how long each difference lasts. */
 export const DRIVING = {
-  paceMemoryS: 3,
+  paceMemoryS: 5,
   formMemoryS: 8,
   unrestMemoryS: 6,
   // The change of speed in a second, in m/s: anywhere, and for each m/s² of braking or cornering.
-  steadyMps: 0.4,
-  brakingShare: 0.2,
-  corneringShare: 0.05,
-  unrestShare: 0.3,
-  // Sideways speed, in m/s: anywhere, and for each m/s of speed.
-  sideRateMps: 0.4,
+  steadyMps: 0.45,
+  brakingShare: 0.25,
+  corneringShare: 0.08,
+  unrestShare: 0.7,
+  // Sideways speed, in m/s: anywhere, for each m/s of speed, and for a car that has left its pace.
+  sideRateMps: 0.8,
   sideRateShare: 0.01,
-  sideUnrestMps: 2,
-  sideRateMemoryS: 1.2,
-  sideMemoryS: 4,
+  sideUnrestMps: 3,
+  sideRateMemoryS: 0.3,
+  sideMemoryS: 3,
+  // Assumed: a car further off the line than this is taking another way, such as the pit lane.
+  sameLineM: 7,
 };
 
 /** Fitted: how a receiver's errors change, given the sizes that have been measured. */
 export const RECEIVER = {
-  driftMemoryS: 80,
-  swingMemoryS: 6,
-  // The variance that the swing gains in a second, as shares of the measured and the present swing.
-  swingGrowth: 0.3,
-  swingRecovery: 0.03,
-  lagMemoryS: 5,
-  lagSigmaS: 0.4,
-  // The swing, as a variance, at which the lag wanders by half of that variance.
-  halfLagSwing: 3,
-  // Assumed: a slip of more deviations than this is a sudden error, and this share of it will last.
-  slipSigmas: 3,
-  lastingShare: 0.1,
+  driftMemoryS: 45,
+  swingMemoryS: 9,
+  // As shares of the measured swing: the variance that is new each second, and that a snap leaves.
+  swingGrowth: 0.1,
+  snapLeft: 0.5,
+  // A slip of this many deviations of the swing is the receiver snapping back to the truth.
+  snapSigmas: 2.5,
+  // How far and how long the lag wanders at worst, and the swing at which it has half that variance.
+  halfLagSwingM: 8,
+  lagSigmaS: 0.7,
+  lagMemoryS: 4.5,
+  // The share of the course's variance by which its two ends may fail to meet.
+  seamShare: 0.5,
 };
 
-/** A filter for a car that has just been found at `courseS`, give or take `placeVariance`. */
-export const createFilter = (courseS, placeVariance, pace, { drift, swing }, journal) =>
-  createKalman(
-    [courseS, pace, 0, 0, 0, 0, 0, 0, 0, 0],
-    diagonal([placeVariance, 0.01, 2, 1, drift, drift, 0, 2 * swing, 2 * swing, 0]),
-    journal,
-  );
+/** A filter for a car that has just been found near `courseS`. Its first variances are assumed. */
+export const createFilter = (courseS, pace, { drift, swing }) => {
+  const filter = createKalman([], [], []);
+  filter.addStates([1, 0.01, 2, 1, drift, drift, 2 * swing, 2 * swing, 0, 0]);
+  [filter.state[PLACE], filter.state[PACE]] = [courseS, pace];
+  return filter;
+};
 
 /** How far round the course a car gets in `seconds`, its pace settling towards its form. */
 export const coastS = (pace, form, seconds) =>
   form * seconds +
   (pace - form) * DRIVING.paceMemoryS * (1 - Math.exp(-seconds / DRIVING.paceMemoryS));
+
+/** The share of its offset by which a car closes on the usual line in a second. */
+export const sidePullOf = (state) =>
+  1 / (DRIVING.sideMemoryS * (1 + square(state[SIDE] / DRIVING.sameLineM)));
 
 /** Advances a level by its rate, which wanders about zero with `variance` and forgets in `memoryS`. */
 const integrate = (filter, level, rate, seconds, variance, memoryS) => {
@@ -74,11 +80,11 @@ const integrate = (filter, level, rate, seconds, variance, memoryS) => {
 };
 
 /**
- * Moves the car along the course. Laps differ most under braking and least at full throttle.
- * `driver` holds its `form`, the recent pace, and its `unrest`, the mean square of how far that has
- * been from usual: in traffic, in a spin or against a warm-up lap, the usual lap foretells less.
+ * Moves the car along the course, about `place`. Laps differ most under braking and least at full
+ * throttle. `form` is the recent pace, and `unrest` the mean square of how far that has been from
+ * usual: in traffic, in a spin or against a warm-up lap, the usual lap foretells less.
  */
-export const predictPlace = (filter, seconds, place, { form, unrest }) => {
+export const predictCar = (filter, seconds, place, { form, unrest }) => {
   const speedChange =
     square(DRIVING.steadyMps) +
     square(DRIVING.brakingShare * Math.min(0, place.acceleration)) +
@@ -89,59 +95,68 @@ export const predictPlace = (filter, seconds, place, { form, unrest }) => {
   integrate(filter, PLACE, PACE, seconds, (paceChange * paceMemoryS) / 2, paceMemoryS);
   filter.state[PACE] += form;
   filter.state[PLACE] += form * seconds;
-};
 
-export const predictSide = (filter, seconds, place, { unrest }) => {
-  const variance =
+  const sideRateVariance =
     square(DRIVING.sideRateMps + DRIVING.sideRateShare * place.speed) +
-    square(DRIVING.sideUnrestMps) * Math.min(1, unrest);
-  filter.transition(SIDE, Math.exp(-seconds / DRIVING.sideMemoryS), SIDE_RATE, 0);
-  integrate(filter, SIDE, SIDE_RATE, seconds, variance, DRIVING.sideRateMemoryS);
+    square(DRIVING.sideUnrestMps) * unrest;
+  filter.transition(SIDE, Math.exp(-seconds * sidePullOf(filter.state)), SIDE_RATE, 0);
+  integrate(filter, SIDE, SIDE_RATE, seconds, sideRateVariance, DRIVING.sideRateMemoryS);
 };
 
-/** Lets two states fade with `memoryS`, and adds `growth` to the variance of each. */
-const fadePair = (filter, first, seconds, memoryS, growth) => {
-  const kept = Math.exp(-seconds / memoryS);
+/** Keeps a share of the states `first` and the next, and adds `growth` to the variance of each. */
+const fadePair = (filter, first, kept, growth) => {
   filter.transition(first, kept, first + 1, 0);
   filter.transition(first + 1, kept, first, 0);
   filter.addNoise(first, first + 1, growth, growth, 0);
 };
 
-const addNoiseAlong = (filter, first, x, y, share) =>
-  filter.addNoise(first, first + 1, share * x * x, share * y * y, share * x * y);
-
 /**
  * A phone smooths its velocity and carries its position on by it. So for every second that it is
  * late, the position falls behind by the change in velocity: it runs wide, and brakes long.
  */
-const predictSwing = (filter, seconds, last, sample, swing) => {
-  const { state, covariance } = filter;
-  const kept = Math.exp(-seconds / RECEIVER.lagMemoryS);
-  filter.transition(LAG, kept, PLACE, 0);
-  covariance[LAG][LAG] +=
-    ((1 - kept * kept) * square(RECEIVER.lagSigmaS) * swing) / (swing + RECEIVER.halfLagSwing);
-  const left = Math.exp(-seconds / RECEIVER.swingMemoryS);
-  filter.transition(SWING_X, left, LAG, last.vx - sample.vx);
-  filter.transition(SWING_Y, left, LAG, last.vy - sample.vy);
+const predictSwing = (filter, seconds, last, sample, { swing, swingLagS }) => {
+  const share = swing / (swing + square(RECEIVER.halfLagSwingM));
+  const lagKept = Math.exp(-seconds / RECEIVER.lagMemoryS);
+  filter.transition(LAG, lagKept, PLACE, 0);
+  filter.covariance[LAG][LAG] += share * square(RECEIVER.lagSigmaS) * (1 - lagKept * lagKept);
+
+  const snapM = RECEIVER.snapSigmas * Math.sqrt(sample.noise.swing);
+  if (swingShare(sample.noise.swing) > 0.5 && lengthOf(sample.slipX, sample.slipY) > snapM) {
+    return fadePair(filter, SWING_X, 0, RECEIVER.snapLeft * swing);
+  }
+  const kept = Math.exp(-seconds / RECEIVER.swingMemoryS);
+  filter.transition(SWING_X, kept, LAG, last.vx - sample.vx);
+  filter.transition(SWING_Y, kept, LAG, last.vy - sample.vy);
+  const usualLagS = swingShare(sample.noise.swing) * swingLagS;
+  filter.state[SWING_X] += usualLagS * (last.vx - sample.vx);
+  filter.state[SWING_Y] += usualLagS * (last.vy - sample.vy);
   const growth = RECEIVER.swingGrowth * swing * seconds;
   filter.addNoise(SWING_X, SWING_Y, growth, growth, 0);
-  addNoiseAlong(filter, SWING_X, state[SWING_X], state[SWING_Y], RECEIVER.swingRecovery * seconds);
 };
 
 /**
  * Carries the receiver's errors from the `last` sample to this one. `noise` has their variances, the
- * course's included, and `slip` is how far the positions have pulled away from speed and heading.
+ * course's included, and `slip` is how far the positions have pulled away from speed and heading,
+ * with the variance of it that is `sudden`.
  */
 export const predictReceiver = (filter, last, sample, noise, slip) => {
   const seconds = (sample.tMs - last.tMs) / 1000;
-  const { driftMemoryS } = RECEIVER;
-  fadePair(filter, DRIFT_X, seconds, driftMemoryS, (2 * noise.drift * seconds) / driftMemoryS);
+  const kept = Math.exp(-seconds / RECEIVER.driftMemoryS);
+  fadePair(filter, DRIFT_X, kept, noise.drift * (1 - kept * kept));
   if (noise.swing > 0 || filter.covariance[SWING_X][SWING_X] > 0) {
-    predictSwing(filter, seconds, last, sample, noise.swing);
+    predictSwing(filter, seconds, last, sample, noise);
   }
-  const usual = square(RECEIVER.slipSigmas) * sample.noise.stepVariance;
-  const sudden = 1 - usual / (square(slip.x) + square(slip.y));
-  if (sudden > 0) addNoiseAlong(filter, SWING_X, slip.x, slip.y, sudden);
-  const lasting = slip.hasJumped ? 1 : RECEIVER.lastingShare * sudden;
-  if (lasting > 0) addNoiseAlong(filter, DRIFT_X, slip.x, slip.y, lasting);
+  // A sudden error usually passes, but one that later fixes have borne out may be there to stay.
+  if (slip.sudden > 0) {
+    const share = slip.sudden / (square(slip.x) + square(slip.y));
+    filter.addNoiseAlong([SWING_X, SWING_Y], [slip.x, slip.y], share);
+  }
+  if (slip.hasJumped) filter.addNoiseAlong([DRIFT_X, DRIFT_Y], [slip.x, slip.y], 1);
+};
+
+/** The course's ends were joined where the receiver put the line, which may not be quite one place. */
+export const crossSeam = (filter, { east, north, speed }, { drift, swing }) => {
+  const jump = [1 / speed, -east, -north];
+  filter.addNoiseAlong([PLACE, DRIFT_X, DRIFT_Y], jump, RECEIVER.seamShare * drift);
+  filter.addNoiseAlong([PLACE, SWING_X, SWING_Y], jump, RECEIVER.seamShare * swing);
 };

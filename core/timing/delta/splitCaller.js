@@ -3,7 +3,7 @@ import { lengthOf } from "../numbers.js";
 // A difference that would be spoken as no tenths is even on any receiver.
 const LEAST_CALLED_MS = 50;
 // Fitted: a gain within this many deviations is even, so that under 3% of calls go the wrong way.
-export const CALL = { sigmas: 1.5 };
+export const CALL = { sigmas: 1.6 };
 const LATE_MS = 3000;
 
 /** Calls each gate as the car passes it: what was gained or lost since the gate before. */
@@ -21,7 +21,7 @@ export const createSplitCaller = (live) => {
       const passing = live.passingOf(gates[next].knot, nowMs);
       if (!passing) return;
       // A better estimate of the lap's start moves the delta, but is no gain in this corner.
-      const restartedMs = passing.startMs - (last.startMs ?? passing.startMs);
+      const restartedMs = passing.zeroMs - (last.zeroMs ?? passing.zeroMs);
       const gainMs = Math.round(passing.deltaMs - last.deltaMs + restartedMs);
       const doubtMs = 1000 * lengthOf(passing.doubtS, last.doubtS ?? passing.doubtS);
       last = passing;
@@ -31,7 +31,6 @@ export const createSplitCaller = (live) => {
         index: next,
         tMs: Math.round(passing.tMs),
         gainMs,
-        sig: doubtMs,
         totalMs: Math.round(passing.deltaMs),
         even: Math.abs(gainMs) < Math.max(LEAST_CALLED_MS, CALL.sigmas * doubtMs),
       });

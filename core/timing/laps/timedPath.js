@@ -1,11 +1,14 @@
 import { placeAt } from "../delta/course.js";
-import { mix } from "../numbers.js";
+import { lengthOf, mix } from "../numbers.js";
 import { pointOnCurve } from "../signal/curve.js";
 import { OUTAGE_MS } from "../signal/prediction.js";
 import { isPrecise } from "../signal/receiverWatch.js";
 
 // Assumed: over a longer silence, no gate is timed.
 const LONGEST_TIMED_GAP_MS = 8000;
+
+// Fitted: lines differ too much from lap to lap for the course to show a smaller error than this.
+const LEAST_SHIFT_M = 1;
 
 const pointBeside = (course, courseS, sideM, tMs) => {
   const { x, y, east, north } = placeAt(course, courseS);
@@ -30,10 +33,12 @@ export const createTimedPath = (live) => {
   let last = null;
 
   const pointOf = (sample) => {
-    const place = isPrecise(sample) ? null : live.placeAt(sample.tMs);
+    const place = isPrecise(sample) ? null : live.timedPlaceAt(sample.tMs);
     if (!place) return sample;
     const point = pointBeside(place.course, place.courseS, place.sideM, sample.tMs);
-    return { ...point, vx: sample.vx, vy: sample.vy, place };
+    const shiftM = lengthOf(point.x - sample.x, point.y - sample.y);
+    const { x, y } = Math.max(sample.errorM, shiftM) < LEAST_SHIFT_M ? sample : point;
+    return { tMs: sample.tMs, x, y, vx: sample.vx, vy: sample.vy, place };
   };
 
   /** The points from the last sample to this one, both included, or none after a long silence. */

@@ -50,8 +50,6 @@ export const createDopplerCheck = () => {
       ? lengthOf(reckoned.x, reckoned.y)
       : reckoned.pathM * chordShare(chordTurn);
     noise.add({
-      east: dx / chordM,
-      north: dy / chordM,
       aheadM: chordM - reckonedM,
       leftM: hasBearing ? apart * reckonedM : 0,
       speedChange: reading.speed - anchor.speed,

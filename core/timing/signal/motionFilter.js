@@ -56,6 +56,8 @@ export const createMotionFilter = (plane) => {
     accuracyM: receiver.accuracyM,
     errorM: verdict.noise.errorM,
     noise: verdict.noise,
+    // The phone's motion since the sample before, which the live delta attaches.
+    ticks: null,
     reading,
   });
 

@@ -5,18 +5,33 @@ export const NOISE = {
   firstScatterM: 0.5,
   firstSteps: 6,
   memorySteps: 150,
-  // Physical: a step's residual is cut at this many deviations, so one wild fix counts for little.
-  mostSigmas: 3.5,
   leastScatterM: 0.03,
+  // Assumed: the change of velocity in a step of hard driving, and how many such steps are recalled.
+  hardMps: 7,
+  hardMemorySteps: 80,
+  // Assumed: a step's residual is cut at this many deviations, so that a wild fix counts for little.
+  mostSigmas: 3,
   // Fitted: drift cannot be seen in one step, but a signal that scatters also drifts.
-  leastDriftM: 0.4,
+  leastDriftM: 0.5,
   driftPerScatter: 1.6,
   // Fitted: the share of a swing that is left after a step, and the swing that reckoning alone shows.
   swingKept: 0.8,
-  reckoningM: 1.3,
+  reckoningM: 1,
+  // Assumed: between the swing of phones that smooth (4 to 9 m) and of those that do not (under 1 m).
+  evenSwingM: 2,
+  // Fitted: a slip beyond this, and so many deviations, is a sudden error and not usual noise.
+  suddenM: 3,
+  suddenSigmas: 5,
 };
 // Assumed: the longest lag, and the squared changes of velocity that move it halfway from none.
 const LAG = { mostS: 1.5, priorWeight: 30, kept: 0.995 };
+
+// Physical: the median square of a normal error, as a share of its variance.
+const MEDIAN_SQUARE = 0.455;
+
+/** A running median, which a burst hardly moves. */
+const towardsMedian = (median, value, share) =>
+  median * Math.exp((value > median ? 2 : -2) * share);
 
 /** Least squares for how late a reading is: a late one falls short by its lag times its change. */
 const createLag = () => {
@@ -28,10 +43,18 @@ const createLag = () => {
   };
 };
 
+/** From 0 to 1: how surely a receiver with this variance of swing is one that smooths its track. */
+export const swingShare = (swing) => square(swing) / (square(swing) + NOISE.evenSwingM ** 4);
+
 const describe = (speedLagS, bearingLagS, scatter, swing, stepVariance) => {
   const drift = square(NOISE.leastDriftM) + square(NOISE.driftPerScatter) * scatter;
   const errorM = Math.sqrt(scatter + swing + drift);
-  return { speedLagS, bearingLagS, scatter, swing, drift, stepVariance, errorM };
+  // A receiver that swings slips towards the truth, so none of its slips is a fresh error.
+  const suddenSlip =
+    swingShare(swing) > 0.5
+      ? Infinity
+      : square(NOISE.suddenM) + square(NOISE.suddenSigmas) * stepVariance;
+  return { speedLagS, bearingLagS, scatter, swing, drift, suddenSlip, errorM };
 };
 
 /**
@@ -42,14 +65,15 @@ const describe = (speedLagS, bearingLagS, scatter, swing, stepVariance) => {
  */
 export const createReceiverNoise = () => {
   const [speedLag, bearingLag] = [createLag(), createLag()];
-  let steps = NOISE.firstSteps;
+  let [steps, hardSteps] = [NOISE.firstSteps, NOISE.firstSteps];
   let scatter = square(NOISE.firstScatterM);
-  let [stepVariance, sumVariance] = [2 * scatter, scatter];
-  let [sumX, sumY, lastAheadM] = [0, 0, 0];
+  let [stepVariance, sumVariance] = [2 * scatter, square(NOISE.reckoningM)];
+  let [sumM, lastAheadM] = [0, 0];
   let noise = describe(0, 0, scatter, 0, stepVariance);
 
-  /** The step ran towards `east, north`, and ended `aheadM, leftM` from where it was foretold. */
-  const add = ({ east, north, aheadM, leftM, speedChange, sidewaysChange }) => {
+  /** The step ended `aheadM, leftM` from where it was foretold. Only the first tells of the positions,
+   * since a heading may be some degrees off for minutes. */
+  const add = ({ aheadM, leftM, speedChange, sidewaysChange }) => {
     const mostM = NOISE.mostSigmas * Math.sqrt(stepVariance) + NOISE.firstScatterM;
     const [ahead, left] = [clamp(aheadM, -mostM, mostM), clamp(leftM, -mostM, mostM)];
     steps = Math.min(NOISE.memorySteps, steps + 1);
@@ -57,16 +81,21 @@ export const createReceiverNoise = () => {
     // Scatter makes one residual undo the last, which the slower errors do not.
     scatter = mix(scatter, -ahead * lastAheadM, 1 / steps);
     lastAheadM = ahead;
-    sumX = NOISE.swingKept * sumX + ahead * east - left * north;
-    sumY = NOISE.swingKept * sumY + ahead * north + left * east;
-    sumVariance = mix(sumVariance, (sumX * sumX + sumY * sumY) / 2, 1 / steps);
+    sumM = NOISE.swingKept * sumM + ahead;
+    // Only hard driving brings a swing out.
+    const effort = Math.min(
+      1,
+      (square(speedChange) + square(sidewaysChange)) / square(NOISE.hardMps),
+    );
+    hardSteps = Math.min(NOISE.hardMemorySteps, hardSteps + effort);
+    sumVariance = towardsMedian(sumVariance, square(sumM) / MEDIAN_SQUARE, effort / hardSteps);
 
     const scattered = Math.max(square(NOISE.leastScatterM), scatter);
     noise = describe(
       speedLag(ahead + noise.speedLagS * speedChange, speedChange),
       bearingLag(left + noise.bearingLagS * sidewaysChange, sidewaysChange),
       scattered,
-      Math.max(0, sumVariance - 2 * scattered - square(NOISE.reckoningM)),
+      sumVariance * clamp(sumVariance / (3 * scattered + square(NOISE.reckoningM)) - 1, 0, 1) ** 2,
       stepVariance,
     );
   };

@@ -1,0 +1,60 @@
+import { RADIANS_PER_DEGREE } from "../../utils/geo.js";
+import { plus, scaled, ZERO } from "./vectors.js";
+
+/** Physical, in m/s². */
+export const GRAVITY = 9.80665;
+/** Physical: a car's heading and speed change smoothly over this time. */
+export const TICK_MS = 200;
+// Assumed: over a longer silence, too much turning goes unmeasured.
+const LONGEST_GAP_MS = 400;
+// Physical: the full scale of a phone's sensors. A larger value is no reading.
+const FULL_SCALE = { g: 32, dps: 4000 };
+
+const vectorOf = (x, y, z, fullScale, unitSize) =>
+  Math.abs(x ?? NaN) + Math.abs(y ?? NaN) + Math.abs(z ?? NaN) < 3 * fullScale
+    ? scaled([x, y, z], unitSize)
+    : null;
+
+/** A channel row's `force` in m/s² and `rotation` in rad/s, each null if the row lacks it. */
+export const motionOf = ({ tMs, channels: c }) => ({
+  tMs,
+  force: vectorOf(c.phoneXG, c.phoneYG, c.phoneZG, FULL_SCALE.g, GRAVITY),
+  rotation: vectorOf(c.phoneXDps, c.phoneYDps, c.phoneZDps, FULL_SCALE.dps, RADIANS_PER_DEGREE),
+});
+
+/**
+ * Sums the phone's motion rows, which averages vibration away. Given a row, it returns a tick
+ * `{tMs, push, turn, sinceMs}` if one has just passed, or else null. `push` (m/s) and `turn` (rad,
+ * null with no gyroscope) are the sums since `sinceMs`, when the present unbroken run of rows began.
+ * Ticks fall on whole multiples of TICK_MS, so they do not depend on which row came first.
+ */
+export const createTicker = () => {
+  let last = null;
+  let [push, turn, sinceMs] = [ZERO, ZERO, 0];
+
+  return (row) => {
+    const now = motionOf(row);
+    const stepMs = now.tMs - last?.tMs;
+    if (!now.force || !Number.isFinite(now.tMs) || (stepMs <= 0 && stepMs > -LONGEST_GAP_MS))
+      return null;
+    const before = last;
+    last = now;
+    if (!(Math.abs(stepMs) < LONGEST_GAP_MS) || !now.rotation !== !before.rotation) {
+      [push, turn, sinceMs] = [ZERO, now.rotation && ZERO, now.tMs];
+      return null;
+    }
+    const force = plus(before.force, now.force);
+    const rotation = turn && plus(before.rotation, now.rotation);
+    push = plus(push, force, stepMs / 2000);
+    turn &&= plus(turn, rotation, stepMs / 2000);
+    const tMs = TICK_MS * Math.floor(now.tMs / TICK_MS);
+    if (tMs <= before.tMs) return null;
+    const back = (tMs - now.tMs) / 2000;
+    return {
+      tMs,
+      push: plus(push, force, back),
+      turn: turn && plus(turn, rotation, back),
+      sinceMs,
+    };
+  };
+};
