@@ -35,14 +35,14 @@ export const cloudPages = [
     sections: [
       {
         heading: "Back up",
-        text: "On the Cloud tab, open “Backup” and switch on “Back up everything”. Sessions, your tracks and lines, vehicles, maths channels, layouts and settings then go up by themselves while the app is open, under your Data use rules. Video goes only with “Back up video too”. Paired devices, passwords and the names of networks stay on the phone.",
+        text: "On the Cloud tab, open “Backup” and switch on “Back up everything”. Sessions, your tracks and lines, vehicles, car and maths channels, layouts and settings then go up by themselves while the app is open, under your Data use rules. Video goes only with “Back up video too”. Paired devices, passwords and the names of networks stay on the phone.",
       },
       {
         heading: "On a new phone",
         steps: [
           "Sign in on the Cloud tab.",
           "Open “Backup” and tap “Restore”. The newest sessions come first, and video last.",
-          "Pair your devices again, and switch backup on.",
+          "Switch backup on, and pair your devices again. Your car channels are offered among the new adapter's profiles.",
         ],
       },
       {

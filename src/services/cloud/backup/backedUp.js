@@ -27,5 +27,5 @@ export const PHONE_ONLY_SETTINGS = {
   lastSetup: ["deviceIds", "vehicleName", "liveStream"],
 };
 
-/** Settings with an entry for each track or vehicle. Two phones' entries are joined. */
-export const KEYED_SETTINGS = ["referenceChoices", "vehicleAlarms"];
+/** Settings with an entry for each track, vehicle or adapter. Two phones' entries are joined. */
+export const KEYED_SETTINGS = ["referenceChoices", "vehicleAlarms", "carSetups"];
