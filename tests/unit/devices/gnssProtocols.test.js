@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { createGnssParser, readGnssCapture } from "../../../core/devices/protocols/gnssStream.js";
+import { createGnssParser } from "../../../core/devices/protocols/gnssStream.js";
 import { createRaceChronoParser } from "../../../core/devices/protocols/raceChrono.js";
 import { NAV_PVT, RACEBOX_DATA } from "../../../core/devices/protocols/ubx.js";
 import { encodeNmeaFix, encodeUbxFix } from "../../../core/devices/simulators/gnssSimulators.js";
@@ -8,6 +8,7 @@ import { hex, STRAIGHT } from "../../support/devices.js";
 import { recordingFixes, recordingJson, recordingPath } from "../../support/recordings.js";
 import { sharedDataTest } from "../../support/sharedDataTest.js";
 import * as examples from "./examples.js";
+import { readGnssCapture } from "./readGnssCapture.js";
 
 const { crlf } = examples;
 const near = (value, digits = 6) => expect.closeTo(value, digits);
