@@ -72,3 +72,28 @@ test("Session setup shows which devices are ready, and explains a Wi-Fi clash", 
   await app.getByRole("checkbox", { name: "WiCAN" }).uncheck();
   await expect(text(app, "Two Wi-Fi networks")).toBeHidden();
 });
+
+test("Session setup says when the phone is waved about, until it is still", async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions(["geolocation"]);
+  await button(app, "New session").click();
+  await app.evaluate(() => {
+    window.swingDps = 60;
+    setInterval(() => {
+      const rotationRate = {
+        alpha: window.swingDps * Math.sin(performance.now() / 250),
+        beta: 0,
+        gamma: 0,
+      };
+      const accelerationIncludingGravity = { x: 0, y: 0, z: 9.81 };
+      window.dispatchEvent(
+        new DeviceMotionEvent("devicemotion", { accelerationIncludingGravity, rotationRate }),
+      );
+    }, 20);
+  });
+  await expect(text(app, "The phone seems loose")).toBeVisible();
+  await app.evaluate(() => (window.swingDps = 0));
+  await expect(text(app, "The phone seems loose")).toBeHidden();
+});

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSessionDevices } from "../../hooks/devices/useDevices.js";
 import { Banner, Button, Section } from "../common/index.js";
 import { DeviceRow } from "./DeviceRow.js";
+import { LoosePhoneBanner } from "./LoosePhoneBanner.js";
 
 /** Chooses a session's devices (`value` is their ids), and shows whether each is ready. */
 export const SessionDevicePicker = ({ value, onChange }) => {
@@ -44,6 +45,7 @@ export const SessionDevicePicker = ({ value, onChange }) => {
       {camera && onWifi && (
         <Banner message={t("clash.camera", { camera: camera.name, other: onWifi.name })} />
       )}
+      <LoosePhoneBanner />
     </Section>
   );
 };

@@ -1,9 +1,10 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
-import { useCallback, useEffect, useEffectEvent } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
 import { findWifiClash, PHONE_ID } from "../../services/devices/deviceRecords.js";
 import { deviceHub } from "../../services/devices/deviceService.js";
+import { watchLooseness } from "../../services/devices/phone/looseWatch.js";
 import { requestLocationPermission } from "../../services/devices/phone/phoneLocation.js";
 import { showError } from "../../services/noticeService.js";
 import { devicesMeasured } from "../../store/devicesSlice.js";
@@ -41,6 +42,21 @@ export const useDeviceConnections = (devices) => {
       };
     }, [dispatch, key]),
   );
+};
+
+export const useIsPhoneLoose = () => {
+  const [isLoose, setLoose] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      const { device, release } = deviceHub.hold(PHONE_ID);
+      const stop = watchLooseness(device, setLoose);
+      return () => {
+        stop();
+        release();
+      };
+    }, []),
+  );
+  return isLoose;
 };
 
 export const useCheckAll = () =>
