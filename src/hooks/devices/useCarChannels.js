@@ -4,6 +4,8 @@ import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { MAX_TORQUE_BYTES, readTorqueCsv } from "../../../core/devices/car/torqueCsv.js";
 import { carAddressSchema, carChannelSchema, withChannels } from "../../../core/model/carSetup.js";
+import { useObserved } from "../../contexts/useObserved.js";
+import { savedCarSetups } from "../../services/devices/carSetupMemory.js";
 import { deviceHub } from "../../services/devices/deviceService.js";
 import { deleteFile, pickFile, readRange } from "../../services/files/fileService";
 
@@ -24,6 +26,16 @@ export const useCarSetupChange = (deviceId, { showsOwnError } = {}) =>
     mutationFn: (change) => deviceHub.changeCarSetup(deviceId, change),
     meta: { showsOwnError },
   });
+
+/** The setups of other adapters, past or restored, with the channels that `device` can read. */
+export const useSavedCarSetups = (device) =>
+  Object.entries(useObserved(savedCarSetups))
+    .map(([id, { name, setup }]) => ({
+      ...{ id, name, ...setup },
+      channels: setup.channels.filter(({ source }) => device.reads.includes(source)),
+    }))
+    .filter(({ id, channels, skipped }) => id !== device.id && channels.length + skipped.length > 0)
+    .reverse();
 
 /** Its `data` is what `readTorqueCsv` gave, or null if the picker was cancelled. */
 export const useTorqueImport = (deviceId) =>

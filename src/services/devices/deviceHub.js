@@ -30,7 +30,7 @@ export const diagnosticSource = ({ id, protocol }) =>
  * The paired devices. One is connected while anything holds it: a screen, a session or a download.
  * Emits `records`, `added`, `status` and `wifi` through `events`.
  */
-export const createDeviceHub = ({ store, transports, clock, log, playback }) => {
+export const createDeviceHub = ({ store, transports, clock, log, playback, onCarSetup }) => {
   const events = new EventEmitter();
   const entries = new Map();
   const networks = createWifiNetworks(transports.wifi, () => events.emit("wifi"));
@@ -129,6 +129,7 @@ export const createDeviceHub = ({ store, transports, clock, log, playback }) => 
       const car = change(record.options.car ?? DEFAULT_CAR_SETUP);
       await update(id, { options: { ...record.options, car } });
       device.forgetValues();
+      await onCarSetup?.(record);
     });
     carTurn = changing.catch(() => {});
     return changing;

@@ -7,6 +7,7 @@ import { newId } from "../../utils/ids.js";
 import { logDiagnostic } from "../diagnosticLog.js";
 import { db } from "../logbook/database.js";
 import { secretStore } from "../secretStore";
+import { rememberCarSetup } from "./carSetupMemory.js";
 import { createDeviceHub } from "./deviceHub.js";
 import { createDeviceStore } from "./deviceStore.js";
 import { openFeed } from "./feed/openFeed.js";
@@ -26,6 +27,7 @@ export const deviceHub = createDeviceHub({
   transports: { ...radios, phone, newId },
   clock,
   log: logDiagnostic,
+  onCarSetup: rememberCarSetup,
   playback: createLazyPlayback(simulatedFixes, clock),
 });
 
