@@ -65,7 +65,7 @@ describe.each(["timer", "navigation"])("a fault in drawing the %s", (part) => {
 
     mockBroken.clear();
     await press("Reload");
-    expect(screen.getByText("Predicted")).toBeOnTheScreen();
+    expect(screen.getByTestId("predicted")).toBeOnTheScreen();
   });
 
   test("can be reported", async () => {
@@ -79,5 +79,5 @@ describe.each(["timer", "navigation"])("a fault in drawing the %s", (part) => {
 test("a fault in the camera costs only the video", async () => {
   await driveWithBroken("camera");
   expect(screen.getByText("No video")).toBeOnTheScreen();
-  expect(screen.getByText("Predicted")).toBeOnTheScreen();
+  expect(screen.getByTestId("predicted")).toBeOnTheScreen();
 });
