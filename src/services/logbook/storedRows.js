@@ -3,13 +3,14 @@ import { FIX_STREAM } from "../../../core/logFormats/blocks.js";
 import { fetchBlocks } from "./samples.js";
 
 /** Awaits `visit(block, nextBlock, share)` for each block of `streams`, by its first time. */
-export const forEachBlock = async (db, sessionId, streams, visit, fromMs) => {
+export const forEachBlock = async (db, sessionId, streams, visit, fromMs, toMs) => {
   const index = await db
     .selectFrom("sampleBlocks")
     .select(["id", "firstMs"])
     .where("sessionId", "=", sessionId)
     .where("stream", "in", streams)
     .$if(fromMs !== undefined, (query) => query.where("lastMs", ">=", fromMs))
+    .$if(toMs !== undefined, (query) => query.where("firstMs", "<=", toMs))
     .orderBy("firstMs")
     .orderBy("id")
     .execute();
@@ -22,9 +23,9 @@ export const forEachBlock = async (db, sessionId, streams, visit, fromMs) => {
 /**
  * Goes through a session of any length in time order, a block or two at a time. It awaits
  * `visit(rows, share)`, where a row is all that was measured at one time: `{tMs, fix, channels}`.
- * Blocks that end before `fromMs` are skipped.
+ * Blocks that end before `fromMs`, or begin after `toMs`, are skipped.
  */
-export const forEachStoredRows = (db, sessionId, streams, visit, fromMs) => {
+export const forEachStoredRows = (db, sessionId, streams, visit, fromMs, toMs) => {
   const pending = new Map();
   const rowAt = (tMs) =>
     pending.get(tMs) ?? pending.set(tMs, { tMs, fix: null, channels: null }).get(tMs);
@@ -46,5 +47,5 @@ export const forEachStoredRows = (db, sessionId, streams, visit, fromMs) => {
       share,
     );
   };
-  return forEachBlock(db, sessionId, streams, addBlock, fromMs);
+  return forEachBlock(db, sessionId, streams, addBlock, fromMs, toMs);
 };
