@@ -63,16 +63,10 @@ export const createTrackTimer = ({ track, jobs, emit, against, isDeltaWanted }) 
     route,
     lapLengthM: () => direction.lapLengthM(),
     stamp: (pass) => {
-      const { inPit, enteredMs, trackM, stops } = pits.state;
+      const { inPit, trackM, stops } = pits.state;
       const isFromPits = pass.travelM - stops.at(-1)?.travelM < laneLengthM(timer.lapLengthM());
-      const errorMs = direction.comparison.crossingErrorMs(pass.sample);
-      return Object.assign(pass, {
-        isInPit: inPit,
-        pitEntryMs: enteredMs,
-        isFromPits,
-        trackM,
-        errorMs,
-      });
+      const errorMs = pass.errorMs ?? direction.comparison.crossingErrorMs(pass.sample);
+      return Object.assign(pass, { isInPit: inPit, isFromPits, trackM, errorMs });
     },
     reject: (reason) => emit({ type: "rejectedCrossing", reason }),
     beginLap: (pass) => {

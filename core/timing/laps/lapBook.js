@@ -5,6 +5,8 @@ import { cutsShort } from "./route.js";
 // From the specification.
 const TOO_SHORT_SHARE = 0.5;
 const TOO_SLOW_TIMES = 3;
+// Fitted: a phone that rounds off the corners loses up to this many times its stray from a lap.
+const LOST_LENGTH_SIGMAS = 8;
 // Every other figure is assumed.
 const TWO_LAPS_SHARE = 1.5;
 // No line and no receiver makes a whole lap shorter than this.
@@ -16,20 +18,13 @@ const VOTES = { listed: 3, holed: 0.4 };
 // Laps differ in length by the first for their lines alone, and agree within the second.
 const SAME_LINE = { metres: 15, share: 0.005 };
 const AGREE_SHARE = 0.04;
-// A best lap this badly timed must be borne out by another, or lead by more than error can explain.
-const DOUBTFUL = { errorMs: 1000, leastSigmas: 1, mostSigmas: 3 };
+// A time with a larger standard error is seconds out too often to stand as the best.
+const DOUBTFUL_ERROR_MS = 1500;
 const TAG_REASONS = { in: "pit", out: "pit", formation: "grid", standing: "grid" };
 const COMPARE_US_A_CRUMB = 12;
 
 const sum = (records, valueOf) => records.reduce((total, record) => total + valueOf(record), 0);
 const quicker = (one, other) => (!one || other.timeMs < one.timeMs ? other : one);
-
-const owesLeadToError = ({ timeMs, errorMs }, second) => {
-  const sigmas = (second.timeMs - timeMs) / errorMs;
-  return (
-    errorMs > DOUBTFUL.errorMs && sigmas > DOUBTFUL.leastSigmas && sigmas < DOUBTFUL.mostSigmas
-  );
-};
 
 const seenFault = (record) => {
   if (record.tag) return TAG_REASONS[record.tag];
@@ -49,8 +44,11 @@ export const createLapBook = (listedM, isPointToPoint) => {
   const open = [];
   let closedBest = null;
 
-  const fitsListing = ({ lengthM, pathM }) =>
-    listedM !== null && (fitsLayoutLength(lengthM, listedM) || fitsLayoutLength(pathM, listedM));
+  const fitsListing = ({ lengthM, pathM, strayM }) =>
+    listedM !== null &&
+    [lengthM, pathM, pathM + LOST_LENGTH_SIGMAS * strayM].some((metres) =>
+      fitsLayoutLength(metres, listedM),
+    );
 
   const votesOf = ({ route, hasHole }) =>
     (fitsListing(route) ? VOTES.listed : 1) * (hasHole ? VOTES.holed : 1);
@@ -117,14 +115,16 @@ export const createLapBook = (listedM, isPointToPoint) => {
   /** Judges the open laps afresh. It sets each one's `invalidReason`, and returns them. */
   const review = () => {
     elect();
-    for (const record of open) record.invalidReason = seenFault(record) ?? lengthFault(record);
-    const [first = null, second] = [closedBest, ...open]
-      .filter((record) => record && !record.invalidReason)
-      .sort((a, b) => a.timeMs - b.timeMs);
-    state.best = first !== closedBest && second && owesLeadToError(first, second) ? second : first;
-    if (state.best !== first) first.invalidReason = "poorFix";
+    state.best = closedBest;
     for (const record of open) {
-      if (record.timeMs > TOO_SLOW_TIMES * state.best?.timeMs) record.invalidReason ??= "tooSlow";
+      record.invalidReason = seenFault(record) ?? lengthFault(record);
+      const isCandidate = !record.invalidReason && record.errorMs < DOUBTFUL_ERROR_MS;
+      if (isCandidate) state.best = quicker(state.best, record);
+    }
+    const bestMs = state.best?.timeMs ?? Infinity;
+    for (const record of open) {
+      if (record.timeMs < bestMs) record.invalidReason ??= "poorFix";
+      if (record.timeMs > TOO_SLOW_TIMES * bestMs) record.invalidReason ??= "tooSlow";
     }
     return open;
   };

@@ -1,7 +1,7 @@
 import { median } from "../../utils/statistics.js";
 import { GRACE_M, wayOfHeading } from "./gate.js";
 import { createPassWatch } from "./passes.js";
-import { placeOfCar, routeOf, valueAt } from "./route.js";
+import { placeOfCar, routeOf, senseOf, valueAt } from "./route.js";
 import { createUsualCrossing, isSlowBeside } from "./usualCrossing.js";
 
 // Assumed: no lap is shorter, or spends less time away from the line.
@@ -76,7 +76,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
 
   const isOnLineStretch = (pass) => {
     if (pass.isOnRoute || usual.hasApproachOf(pass)) return true;
-    if (pass.way !== usual.way || shown !== start) return false;
+    if (pass.way !== usual.way || senseOf(loop, pass) < 0) return false;
     const isNear = usual.asideM(pass) < MISPLACED_LINE.metres;
     if (isNear && isDue(start, pass, usualRoute().lengthM)) return true;
     if (isOnOtherStretch(pass)) return false;
@@ -138,7 +138,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     // Now that the lap's length is known, it may account for passes that were too far out before.
     for (const earlier of [...loose].reverse()) {
       const isLaneOutside = earlier.beyondM > 0 && isSlowBeside(earlier, pass.speed);
-      if (earlier.way !== pass.way || isLaneOutside) continue;
+      if (earlier.way !== pass.way || isLaneOutside || senseOf(loop, earlier) < 0) continue;
       if (isDue(earlier, passes[0], loop.lengthM)) passes.unshift(earlier);
     }
     passes.forEach(usual.add);
@@ -149,10 +149,8 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
   const isLikelyStart = (pass) => {
     if (pass.beyondM > (isSlowBeside(pass, Infinity) ? 0 : GRACE_M)) return false;
     if (!usual) return !shown || offCentreM(pass) < offCentreM(shown);
-    const hasLeftTrack =
-      pass.pitEntryMs >= start.tMs || pass.tMs - start.tMs > 2 * usualRoute().timeMs;
-    const isTurnedRound = hasLeftTrack && pass.way !== usual.way;
-    return isTurnedRound && !usual.isAside(pass) && !isSlowBeside(pass, usual.speed);
+    const isRacingOnLine = !usual.isAside(pass) && !isSlowBeside(pass, usual.speed);
+    return isRacingOnLine && pass.way !== usual.way && senseOf(loop, pass) <= 0;
   };
 
   const judge = (pass) => {

@@ -93,6 +93,20 @@ export const placeOn = ({ crumbs }, point, reachM, heading, first = 0, last = In
 export const placeOfCar = (route, point, reachM = onRouteM(point.strayM)) =>
   placeOn(route, point, reachM, { x: point.sample.vx, y: point.sample.vy });
 
+const SENSE_PLACES = 2;
+
+/** Whether the end of a pass's approach ran along a route (1), against it (-1) or neither (0). */
+export const senseOf = (route, pass) => {
+  const places = [pass, ...pass.approach];
+  const countOf = (sense) =>
+    pass.approach.slice(0, SENSE_PLACES).filter((place, i) => {
+      const heading = { x: sense * (places[i].x - place.x), y: sense * (places[i].y - place.y) };
+      const middle = { x: (places[i].x + place.x) / 2, y: (places[i].y + place.y) / 2 };
+      return placeOn(route, middle, onRouteM(pass.strayM), heading);
+    }).length;
+  return Math.sign(countOf(1) - countOf(-1));
+};
+
 export const valueAt = ({ crumbs }, { index, share }, name) =>
   mix(crumbs[index][name], crumbs[index + 1][name], share);
 

@@ -6,6 +6,8 @@ import { createPassWatch } from "./passes.js";
 const AT_REST_MPS = 1;
 // The launch is traced back from the time that it takes to gain this much speed.
 const LAUNCH_GAIN_MPS = 3;
+// It is found to this share of the time between two samples.
+const LAUNCH_ERROR_SHARE = 0.25;
 // A car waits on the line if it is within its own length of it. Drift may put it further beyond the
 // line, and as far before a line that was itself placed where the car once waited.
 const ON_LINE = { metres: 3, sigmas: 2, driftM: 15 };
@@ -87,6 +89,7 @@ export const createRunCounter = ({ gate, finishGate, headingDeg, track, trace, t
       tMs: clamp(launchMs, rest.tMs - 500, tMs),
       way,
       speed: 0,
+      errorMs: LAUNCH_ERROR_SHARE * (tMs - rest.tMs),
       travelM,
       strayM,
       sample: point.sample,

@@ -146,6 +146,15 @@ describe.each([
   });
 });
 
+test("a car that turns round on the track gets no false best, and then reversed laps", () => {
+  const { track, fixes, truth } = generateDrive({ ...kart, corners: HORSESHOE, laps: 4 });
+  for (const share of [0.15, 0.25, 0.75]) {
+    const out = during(fixes, 0, truth.timeAt(4, share));
+    const valid = timeLaps(inTurn(out, backwards(out)), track).laps.filter((lap) => lap.valid);
+    expect(valid.map(({ reversed }) => Number(reversed)).join("")).toBe("000111");
+  }
+});
+
 test("if early drift makes another stretch seem the line's, the laps are counted again", () => {
   const { track, fixes, truth } = generateDrive({ ...kart, corners: HORSESHOE, laps: 6 });
   const drifted = shifted(fixes, (tMs) => [0, -16 * bump(tMs, truth.timeAt(2, 0), 140_000)]);
