@@ -86,6 +86,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
   const closesLoop = (first, pass) => {
     if (first.way !== pass.way || !isLapApart(first, pass)) return false;
     if (pass.travelM - first.travelM < ROUND_SHARE * timer.route()?.lengthM) return false;
+    if (loop && senseOf(loop, first) * senseOf(loop, pass) < 0) return false;
     const alone = createUsualCrossing(first.way);
     alone.add(first);
     const [slower, faster] = first.speed < pass.speed ? [first, pass] : [pass, first];
