@@ -1,21 +1,16 @@
+import { derivativeOf } from "./derivative.js";
 import { parseExpression } from "./expression.js";
 
-// A column is a Float64Array with one value for each time. NaN is the empty value.
+// A column has one of `values` for each time, NaN where it is empty. `jumps` lists the steps at
+// which it changes with nothing having moved, as an angle does when it wraps.
 const pairwise = (combine) => (columns) =>
-  columns.reduce((left, right) =>
-    left.map((value, index) => {
-      const result = combine(value, right[index]);
+  columns.reduce((left, right) => ({
+    values: left.values.map((value, step) => {
+      const result = combine(value, right.values[step]);
       return Number.isFinite(result) ? result : NaN;
     }),
-  );
-
-const perSecond = ([column], tMs) =>
-  column.map((value, index) => {
-    if (Number.isNaN(value)) return NaN;
-    const before = Number.isFinite(column[index - 1]) ? index - 1 : index;
-    const after = Number.isFinite(column[index + 1]) ? index + 1 : index;
-    return ((column[after] - column[before]) * 1000) / (tMs[after] - tMs[before]);
-  });
+    jumps: [...new Set([...left.jumps, ...right.jumps])],
+  }));
 
 const OPERATIONS = {
   "+": pairwise((a, b) => a + b),
@@ -24,17 +19,20 @@ const OPERATIONS = {
   "/": pairwise((a, b) => a / b),
   min: pairwise(Math.min),
   max: pairwise(Math.max),
-  abs: ([column]) => column.map(Math.abs),
-  derivative: perSecond,
+  abs: ([{ values, jumps }]) => ({ values: values.map(Math.abs), jumps }),
+  derivative: ([{ values, jumps }], tMs) => ({
+    values: derivativeOf(values, tMs, jumps),
+    jumps: [],
+  }),
 };
 
 /**
- * Gives `columnOf(name)` for recorded and maths channels alike, each worked out once.
- * `recordedColumn(name)` gives a channel's values at the times `tMs`, or null if it has none.
+ * Gives a function from an expression to its values at the times `tMs`. `recordedColumn(name)` is
+ * null for a channel that was not recorded, and only then can the name be a maths channel's.
  */
-export const createColumnSource = ({ tMs, recordedColumn, mathChannels }) => {
+export const createEvaluator = ({ tMs, recordedColumn, mathChannels }) => {
   const columns = new Map();
-  const constant = (value) => new Float64Array(tMs.length).fill(value);
+  const constant = (value) => ({ values: new Float64Array(tMs.length).fill(value), jumps: [] });
 
   const evaluate = (tree) => {
     if (tree.channel) return columnOf(tree.channel);
@@ -42,13 +40,14 @@ export const createColumnSource = ({ tMs, recordedColumn, mathChannels }) => {
     return constant(tree.number);
   };
 
+  const mathsColumn = (name) => {
+    const maths = mathChannels.find((channel) => channel.name === name);
+    return maths ? evaluate(parseExpression(maths.expression)) : constant(NaN);
+  };
+
   const columnOf = (name) => {
-    if (!columns.has(name)) {
-      const maths = mathChannels.find((channel) => channel.name === name);
-      const column = maths ? evaluate(parseExpression(maths.expression)) : recordedColumn(name);
-      columns.set(name, column ?? constant(NaN));
-    }
+    if (!columns.has(name)) columns.set(name, recordedColumn(name) ?? mathsColumn(name));
     return columns.get(name);
   };
-  return columnOf;
+  return (expression) => evaluate(parseExpression(expression)).values;
 };

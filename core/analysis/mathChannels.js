@@ -5,6 +5,7 @@ import { LAP_CHANNELS } from "./comparison.js";
 import { channelsIn, FUNCTION_NAMES, parseExpression } from "./expression.js";
 
 const MAX_MATH_CHANNELS = 50;
+const MAX_NAME_LENGTH = 32;
 const RESERVED_NAMES = [...FUNCTION_NAMES, "this", "true", "false", "null"];
 
 const findCycle = (name, inputsByName) => {
@@ -37,6 +38,28 @@ export const knownChannelNames = (lapChannelNames, mathChannels) => {
   for (const name of mathChannels.flatMap(inputsOf)) names.add(name);
   for (const { name } of mathChannels) names.delete(name);
   return [...names];
+};
+
+/**
+ * The maths channels, with a new name for each that a recorded channel's name has caught up with.
+ * Expressions follow the new name, so they keep their meaning.
+ */
+export const clearOfRecorded = (mathChannels, recordedNames) => {
+  const taken = new Set([...recordedNames, ...mathChannels.map(({ name }) => name)]);
+  const newNames = new Map();
+  for (const { name } of mathChannels.filter((maths) => recordedNames.includes(maths.name))) {
+    const numbered = (number) => `${name.slice(0, MAX_NAME_LENGTH - 3)}_${number}`;
+    let number = 2;
+    while (taken.has(numbered(number))) number++;
+    taken.add(numbered(number));
+    newNames.set(name, numbered(number));
+  }
+  const renamed = (word) => newNames.get(word) ?? word;
+  return mathChannels.map((maths) => ({
+    ...maths,
+    name: renamed(maths.name),
+    expression: maths.expression.replace(/\w+/g, renamed),
+  }));
 };
 
 const nameFault = ({ id, name }, recordedNames, mathChannels) => {
@@ -82,7 +105,7 @@ export const mathChannelSchema = (recordedNames, mathChannels) =>
       name: z
         .string()
         .trim()
-        .max(32, t("analysis:errors.nameTooLong"))
+        .max(MAX_NAME_LENGTH, t("analysis:errors.nameTooLong"))
         .regex(/^[A-Za-z]\w*$/, t("analysis:errors.nameCharacters")),
       expression: z.string().trim(),
       unit: z.string().trim().max(12, t("analysis:errors.unitTooLong")),

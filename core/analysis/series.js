@@ -25,3 +25,22 @@ export const resample = ({ tMs, values }, times, { maxGapMs, blend = mix }) => {
     return blend(from, values[index + 1] ?? NaN, (time - tMs[index]) / spanMs);
   });
 };
+
+/** The first and last steps of the rising `xs` that are needed to draw from `from` to `to`. */
+export const stepsCovering = (xs, from, to) => {
+  const stepAt = (x) => floorIndex(xs.length, (step) => xs[step], x);
+  return [from <= xs[0] ? 0 : stepAt(from), Math.min(xs.length - 1, stepAt(to) + 1)];
+};
+
+/** The lowest and highest values of lines `{xs, ys}` between two places. `low > high` if none. */
+export const extentOf = (lines, from = -Infinity, to = Infinity) => {
+  let [low, high] = [Infinity, -Infinity];
+  for (const { xs, ys } of lines) {
+    const [first, last] = stepsCovering(xs, from, to);
+    for (let step = first; step <= last; step++) {
+      if (ys[step] < low) low = ys[step];
+      if (ys[step] > high) high = ys[step];
+    }
+  }
+  return { low, high };
+};

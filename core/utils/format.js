@@ -1,5 +1,7 @@
 export const NO_VALUE = "—";
 const KM_PER_MILE = 1.609344;
+const METRES_PER_FOOT = 0.3048;
+const MOST_DECIMALS = 6;
 
 const twoDigits = (number) => String(number).padStart(2, "0");
 
@@ -30,10 +32,12 @@ export const formatDelta = (ms, decimals = 2) => {
 };
 
 /** With a true minus sign, and none on a value that rounds to zero. */
-export const formatNumber = (value, decimals) => {
+export const formatNumber = (value, decimals = 0) => {
   if (!Number.isFinite(value)) return NO_VALUE;
-  const text = Math.abs(value) < 1e6 ? value.toFixed(decimals) : value.toExponential(1);
-  return text.replace("-", Number(text) === 0 ? "" : "−");
+  if (decimals > MOST_DECIMALS && value === 0) return "0";
+  const isPlain = Math.abs(value) < 1e6 && decimals <= MOST_DECIMALS;
+  const text = isPlain ? value.toFixed(decimals) : value.toExponential(2);
+  return text.replace(/-/g, Number(text) === 0 ? "" : "−");
 };
 
 export const speedIn = (units, kph) => (units === "imperial" ? kph / KM_PER_MILE : kph);
@@ -42,6 +46,17 @@ export const speedUnit = (units) => (units === "imperial" ? "mph" : "km/h");
 
 export const formatSpeed = (kph, units) =>
   Number.isFinite(kph) ? `${Math.round(speedIn(units, kph))} ${speedUnit(units)}` : NO_VALUE;
+
+export const lengthIn = (units, metres) =>
+  units === "imperial" ? metres / METRES_PER_FOOT : metres;
+
+export const lengthUnit = (units) => (units === "imperial" ? "ft" : "m");
+
+/** A length within a lap, in metres or feet. */
+export const formatLength = (metres, units) =>
+  Number.isFinite(metres)
+    ? `${Math.round(lengthIn(units, metres))} ${lengthUnit(units)}`
+    : NO_VALUE;
 
 export const formatDistance = (metres, units) => {
   if (!Number.isFinite(metres)) return NO_VALUE;
@@ -57,15 +72,14 @@ export const formatBytes = (bytes) => {
   return `${(bytes / 1e9).toFixed(1)} GB`;
 };
 
-const DATE_AND_TIME = {
-  day: "numeric",
-  month: "short",
-  year: "numeric",
-  hour: "numeric",
-  minute: "2-digit",
-};
-// Made on first use: it is slow to make, and the command line never needs it.
-let dateTimeFormat;
+const DAY_AND_TIME = { day: "numeric", month: "short", hour: "numeric", minute: "2-digit" };
 
-export const formatDateTime = (time) =>
-  (dateTimeFormat ??= new Intl.DateTimeFormat(undefined, DATE_AND_TIME)).format(new Date(time));
+// The format is made on first use: it is slow to make, and the command line never needs it.
+const dateFormatter = (fields) => {
+  let format;
+  return (time) => (format ??= new Intl.DateTimeFormat(undefined, fields)).format(new Date(time));
+};
+
+export const formatDateTime = dateFormatter({ ...DAY_AND_TIME, year: "numeric" });
+
+export const formatDayTime = dateFormatter(DAY_AND_TIME);

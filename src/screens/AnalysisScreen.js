@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { trackNameOf } from "../components/analysis/labels.js";
+import { useWindowDimensions } from "react-native";
+import { recordedNamesOf } from "../../core/analysis/comparison.js";
+import { lapWording, trackNameOf } from "../components/analysis/labels.js";
 import { LapChips } from "../components/analysis/LapChips.js";
 import { LapPanes } from "../components/analysis/LapPanes.js";
 import { LapPickerModal } from "../components/analysis/LapPickerModal.js";
@@ -13,7 +15,7 @@ import {
   QueryView,
   Screen,
 } from "../components/common/index.js";
-import { availableChannels, useAnalysisLayout } from "../hooks/analysis/useAnalysisLayout.js";
+import { useAnalysisLayout } from "../hooks/analysis/useAnalysisLayout.js";
 import { useComparison } from "../hooks/analysis/useComparison.js";
 import { useMathChannels } from "../hooks/analysis/useMathChannels.js";
 import { useLogImport } from "../hooks/home/useLogImport.js";
@@ -29,6 +31,8 @@ export const AnalysisScreen = ({ navigation, route }) => {
   const { pickAndImport, isImporting } = useLogImport({
     onImported: (sessionId) => navigation.setParams({ sessionId, lapIds: undefined }),
   });
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
   const traces = query.data?.traces ?? NONE;
 
   const choose = (lapIds) => {
@@ -38,9 +42,10 @@ export const AnalysisScreen = ({ navigation, route }) => {
   const makeReference = (lapId) =>
     choose([...new Set([lapId, ...chosen.map(({ lap }) => lap.id)])]);
   const openMaths = () =>
-    navigation.navigate("MathChannels", {
-      channelNames: availableChannels(traces, []).map(({ name }) => name),
-    });
+    navigation.navigate("MathChannels", { channelNames: recordedNamesOf(traces) });
+  const chips = traces.length > 0 && (
+    <LapChips traces={traces} isInHeader={isLandscape} onMakeReference={makeReference} />
+  );
 
   const renderComparison = (comparison) => (
     <>
@@ -48,13 +53,17 @@ export const AnalysisScreen = ({ navigation, route }) => {
         <Banner
           key={lap.id}
           tone="warning"
-          message={t("laps.leftOut", { ...lap, track: trackNameOf(session, t), reason })}
+          message={t("laps.leftOut", {
+            lap: t("lap", lapWording({ lap, session })),
+            track: trackNameOf(session, t),
+            reason,
+          })}
         />
       ))}
       {traces.length > 0 ? (
         <>
-          <LapChips traces={traces} onMakeReference={makeReference} />
-          <LapPanes comparison={comparison} layout={layout} mathChannels={mathChannels} />
+          {!isLandscape && chips}
+          <LapPanes {...{ comparison, layout, mathChannels, isLandscape }} />
         </>
       ) : (
         <EmptyState icon="chart-line" title={t("empty.title")} message={t("empty.message")}>
@@ -66,6 +75,7 @@ export const AnalysisScreen = ({ navigation, route }) => {
 
   const actions = (
     <>
+      {isLandscape && chips}
       <IconButton icon="playlist-check" label={t("laps.choose")} onPress={() => setSheet("laps")} />
       <IconButton icon="tune" label={t("layout.title")} onPress={() => setSheet("layout")} />
       <IconButton icon="function-variant" label={t("maths.title")} onPress={openMaths} />

@@ -1,25 +1,27 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { valueAt } from "../../../core/analysis/series.js";
 import { AppText, Card, Row } from "../common/index.js";
-import { GraphPlot, GraphScale, PLOT_HEIGHT } from "./GraphPlot.js";
-import { formatGraphValue } from "./labels.js";
+import { GraphPlot, PLOT_HEIGHT } from "./GraphPlot.js";
+import { formatGraphValue, lapWording } from "./labels.js";
 import { LapMark } from "./LapMark.js";
 import { ScrubArea } from "./ScrubArea.js";
 
 /** One channel of every lap, with each lap's value at the cursor. */
-export const GraphCard = ({ graph, cursor, cursorText }) => {
+export const GraphCard = ({ graph, cursor, cursorText, marks }) => {
   const { t } = useTranslation("analysis");
+  const { from, to, x, corners } = cursor;
   const name = graph.isDelta ? t("panes.delta") : graph.label;
   const lacksLaps = graph.isDelta && graph.lines.length < 2;
   const absence = lacksLaps ? "graph.needsTwoLaps" : graph.isEmpty && "graph.noData";
-  const values = cursor.valuesOf(graph).map((value) => formatGraphValue(graph, value));
+  const values = graph.lines.map(({ xs, ys }) => formatGraphValue(graph, valueAt(xs, ys, x)));
 
   return (
     <Card testID={`graph-${name}`} style={styles.card}>
       <AppText variant="strong">
         {name}{" "}
         <AppText variant="secondary">
-          {graph.isDelta ? t("graph.deltaTo", graph.reference) : graph.unit}
+          {graph.isDelta ? t("graph.deltaTo", lapWording(graph.reference)) : graph.unit}
         </AppText>
       </AppText>
       {!absence && (
@@ -44,29 +46,26 @@ export const GraphCard = ({ graph, cursor, cursorText }) => {
       {absence ? (
         <AppText variant="secondary">{t(absence)}</AppText>
       ) : (
-        <Row style={styles.plotRow}>
-          <GraphScale graph={graph} />
-          <ScrubArea
-            label={t("graph.label", { name })}
-            valueText={`${cursorText}: ${values.join(", ")}`}
-            share={cursor.share}
-            onScrub={cursor.setShare}
-            style={styles.plot}
-          >
-            {(width) => <GraphPlot graph={graph} length={cursor.length} width={width} />}
-          </ScrubArea>
-        </Row>
+        <ScrubArea
+          label={t("graph.label", { name })}
+          valueText={`${cursorText}: ${values.join(", ")}`}
+          share={(x - from) / (to - from)}
+          onScrub={cursor.scrub}
+          onPinch={cursor.pinch}
+          style={styles.plot}
+        >
+          {(width) => <GraphPlot {...{ graph, from, to, corners, marks, width }} />}
+        </ScrubArea>
       )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { padding: 12, gap: 4 },
+  card: { paddingHorizontal: 10, paddingTop: 8, paddingBottom: 6, gap: 2 },
   values: { gap: 0 },
   // A fixed share each, so that nothing moves under the finger as the figures change width.
-  value: { width: "25%", minWidth: 64, gap: 4 },
+  value: { minWidth: "25%", gap: 4, paddingRight: 4 },
   digits: { fontVariant: ["tabular-nums"] },
-  plotRow: { gap: 0 },
-  plot: { flex: 1, height: PLOT_HEIGHT },
+  plot: { height: PLOT_HEIGHT },
 });

@@ -1,58 +1,71 @@
 import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import Svg, { Line, Path } from "react-native-svg";
+import { StyleSheet } from "react-native";
+import Svg, { Path } from "react-native-svg";
 import { usePalette } from "../../contexts/PreferencesContext.js";
 import { AppText } from "../common/index.js";
+import { CornerBands } from "./CornerBands.js";
 import { formatGraphValue } from "./labels.js";
 import { plotPath } from "./plotPath.js";
+import { plotScale } from "./plotScale.js";
 
-export const PLOT_HEIGHT = 112;
-const INSET = 8;
-const SCALE_WIDTH = 44;
+export const PLOT_HEIGHT = 116;
+const INSET = { top: 7, bottom: 21 };
+const TICK_HEIGHT = 14;
 // Dashes tell the laps apart for those who cannot tell the colours.
 export const LAP_DASHES = [undefined, undefined, "6 3", "2 3"];
 
-/** The lines of a graph. They are drawn once, and the cursor moves over them. */
-export const GraphPlot = memo(function GraphPlot({ graph, length, width }) {
-  const { series, border } = usePalette();
-  const { low, high } = graph;
-  const toX = (x) => (x / length) * width;
-  const toY = (y) =>
-    INSET + (PLOT_HEIGHT - 2 * INSET) * (high > low ? (high - y) / (high - low) : 0.5);
+/**
+ * A graph from `from` to `to`, with a bar at each lap's place in `marks`. It is drawn once, and the
+ * cursor moves over it.
+ */
+export const GraphPlot = memo(function GraphPlot({ graph, from, to, corners, marks, width }) {
+  const { series, border, card } = usePalette();
+  const { low, high, ticks, decimals } = plotScale(graph, from, to);
+  const floor = PLOT_HEIGHT - INSET.bottom;
+  const toX = (x) => ((x - from) / (to - from)) * width;
+  const toY = (y) => floor - ((y - low) / (high - low)) * (floor - INSET.top);
   return (
-    <Svg width={width} height={PLOT_HEIGHT}>
-      {[...new Set([low, high])].map((y) => (
-        <Line key={y} x1={0} x2={width} y1={toY(y)} y2={toY(y)} stroke={border} />
-      ))}
-      {graph.lines.map((line, index) => (
-        <Path
+    <>
+      <CornerBands {...{ corners, from, to, width }} />
+      <Svg width={width} height={PLOT_HEIGHT} style={StyleSheet.absoluteFill}>
+        <Path d={ticks.map((y) => `M0 ${toY(y)}H${width}`).join("")} stroke={border} />
+        {graph.lines.map((line, index) => (
+          <Path
+            key={index}
+            d={
+              plotPath(line, { from, to, toX, toY }) +
+              (marks?.[index] ? `M${toX(marks[index])} 0V${floor}` : "")
+            }
+            fill="none"
+            stroke={series[index]}
+            strokeWidth={1.75}
+            strokeLinejoin="round"
+            strokeDasharray={LAP_DASHES[index]}
+          />
+        ))}
+      </Svg>
+      {ticks.map((y, index) => (
+        <AppText
           key={index}
-          d={plotPath(line, toX, toY)}
-          fill="none"
-          stroke={series[index]}
-          strokeWidth={1.75}
-          strokeLinejoin="round"
-          strokeDasharray={LAP_DASHES[index]}
-        />
-      ))}
-    </Svg>
-  );
-});
-
-export const GraphScale = memo(function GraphScale({ graph }) {
-  const ends = graph.high > graph.low ? [graph.high, graph.low] : [graph.low];
-  return (
-    <View style={[styles.scale, ends.length === 1 && styles.flat]}>
-      {ends.map((value) => (
-        <AppText key={value} variant="caption" maxFontSizeMultiplier={1} numberOfLines={1}>
-          {formatGraphValue(graph, value)}
+          testID="axis-label"
+          variant="caption"
+          allowFontScaling={false}
+          style={[styles.tick, { top: toY(y) - TICK_HEIGHT / 2, backgroundColor: `${card}D9` }]}
+        >
+          {formatGraphValue({ ...graph, decimals }, y)}
         </AppText>
       ))}
-    </View>
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  scale: { width: SCALE_WIDTH, height: PLOT_HEIGHT, justifyContent: "space-between" },
-  flat: { justifyContent: "center" },
+  tick: {
+    position: "absolute",
+    left: 2,
+    paddingHorizontal: 2,
+    borderRadius: 3,
+    fontSize: 11,
+    lineHeight: TICK_HEIGHT,
+  },
 });

@@ -1,18 +1,22 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { isAnothers } from "../../../core/analysis/comparison.js";
 import { formatLapTime } from "../../../core/utils/format.js";
 import { AppText, Card, Row } from "../common/index.js";
-import { originOf } from "./labels.js";
+import { lapWording, shortOriginOf } from "./labels.js";
 import { LapMark } from "./LapMark.js";
 
+// Four chips share the width of a small phone.
+const ChipText = (props) => <AppText variant="caption" maxFontSizeMultiplier={1.1} {...props} />;
+
 /** The key to the laps' colours. The first lap is the reference; a tap puts another first. */
-export const LapChips = ({ traces, onMakeReference }) => {
+export const LapChips = ({ traces, isInHeader, onMakeReference }) => {
   const { t } = useTranslation("analysis");
   const showsOrigin = traces.some(
-    ({ session }) => session.kind === "shared" || session.id !== traces[0].session.id,
+    ({ session }) => isAnothers(session) || session.id !== traces[0].session.id,
   );
   return (
-    <ScrollView horizontal style={styles.strip} contentContainerStyle={styles.chips}>
+    <View style={[styles.chips, isInHeader && styles.inHeader]}>
       {traces.map(({ lap, session }, index) => (
         <Card
           key={lap.id}
@@ -22,29 +26,31 @@ export const LapChips = ({ traces, onMakeReference }) => {
           accessibilityHint={index > 0 ? t("laps.makeReference") : undefined}
           onPress={() => onMakeReference(lap.id)}
         >
-          <Row style={styles.heading}>
+          <Row wrap style={styles.heading}>
             <LapMark index={index} />
-            <AppText variant="secondary">{t("lap", lap)}</AppText>
+            <ChipText>{t("lap", lapWording({ lap, session }))}</ChipText>
           </Row>
-          <AppText variant="strong" style={styles.time}>
+          <ChipText variant="strong" style={styles.time}>
             {formatLapTime(lap.timeMs)}
-          </AppText>
-          {!lap.valid && (
-            <AppText variant="caption" tone="warning">
-              {t("laps.invalid")}
-            </AppText>
+          </ChipText>
+          {!lap.valid && <ChipText tone="warning">{t("laps.invalid")}</ChipText>}
+          {lap.reversed && <ChipText>{t("laps.reversed")}</ChipText>}
+          {showsOrigin && (
+            <ChipText numberOfLines={2} style={styles.origin}>
+              {shortOriginOf(session, t)}
+            </ChipText>
           )}
-          {showsOrigin && <AppText variant="caption">{originOf(session, t)}</AppText>}
         </Card>
       ))}
-    </ScrollView>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { flexGrow: 1, gap: 6 },
-  chip: { flexGrow: 1, paddingVertical: 6, paddingHorizontal: 7, gap: 0 },
-  time: { fontSize: 14 },
-  heading: { gap: 4 },
+  chips: { flexDirection: "row", gap: 4 },
+  inHeader: { flex: 2.4 },
+  chip: { flex: 1, paddingVertical: 5, paddingLeft: 6, paddingRight: 0, gap: 0 },
+  heading: { columnGap: 3, rowGap: 0 },
+  time: { fontSize: 13.5 },
+  origin: { fontSize: 11 },
 });

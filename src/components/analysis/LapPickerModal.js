@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
+import { lapContext } from "../../../core/text/trackWording.js";
 import { formatLapTime } from "../../../core/utils/format.js";
 import {
   MAX_LAPS,
@@ -18,21 +19,28 @@ import {
   Row,
   SheetModal,
 } from "../common/index.js";
-import { originOf, trackNameOf } from "./labels.js";
+import { UnofficialBadge } from "../tracks/UnofficialBadge.js";
+import { lapWording, originOf, trackNameOf } from "./labels.js";
 
 const SessionList = ({ laps, onOpen }) => {
   const { t } = useTranslation("analysis");
   const renderItem = ({ item: session }) => {
     const count = laps.filter((lap) => lap.sessionId === session.id).length;
-    const best = formatLapTime(session.bestLapMs);
+    const summary = t("laps.summary", {
+      count: session.lapCount,
+      best: formatLapTime(session.bestLapMs),
+      context: lapContext(session.track),
+    });
     return (
       <ListRow
         icon={session.kind === "shared" ? "account-group" : "flag-checkered"}
         title={trackNameOf(session, t)}
-        subtitle={`${originOf(session, t)}\n${t("laps.summary", { count: session.lapCount, best })}`}
+        subtitle={`${originOf(session, t)}\n${summary}`}
         right={count > 0 ? <Badge tone="info" label={t("laps.chosenHere", { count })} /> : null}
         onPress={() => onOpen(session)}
-      />
+      >
+        <UnofficialBadge track={session.track} />
+      </ListRow>
     );
   };
   return (
@@ -58,8 +66,10 @@ const LapList = ({ session, laps, onChange }) => {
     return (
       <OptionRow
         role="checkbox"
-        title={t("lap", lap)}
-        subtitle={[formatLapTime(lap.timeMs), mark].filter(Boolean).join(" · ")}
+        title={t("lap", lapWording({ lap, session }))}
+        subtitle={[formatLapTime(lap.timeMs), mark, lap.reversed && t("laps.reversed")]
+          .filter(Boolean)
+          .join(" · ")}
         selected={selected}
         disabled={others.length >= MAX_LAPS}
         onPress={() => onChange(selected ? others : [...laps, lap])}
@@ -102,6 +112,7 @@ export const LapPickerModal = ({ chosen, onDone }) => {
           <AppText variant="secondary">
             {trackNameOf(session, t)} · {originOf(session, t)}
           </AppText>
+          <UnofficialBadge track={session.track} />
           <LapList session={session} laps={laps} onChange={setLaps} />
         </>
       ) : (

@@ -1,29 +1,33 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { clamp } from "../../../core/timing/numbers.js";
 import { usePalette } from "../../contexts/PreferencesContext.js";
 
 const STEPS = { increment: 0.01, decrement: -0.01, ArrowRight: 0.01, ArrowLeft: -0.01 };
 const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
-const withinEnds = (share) => Math.min(1, Math.max(0, share));
-
 /**
  * Carries the cursor, at `share` of its width. A sideways drag or a tap moves it, and an upward
- * drag is left to the page. `children` is a function of the width.
+ * drag is left to the page. A key may step it past an edge. `children` is a function of the width.
  */
-export const ScrubArea = ({ label, valueText, share, onScrub, style, children }) => {
+export const ScrubArea = ({ label, valueText, share, onScrub, onPinch, style, children }) => {
   const { text } = usePalette();
   const [width, setWidth] = useState(0);
   const gesture = useMemo(() => {
-    const follow = ({ x }) => width > 0 && onScrub(withinEnds(x / width));
-    const drag = Gesture.Pan().activeOffsetX([-4, 4]).failOffsetY([-12, 12]);
+    const shareAt = (x) => clamp(x / Math.max(1, width), 0, 1);
+    const follow = ({ x }) => onScrub(shareAt(x));
+    const drag = Gesture.Pan().maxPointers(1).activeOffsetX([-4, 4]).failOffsetY([-12, 12]);
     return Gesture.Race(
       drag.runOnJS(true).onStart(follow).onUpdate(follow),
       Gesture.Tap().runOnJS(true).onStart(follow),
+      Gesture.Pinch()
+        .enabled(Boolean(onPinch))
+        .runOnJS(true)
+        .onChange(({ scaleChange, focalX }) => onPinch(scaleChange, shareAt(focalX))),
     );
-  }, [width, onScrub]);
-  const step = (action) => STEPS[action] && onScrub(withinEnds(share + STEPS[action]));
+  }, [width, onScrub, onPinch]);
+  const step = (action) => STEPS[action] && onScrub(share + STEPS[action]);
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

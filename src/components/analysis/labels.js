@@ -1,19 +1,25 @@
+import { isAnothers } from "../../../core/analysis/comparison.js";
+import { lapContext } from "../../../core/text/trackWording.js";
 import {
   formatDateTime,
+  formatDayTime,
   formatDelta,
   formatLapTime,
+  formatLength,
   formatNumber,
 } from "../../../core/utils/format.js";
 
-const FEET_PER_METRE = 1 / 0.3048;
-
 export const formatGraphValue = ({ isDelta, decimals }, value) =>
-  isDelta ? formatDelta(value) : formatNumber(value, decimals);
+  isDelta ? formatDelta(1000 * value, decimals) : formatNumber(value, decimals);
 
-export const formatAxisValue = (axis, x, units) => {
-  if (axis === "time") return formatLapTime(x, 2);
-  return units === "imperial" ? `${Math.round(x * FEET_PER_METRE)} ft` : `${Math.round(x)} m`;
-};
+export const formatAxisValue = (axis, x, units) =>
+  axis === "time" ? formatLapTime(x, 2) : formatLength(x, units);
+
+/** What a text about one lap is given, to word it as a lap or a run. */
+export const lapWording = ({ lap, session }) => ({
+  number: lap.number,
+  context: lapContext(session.track),
+});
 
 export const trackNameOf = (session, t) => session.track?.name ?? t("unknownTrack");
 
@@ -25,3 +31,8 @@ export const originOf = ({ kind, options, startedAt }, t) => {
     ? t("laps.sharedBy", { owner: options.ownerHandle })
     : t("laps.shared");
 };
+
+export const shortOriginOf = (session, t) =>
+  isAnothers(session)
+    ? session.options.ownerHandle || originOf(session, t)
+    : formatDayTime(session.startedAt);

@@ -49,13 +49,22 @@ export const DrawnLayers = memo(function DrawnLayers(props) {
             strokeWidth={Math.max(5 / scale, ROAD_WIDTH_M)}
           />
         )}
-        {paths.map(({ id, points, color }) => (
-          <Stroke key={id} plane={plane} points={points} stroke={color} strokeWidth={2 / scale} />
+        {paths.map(({ id, points, color, isBold }) => (
+          <Stroke
+            key={id}
+            plane={plane}
+            points={points}
+            stroke={color}
+            strokeWidth={(isBold ? 6 : 2) / scale}
+          />
         ))}
       </G>
-      {lines.map((line) => (
-        <Gate key={line.key} {...{ plane, view, line }} shortest={numbered ? 38 : 14} />
-      ))}
+      {lines.map(
+        (line) =>
+          line.ends && (
+            <Gate key={line.key} {...{ plane, view, line }} shortest={numbered ? 38 : 14} />
+          ),
+      )}
       {pinAt && (
         <Circle cx={pinAt.x} cy={pinAt.y} r={26} fill={theme.tones.info.fill} opacity={0.2} />
       )}

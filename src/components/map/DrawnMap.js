@@ -2,7 +2,8 @@ import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
-import { usePalette } from "../../contexts/PreferencesContext.js";
+import { formatLength, lengthIn } from "../../../core/utils/format.js";
+import { usePalette, useUnits } from "../../contexts/PreferencesContext.js";
 import { AppText, IconButton } from "../common/index.js";
 import { DrawnLayers } from "./DrawnLayers.js";
 import { LineHandle } from "./LineHandle.js";
@@ -10,14 +11,16 @@ import { CarDot, DOT_SIZE } from "./MapMarks.js";
 import { boundsOf, fittedView, fromScreen, toScreen, zoomedView } from "./mapView.js";
 
 const SMALLEST_CELL = 48;
-const CELLS_M = [5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10_000];
+// In metres or feet.
+const CELLS = [5, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10_000];
 
 const MapButtons = ({ padding, cellM, onZoom, onFit }) => {
   const { t } = useTranslation("tracks");
   const theme = usePalette();
+  const units = useUnits();
   return (
     <View style={[styles.buttons, { bottom: padding.bottom - 16, right: padding.right - 8 }]}>
-      <AppText variant="caption">{t("map.grid", { metres: cellM })}</AppText>
+      <AppText variant="caption">{t("map.grid", { length: formatLength(cellM, units) })}</AppText>
       <View style={[styles.pill, { backgroundColor: theme.card, borderColor: theme.border }]}>
         <IconButton repeats icon="minus" label={t("map.zoomOut")} onPress={() => onZoom(0.5)} />
         <IconButton icon="fit-to-screen-outline" label={t("map.fit")} onPress={onFit} />
@@ -27,9 +30,9 @@ const MapButtons = ({ padding, cellM, onZoom, onFit }) => {
   );
 };
 
-const Canvas = ({ size, places, padding, dots, interactive, ...scene }) => {
+const Canvas = ({ size, places, padding, dots, interactive, smallestSpanM, ...scene }) => {
   const { lines, numbered, onPress, onLinePress, onLineDrag } = scene;
-  const bounds = useMemo(() => boundsOf(places), [places]);
+  const bounds = useMemo(() => boundsOf(places, smallestSpanM), [places, smallestSpanM]);
   const { plane } = bounds;
   const fitted = useMemo(() => {
     const clearOfButtons = { ...padding, bottom: padding.bottom + (interactive ? 44 : 0) };
@@ -61,8 +64,9 @@ const Canvas = ({ size, places, padding, dots, interactive, ...scene }) => {
       .onEnd((point, isTap) => isTap && onPress?.(fromScreen(plane, view, point))),
   );
 
+  const unitM = 1 / lengthIn(useUnits(), 1);
   const cellM = interactive
-    ? (CELLS_M.find((metres) => metres * view.scale >= SMALLEST_CELL) ?? CELLS_M.at(-1))
+    ? unitM * (CELLS.find((cell) => cell * unitM * view.scale >= SMALLEST_CELL) ?? CELLS.at(-1))
     : null;
   const { outline, isOpen, paths, pin } = scene;
   const layers = (
@@ -90,12 +94,12 @@ const Canvas = ({ size, places, padding, dots, interactive, ...scene }) => {
             onDrop={onLineDrag && ((to) => onLineDrag(line.address, fromScreen(plane, view, to)))}
           />
         ))}
-      {dots.map((dot) => {
+      {dots.map(({ size = DOT_SIZE, ...dot }) => {
         const { x, y } = toScreen(plane, view, dot);
-        const transform = [{ translateX: x }, { translateY: y }];
+        const transform = [{ translateX: x - size / 2 }, { translateY: y - size / 2 }];
         return (
           <View key={dot.id} testID={`map-dot-${dot.id}`} style={[styles.dot, { transform }]}>
-            <CarDot color={dot.color} />
+            <CarDot color={dot.color} size={size} />
           </View>
         );
       })}
@@ -123,7 +127,7 @@ export const DrawnMap = (props) => {
 };
 
 const styles = StyleSheet.create({
-  dot: { position: "absolute", left: -DOT_SIZE / 2, top: -DOT_SIZE / 2, pointerEvents: "none" },
+  dot: { position: "absolute", left: 0, top: 0, pointerEvents: "none" },
   buttons: {
     position: "absolute",
     zIndex: 2,

@@ -5,7 +5,14 @@ import { AppText, Icon } from "../common/index.js";
 export const DOT_SIZE = 16;
 export const BADGE_TARGET = 44;
 
-export const CarDot = ({ color }) => <View style={[styles.dot, { backgroundColor: color }]} />;
+export const CarDot = ({ color, size = DOT_SIZE }) => (
+  <View
+    style={[
+      styles.dot,
+      { backgroundColor: color, width: size, height: size, borderRadius: size / 2 },
+    ]}
+  />
+);
 
 /** A line's number, or its flag, in a thumb-sized target. An arrow shows the direction of travel. */
 export const LineBadge = ({ line: { icon, mark, color, headingDeg, isSelected } }) => {
@@ -36,13 +43,7 @@ export const LineBadge = ({ line: { icon, mark, color, headingDeg, isSelected } 
 const centred = { alignItems: "center", justifyContent: "center" };
 
 const styles = StyleSheet.create({
-  dot: {
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: DOT_SIZE / 2,
-    borderWidth: 2,
-    borderColor: "white",
-  },
+  dot: { borderWidth: 1, borderColor: "white" },
   target: { width: BADGE_TARGET, height: BADGE_TARGET, ...centred },
   arrow: { position: "absolute", justifyContent: "flex-start" },
   badge: { width: 20, height: 20, borderRadius: 10, ...centred },

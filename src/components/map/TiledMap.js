@@ -13,8 +13,8 @@ const placeOf = ({ nativeEvent: { coordinate } }) => ({
   lon: coordinate.longitude,
 });
 
-const cornersOf = (places) => {
-  const { plane, x, y, widthM, heightM } = boundsOf(places);
+const cornersOf = (places, smallestSpanM) => {
+  const { plane, x, y, widthM, heightM } = boundsOf(places, smallestSpanM);
   return [-0.5, 0.5].map((side) =>
     toCoordinate(plane.toLatLon(x + side * widthM, y + side * heightM)),
   );
@@ -28,14 +28,14 @@ const Stroke = memo(function Stroke({ points, isClosed, color, width }) {
 /** The platform's own map, with aerial pictures to place lines by. */
 export const TiledMap = (props) => {
   const { places, padding, outline, paths, lines, dots, pin, interactive, numbered } = props;
-  const { isOpen, onPress, onLinePress, onLineDrag } = props;
+  const { isOpen, smallestSpanM, onPress, onLinePress, onLineDrag } = props;
   const theme = usePalette();
   const map = useRef(null);
   const [isReady, setReady] = useState(false);
   const [hasSize, setHasSize] = useState(false);
   // Once the driver has moved the map, a card that changes height must not move it back.
   const pannedPlaces = useRef(null);
-  const corners = useMemo(() => cornersOf(places), [places]);
+  const corners = useMemo(() => cornersOf(places, smallestSpanM), [places, smallestSpanM]);
 
   useEffect(() => {
     if (!isReady || !hasSize || pannedPlaces.current === corners) return;
@@ -62,12 +62,13 @@ export const TiledMap = (props) => {
       {outline?.length > 1 && (
         <Stroke points={outline} isClosed={!isOpen} color="#FFFFFFB0" width={5} />
       )}
-      {paths.map(({ id, points, color }) => (
-        <Stroke key={id} points={points} color={color} width={3} />
+      {paths.map(({ id, points, color, isBold }) => (
+        <Stroke key={id} points={points} color={color} width={isBold ? 7 : 3} />
       ))}
-      {lines.map(({ key, ends, color }) => (
-        <Stroke key={key} points={ends} color={color} width={4} />
-      ))}
+      {lines.map(
+        ({ key, ends, color }) =>
+          ends && <Stroke key={key} points={ends} color={color} width={4} />,
+      )}
       {numbered &&
         lines.map((line) => (
           <Marker
@@ -84,9 +85,9 @@ export const TiledMap = (props) => {
           </Marker>
         ))}
       {pin && <Marker coordinate={toCoordinate(pin)} pinColor={theme.tones.info.fill} />}
-      {dots.map((dot) => (
-        <Marker key={dot.id} coordinate={toCoordinate(dot)} anchor={CENTRE} zIndex={1}>
-          <CarDot color={dot.color} />
+      {dots.map((dot, index) => (
+        <Marker key={dot.id} coordinate={toCoordinate(dot)} anchor={CENTRE} zIndex={1 + index}>
+          <CarDot color={dot.color} size={dot.size} />
         </Marker>
       ))}
     </MapView>

@@ -12,6 +12,7 @@ import { MapSurface } from "./MapSurface";
 const NONE = [];
 const MARGIN = 24;
 const CREDIT_HEIGHT = 10;
+const CLOSE_UP_SPAN_M = 20;
 
 const gatesOf = (track) =>
   linesOf(track).map(({ line, ...address }) => ({
@@ -24,14 +25,16 @@ const gatesOf = (track) =>
   }));
 
 /**
- * A track's outline and lines, with racing `paths` `[{id, color, points: [{lat, lon}]}]` and `dots`
- * `[{id, color, lat, lon}]`. Dots are cheap to move while `track` and `paths` keep their identity.
- * Lines go by their address in the track. `insets` keeps the track clear of floating cards.
+ * A track's outline and lines, with racing `paths` `[{id, color, points: [{lat, lon}], isBold}]`,
+ * to which the view is fitted, and `dots` `[{id, color, lat, lon, size}]`. Dots are cheap to move
+ * while the rest keep their identity. Lines go by their address in the track, and `marks` are more
+ * of them, in `gatesOf`'s form. `insets` keeps the track clear of floating cards.
  */
 export const TrackMap = ({
   track,
   paths = NONE,
   dots = NONE,
+  marks = NONE,
   interactive = false,
   numbered = false,
   insets,
@@ -49,7 +52,7 @@ export const TrackMap = ({
   const gates = useMemo(() => (track ? gatesOf(track) : NONE), [track]);
 
   const drawnPlaces = useMemo(
-    () => (outline ?? NONE).concat(...paths.map(({ points }) => points)),
+    () => (paths.length > 0 ? paths.flatMap(({ points }) => points) : (outline ?? NONE)),
     [outline, paths],
   );
   // While lines are being placed the view holds still, so it is fitted to them only as a last resort.
@@ -74,12 +77,14 @@ export const TrackMap = ({
   );
   const lines = useMemo(
     () =>
-      gates.map((gate) => ({
-        ...gate,
-        isSelected: isSameAddress(gate.address, selectedLine),
-        color: theme.tones[gate.tone].fill,
-      })),
-    [gates, selectedLine, theme],
+      gates
+        .map((gate) => ({
+          ...gate,
+          isSelected: isSameAddress(gate.address, selectedLine),
+          color: theme.tones[gate.tone].fill,
+        }))
+        .concat(marks),
+    [gates, marks, selectedLine, theme],
   );
 
   return (
@@ -92,6 +97,7 @@ export const TrackMap = ({
         <MapSurface
           {...{ places, padding, outline, isOpen, paths, lines, dots, interactive, numbered }}
           {...{ onPress, onLinePress, onLineDrag }}
+          smallestSpanM={paths.length > 0 ? CLOSE_UP_SPAN_M : undefined}
           pin={drawnPlaces.length === 0 && fittedGates.length === 0 ? location : null}
         />
       )}

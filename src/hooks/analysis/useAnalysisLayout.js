@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { availableChannels } from "../../../core/analysis/graphs.js";
@@ -6,6 +7,7 @@ import { useSetting } from "../../contexts/useSetting.js";
 import {
   DEFAULT_LAYOUT,
   deleteLayout,
+  layoutNamed,
   layoutNameSchema,
   listLayouts,
   PANES,
@@ -33,22 +35,32 @@ export const useAnalysisLayout = () => {
   };
 };
 
+/** Saving under a name in use waits, as `replacing`, for `replace` or `keep`. */
 export const useSavedLayouts = (layout) => {
   const { t } = useTranslation("analysis");
+  const saved = useLogbookQuery(["analysisLayouts"], "analysisLayouts", listLayouts);
+  const [replacing, setReplacing] = useState(null);
   const { control, handleSubmit, reset } = useForm({
     resolver: zodResolver(layoutNameSchema),
     defaultValues: { name: "" },
   });
-  const { mutate: save } = useLogbookMutation(saveLayout, {
+  const { mutate } = useLogbookMutation(saveLayout, {
+    onSettled: () => setReplacing(null),
     onSuccess: () => {
       reset();
       showNotice(t("layout.savedNotice"), "success");
     },
   });
   return {
-    saved: useLogbookQuery(["analysisLayouts"], "analysisLayouts", listLayouts),
+    saved,
     control,
-    save: handleSubmit(({ name }) => save({ ...layout, name })),
+    save: handleSubmit(({ name }) => {
+      const namesake = layoutNamed(name, saved.data ?? []);
+      return namesake ? setReplacing(namesake) : mutate({ ...layout, name });
+    }),
+    replacing,
+    replace: () => mutate({ ...replacing, ...layout }),
+    keep: () => setReplacing(null),
     remove: useLogbookMutation(deleteLayout).mutate,
   };
 };

@@ -20,16 +20,21 @@ export const listLayouts = async (db) => {
   });
 };
 
-/** Saving under a name that is in use replaces that layout. */
-export const saveLayout = (db, { name, axis, panes, channelIds }) => {
+export const layoutNamed = (name, layouts) =>
+  layouts.find((layout) => layout.name === name) ??
+  layouts.find((layout) => layout.name.toLowerCase() === name.toLowerCase());
+
+/** With the `id` of a saved layout, it replaces that one. */
+export const saveLayout = (db, { id = newId(), name, axis, panes, channelIds }) => {
   const view = {
+    name,
     panes: JSON.stringify({ axis, shown: panes }),
     channelIds: JSON.stringify(channelIds),
   };
   return db
     .insertInto("analysisLayouts")
-    .values({ id: newId(), name, ...view })
-    .onConflict((conflict) => conflict.column("name").doUpdateSet(view))
+    .values({ id, ...view })
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(view))
     .execute();
 };
 

@@ -1,5 +1,5 @@
-import { compareLaps, MAX_LAPS } from "../../../core/analysis/comparison.js";
-import { fastestFirst, lapRange } from "../../../core/model/lap.js";
+import { compareLaps, isAnothers, MAX_LAPS } from "../../../core/analysis/comparison.js";
+import { fastestFirst, lapRange, lapsSameWayAs } from "../../../core/model/lap.js";
 import { SESSION_KINDS } from "../../../core/model/session.js";
 import { getLap, listLaps } from "./laps.js";
 import { listReferenceSessions } from "./references.js";
@@ -16,12 +16,11 @@ export const listSessionsWithLaps = async (db) => {
 const suggestLaps = async (db, session) => {
   const laps = await listLaps(db, session.id);
   laps.sort(fastestFirst);
-  const isAnothers = ({ kind }) => kind === "shared" || kind === "guest";
   const isTeammates = isAnothers(session) && session.track?.startLine;
   const atTrack = isTeammates ? await listReferenceSessions(db, session.track) : [];
   const own = atTrack.find((other) => !isAnothers(other));
   const ownBest = own ? (await listLaps(db, own.id)).filter((lap) => lap.isBest) : [];
-  return [...ownBest, ...laps].slice(0, 2);
+  return [...ownBest, ...lapsSameWayAs(laps[0], laps)].slice(0, 2);
 };
 
 /**
@@ -41,12 +40,13 @@ export const findChosenLaps = async (db, { sessionId, lapIds = [] }) => {
   );
 };
 
-/** Reads only the samples of the chosen laps, however long their sessions, and compares them. */
-export const openComparison = async (db, chosen) => {
-  const withSamples = async ({ lap, session }) => {
-    const range = lapRange(lap);
-    const fixes = await readFixes(db, session.id, range);
-    return { lap, session, fixes, channels: await readChannels(db, session.id, range) };
-  };
-  return compareLaps(await Promise.all(chosen.map(withSamples)));
+/** A lap with only its own samples, however long its session. */
+export const withSamples = async (db, { lap, session }) => {
+  const [fixes, channels] = await Promise.all(
+    [readFixes, readChannels].map((read) => read(db, session.id, lapRange(lap))),
+  );
+  return { lap, session, fixes, channels };
 };
+
+export const openComparison = async (db, chosen) =>
+  compareLaps(await Promise.all(chosen.map((each) => withSamples(db, each))));

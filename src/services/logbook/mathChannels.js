@@ -1,5 +1,6 @@
-import { usersOf } from "../../../core/analysis/mathChannels.js";
+import { clearOfRecorded, usersOf } from "../../../core/analysis/mathChannels.js";
 import { t } from "../../../core/text/i18n.js";
+import { atomically } from "./writes.js";
 
 export const listMathChannels = (db) =>
   db.selectFrom("mathChannels").selectAll().orderBy("name").execute();
@@ -11,6 +12,21 @@ export const saveMathChannel = (db, channel) =>
     .values(channel)
     .onConflict((conflict) => conflict.column("id").doUpdateSet(channel))
     .execute();
+
+/** Renames the maths channels that have one of `recordedNames`. Gives each one's `{from, to}`. */
+export const freeRecordedNames = async (db, recordedNames) => {
+  const saved = await listMathChannels(db);
+  const cleared = clearOfRecorded(saved, recordedNames);
+  const renames = cleared
+    .map(({ name }, index) => ({ from: saved[index].name, to: name }))
+    .filter(({ from, to }) => from !== to);
+  if (renames.length > 0) {
+    await atomically(db, async (transaction) => {
+      for (const channel of cleared) await saveMathChannel(transaction, channel);
+    });
+  }
+  return renames;
+};
 
 export const deleteMathChannel = async (db, { id, name }) => {
   const users = usersOf(name, await listMathChannels(db));

@@ -80,7 +80,8 @@ test("graphs convert speed, work out maths channels, and leave gaps empty", () =
 
 test("a drawn line keeps a narrow peak and breaks at a gap", () => {
   const line = { xs: [0, 0.2, 0.4, 0.6, 1, 2, 3], ys: [1, 9, 2, 3, NaN, 4, 5] };
-  expect(plotPath(line, Number, Number)).toBe("M0.0 1.0L0.2 9.0M2.0 4.0L3.0 5.0");
+  expect(plotPath(line, { from: 0, to: 3, toX: Number, toY: Number })).toBe("M0 1L0.2 9M2 4L3 5");
+  expect(plotPath(line, { from: 2.2, to: 2.8, toX: Number, toY: Number })).toBe("M2 4L3 5");
 });
 
 describe("in the logbook", () => {

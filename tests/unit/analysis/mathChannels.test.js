@@ -1,14 +1,15 @@
 import fc from "fast-check";
-import { createColumnSource } from "../../../core/analysis/evaluate.js";
+import { createEvaluator } from "../../../core/analysis/evaluate.js";
 import { mathChannelSchema } from "../../../core/analysis/mathChannels.js";
 
 const RECORDED = { speedKph: [0, 36, 72, 108], rpm: [1000, 2000, NaN, 4000] };
 const channel = (name, expression) => ({ id: name, name, expression, unit: "" });
 
 const valuesOf = (expression, others = []) => [
-  ...createColumnSource({
+  ...createEvaluator({
     tMs: [0, 500, 1000, 1500],
-    recordedColumn: (name) => (RECORDED[name] ? Float64Array.from(RECORDED[name]) : null),
+    recordedColumn: (name) =>
+      RECORDED[name] ? { values: Float64Array.from(RECORDED[name]), jumps: [] } : null,
     mathChannels: [...others, channel("result", expression)],
   })("result"),
 ];
