@@ -1,11 +1,14 @@
-import { run } from "./run.js";
+import { run, runTogether } from "./run.js";
 
-run("node scripts/installSystemPackages.js");
-run("node scripts/installPackages.js");
-run("npm run lint");
-run("node scripts/buildWeb.js");
 // The phone bundles catch imports that only the web accepts. Hermes ships no compiler for Arm Linux.
 const bytecode = process.arch === "x64" ? "" : "--no-bytecode";
-run(`expo export --platform ios --platform android --output-dir dist/native ${bytecode}`);
+const bundlePhones = `expo export --platform ios --platform android --output-dir dist/native ${bytecode}`;
+
+await runTogether("node scripts/installSystemPackages.js", "node scripts/installPackages.js");
+await runTogether(
+  "node scripts/buildSqlite.js",
+  "npm run lint",
+  `node scripts/buildWeb.js && ${bundlePhones}`,
+);
 run("jest --maxWorkers=100%");
 run("playwright test");
