@@ -1,3 +1,4 @@
+import { createCrewCalls } from "../live/crewCalls.js";
 import { blankFrame } from "../model/frame.js";
 import { DEFAULT_CHOICES } from "../model/session.js";
 import { ALARM_CHANNELS, createAlarmWatch } from "./alarms.js";
@@ -33,6 +34,8 @@ const blankOwn = () => ({
   /** What `createAlarmWatch` gives, and the first raised one that the driver has not dismissed. */
   concerns: [],
   alarm: null,
+  /** The pit crew's, as `createCrewCalls` gives it. */
+  crewMessage: null,
   isMuted: false,
 });
 
@@ -52,6 +55,7 @@ export const createCockpit = (timing, choices = {}) => {
   const [road, lines] = [createRoadAhead(), createLineWatch(timing, options)];
   const planner = createSpeechPlanner(road);
   const announce = createAnnouncer(planner, options);
+  const crew = createCrewCalls(planner, options);
   const [trendAt, lastMinimum] = [createTrend(), createLastMinimum()];
   const dismissed = new Map();
   const events = [];
@@ -108,8 +112,10 @@ export const createCockpit = (timing, choices = {}) => {
     own.trendLevel = trendAt(tMs, shown, doubtMs > 0);
     own.bestPace = bestPace.follow(frame, trace, recordFor(frame));
     own.cornerMinimumKph = lastMinimum(speedKph);
-    const call = planner.next(tMs);
-    return own.isMuted && call?.tone !== "alarm" ? null : call;
+    const planned = planner.next(tMs);
+    const call = own.isMuted && planned?.tone !== "alarm" ? null : planned;
+    own.crewMessage = crew.advance(tMs, call);
+    return call;
   };
 
   const readField = (name) =>
@@ -122,6 +128,7 @@ export const createCockpit = (timing, choices = {}) => {
     addEvent: (event) => events.push(event),
     hasEvents: () => events.length > 0,
     addChannels: readings.add,
+    addCrewMessage: crew.add,
     advance,
     view: () => ({ ...shown, ...own, fields: options.fields.map(readField) }),
     setMuted: (isMuted) => (own.isMuted = isMuted),

@@ -4,13 +4,15 @@ import { createObservable, derive } from "../utils/observable.js";
 /**
  * What happens in the running session, for features that the recorder does not know about.
  *
- *   started {session, resumed}
+ *   started {session, resumed, run}          `run` has nowMs(), view(), laps() and track()
  *   fix     {sessionId, fix, nowMs, frame}   times count from the session's start
+ *   channels {sessionId, row}
  *   lap     {sessionId, lap}
  *   stopped {sessionId}                      everything is in the logbook by then
  *
  * Those features emit `mark {name, source, isWorking}` to light their mark on the Live timer.
  * `name` is "filming" or "streaming", and `source` tells one camera from another.
+ * They emit `crewMessage {id, from, text}` to have it shown, and spoken on a straight.
  */
 export const sessionEvents = new EventEmitter();
 

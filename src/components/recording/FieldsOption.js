@@ -7,31 +7,31 @@ import { SheetRow } from "./SheetRow.js";
 
 const labelOf = (name) => describeField(name).label;
 
-/** A third choice takes the place of the oldest. */
-const toggled = (names, name) =>
-  names.includes(name)
-    ? names.filter((other) => other !== name)
-    : [...names, name].slice(-MAX_EXTRA_FIELDS);
+/** One choice too many takes the place of the oldest. */
+const toggled = (names, name, most) =>
+  names.includes(name) ? names.filter((other) => other !== name) : [...names, name].slice(-most);
 
-const FieldRows = ({ value, onChange }) =>
-  fieldsToOffer(useRecentChannels(), value).map((name) => (
-    <OptionRow
-      key={name}
-      role="checkbox"
-      title={labelOf(name)}
-      selected={value.includes(name)}
-      onPress={() => onChange(toggled(value, name))}
-    />
-  ));
+const FieldRows = ({ value, onChange, most = MAX_EXTRA_FIELDS, leftOut = [] }) =>
+  fieldsToOffer(useRecentChannels(), value)
+    .filter((name) => !leftOut.includes(name))
+    .map((name) => (
+      <OptionRow
+        key={name}
+        role="checkbox"
+        title={labelOf(name)}
+        selected={value.includes(name)}
+        onPress={() => onChange(toggled(value, name, most))}
+      />
+    ));
 
-export const FieldsOption = (choice) => {
+export const FieldsOption = ({ title, about, ...choice }) => {
   const { t } = useTranslation("recording");
   return (
     <SheetRow
       icon="gauge"
-      title={t("fields.title")}
+      title={title ?? t("fields.title")}
       subtitle={choice.value.map(labelOf).join(", ") || t("fields.none")}
-      about={t("fields.about")}
+      about={about ?? t("fields.about")}
     >
       <FieldRows {...choice} />
     </SheetRow>

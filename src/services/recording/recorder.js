@@ -137,6 +137,8 @@ export const openRecorder = async ({ db, session, fromMs, fallbackReference, onE
     saveProblem: saver.problem,
     moveTo: (otherTrack) => (moving = moveTo(otherTrack)),
     track: () => track,
+    /** A lap that changes is replaced by a new object. */
+    laps: () => board.laps,
     recordMs: () => record?.timeMs,
     lastFix: () => lastFix,
     frameAt: (tMs) => board.countInto(timer.frameAt(tMs)),

@@ -60,6 +60,7 @@ export const startSessionRun = async (
     endMs = tMs;
     clearInterval(displayTimer);
     events.off("mark", marks.report);
+    events.off("crewMessage", cockpit.addCrewMessage);
     stopLayoutWatch?.();
     feed.close();
   };
@@ -91,6 +92,7 @@ export const startSessionRun = async (
       recorder.addChannels(row);
       cockpit.addChannels(row);
       afterSample();
+      emit("channels", { sessionId, row });
     },
     onGap: ({ deviceId, fromMs, toMs }) =>
       recorder.addGap({ deviceId, startMs: fromMs - zeroMs, endMs: toMs - zeroMs }),
@@ -125,7 +127,9 @@ export const startSessionRun = async (
   };
   const stopLayoutWatch = watchLayout?.(recorder.moveTo);
   events.on("mark", marks.report);
-  emit("started", { session: setup.session, resumed });
+  events.on("crewMessage", cockpit.addCrewMessage);
+  const run = { nowMs, view: cockpit.view, laps: recorder.laps, track: recorder.track };
+  emit("started", { session: setup.session, resumed, run });
   display();
   const displayTimer = setInterval(display, DISPLAY_EVERY_MS);
 
