@@ -4,6 +4,7 @@ import { identifyUsers } from "./accounts/identity.js";
 import { accountsRoutes } from "./accounts/routes.js";
 import { guardDeletes } from "./backup/deletes.js";
 import { backupRoutes } from "./backup/routes.js";
+import { openBus } from "./bus/bus.js";
 import { clipsRoutes } from "./clips/routes.js";
 import { openDatabase } from "./database/openDatabase.js";
 import { exportsRoutes } from "./exports/routes.js";
@@ -48,6 +49,8 @@ export const buildServer = async (settings) => {
   app.decorate("db", db);
   app.decorate("mailer", createMailer(settings.mail, app.log));
   app.addHook("onClose", () => db.destroy());
+  app.decorate("bus", await openBus(settings, app.log));
+  app.addHook("onClose", app.bus.close);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);

@@ -119,6 +119,7 @@ export const accountsRoutes = async (app) => {
         });
       }
       await replacePassword(db, { userId: user.id, passwordHash: await hashPassword(newPassword) });
+      app.bus.accessChanged(user.id);
       return reply.code(204).send();
     },
   });
@@ -128,6 +129,7 @@ export const accountsRoutes = async (app) => {
     schema: { summary: "End this token" },
     handler: async (request, reply) => {
       await endToken(db, bearerToken(request));
+      app.bus.accessChanged(request.user.id);
       return reply.code(204).send();
     },
   });
@@ -151,13 +153,16 @@ export const accountsRoutes = async (app) => {
         passwordHash: await hashPassword(request.body.newPassword),
         keptToken: bearerToken(request),
       });
+      app.bus.accessChanged(request.user.id);
       return reply.code(204).send();
     },
   });
 
   app.delete("/me/data", {
     onRequest,
-    schema: { summary: "Delete your logs, media, exports, attachments and streaming key" },
+    schema: {
+      summary: "Delete your logs, media, exports, attachments, live streams and streaming key",
+    },
     handler: async ({ user }, reply) => {
       await app.eraseUserData(user.id, { deletingAccount: false });
       return reply.code(204).send();
@@ -171,6 +176,7 @@ export const accountsRoutes = async (app) => {
       await confirmPassword(request);
       await app.eraseUserData(request.user.id, { deletingAccount: true });
       await deleteUser(db, request.user.id);
+      app.bus.accessChanged(request.user.id);
       return reply.code(204).send();
     },
   });

@@ -8,6 +8,7 @@ import * as migration007 from "./007_catalogue.js";
 import * as migration008 from "./008_backup.js";
 import * as migration009 from "./009_tickets.js";
 import * as migration010 from "./010_passwordResets.js";
+import * as migration011 from "./011_pitWall.js";
 
 // A released migration never changes. A new schema gets a new number.
 export const migrations = {
@@ -21,4 +22,5 @@ export const migrations = {
   "008_backup": migration008,
   "009_tickets": migration009,
   "010_passwordResets": migration010,
+  "011_pitWall": migration011,
 };

@@ -8,8 +8,8 @@ import { AppText } from "./AppText.js";
 import { BackButton, HelpButton } from "./HeaderButtons.js";
 import { Row } from "./Section.js";
 
-const Body = ({ list, scroll, paddingBottom, children }) => {
-  const content = [styles.column, styles.content, { paddingBottom }];
+const Body = ({ list, scroll, column, paddingBottom, children }) => {
+  const content = [column, styles.content, { paddingBottom }];
   const scrolling = { keyboardShouldPersistTaps: "handled", contentContainerStyle: content };
   if (list) {
     const header = <View style={styles.stack}>{children}</View>;
@@ -24,13 +24,23 @@ const Body = ({ list, scroll, paddingBottom, children }) => {
  * system bars, the tab bar and the keyboard. `list` takes FlatList's props and puts the children
  * above its rows. `footer` stays at the bottom.
  */
-export const Screen = ({ title, subtitle, actions, footer, list, scroll = true, children }) => {
+export const Screen = ({
+  title,
+  subtitle,
+  actions,
+  footer,
+  list,
+  scroll = true,
+  maxWidth = MAX_CONTENT_WIDTH,
+  children,
+}) => {
   const { page } = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const clearance =
     PAGE_PADDING + (isTab ? TAB_BAR.height + Math.max(bottom, TAB_BAR.margin) : bottom);
   const frame = { backgroundColor: page, paddingTop: top, paddingLeft: left, paddingRight: right };
+  const column = [styles.column, { maxWidth }];
   const heading = (
     <AppText variant="title" style={isTab && styles.tabTitle}>
       {title}
@@ -39,19 +49,24 @@ export const Screen = ({ title, subtitle, actions, footer, list, scroll = true, 
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame]}>
-      <Row style={[styles.column, styles.buttons]}>
+      <Row style={[column, styles.buttons]}>
         {isTab ? heading : <BackButton />}
         {!isTab && <View style={styles.fill} />}
         {actions}
         <HelpButton />
       </Row>
-      <Body list={list} scroll={scroll} paddingBottom={footer ? PAGE_PADDING : clearance}>
+      <Body
+        list={list}
+        scroll={scroll}
+        column={column}
+        paddingBottom={footer ? PAGE_PADDING : clearance}
+      >
         {!isTab && title ? heading : null}
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         {children}
       </Body>
       {footer && (
-        <View style={[styles.column, styles.content, { paddingBottom: clearance }]}>{footer}</View>
+        <View style={[column, styles.content, { paddingBottom: clearance }]}>{footer}</View>
       )}
     </KeyboardAvoidingView>
   );
@@ -59,7 +74,7 @@ export const Screen = ({ title, subtitle, actions, footer, list, scroll = true, 
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  column: { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center" },
+  column: { width: "100%", alignSelf: "center" },
   buttons: { gap: 0, paddingHorizontal: 6, paddingTop: 8 },
   tabTitle: { flex: 1, paddingLeft: 10 },
   content: { paddingHorizontal: PAGE_PADDING, paddingTop: 8, gap: 12 },

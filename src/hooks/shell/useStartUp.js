@@ -11,7 +11,7 @@ import { startApp } from "../../store/startApp.js";
 
 preventAutoHideAsync();
 
-const FONT_FILES = {
+export const FONT_FILES = {
   Inter_400Regular,
   Inter_500Medium,
   Inter_600SemiBold,
