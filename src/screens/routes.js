@@ -5,6 +5,7 @@ import { BackupScreen } from "./BackupScreen.js";
 import { CarChannelsScreen } from "./CarChannelsScreen.js";
 import { CloudScreen } from "./CloudScreen.js";
 import { CloudStorageScreen } from "./CloudStorageScreen.js";
+import { CornerScreen } from "./CornerScreen.js";
 import { DataUseScreen } from "./DataUseScreen.js";
 import { DeviceDetailScreen } from "./DeviceDetailScreen.js";
 import { DevicesScreen } from "./DevicesScreen.js";
@@ -38,6 +39,7 @@ export const TAB_ROUTES = {
 export const STACK_ROUTES = {
   Settings: { component: SettingsScreen },
   SessionSummary: { component: SessionSummaryScreen },
+  Corner: { component: CornerScreen },
   TrackDetail: { component: TrackDetailScreen },
   SessionSetup: { component: SessionSetupScreen },
   Import: { component: ImportScreen },
