@@ -21,6 +21,10 @@ export const mostExportBytes = (durationMs) =>
 
 export const totalDurationMs = (parts) => parts.reduce((sum, part) => sum + part.durationMs, 0);
 
+/** The time since the first frame on the drive's clock, which runs on through the video's `cuts`. */
+export const drivenMsAt = (tick, cuts = []) =>
+  cuts.reduce((ms, cut) => (cut.atMs <= tick * TICK_MS ? ms + cut.skippedMs : ms), tick * TICK_MS);
+
 const DAY_MS = 86_400_000;
 const series = (value) => z.array(value.nullable()).max(MAX_EXPORT_MS / TICK_MS + 1);
 const mapPoint = z.tuple([z.int().min(0).max(MAP_SIDE), z.int().min(0).max(MAP_SIDE)]);
@@ -53,9 +57,18 @@ export const exportRequestSchema = z.object({
               number: z.int().min(0).max(99_999),
               startMs: z.int().min(-DAY_MS).max(DAY_MS),
               timeMs: z.int().min(1).max(DAY_MS),
+              reversed: z.boolean().optional(),
             }),
           )
           .max(500),
+        /** Where the video skips some of the drive, as between two files or two runs. */
+        cuts: z
+          .array(z.object({ atMs: z.int().min(0), skippedMs: z.int().min(0).max(DAY_MS) }))
+          .max(MAX_PARTS)
+          .optional(),
+        areRuns: z.boolean().optional(),
+        /** The laps were timed at a start line that was learned from the driving. */
+        isUnofficial: z.boolean().optional(),
       })
       .optional(),
     map: z

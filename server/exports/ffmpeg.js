@@ -17,6 +17,21 @@ const DECODED_PIXELS = 40e6;
 const MOST_THREADS = Math.min(8, availableParallelism() + 1);
 const MAX_MEMORY_MB = 1500;
 
+/** PQ and HLG. A phone's Dolby Vision is HLG underneath. */
+const HDR_TRANSFERS = ["smpte2084", "arib-std-b67"];
+// ITU-R BT.2408 puts white paper at 203 nits, on a display that peaks at 1,000.
+const [WHITE_NITS, PEAK_NITS] = [203, 1000];
+/** Light up to this share of white is kept as it is, and the highlights are rolled off above it. */
+const KNEE = 0.5;
+
+const EXPLAINED_FAILURES = [
+  [
+    /allocate memory|get_buffer\(\) failed|malloc/,
+    `This needs over ${MAX_MEMORY_MB} MB to render. Use a smaller picture or fewer clips.`,
+  ],
+  [/No such filter: 'zscale'/, "This clip is HDR, and the server's ffmpeg lacks libzimg for it."],
+];
+
 // Our end of its input closes however this process ends, even by SIGKILL, and ffmpeg goes with it.
 const SUPERVISED_FFMPEG = `exec 3<&0; (read _ <&3; kill -9 0) >&- 2>&- &
 ulimit -d ${MAX_MEMORY_MB * 1000}; exec ffmpeg "$@"`;
@@ -30,6 +45,11 @@ const onlyTheFile = (path) => [
 
 /** An error whose message is fit to show to the user. */
 export class RenderError extends Error {}
+
+export const damagedClip = (stretch = "this") =>
+  new RenderError(
+    `The clip has no picture for ${stretch}. Its file is cut off or damaged: remove it and add it again, or choose other laps.`,
+  );
 
 /** Whether this machine has ffprobe, and an ffmpeg with H.264 and subtitles. */
 export const canRender = async () => {
@@ -46,7 +66,7 @@ export const canRender = async () => {
 
 const even = (value) => Math.max(2, 2 * Math.round(value / 2));
 
-/** The size that a clip is rendered at, and whether it has sound. */
+/** The size that a clip is rendered at, and what else decides how it is rendered. */
 export const probeClip = async (path, signal) => {
   const args = ["-v", "error", "-of", "json", "-show_streams", ...onlyTheFile(path)];
   const streams = await run("ffprobe", args, { signal, timeout: PROBE_TIMEOUT_MS }).then(
@@ -54,7 +74,9 @@ export const probeClip = async (path, signal) => {
     () => [],
   );
   const video = streams.find((stream) => stream.codec_type === "video" && stream.width > 0);
-  if (!video) throw new RenderError("The clip is not an MP4, MOV, WebM, MKV, AVI or TS video.");
+  if (!video) {
+    throw new RenderError("The clip is cut off, or not an MP4, MOV, WebM, MKV, AVI or TS video.");
+  }
 
   const rotation = video.side_data_list?.find((data) => "rotation" in data)?.rotation ?? 0;
   const [pixelWidth, pixelHeight] = (video.sample_aspect_ratio ?? "").split(":").map(Number);
@@ -70,16 +92,45 @@ export const probeClip = async (path, signal) => {
     height: even(height * scale),
     sourcePixels: video.width * video.height,
     hasSound: streams.some((stream) => stream.codec_type === "audio"),
+    hdrTransfer: HDR_TRANSFERS.find((transfer) => transfer === video.color_transfer),
+    pictureMs: 1000 * video.duration,
   };
 };
 
 const seconds = (ms) => (ms / 1000).toFixed(3);
 
-/** Joins `parts` ({path, fromMs, durationMs}) and draws `overlayFilter`, if any, over them. */
-export const renderArguments = ({ parts, format, overlayFilter, output }) => {
-  const { width, height, hasSound, sourcePixels } = format;
+const toneMapping = (transfer) => [
+  `setparams=color_trc=${transfer}:color_primaries=bt2020:colorspace=bt2020nc`,
+  `zscale=t=linear:p=bt709:npl=${WHITE_NITS}`,
+  "format=gbrpf32le",
+  `tonemap=mobius:param=${KNEE}:desat=0:peak=${PEAK_NITS / WHITE_NITS}`,
+  "zscale=t=bt709:m=bt709:r=tv",
+  "format=yuv420p",
+  "sidedata=delete",
+];
+
+/** A part of another shape than the `frame` gets black bars. */
+const fittingFilters = ({ width, height, hdrTransfer }, frame) => {
+  const scale = Math.min(frame.width / width, frame.height / height);
+  return [
+    `scale=${even(width * scale)}:${even(height * scale)}`,
+    ...(hdrTransfer ? toneMapping(hdrTransfer) : []),
+    `pad=${frame.width}:${frame.height}:-1:-1`,
+    "setsar=1",
+  ];
+};
+
+/**
+ * Joins `parts` at the first one's size, and draws `overlayFilter`, if any, over them. A part is
+ * `{path, fromMs, durationMs}` with what `probeClip` found.
+ */
+export const renderArguments = ({ parts, overlayFilter, output }) => {
+  const hasSound = parts.every((part) => part.hasSound);
+  const sourcePixels = parts.reduce((sum, part) => sum + part.sourcePixels, 0);
   const decoders = Math.min(MOST_THREADS, Math.floor(DECODED_PIXELS / sourcePixels) || 1);
-  const scaled = parts.map((_, n) => `[${n}:v:0]scale=${width}:${height},setsar=1[v${n}]`);
+  const scaled = parts.map(
+    (part, n) => `[${n}:v:0]${fittingFilters(part, parts[0]).join(",")}[v${n}]`,
+  );
   const pieces = parts.map((_, n) => `[v${n}]${hasSound ? `[${n}:a:0]` : ""}`).join("");
   const graph = [
     ...scaled,
@@ -124,11 +175,10 @@ export const runFfmpeg = async (args, { cwd, signal, onRenderedMs }) => {
   const [code] = await once(child, "close");
   signal?.removeEventListener("abort", kill);
   signal?.throwIfAborted();
-  if (/allocate memory|get_buffer\(\) failed|malloc/.test(errors)) {
-    throw new RenderError(
-      `This needs over ${MAX_MEMORY_MB} MB to render. Use a smaller picture or fewer clips.`,
-    );
+  for (const [sign, message] of EXPLAINED_FAILURES) {
+    if (sign.test(errors)) throw new RenderError(message);
   }
+  if (code !== 0 && /Invalid data found|partial file/.test(errors)) throw damagedClip();
   if (code !== 0) throw new Error(`ffmpeg ended with ${code}: ${errors}`);
   return frames;
 };

@@ -1,5 +1,5 @@
 // Lays the gauges out in the corners of the picture, as subtitles.
-import { MAP_SIDE, RESULT_HOLD_MS, TICK_MS } from "../../core/api/exportRequest.js";
+import { drivenMsAt, MAP_SIDE, RESULT_HOLD_MS, TICK_MS } from "../../core/api/exportRequest.js";
 import { formatDelta, formatLapTime, NO_VALUE } from "../../core/utils/format.js";
 import { COLOURS, cue, roundedBox, shape, subtitleFile, text } from "./subtitles.js";
 
@@ -9,6 +9,7 @@ const MARGIN = 40;
 const PADDING = 24;
 const READOUT_HEIGHT = 140;
 const DIGIT_WIDTH = 44;
+const [LABEL_SIZE, LETTER_WIDTH] = [38, 17.6];
 const MAP_BOX = 300;
 const DOT = 26;
 const [PANEL_LAYER, FIGURE_LAYER, DOT_LAYER] = [0, 1, 2];
@@ -42,7 +43,7 @@ const readout = (box, durationMs, labelAt, figureAt) => {
   return [
     panel({ ...box, height: READOUT_HEIGHT }, durationMs),
     ...runs(durationMs, (tick) =>
-      text({ x, y: box.y + 12, size: 38, colour: COLOURS.grey }, labelAt(tick)),
+      text({ x, y: box.y + 12, size: LABEL_SIZE, colour: COLOURS.grey }, labelAt(tick)),
     ),
     ...runs(durationMs, (tick) => {
       const { figure, colour } = figureAt(tick);
@@ -80,23 +81,47 @@ const deltaGauge = ({ valuesMs }, screen, durationMs) =>
     },
   );
 
-const lapTimeGauge = ({ laps }, screen, durationMs) => {
-  const longestMs = Math.max(0, ...laps.map(({ timeMs }) => timeMs));
+const labelWidthFor = (words) => Math.ceil(words.length * LETTER_WIDTH) + 2 * PADDING;
+
+/** A line of small words under the readout whose top left is at `x, y`. */
+const footnote = ({ x, y }, durationMs, words) => {
+  const top = y + READOUT_HEIGHT + 8;
+  const look = { x: x + PADDING, y: top + 8, size: LABEL_SIZE, colour: COLOURS.warning };
+  return [
+    panel({ x, y: top, width: labelWidthFor(words), height: LABEL_SIZE + 16 }, durationMs),
+    cue(FIGURE_LAYER, 0, durationMs, text(look, words)),
+  ];
+};
+
+const lapTimeGauge = ({ laps, cuts, areRuns, isUnofficial }, screen, durationMs) => {
   // A lap that has just ended comes first in the list, so its result stays up for a moment.
   const lapAt = (tMs) =>
     laps.find(({ startMs, timeMs }) => startMs <= tMs && tMs < startMs + timeMs + RESULT_HOLD_MS);
-  return readout(
-    { x: MARGIN, y: MARGIN, width: widthFor(formatLapTime(longestMs).length) },
-    durationMs,
-    (tick) => `LAP ${lapAt(tick * TICK_MS)?.number ?? ""}`,
-    (tick) => {
-      const lap = lapAt(tick * TICK_MS);
-      if (!lap) return { figure: NO_VALUE };
-      const elapsedMs = tick * TICK_MS - lap.startMs;
-      if (elapsedMs >= lap.timeMs) return { figure: formatLapTime(lap.timeMs) };
-      return { figure: formatLapTime(Math.floor(elapsedMs / TICK_MS) * TICK_MS, 1) };
-    },
+  const labelOf = (lap) =>
+    `${areRuns ? "RUN" : "LAP"} ${lap?.number ?? ""}${lap?.reversed ? " REVERSED" : ""}`;
+  const timeAt = (tMs) => {
+    const lap = lapAt(tMs);
+    if (!lap) return NO_VALUE;
+    const elapsedMs = tMs - lap.startMs;
+    if (elapsedMs >= lap.timeMs) return formatLapTime(lap.timeMs);
+    return formatLapTime(Math.floor(elapsedMs / TICK_MS) * TICK_MS, 1);
+  };
+
+  const longestMs = Math.max(0, ...laps.map(({ timeMs }) => timeMs));
+  const width = Math.max(
+    widthFor(formatLapTime(longestMs).length),
+    ...laps.map(labelOf).map(labelWidthFor),
   );
+  const box = { x: MARGIN, y: MARGIN, width };
+  return [
+    ...readout(
+      box,
+      durationMs,
+      (tick) => labelOf(lapAt(drivenMsAt(tick, cuts))),
+      (tick) => ({ figure: timeAt(drivenMsAt(tick, cuts)) }),
+    ),
+    ...(isUnofficial ? footnote(box, durationMs, "UNOFFICIAL LINE") : []),
+  ];
 };
 
 const mapGauge = ({ outline, places }, screen, durationMs) => {

@@ -7,6 +7,7 @@ export const COLOURS = {
   grey: "D6D1D1",
   gain: "58D130",
   loss: "6169FF",
+  warning: "0A9FFF",
   blue: "FF9C40",
 };
 

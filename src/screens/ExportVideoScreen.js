@@ -36,9 +36,9 @@ export const ExportVideoScreen = ({ navigation, route }) => {
         </Banner>
       )}
       <QueryView query={query}>
-        {() =>
+        {({ session }) =>
           draft ? (
-            <ExportChoices draft={draft} />
+            <ExportChoices draft={draft} track={session.track} />
           ) : (
             <EmptyState
               icon="movie-open-outline"

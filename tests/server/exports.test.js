@@ -1,6 +1,15 @@
 import { execFileSync, spawnSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { fileChecksum, sha256 } from "../../server/media/mediaFiles.js";
@@ -59,6 +68,7 @@ const saved = async (user, job) => {
   writeFileSync(path, (await user.call("GET", `${job.path}/video`)).body);
   return path;
 };
+const ffmpeg = (...args) => execFileSync("ffmpeg", ["-v", "error", "-y", ...args]);
 const streamsOf = (path) =>
   JSON.parse(execFileSync("ffprobe", ["-v", "error", "-of", "json", "-show_streams", path]))
     .streams;
@@ -171,10 +181,37 @@ describeOnBothDatabases(
 
     test("a phone's upright clip stays upright, and a silent one needs no sound", async () => {
       const rotate = ["-an", "-c", "copy", "-metadata:s:v", "rotate=90", inFolder("upright.mov")];
-      execFileSync("ffmpeg", ["-v", "error", "-y", "-i", SHORT, ...rotate]);
+      ffmpeg("-i", SHORT, ...rotate);
       const clipId = await upload(user, inFolder("upright.mov"));
       const path = await saved(user, await begin(user, [{ clipId, fromMs: 0, durationMs: 500 }]));
       expect(streamsOf(path)).toMatchObject([{ width: 180, height: 320 }]);
+    });
+
+    test("a file that stops short of its stated length fails, wherever it comes", async () => {
+      ffmpeg("-i", SHORT, "-c", "copy", "-movflags", "+faststart", inFolder("cut.mp4"));
+      truncateSync(inFolder("cut.mp4"), Math.round(statSync(SHORT).size * 0.6));
+      const cut = { clipId: await upload(user, inFolder("cut.mp4")), fromMs: 0, durationMs: 5500 };
+      const whole = { clipId: await upload(user, SHORT), fromMs: 0, durationMs: 1000 };
+      for (const parts of [[cut], [cut, whole]]) {
+        expect((await ended(user, await begin(user, parts))).error).toMatch("cut off or damaged");
+      }
+      expect(exportFiles()).toEqual([]);
+    });
+
+    test.each(["arib-std-b67", "smpte2084"])("an HDR clip in %s keeps its colours", async (trc) => {
+      const KERB_RED = [170, 40, 30];
+      const toHdr = `zscale=tin=bt709:pin=bt709:t=${trc}:p=bt2020:m=bt2020nc:r=tv:npl=203`;
+      const picture = `color=0x${Buffer.from(KERB_RED).toString("hex")}:s=64x36:r=10:d=1`;
+      ffmpeg(
+        ...["-f", "lavfi", "-i", `${picture},format=gbrp,${toHdr},format=yuv420p10le`],
+        ...["-color_trc", trc, "-color_primaries", "bt2020", "-colorspace", "bt2020nc"],
+        inFolder("hdr.mp4"),
+      );
+      const clipId = await upload(user, inFolder("hdr.mp4"));
+      const path = await saved(user, await begin(user, [{ clipId, fromMs: 0, durationMs: 500 }]));
+      expect(streamsOf(path)).toMatchObject([{ pix_fmt: "yuv420p", color_transfer: "bt709" }]);
+      const shown = framePixels(path, 0, "format=rgb24,crop=1:1", "rgb24");
+      expect(Math.max(...KERB_RED.map((level, i) => Math.abs(level - shown[i])))).toBeLessThan(8);
     });
 
     test.each([

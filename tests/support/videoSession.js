@@ -21,10 +21,9 @@ const driveOf = (lapTimesMs) =>
     receiver: "perfect",
   });
 
-/** A new logbook with one saved session, whose laps took `lapTimesMs`. */
-export const openDrivenSession = async (lapTimesMs) => {
+/** A new logbook with one saved session of `drive`, which is `{track, fixes}`. */
+export const openSessionOf = async (drive) => {
   const db = await openTestLogbook();
-  const drive = driveOf(lapTimesMs);
   const session = await createSession(db, {
     track: drive.track,
     startedAt: Date.UTC(2026, 5, 1),
@@ -36,6 +35,8 @@ export const openDrivenSession = async (lapTimesMs) => {
   await replaceLaps(db, session.id, timeLaps(drive.fixes, drive.track).laps);
   return { db, session, drive, laps: await listLaps(db, session.id) };
 };
+
+export const openDrivenSession = (lapTimesMs) => openSessionOf(driveOf(lapTimesMs));
 
 export const clipRow = (sessionId, fields) => ({
   id: randomUUID(),

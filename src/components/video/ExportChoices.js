@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { formatLapTime } from "../../../core/utils/format.js";
-import { Banner, ListRow, Section, SwitchRow } from "../common/index.js";
+import { lapContext } from "../../../core/text/trackWording.js";
+import { formatClock, formatLapTime } from "../../../core/utils/format.js";
+import { Banner, ListRow, OptionRow, Section, SwitchRow } from "../common/index.js";
 import { LapListModal } from "./LapListModal.js";
 
 const GAUGE_ICONS = {
@@ -11,19 +12,22 @@ const GAUGE_ICONS = {
   map: "map-marker-path",
 };
 
-const LapRow = ({ label, laps, lap, onChoose }) => {
+const DELTA_NOTES = ["export.noReference", "export.against", "export.againstEachWay"];
+
+const LapRow = ({ label, context, laps, lap, onChoose }) => {
   const { t } = useTranslation("video");
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <ListRow
-        title={t(label, { number: lap.number })}
+        title={t(label, { number: lap.number, context })}
         subtitle={formatLapTime(lap.timeMs)}
         onPress={() => setOpen(true)}
       />
       <LapListModal
         visible={isOpen}
-        title={t("export.chooseLap")}
+        title={t("export.chooseLap", { context })}
+        context={context}
         laps={laps}
         chosen={lap}
         onChoose={onChoose}
@@ -33,26 +37,61 @@ const LapRow = ({ label, laps, lap, onChoose }) => {
   );
 };
 
-/** The laps and the gauges. `draft` comes from `useExportDraft`. */
-export const ExportChoices = ({ draft }) => {
+const CameraChoice = ({ plan, onChoose }) => {
+  const { t } = useTranslation("video");
+  if (plan.angles.length < 2) return null;
+  return (
+    <Section title={t("export.camera")}>
+      {plan.angles.map((angle) => (
+        <OptionRow
+          key={angle.cameraId}
+          icon="video"
+          title={angle.clips[0].name}
+          subtitle={t("export.filmed", {
+            time: formatClock(angle.durationMs),
+            count: angle.clips.length,
+          })}
+          selected={angle === plan.footage}
+          onPress={() => onChoose(angle.cameraId)}
+        />
+      ))}
+    </Section>
+  );
+};
+
+/** The laps, the camera and the gauges. `draft` comes from `useExportDraft`. */
+export const ExportChoices = ({ draft, track }) => {
   const { t } = useTranslation("video");
   const { plan, laps, firstLap, lastLap, gauges } = draft;
-  const deltaNote = plan.reference
-    ? t("export.against", { number: plan.reference.number })
-    : t("export.noReference");
+  const context = lapContext(track);
+  const [number, other] = plan.references.map((lap) => lap.number);
+  const deltaNote = t(DELTA_NOTES[plan.references.length], { number, other, context });
   return (
     <>
-      <Section title={t("export.lapsTitle")}>
-        <LapRow label="export.from" laps={laps} lap={firstLap} onChoose={draft.setFirstLap} />
+      <Section title={t("export.lapsTitle", { context })}>
+        <LapRow
+          label="export.from"
+          context={context}
+          laps={laps}
+          lap={firstLap}
+          onChoose={draft.setFirstLap}
+        />
         <LapRow
           label="export.to"
-          laps={laps.filter(({ number }) => number >= firstLap.number)}
+          context={context}
+          laps={laps.filter((lap) => lap.number >= firstLap.number)}
           lap={lastLap}
           onChoose={draft.setLastLap}
         />
-        {plan.isPartial && <Banner tone="warning" message={t("export.partial")} />}
-        {plan.isTooLong && <Banner tone="danger" message={t("export.tooLong")} />}
+        {plan.unfilmedMs > 0 && (
+          <Banner
+            tone="warning"
+            message={t("export.partial", { seconds: (plan.unfilmedMs / 1000).toFixed(1) })}
+          />
+        )}
+        {plan.isTooLong && <Banner tone="danger" message={t("export.tooLong", { context })} />}
       </Section>
+      <CameraChoice plan={plan} onChoose={draft.setCameraId} />
       <Section title={t("export.overlay")}>
         {Object.entries(GAUGE_ICONS).map(([name, icon]) => (
           <SwitchRow
@@ -60,7 +99,7 @@ export const ExportChoices = ({ draft }) => {
             icon={icon}
             title={t(`export.gauges.${name}`)}
             subtitle={name === "delta" && deltaNote}
-            disabled={name === "delta" && !plan.reference}
+            disabled={name === "delta" && !plan.references.length}
             value={gauges.includes(name)}
             onChange={(isOn) => draft.setGauge(name, isOn)}
           />

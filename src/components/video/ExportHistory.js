@@ -1,9 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { formatDateTime } from "../../../core/utils/format.js";
 import { useExportHistory } from "../../hooks/video/useExport.js";
-import { Badge, IconButton, ListRow, Row, Section } from "../common/index.js";
+import { Badge, Confirmed, IconButton, ListRow, Row, Section } from "../common/index.js";
 
 const TONES = { done: "success", failed: "danger", cancelled: "neutral" };
+
+// A finished export has an error only if the gallery did not take it.
+const removalNoteOf = ({ outputUri, error }) => {
+  if (!outputUri) return "export.removeEntry";
+  return error ? "export.removeOnlyCopy" : "export.removeCopy";
+};
 
 export const ExportHistory = ({ sessionId }) => {
   const { t } = useTranslation("video");
@@ -26,11 +32,21 @@ export const ExportHistory = ({ sessionId }) => {
                   onPress={() => share(each)}
                 />
               )}
-              <IconButton
-                icon="delete-outline"
-                label={t("export.remove", { title: each.title })}
-                onPress={() => remove(each)}
-              />
+              <Confirmed
+                mutation={remove}
+                input={each}
+                title={t("export.removeTitle", { title: each.title })}
+                message={t(removalNoteOf(each))}
+                confirmLabel={t("clips.removeConfirm")}
+              >
+                {(ask) => (
+                  <IconButton
+                    icon="delete-outline"
+                    label={t("export.remove", { title: each.title })}
+                    onPress={ask}
+                  />
+                )}
+              </Confirmed>
             </Row>
           }
         >

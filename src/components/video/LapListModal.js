@@ -3,11 +3,11 @@ import { FlatList, StyleSheet } from "react-native";
 import { formatLapTime } from "../../../core/utils/format.js";
 import { Badge, OptionRow, SheetModal } from "../common/index.js";
 
-export const LapListModal = ({ visible, title, laps, chosen, onChoose, onClose }) => {
+export const LapListModal = ({ visible, title, context, laps, chosen, onChoose, onClose }) => {
   const { t } = useTranslation("video");
   const renderLap = ({ item: lap }) => (
     <OptionRow
-      title={t("lap", { number: lap.number })}
+      title={t("lap", { number: lap.number, context })}
       subtitle={formatLapTime(lap.timeMs)}
       selected={lap.id === chosen?.id}
       onPress={() => {

@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
+import { lapContext } from "../../../core/text/trackWording.js";
 import { useUnits } from "../../contexts/PreferencesContext.js";
 import { useObserved } from "../../contexts/useObserved.js";
 import { account, traffic } from "../../services/cloud/cloudService.js";
@@ -15,7 +16,8 @@ const DOUBLE_TAP_MS = 700;
 
 const titleOf = (t, session, laps) => {
   const [first, last] = [laps[0].number, laps.at(-1).number];
-  const range = first === last ? t("lap", { number: first }) : t("laps", { first, last });
+  const context = lapContext(session.track);
+  const range = t(first === last ? "lap" : "laps", { number: first, first, last, context });
   return [session.track?.name, range].filter(Boolean).join(", ");
 };
 
@@ -68,5 +70,5 @@ export const useExportHistory = (sessionId) => {
     if (outputUri) await deleteFile(outputUri);
     await deleteExport(db, id);
   });
-  return { exports, share: share.mutate, remove: remove.mutate };
+  return { exports, share: share.mutate, remove };
 };

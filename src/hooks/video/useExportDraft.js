@@ -7,6 +7,7 @@ import { filmedLaps, planExport } from "../../services/video/exportPlan.js";
 export const useExportDraft = (sessionVideo) => {
   const [range, setRange] = useState({});
   const [hidden, setHidden] = useState({});
+  const [cameraId, setCameraId] = useState(null);
   const laps = useMemo(
     () => (sessionVideo ? filmedLaps(sessionVideo.takes, sessionVideo.laps) : []),
     [sessionVideo],
@@ -17,16 +18,19 @@ export const useExportDraft = (sessionVideo) => {
   const fastest = [...laps].sort(fastestFirst)[0];
   const firstLap = numbered(range.first) ?? fastest;
   const lastLap = (range.last > firstLap.number && numbered(range.last)) || firstLap;
-  const plan = planExport({ ...sessionVideo, firstLap, lastLap });
+  const plan = planExport({ ...sessionVideo, firstLap, lastLap, cameraId });
 
   return {
     laps,
     firstLap,
     lastLap,
     plan,
-    gauges: GAUGES.filter((name) => !hidden[name] && (name !== "delta" || plan.reference)),
+    gauges: GAUGES.filter(
+      (name) => !hidden[name] && (name !== "delta" || plan.references.length > 0),
+    ),
     setFirstLap: ({ number }) => setRange({ ...range, first: number }),
     setLastLap: ({ number }) => setRange({ ...range, last: number }),
+    setCameraId,
     setGauge: (name, isOn) => setHidden({ ...hidden, [name]: !isOn }),
   };
 };

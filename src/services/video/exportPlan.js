@@ -5,41 +5,60 @@ import {
   mostExportBytes,
   RESULT_HOLD_MS,
   TICK_MS,
+  totalDurationMs,
 } from "../../../core/api/exportRequest.js";
-import { bestLap, lapEndMs } from "../../../core/model/lap.js";
-import { footageOf } from "./clipTimeline.js";
+import { bestLap, lapEndMs, lapRange, lapsSameWayAs } from "../../../core/model/lap.js";
+import { camerasOf, footageOf, partsOf } from "./footage.js";
 
-const bitRate = (take) => take.sizeBytes / take.durationMs;
+const bitRate = ({ clips: [clip] }) => clip.sizeBytes / clip.durationMs;
 
-/** The take that shows most of the stretch, and of equals the one of best quality. */
-const bestFootage = (takes, fromMs, toMs) =>
-  [...takes]
+/** The footage that shows most, and of equals the one of best quality. */
+const fullest = (angles) =>
+  [...angles]
     .sort((a, b) => bitRate(b) - bitRate(a))
-    .map((take) => footageOf(take, fromMs, toMs))
-    .reduce(
-      (best, footage) => (footage?.durationMs > (best?.durationMs ?? 0) + TICK_MS ? footage : best),
-      null,
-    );
+    .reduce((best, angle) => (angle.durationMs > best.durationMs + TICK_MS ? angle : best));
+
+const filmedMs = (clips, lap) => totalDurationMs(partsOf(clips, lapRange(lap, 0)));
 
 export const filmedLaps = (takes, laps) =>
-  laps.filter((lap) => bestFootage(takes, lap.startMs, lapEndMs(lap)));
+  laps.filter((lap) => takes.some(({ clips }) => filmedMs(clips, lap) > 0));
 
-/** The session's best lap. When that lap is exported alone it is compared with the next best. */
-const referenceFor = (laps, chosen) =>
-  bestLap(chosen.length === 1 ? laps.filter((lap) => lap !== chosen[0]) : laps);
+/** Laps that follow each other make one stretch. The wait between two runs is left out. */
+const stretchesOf = (laps) => {
+  const stretches = [];
+  for (const lap of laps) {
+    const toMs = lapEndMs(lap) + RESULT_HOLD_MS;
+    if (lap.startMs <= stretches.at(-1)?.toMs) stretches.at(-1).toMs = toMs;
+    else stretches.push({ fromMs: lap.startMs, toMs });
+  }
+  return stretches;
+};
 
-export const planExport = ({ takes, laps, firstLap, lastLap }) => {
+/** The best lap in each direction driven. Exported alone, it is compared with the next best. */
+const referencesFor = (laps, chosen) => {
+  const others = chosen.length === 1 ? laps.filter((lap) => lap !== chosen[0]) : laps;
+  return [...new Set(chosen.map(({ reversed }) => reversed))]
+    .map((reversed) => bestLap(lapsSameWayAs({ reversed }, others)))
+    .filter(Boolean);
+};
+
+/** `angles` has the footage of each camera that filmed these laps. `cameraId` chooses among them. */
+export const planExport = ({ takes, laps, firstLap, lastLap, cameraId }) => {
   const chosen = laps.filter(({ number }) => number >= firstLap.number && number <= lastLap.number);
-  const footage = bestFootage(takes, firstLap.startMs, lapEndMs(lastLap) + RESULT_HOLD_MS);
-  const { startMs, durationMs, parts } = footage;
+  const angles = camerasOf(takes)
+    .filter((camera) => filmedLaps([camera], chosen).length > 0)
+    .map((camera) => footageOf(camera, stretchesOf(chosen)));
+  const footage = angles.find((angle) => angle.cameraId === cameraId) ?? fullest(angles);
+  const { durationMs, parts, clips } = footage;
+  const unfilmedMs = chosen.reduce((sum, lap) => sum + lap.timeMs - filmedMs(clips, lap), 0);
   return {
+    angles,
     footage,
     laps: chosen,
-    reference: referenceFor(laps, chosen),
-    isPartial:
-      startMs > firstLap.startMs + TICK_MS || startMs + durationMs < lapEndMs(lastLap) - TICK_MS,
+    references: referencesFor(laps, chosen),
+    unfilmedMs: unfilmedMs > TICK_MS ? unfilmedMs : 0,
     isTooLong: durationMs > MAX_EXPORT_MS || parts.length > MAX_PARTS,
-    uploadBytes: parts.reduce((sum, { clip }) => sum + (clip.cloudUrl ? 0 : clip.sizeBytes), 0),
+    uploadBytes: clips.reduce((sum, clip) => sum + (clip.cloudUrl ? 0 : clip.sizeBytes), 0),
     mostDownloadBytes: mostExportBytes(durationMs),
   };
 };

@@ -89,7 +89,7 @@ export const createExporter = ({
     if (!available) {
       throw new Error(t("video:errors.noFfmpeg"));
     }
-    for (const { clip } of footage.parts) {
+    for (const clip of footage.clips) {
       await transfer(() => cloud.uploadClip(clip.id, { approved: isApproved() }), signal);
     }
   };

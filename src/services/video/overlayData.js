@@ -1,21 +1,17 @@
 // Turns a stretch of a session into the figures that the server draws over its video.
 import { resample } from "../../../core/analysis/series.js";
 import {
+  drivenMsAt,
   MAP_SIDE,
   MAX_OUTLINE_POINTS,
-  RESULT_HOLD_MS,
   TICK_MS,
 } from "../../../core/api/exportRequest.js";
 import { NO_GPS_MS } from "../../../core/model/frame.js";
-import { lapEndMs, lapRange, samplesIn } from "../../../core/model/lap.js";
-import { createLapTimer } from "../../../core/timing/lapTimer.js";
+import { lapRange, samplesIn } from "../../../core/model/lap.js";
 import { speedIn, speedUnit } from "../../../core/utils/format.js";
 import { distanceM, planeAround } from "../../../core/utils/geo.js";
 import { readFixes } from "../logbook/samples.js";
-
-/** The timer needs a run-up to see the line being crossed. */
-const RUN_UP_MS = 10_000;
-const TICKS_BETWEEN_PAUSES = 300;
+import { deltaGauge } from "./overlayDelta.js";
 
 const sampled = (fixes, valueOf, times) =>
   Array.from(
@@ -37,39 +33,16 @@ const speedGauge = ({ fixes, times, units }) => ({
   ),
 });
 
-/** What the Live timer would have shown, with `reference` as its reference. A result stays a moment. */
-const deltaGauge = async ({ db, session, reference, laps, fixes, times }) => {
-  const { startMs, timeMs } = reference;
-  const timer = createLapTimer({
-    track: session.track,
-    reference: {
-      fixes: await readFixes(db, session.id, lapRange(reference, RUN_UP_MS)),
-      startMs,
-      timeMs,
-      pinned: true,
-    },
-  });
-  const valuesMs = [];
-  let next = 0;
-  for (const tMs of times) {
-    while (fixes[next]?.tMs <= tMs) timer.addFix(fixes[next++]);
-    const ended = laps.findLast((lap) => lapEndMs(lap) <= tMs);
-    const isHeld = ended && tMs < lapEndMs(ended) + RESULT_HOLD_MS;
-    const deltaMs = isHeld ? ended.timeMs - timeMs : timer.frameAt(tMs).deltaMs;
-    valuesMs.push(deltaMs === null ? null : Math.round(deltaMs));
-    // Lets the screen draw during a long export.
-    if (valuesMs.length % TICKS_BETWEEN_PAUSES === 0)
-      await new Promise((resolve) => setTimeout(resolve));
-  }
-  return { valuesMs };
-};
-
-const lapTimeGauge = ({ laps, footage }) => ({
-  laps: laps.map(({ number, startMs, timeMs }) => ({
+const lapTimeGauge = ({ session: { track }, laps, footage }) => ({
+  laps: laps.map(({ number, startMs, timeMs, reversed }) => ({
     number,
     startMs: startMs - footage.startMs,
     timeMs,
+    reversed,
   })),
+  cuts: footage.cuts,
+  areRuns: Boolean(track?.finishLine),
+  isUnofficial: Boolean(track?.isLineLearned),
 });
 
 const mapGauge = ({ laps, fixes, times }) => {
@@ -107,15 +80,11 @@ const BUILDERS = { speed: speedGauge, delta: deltaGauge, lapTime: lapTimeGauge, 
 /** `plan` comes from `planExport`. */
 export const buildOverlay = async (db, { session, plan, gauges, units }) => {
   const { footage, laps } = plan;
-  const [startMs, endMs] = [
-    laps[0].startMs,
-    Math.max(footage.startMs + footage.durationMs, lapEndMs(laps.at(-1))),
-  ];
-  const range = lapRange({ startMs, timeMs: endMs - startMs }, RUN_UP_MS);
+  const range = { fromMs: lapRange(laps[0]).fromMs, toMs: lapRange(laps.at(-1)).toMs };
   const fixes = await readFixes(db, session.id, range);
   const times = Array.from(
     { length: Math.ceil(footage.durationMs / TICK_MS) },
-    (_, tick) => footage.startMs + tick * TICK_MS,
+    (_, tick) => footage.startMs + drivenMsAt(tick, footage.cuts),
   );
 
   const overlay = {};
