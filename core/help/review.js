@@ -1,3 +1,5 @@
+import { analysisPages } from "./analysis.js";
+
 export const reviewPages = [
   {
     id: "session-summary",
@@ -27,50 +29,7 @@ export const reviewPages = [
       },
     ],
   },
-  {
-    id: "analysis",
-    title: "Comparing laps",
-    summary: "Graphs, racing lines and video under one cursor.",
-    keywords: "analysis analyse analyze compare overlay trace scrub layout",
-    screens: ["Analysis"],
-    related: ["maths-channels", "video", "teams"],
-    sections: [
-      {
-        heading: "Choose laps",
-        text: "The list button at the top chooses up to 4 laps, from your sessions or from team logs that you have added. Tap a lap's chip to make it the reference.",
-      },
-      {
-        heading: "Find the time",
-        text: "Drag along a graph. The cursor, the dots on the map and the video move together. Where a lap's delta rises, it is losing time to the reference. Look at the speed just before that point to see why.",
-      },
-      {
-        heading: "Arrange the view",
-        text: "The sliders button opens “Layout”. Choose the panes and channels, graph over distance or time, and tap “Save layout” to keep it.",
-      },
-    ],
-  },
-  {
-    id: "maths-channels",
-    title: "Maths channels",
-    summary: "Work out a channel from the recorded ones.",
-    keywords: "math formula expression computed calculated",
-    screens: ["MathChannels"],
-    related: ["analysis"],
-    sections: [
-      {
-        heading: "Write an expression",
-        text: "Use channel names, numbers, brackets, + − × ÷, abs(), min(), max() and derivative(), which is the change per second. After saving, choose the channel under “Layout”.",
-        points: [
-          "derivative(speedKph) / 35.3 is acceleration in g.",
-          "rpm / speedKph steps with each gear.",
-        ],
-      },
-      {
-        heading: "Errors and blanks",
-        text: "An unknown channel name is refused when you save. Division by zero leaves a blank in the graph.",
-      },
-    ],
-  },
+  ...analysisPages,
   {
     id: "video",
     title: "Video",
