@@ -1,113 +1,153 @@
-import { readFileSync } from "node:fs";
 import fastifyWebsocket from "@fastify/websocket";
+import { z } from "zod";
 import {
   BEARER_PROTOCOL,
+  crewMessageSchema,
+  LINK_PROTOCOL,
   LIVE_PATH,
-  LIVE_REFUSALS,
-  streamingKeySchema,
+  NOT_LIVE,
+  WATCH_PATH,
 } from "../../core/api/liveStream.js";
+import { startRepeatingJob } from "../../core/utils/repeatingJob.js";
 import { bearerToken } from "../accounts/identity.js";
-import { HttpError } from "../http/errors.js";
-import { createKeyStore } from "./keyStore.js";
-import { openPodiumLink, PlatformError } from "./podiumLink.js";
-import { relay } from "./relay.js";
+import { HttpError, notFound } from "../http/errors.js";
+import {
+  deleteCarsOf,
+  deleteOldCars,
+  describeCar,
+  findCar,
+  followLink,
+  listCarsFor,
+  listTeamIds,
+  revokeLink,
+  updateCars,
+} from "./cars.js";
+import { serveCar } from "./carSocket.js";
+import { deleteMessagesOf, sendMessage } from "./crewMessages.js";
+import { servePodium } from "./podium/routes.js";
+import { carTopic, driverTopic } from "./topics.js";
+import { serveWatcher } from "./watcherSocket.js";
 
-const MAX_MESSAGE_BYTES = 1024;
-const KEY_TRIES_PER_MINUTE = 10;
-const { version } = JSON.parse(readFileSync(new URL("../../package.json", import.meta.url)));
+const MAX_MESSAGE_BYTES = 4096;
+const CREW_MESSAGES_PER_MINUTE = 12;
+// Everyone on a circuit's Wi-Fi has one address, and they all come back together after a restart.
+const JOINS_PER_MINUTE = 3000;
+const UPKEEP_EVERY_MS = 60_000;
 
-const streamToken = (request) => {
-  const [protocol, token] = request.headers["sec-websocket-protocol"]?.split(/, */) ?? [];
-  return bearerToken(request) ?? (protocol === BEARER_PROTOCOL ? token : undefined);
+const params = z.object({ id: z.string().regex(/^\w{1,64}$/) });
+const watchQuery = z.object({ everyMs: z.coerce.number().min(0).max(60_000).default(0) });
+
+const offeredAfter = (name, { headers }) => {
+  const [protocol, secret] = headers["sec-websocket-protocol"]?.split(/, */) ?? [];
+  return protocol === name ? secret : undefined;
 };
-
-const keyRefusal = (error) => {
-  if (!(error instanceof PlatformError)) return error;
-  return error.code === "unreachable"
-    ? new HttpError(502, "platform_down", "Podium could not be reached. Try again later.")
-    : new HttpError(422, "key_refused", "Podium did not accept that key.", { field: "key" });
-};
+const tokenOf = (request) => bearerToken(request) ?? offeredAfter(BEARER_PROTOCOL, request);
+const linkKeyOf = (request) => offeredAfter(LINK_PROTOCOL, request);
 
 export const streamingRoutes = async (app) => {
-  const { platformStreamUrl: url, platformAppName: appName, dataDir } = app.settings;
-  const openLink = (options) => openPodiumLink({ url, appName, appVersion: version, ...options });
-  const keys = createKeyStore(app.db, dataDir);
-  // The platform takes one sender for a key.
-  const streamsByUser = new Map();
-
-  const endStream = (userId, refusal) =>
-    streamsByUser.get(userId)?.close(LIVE_REFUSALS[refusal], refusal);
-  const forgetKey = async ({ userId }) => {
-    await keys.remove(userId);
-    endStream(userId, "noKey");
-  };
-  app.onEraseUserData(forgetKey);
+  const { db, bus } = app;
+  const onRequest = app.requireUser;
   await app.register(fastifyWebsocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
+  const podium = servePodium(app);
+  const broadcasts = new Set();
 
-  app.get(
-    "/streaming",
-    { schema: { summary: "Whether live streaming is set up" } },
-    async ({ user }) => ({
-      hasPlatform: Boolean(url),
-      hasKey: Boolean(user && (await keys.read(user.id))),
-    }),
-  );
-
-  app.put(
-    "/me/streaming-key",
-    {
-      onRequest: app.requireUser,
-      config: { rateLimit: { max: KEY_TRIES_PER_MINUTE } },
-      schema: { summary: "Sign in to the track platform", body: streamingKeySchema },
+  const upkeep = startRepeatingJob({
+    job: async () => {
+      const ids = [...broadcasts].filter((each) => !each.hasEnded()).map(({ id }) => id);
+      if (ids.length > 0) await updateCars(db, ids, { seenAt: Date.now() });
+      await deleteOldCars(db);
     },
-    async ({ user, body }, reply) => {
-      if (!url)
-        throw new HttpError(409, "no_platform", "This server has no track platform set up.");
-      const link = await openLink({ key: body.key }).catch((error) =>
-        Promise.reject(keyRefusal(error)),
-      );
-      link.close();
-      await keys.write(user.id, body.key);
-      return reply.code(204).send();
-    },
-  );
+    waitMs: () => UPKEEP_EVERY_MS,
+    onError: (error) => app.log.error(error),
+  });
+  app.addHook("onClose", upkeep.stop);
 
-  app.delete(
-    "/me/streaming-key",
-    { onRequest: app.requireUser, schema: { summary: "Sign out of the track platform" } },
-    async ({ user }, reply) => {
-      await forgetKey({ userId: user.id });
-      return reply.code(204).send();
-    },
-  );
+  app.onEraseUserData(async ({ userId }) => {
+    await podium.forgetKey(userId);
+    bus.publish(driverTopic(userId), { type: "erased" });
+    await deleteMessagesOf(db, userId);
+    bus.accessChanged(...(await deleteCarsOf(db, userId)));
+  });
 
+  const isSignedIn = (request) => app.findUserByToken(tokenOf(request));
   const identify = async (request) => {
-    const token = streamToken(request);
-    request.user ??= token ? await app.findUserByToken(token) : null;
+    if (tokenOf(request)) request.user ??= await isSignedIn(request);
   };
 
-  app.get(
-    LIVE_PATH,
-    {
-      websocket: true,
-      onRequest: [identify, app.requireUser],
-      schema: { summary: "The live stream, a WebSocket" },
+  app.get(LIVE_PATH, {
+    websocket: true,
+    onRequest: [identify, onRequest],
+    schema: { summary: "A car's live stream, a WebSocket" },
+    handler: (socket, request) =>
+      serveCar(app, socket, {
+        userId: request.user.id,
+        isSignedIn: () => isSignedIn(request),
+        podium,
+        broadcasts,
+      }),
+  });
+
+  const requireUserOrLink = async (request) => {
+    if (!linkKeyOf(request)) await app.requireUser(request);
+  };
+
+  const lookByLink = (key) => async (connection) => {
+    const { car, hasEnded } = await followLink(db, key);
+    if (car) return { carIds: [car.id], accessIds: [] };
+    return hasEnded ? connection.refuse("linkEnded") : connection.putOff(NOT_LIVE);
+  };
+
+  const lookAsUser = (request) => async (connection) => {
+    if (!(await isSignedIn(request))) return connection.refuse("signedOut");
+    const userId = request.user.id;
+    const accessIds = [userId, ...(await listTeamIds(db, userId))];
+    return { carIds: (await listCarsFor(db, userId)).map(({ id }) => id), accessIds };
+  };
+
+  app.get(WATCH_PATH, {
+    websocket: true,
+    onRequest: [identify, requireUserOrLink],
+    config: { rateLimit: { max: JOINS_PER_MINUTE } },
+    schema: { summary: "Watch your teams' cars or a link's, a WebSocket", querystring: watchQuery },
+    handler: (socket, request) => {
+      const key = linkKeyOf(request);
+      const look = key ? lookByLink(key) : lookAsUser(request);
+      serveWatcher(app, socket, { look, seesMessages: !key, ...request.query });
     },
-    (socket, request) => {
-      if (!url) return socket.close(LIVE_REFUSALS.noPlatform, "noPlatform");
-      const userId = request.user.id;
-      endStream(userId, "replaced");
-      streamsByUser.set(userId, socket);
-      socket.on(
-        "close",
-        () => streamsByUser.get(userId) === socket && streamsByUser.delete(userId),
-      );
-      return relay(socket, {
-        readKey: () => keys.read(userId),
-        isSignedIn: () => app.findUserByToken(streamToken(request)),
-        openLink,
-        onError: (error) => request.log.error(error),
-      });
+  });
+
+  app.get("/live/cars", {
+    onRequest,
+    schema: { summary: "The cars that you can watch now" },
+    handler: async ({ user }) =>
+      (await listCarsFor(db, user.id)).map(describeCar).map(({ outline, ...car }) => car),
+  });
+
+  app.post("/live/cars/:id/messages", {
+    onRequest,
+    config: { rateLimit: { max: CREW_MESSAGES_PER_MINUTE } },
+    schema: {
+      summary: "Send a short message to a teammate's car",
+      params,
+      body: crewMessageSchema,
     },
-  );
+    handler: async ({ user, params: { id }, body }, reply) => {
+      const car = (await listCarsFor(db, user.id)).find((each) => each.id === id);
+      if (!car) throw notFound("The car");
+      if (car.endedAt) throw new HttpError(409, "session_ended", "That session has ended.");
+      return reply.code(201).send(await sendMessage(app, car, { ...body, authorId: user.id }));
+    },
+  });
+
+  app.delete("/live/cars/:id/link", {
+    onRequest,
+    schema: { summary: "Revoke the link to your own car", params },
+    handler: async ({ user, params: { id } }, reply) => {
+      if ((await findCar(db, id))?.ownerId !== user.id) throw notFound("The car");
+      await revokeLink(db, id);
+      bus.accessChanged(id);
+      bus.publish(carTopic(id), { type: "details", car: id, hasLink: false });
+      return reply.code(204).send();
+    },
+  });
 };

@@ -8,8 +8,10 @@ import { createInterface } from "node:readline";
  */
 export const startPodium = async ({ heartbeatMs = 50, onSample } = {}) => {
   const [sockets, samples, auths] = [new Set(), [], []];
+  let isDown = false;
 
   const server = createServer((socket) => {
+    if (isDown) return socket.destroy();
     const write = (message) => socket.write(`${JSON.stringify(message)}\n`);
     let [key, names, lt] = [null, null, 0];
     const timer = setInterval(() => names && write({ hb: { lt } }), heartbeatMs);
@@ -44,7 +46,7 @@ export const startPodium = async ({ heartbeatMs = 50, onSample } = {}) => {
     url: `tcp://127.0.0.1:${server.address().port}`,
     samples,
     auths,
-    hangUp,
+    setDown: (next) => (isDown = next) && hangUp(),
     stop: () => {
       hangUp();
       server.close();

@@ -84,7 +84,7 @@ export const openPodiumLink = ({ url, appName, appVersion, key, onTaken, onClose
       // `lt` is the last tick that the platform holds from an earlier connection.
       firstTick = lt > 0 ? lt + 1 : 0;
       write({ s: { meta: PODIUM_FIELDS } });
-      resolve({ send, close: () => socket.destroySoon() });
+      resolve({ send, close: () => socket.destroy() });
     };
 
     socket.on("connect", () => {
