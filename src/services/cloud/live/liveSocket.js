@@ -1,24 +1,20 @@
-import { BEARER_PROTOCOL, LIVE_PATH } from "../../../../core/api/liveStream.js";
+import { BEARER_PROTOCOL, LINK_PROTOCOL } from "../../../../core/api/liveStream.js";
 
-/** A WebSocket to the server's live stream. Once closed from this side it reports nothing more. */
-export const openLiveSocket = ({
-  WebSocket,
-  canSetHeaders,
-  serverUrl,
-  token,
-  onMessage,
-  onClose,
-}) => {
-  const url = serverUrl.replace(/^http/i, "ws") + LIVE_PATH;
-  const socket = canSetHeaders
-    ? new WebSocket(url, [], { headers: { authorization: `Bearer ${token}` } })
-    : new WebSocket(url, [BEARER_PROTOCOL, token]);
-  let wasOpen = false;
-  socket.onopen = () => (wasOpen = true);
+/**
+ * A WebSocket to `url`, by an account's `token` or a `linkKey`. Once closed from this side it
+ * reports nothing more.
+ */
+export const openLiveSocket = (options) => {
+  const { WebSocket, canSetHeaders, token, linkKey, onMessage, onClose } = options;
+  const url = options.url.replace(/^http/i, "ws");
+  const socket =
+    token && canSetHeaders
+      ? new WebSocket(url, [], { headers: { authorization: `Bearer ${token}` } })
+      : new WebSocket(url, token ? [BEARER_PROTOCOL, token] : [LINK_PROTOCOL, linkKey]);
   // "close" follows every error.
   socket.onerror = () => {};
   socket.onmessage = ({ data }) => onMessage(data);
-  socket.onclose = ({ code }) => onClose(code, wasOpen);
+  socket.onclose = ({ code, reason }) => onClose(code, reason);
   return {
     send: (text) => socket.send(text),
     close: () => {

@@ -1,139 +1,145 @@
-import { LIVE_REFUSALS } from "../../../../core/api/liveStream.js";
-import { createLiveOutbox } from "./liveOutbox.js";
+import { createCarReport } from "../../../../core/live/carReport.js";
+import { BACKLOG_MS, createOutbox } from "../../../../core/live/outbox.js";
+import { createLiveLink } from "./liveLink.js";
 import { createMeteredAllowance } from "./meteredAllowance.js";
 
-const RECONNECT_MS = 5000;
-// The platform confirms every 5 s. A link that stays silent this long is dead, whatever it says.
-const SILENCE_MS = 15_000;
 const LAST_DELIVERY_MS = 60_000;
+// The server confirms every 5 s. After this long the timer stops claiming to be live.
+const DOUBT_MS = 8000;
+const REPORT_EVERY_MS = 250;
 // A backlog goes out in slices, so that it never holds up the timer.
 const MESSAGES_PER_TURN = 100;
-const HANDSHAKE_BYTES = 600;
-const FRAME_BYTES = 8;
-// TLS, TCP and IP around a message, and its acknowledgement. The carrier bills these too.
-const PACKET_BYTES = 130;
-const TLS_HANDSHAKE_BYTES = 5000;
-
-const rounded = (value, scale = 1) =>
-  Number.isFinite(value) ? Math.round(value * scale) / scale : undefined;
 
 /**
- * Streams one session. Nothing here waits or keeps time: `turn()` does what is due, and runs on
- * each fix. `connect({onMessage, onClose})` gives `{send, close}`, or null while signed out.
- * `onState` hears "live", "waiting", or the name of a refusal that ended the stream.
+ * Streams one session to its `audience`, `{teamId, linkKey, podium}`. `turn()` does what is due,
+ * and runs on each fix. `network` is as `createLiveLink` takes it. `onState({state, reach})` hears
+ * "live", "unheard" when nobody can watch, or the link's state; `reach` is the server's word.
  */
-export const createLiveStream = ({ session, connect, traffic, now, onState }) => {
-  const sessionId = session.id;
-  const outbox = createLiveOutbox();
+export const createLiveStream = ({ session, run, channels, network, ...stream }) => {
+  const { onState, onCrewMessage } = stream;
+  const { traffic, now } = network;
+  let { audience } = stream;
+  // Watchers want the present. Only Podium keeps the samples that an outage held back.
+  const outbox = createOutbox(audience.podium ? BACKLOG_MS : 0);
+  const report = createCarReport({ session, run, channels, tell: outbox.add });
   const allowance = createMeteredAllowance(now);
-  let link = null;
-  let isReady = false;
-  let triedAt = -Infinity;
-  let heardAt = 0;
-  let stoppedAt = Infinity;
-  let lastLapNumber = 0;
+  const link = createLiveLink({ ...network, onMessage, onBilled: allowance.spend });
+  /** By each crew message's id, what the server has been told of it. */
+  const receipts = new Map();
+  let lastLap = report.lastLap();
+  let [reach, told] = [{}, {}];
+  let [reportedAt, stoppedAt] = [-Infinity, null];
   let isOver = false;
 
-  const count = (bytes, packetBytes) => {
-    traffic.record({ kind: "live", bytes });
-    if (traffic.isMetered()) allowance.spend(bytes + packetBytes);
+  const stateNow = () => {
+    if (link.state() !== "open") return link.state();
+    if (link.silentMs() > DOUBT_MS) return "offline";
+    if (reach.team || reach.link || reach.podium === "live") return "live";
+    const isPodiumDue = audience.podium && (reach.podium ?? "connecting") === "connecting";
+    return reach.team === undefined || isPodiumDue ? "connecting" : "unheard";
   };
 
-  const send = (message, packetBytes = PACKET_BYTES) => {
-    const text = JSON.stringify(message);
-    link.send(text);
-    count(text.length + FRAME_BYTES, packetBytes);
+  const tellState = () => {
+    const state = stateNow();
+    if (state !== told.state || reach !== told.reach) onState((told = { state, reach }));
   };
 
-  const drop = (state) => {
-    link?.close();
-    [link, isReady] = [null, false];
-    if (state) onState(state);
-  };
-
-  const end = (state) => {
-    isOver = true;
-    drop(state);
-  };
-
-  const onMessage = (text) => {
-    count(text.length + 2, PACKET_BYTES);
-    const message = JSON.parse(text);
-    if (message.type === "ack" && outbox.confirm(message.count)) heardAt = now();
-    if (message.type === "ready") {
-      [isReady, heardAt] = [true, now()];
-      count(HANDSHAKE_BYTES, TLS_HANDSHAKE_BYTES);
-      const { startedAt } = session;
-      send({ type: "start", sessionId, startedAt, lastLap: outbox.lastConfirmedLap() });
+  const handlers = {
+    ready: () => {
+      const { id: sessionId, startedAt } = session;
+      reach = {};
+      link.send({ type: "start", sessionId, startedAt, tMs: run.nowMs(), lastLap, audience });
       outbox.rewind();
-      onState("live");
-    }
-    turn();
+    },
+    held: (held) =>
+      report.missingFrom(held).forEach((each) => outbox.has(each) || outbox.add(each)),
+    reach: (message) => (reach = message),
+    ack: ({ count }) => {
+      const isLater = ({ type, number }) => type === "lap" && number > (lastLap?.number ?? 0);
+      for (const message of outbox.confirm(count)) {
+        if (message.type === "lapsWithdrawn") lastLap = undefined;
+        if (isLater(message)) lastLap = message;
+      }
+    },
+    message: ({ id, from, text }) => {
+      // The server repeats a message whose receipt it has not had.
+      if (receipts.has(id) || stoppedAt !== null) return;
+      receipts.set(id, null);
+      onCrewMessage({ id, from, text });
+    },
   };
 
-  const onClose = (code, wasOpen) => {
-    if (wasOpen && !isReady) count(HANDSHAKE_BYTES, TLS_HANDSHAKE_BYTES);
-    // A try that never opened may still have cost its handshake.
-    if (!wasOpen) traffic.record({ kind: "live", bytes: HANDSHAKE_BYTES });
-    const refusal = Object.keys(LIVE_REFUSALS).find((name) => LIVE_REFUSALS[name] === code);
-    if (refusal) end(refusal);
-    else drop("waiting");
+  function onMessage(message) {
+    handlers[message.type]?.(message);
+    turn();
+  }
+
+  const reportChanges = () => {
+    reportedAt = now();
+    report.reportChanges(traffic.isMetered());
+    const { id, isSpoken } = run.view().crewMessage ?? {};
+    const state = isSpoken ? "spoken" : "delivered";
+    if (!id || receipts.get(id) === state) return;
+    receipts.set(id, state);
+    outbox.add({ type: "receipt", id, state });
   };
 
   const sendWaiting = (isMetered) => {
-    if (!outbox.isAwaitingConfirmation()) heardAt = now();
+    if (!outbox.isAwaitingConfirmation()) link.excuseSilence();
     let sent = 0;
-    for (let message; sent < MESSAGES_PER_TURN && (message = outbox.next());) {
+    while (sent < MESSAGES_PER_TURN && (!isMetered || allowance.allows("sending"))) {
+      const message = outbox.next();
+      if (!message) return;
       if (isMetered && message.type === "sample" && !allowance.admits(message)) continue;
       outbox.markSent(message);
-      // Messages that go together share their packets.
-      send(message, sent++ === 0 ? PACKET_BYTES : PACKET_BYTES / 4);
+      link.send(message);
+      sent += 1;
     }
+  };
+
+  const end = () => {
+    isOver = true;
+    link.close();
   };
 
   function turn() {
     if (isOver) return;
-    const isDone = now() >= stoppedAt && (outbox.isEmpty() || now() > stoppedAt + LAST_DELIVERY_MS);
-    if (isDone) return end();
-    const { allowed, metered } = traffic.check({ kind: "live" });
-    if (isReady && allowed) sendWaiting(metered);
-    if (link && (!allowed || now() - heardAt > SILENCE_MS)) drop("waiting");
-    if (!link && allowed && now() - triedAt >= RECONNECT_MS) {
-      triedAt = heardAt = now();
-      link = connect({ onMessage, onClose });
-    }
+    if (stoppedAt === null) {
+      if (now() - reportedAt >= REPORT_EVERY_MS) reportChanges();
+    } else if (outbox.size() === 0 || now() > stoppedAt + LAST_DELIVERY_MS) return end();
+    const isMetered = traffic.isMetered();
+    link.turn(!isMetered || allowance.allows("connecting"));
+    if (link.state() === "open") sendWaiting(isMetered);
+    isOver = link.isRefused();
+    tellState();
   }
 
-  const addFix = ({ tMs, lat, lon, speedKph }, frame) => {
-    if (isOver || !outbox.wantsSampleAt(tMs)) return;
-    outbox.add({
-      type: "sample",
-      sessionId,
-      tMs: Math.round(tMs),
-      lat: rounded(lat, 1e6),
-      lon: rounded(lon, 1e6),
-      speedKph: rounded(speedKph, 10) ?? null,
-      distM: rounded(frame.distM) ?? null,
-      lap: frame.lapNumber,
-      lapMs: rounded(frame.lapElapsedMs),
-      predMs: rounded(frame.predictedMs),
-    });
-    turn();
-  };
+  const whileRunning =
+    (change) =>
+    (...inputs) => {
+      if (isOver || stoppedAt !== null) return;
+      change(...inputs);
+      turn();
+    };
 
-  const addLap = ({ number, startMs, timeMs }) => {
-    // The timer announces a lap again when it revises its validity; its time stands.
-    if (number <= lastLapNumber) return;
-    lastLapNumber = number;
-    outbox.add({ type: "lap", sessionId, number, startMs, timeMs });
-    turn();
+  return {
+    turn,
+    isOver: () => isOver,
+    addChannels: report.addChannels,
+    setVehicleName: report.setVehicleName,
+    addFix: whileRunning(report.addFix),
+    reportNow: whileRunning(reportChanges),
+    /** The server revokes a link that is left out or replaced, as soon as it can be reached. */
+    setAudience: whileRunning((next) => {
+      [audience, reach] = [next, {}];
+      link.renew();
+    }),
+    /** What is still in the buffer gets another minute to go out. */
+    stop: whileRunning(() => {
+      reportChanges();
+      outbox.add({ type: "end" });
+      stoppedAt = now();
+    }),
+    abort: end,
   };
-
-  /** What is still in the buffer gets another minute to go out. */
-  const stop = () => {
-    stoppedAt = now();
-    turn();
-  };
-
-  return { addFix, addLap, turn, stop, abort: () => end(), isOver: () => isOver };
 };

@@ -1,29 +1,35 @@
+// 1.40 MB an hour. With the balance's whole range, and the server's pings, no hour passes 1.5 MB.
+const BYTES_PER_MS = 0.39;
+const MOST_BYTES = 20_000;
+/** How far each use may overdraw. A new connection thus always has something left to send with. */
+const CREDIT_BYTES = { connecting: 20_000, sending: 30_000 };
 const SAMPLE_INTERVAL_MS = 950;
-// 1.44 MB an hour. It bounds resends and reconnections too, which thinning alone would not.
-const BYTES_PER_MS = 0.4;
-const FIRST_BYTES = 20_000;
-const MOST_BYTES = BYTES_PER_MS * 10 * 60_000;
 
-/** Decides which samples a metered network carries: one a second, while the allowance lasts. */
+/** What a stream may spend on a metered network: on samples, laps, resends and reconnecting alike. */
 export const createMeteredAllowance = (now) => {
-  let bytes = FIRST_BYTES;
+  let bytes = MOST_BYTES;
   let toppedUpAt = now();
-  let lastSampleMs = -Infinity;
+  let [lastMs, newestMs] = [-Infinity, -Infinity];
 
   const balance = () => {
-    bytes = Math.min(MOST_BYTES, bytes + Math.max(0, now() - toppedUpAt) * BYTES_PER_MS);
+    bytes = Math.min(MOST_BYTES, bytes + (now() - toppedUpAt) * BYTES_PER_MS);
     toppedUpAt = now();
     return bytes;
   };
 
   return {
+    allows: (use) => balance() > -CREDIT_BYTES[use],
+    /** One sample a second. While a debt is paid off, half as many, and none from a backlog. */
     admits: ({ tMs }) => {
-      if (Math.abs(tMs - lastSampleMs) < SAMPLE_INTERVAL_MS || balance() <= 0) return false;
-      lastSampleMs = tMs;
-      return true;
+      const isAdmitted =
+        balance() > 0
+          ? Math.abs(tMs - lastMs) >= SAMPLE_INTERVAL_MS
+          : tMs - newestMs >= 2 * SAMPLE_INTERVAL_MS;
+      if (isAdmitted) [lastMs, newestMs] = [tMs, Math.max(tMs, newestMs)];
+      return isAdmitted;
     },
     spend: (spent) => {
-      bytes = Math.max(-FIRST_BYTES, balance() - spent);
+      bytes = balance() - spent;
     },
   };
 };
