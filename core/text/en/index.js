@@ -4,6 +4,7 @@ import car from "./car.json" with { type: "json" };
 import cloud from "./cloud.json" with { type: "json" };
 import common from "./common.json" with { type: "json" };
 import devices from "./devices.json" with { type: "json" };
+import endurance from "./endurance.json" with { type: "json" };
 import home from "./home.json" with { type: "json" };
 import logs from "./logs.json" with { type: "json" };
 import recording from "./recording.json" with { type: "json" };
@@ -20,6 +21,7 @@ export const en = {
   cloud,
   common,
   devices,
+  endurance,
   home,
   logs,
   recording,
