@@ -13,7 +13,8 @@ const Body = ({ list, scroll, column, paddingBottom, children }) => {
   const scrolling = { keyboardShouldPersistTaps: "handled", contentContainerStyle: content };
   if (list) {
     const header = <View style={styles.stack}>{children}</View>;
-    return <FlatList {...scrolling} ListHeaderComponent={header} {...list} />;
+    const rows = { ...list, contentContainerStyle: [content, list.contentContainerStyle] };
+    return <FlatList {...scrolling} ListHeaderComponent={header} {...rows} />;
   }
   if (scroll) return <ScrollView {...scrolling}>{children}</ScrollView>;
   return <View style={[content, styles.fill]}>{children}</View>;
