@@ -8,6 +8,7 @@ import endurance from "./endurance.json" with { type: "json" };
 import home from "./home.json" with { type: "json" };
 import logs from "./logs.json" with { type: "json" };
 import recording from "./recording.json" with { type: "json" };
+import season from "./season.json" with { type: "json" };
 import streaming from "./streaming.json" with { type: "json" };
 import summary from "./summary.json" with { type: "json" };
 import support from "./support.json" with { type: "json" };
@@ -25,6 +26,7 @@ export const en = {
   home,
   logs,
   recording,
+  season,
   streaming,
   summary,
   support,
