@@ -1,4 +1,4 @@
-import { repeat } from "../jobs.js";
+import { repeat, WHOLE_BUDGET_US } from "../jobs.js";
 import { MOST_STATES } from "../motion/fusion.js";
 import { clamp } from "../numbers.js";
 import { hermite } from "../signal/curve.js";
@@ -6,7 +6,7 @@ import { createSmoother } from "./kalman.js";
 import { FEWEST_SAMPLES } from "./outsideLap.js";
 import { createTracker } from "./tracker.js";
 
-const STEP_US = 70;
+const [STEP_US, UNDO_US] = [70, 1.2];
 // Assumed: marks further apart than this have a stretch between them where the car was lost.
 const UNBROKEN_S = 4;
 
@@ -20,22 +20,34 @@ function* trackLap(course, { samples, startMs }) {
   return tracker.trail();
 }
 
-/** A job that gives a trail's marks as all of its measurements show them, rising in place. */
+/** A job that gives a trail's marks as all of its measurements show them. */
 function* smoothMarks({ journals }) {
   const marks = [];
   for (const journal of [...journals].reverse()) {
     const { undo, correctionOf } = createSmoother(MOST_STATES);
-    yield* repeat(journal.length, 1.2, (back) => {
+    yield* repeat(journal.length, UNDO_US, (back) => {
       const entry = journal[journal.length - 1 - back];
       if (!entry.placeRow) return undo(entry);
-      const courseS = entry.courseS + correctionOf(entry.placeRow);
-      const later = marks[marks.length - 1];
-      if (later && (courseS >= later.courseS || entry.tMs >= later.tMs)) return;
-      marks.push({ tMs: entry.tMs, courseS, pace: entry.pace + correctionOf(entry.paceRow) });
+      marks.push({
+        tMs: entry.tMs,
+        courseS: entry.courseS + correctionOf(entry.placeRow),
+        pace: entry.pace + correctionOf(entry.paceRow),
+      });
     });
   }
   return marks.reverse();
 }
+
+const isAfter = (one, other) => one.tMs > other.tMs && one.courseS > other.courseS;
+
+/** Of marks that go back along the course, as in a spin, the later ones stand. */
+const rising = (marks) =>
+  marks
+    .reduceRight((kept, mark) => {
+      if (kept.length === 0 || isAfter(kept[kept.length - 1], mark)) kept.push(mark);
+      return kept;
+    }, [])
+    .reverse();
 
 /** When the car passed `courseS`, which lies between two marks or just beyond one of them. */
 const passingMs = (before, after, courseS) => {
@@ -69,23 +81,16 @@ const overlapOf = (course, lap, marks) => {
 const withEnds = (course, { startMs, timeMs }, marks) => {
   const start = { tMs: startMs, courseS: 0, pace: 1 };
   const end = { tMs: startMs + timeMs, courseS: course.lapS, pace: 1 };
-  const isAfter = (one, other) => one.tMs > other.tMs && one.courseS > other.courseS;
   const lacksStart = course.isOpen || marks[0].tMs - startMs > 500 * UNBROKEN_S;
   const lacksEnd = end.tMs - marks.at(-1).tMs > 500 * UNBROKEN_S;
   const begun = lacksStart ? [start, ...marks.filter((mark) => isAfter(mark, start))] : marks;
   return lacksEnd ? [...begun.filter((mark) => isAfter(end, mark)), end] : begun;
 };
 
-/**
- * A job that lays a finished lap along the course, with hindsight: `timeS` is when it reached each
- * knot, counted from `zeroMs`. Null if it is not on the course. Its live `trail` saves tracking it.
- */
-export function* alignLap(course, lap, trail) {
-  const smoothed = yield* smoothMarks(
-    trail?.course === course ? trail : yield* trackLap(course, lap),
-  );
-  if (smoothed.length < FEWEST_SAMPLES) return null;
-  const marks = withEnds(course, lap, smoothed);
+function* alignMarks(course, lap, all) {
+  const tracked = rising(all);
+  if (tracked.length < FEWEST_SAMPLES) return null;
+  const marks = withEnds(course, lap, tracked);
   const timeS = new Float64Array(course.count + 1);
   let [next, zeroMs] = [1, null];
   yield* repeat(timeS.length, 1.2, (knot) => {
@@ -95,5 +100,23 @@ export function* alignLap(course, lap, trail) {
     zeroMs ??= tMs;
     timeS[knot] = (tMs - zeroMs) / 1000;
   });
-  return { timeS, zeroMs, overlap: overlapOf(course, lap, smoothed) };
+  return { timeS, zeroMs, overlap: overlapOf(course, lap, tracked) };
+}
+
+/**
+ * A job that lays a finished lap along the course, with hindsight: `timeS` is when it reached each
+ * knot, counted from `zeroMs`. Null if it is not on the course. Its live `trail` saves tracking it.
+ */
+export function* alignLap(course, lap, trail) {
+  const tracked = trail?.course === course ? trail : yield* trackLap(course, lap);
+  return yield* alignMarks(course, lap, yield* smoothMarks(tracked));
+}
+
+/** As `alignLap`, but with no hindsight. Null unless that would keep the driver waiting. */
+export function* draftLap(course, lap, trail) {
+  if (trail?.course !== course) return null;
+  const entries = trail.journals.reduce((count, journal) => count + journal.length, 0);
+  return entries * UNDO_US > WHOLE_BUDGET_US / 2
+    ? yield* alignMarks(course, lap, trail.marks)
+    : null;
 }

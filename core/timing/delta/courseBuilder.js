@@ -86,7 +86,7 @@ export function* courseFromLap(lap, isOpen) {
     timeS,
     votes: new Float64Array(timeS.length),
     noise: noiseOf(samples),
-    motion: yield* learnMotion(null, samples, { zeroMs: startMs, timeS }, 1),
+    motion: null,
     isOpen,
     movedS: 0,
     lapCount: 1,

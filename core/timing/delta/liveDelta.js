@@ -95,12 +95,12 @@ export const createLiveDelta = (gate) => {
   };
 
   const use = (change, samples) => {
-    const isSameReference = change.reference === reference;
-    if (!isSameReference) trace = null;
+    const isSameLap = change.reference?.timeMs === reference?.timeMs;
+    if (change.reference !== reference) trace = null;
     ({ course, reference } = change);
     if (change.isNewCourse) restart(samples);
     else tracker?.adopt(course);
-    showAfresh(isSameReference);
+    showAfresh(isSameLap);
   };
 
   /**

@@ -3,9 +3,10 @@ import { isPrecise } from "../signal/receiverWatch.js";
 import { placeAt, risingValueAt, secondsPastGate, valueAtKnot } from "./course.js";
 import { coastS } from "./processModel.js";
 
-// Assumed, all four: they shape the display, and not the estimate.
+// Assumed, all five: they shape the display, and not the estimate.
 const STALE_MS = 5500;
-const EASE_MS = 100;
+const EASE_MS = 150;
+const DOUBT_MEMORY_S = 3;
 const HOME = { fromS: 1.2, overS: 1, watchS: 4, missedS: 5 };
 const TREND = { memoryS: 0.7, steadyShare: 0.012 };
 // Fitted: the reference's place and the lap's start are in doubt as well as the car's place.
@@ -18,7 +19,7 @@ export const createReadout = (gate) => {
   let basis = null;
   // When the lap passed the start of the course, by the tracker.
   let zeroMs = 0;
-  let [stepMs, homeMs, lossRate] = [0, 0, 0];
+  let [stepMs, homeMs, lossRate, doubtS] = [0, 0, 0, 0];
 
   const isFresh = (sample, tMs) => tMs - sample.tMs <= STALE_MS;
   const referenceMsAt = (courseS) =>
@@ -33,7 +34,7 @@ export const createReadout = (gate) => {
 
   const easedDeltaAt = (tMs, courseS) => {
     const sinceMs = Math.max(0, tMs - basis.view.tMs);
-    const easing = Math.max(0, 1 - sinceMs / (EASE_MS + Math.abs(stepMs) / 2));
+    const easing = Math.max(0, 1 - sinceMs / (EASE_MS + Math.abs(stepMs)));
     return basis.view.tMs + sinceMs - zeroMs - referenceMsAt(courseS) + easing * stepMs;
   };
 
@@ -52,36 +53,37 @@ export const createReadout = (gate) => {
 
   const followTrend = ({ courseS, pace }, seconds) => {
     const rate = 1 - (pace * (referenceMsAt(courseS + 0.5) - referenceMsAt(courseS - 0.5))) / 1000;
-    lossRate = mix(lossRate, rate, fading(Math.max(0, seconds), TREND.memoryS));
+    lossRate = mix(lossRate, rate, fading(seconds, TREND.memoryS));
   };
 
   /** Takes the next basis. If it `isEased`, the display glides to it from what was shown. */
   const show = (next, isEased) => {
     const shownS = next && isEased ? placeAtTime(next.view.tMs) : null;
     const shownMs = shownS === null ? null : easedDeltaAt(next.view.tMs, shownS);
-    const beforeMs = basis?.view.tMs;
+    const seconds = basis && next ? Math.max(0, next.view.tMs - basis.view.tMs) / 1000 : Infinity;
     basis = next && next.view.courseS < next.course.lapS + HOME.missedS ? next : null;
     if (!basis) return;
     const { view, startMs } = basis;
     zeroMs = startMs - 1000 * view.startS;
     homeMs = homeMsOf(basis);
+    doubtS = mix(doubtS, view.doubtS, fading(seconds, DOUBT_MEMORY_S));
     stepMs = 0;
     if (shownMs === null) return;
     stepMs = shownMs - easedDeltaAt(view.tMs, view.courseS);
-    followTrend(view, (view.tMs - beforeMs) / 1000);
+    followTrend(view, seconds);
   };
 
   /** The delta's part of a frame, or null while there is none. */
   const readingAt = (tMs) => {
     const courseS = placeAtTime(tMs);
     if (courseS === null) return null;
-    const { view, course, reference } = basis;
+    const { course, reference } = basis;
     const homeShare = clamp((courseS - course.lapS + HOME.fromS) / HOME.overS, 0, 1);
     const deltaMs = Math.round(easedDeltaAt(tMs, courseS) + homeShare * homeMs) + 0;
     const isSteady = Math.abs(lossRate) < TREND.steadyShare;
     return {
       deltaMs,
-      deltaErrorMs: Math.round(1000 * DELTA_DOUBT * view.doubtS),
+      deltaErrorMs: Math.round(1000 * DELTA_DOUBT * doubtS),
       predictedMs: reference.timeMs + deltaMs,
       refElapsedMs: clamp(Math.round(referenceMsAt(courseS)), 0, reference.timeMs),
       trend: isSteady ? "steady" : lossRate < 0 ? "gaining" : "losing",

@@ -1,4 +1,5 @@
-import { alignLap } from "./alignment.js";
+import { learnMotion } from "../motion/usualMotion.js";
+import { alignLap, draftLap } from "./alignment.js";
 import { courseFromLap, onAnotherDay, refineCourse } from "./courseBuilder.js";
 import { stitchCorners } from "./optimalLap.js";
 import { recutLap, recutRun } from "./outsideLap.js";
@@ -6,10 +7,13 @@ import { createReferenceChoice, fastestOf, isEligible } from "./referenceChoice.
 
 // Assumed, as shares of the usual lap's time. A slower lap than the first says nothing of the usual
 // one. A course that a lap beats by the second was made of a warm-up, or has a spin in it.
-export const LAP_TIME = { representative: 1.08, outgrown: 0.85 };
+export const LAP_TIME = { representative: 1.08, outgrown: 0.93 };
 // Assumed: a lap that shares less of its way with the course is of another layout. One that shares
 // under half of that cannot be compared at all.
 const SAME_LAYOUT_OVERLAP = 0.8;
+
+// Assumed: so many such laps in a row outvote the course.
+const MOST_MISFITS = 2;
 
 const fits = (aligned, share = 1) => aligned?.overlap > share * SAME_LAYOUT_OVERLAP;
 
@@ -23,19 +27,22 @@ export const createReferenceKeeper = (onChange, { against, isOpen, gates }) => {
   // How each lap lies along this course.
   let alignments = new WeakMap();
   let misfits = 0;
+  // The samples of the course's first lap, until their motion has been learned.
+  let unfelt = null;
 
   function* startCourse(lap, samples = lap.samples) {
     course = yield* courseFromLap({ ...lap, samples }, isOpen);
     if (lap === outside) course = onAnotherDay(course);
     alignments = new WeakMap([[lap, { timeS: course.timeS, zeroMs: lap.startMs }]]);
-    [founder, announced, misfits] = [lap, null, 0];
+    [founder, unfelt, announced, misfits] = [lap, samples, null, 0];
   }
 
   const align = (lap) => alignLap(lap === outside ? onAnotherDay(course) : course, lap);
 
   const referenceOf = (laps) => {
-    const isSame = announced && reference?.pieces.length === laps.length;
-    if (isSame && reference.pieces.every(({ lap }, i) => lap === laps[i])) return reference;
+    const isKept = ({ timeS }, i) => timeS === alignments.get(laps[i]).timeS;
+    if (reference?.pieces.length === laps.length && reference.pieces.every(isKept))
+      return reference;
     const pieces = laps.map((lap) => ({ lap, samples: lap.samples, ...alignments.get(lap) }));
     if (pieces.length > 1) {
       gates().forEach(({ knot }, corner) => (pieces[corner].toKnot = knot));
@@ -66,29 +73,47 @@ export const createReferenceKeeper = (onChange, { against, isOpen, gates }) => {
     yield* onChange({ course, reference, isNewCourse });
   }
 
+  /** A new course is announced before its motion is learned, since the driver is waiting for it. */
+  function* announceAll() {
+    if (!announced) yield* announce();
+    yield* announce();
+    if (!unfelt) return;
+    const [samples, aligned] = [unfelt, alignments.get(founder)];
+    unfelt = null;
+    const motion = yield* learnMotion(null, samples, aligned, 1);
+    if (!motion) return;
+    course = { ...course, motion };
+    yield* announce();
+  }
+
+  /** False if the course has to give way to this lap. */
   function* learnFrom(lap, samples, trail) {
     const timeShare = lap.timeMs / 1000 / course.lapS;
-    const aligned = yield* alignLap(course, { ...lap, samples }, trail);
-    misfits = fits(aligned) ? 0 : misfits + 1;
-    if (misfits > 1 || timeShare < LAP_TIME.outgrown) {
-      yield* startCourse(lap, samples);
-      if (outside && !fits(yield* align(outside))) outside = null;
-    } else if (fits(aligned)) {
+    if (timeShare < LAP_TIME.outgrown) return false;
+    const onto = course;
+    let aligned = null;
+    for (const lay of [draftLap, alignLap]) {
+      aligned = yield* lay(onto, { ...lap, samples }, trail);
+      if (!fits(aligned) || course !== onto) continue;
       alignments.set(lap, aligned);
-      // The driver waits for the reference, and not for the course.
       yield* announce();
-      const isUsual = timeShare < LAP_TIME.representative && alignments.get(lap) === aligned;
-      if (isUsual) course = yield* refineCourse(course, samples, aligned);
     }
+    misfits = fits(aligned) ? 0 : misfits + 1;
+    if (fits(aligned) && course === onto && timeShare < LAP_TIME.representative) {
+      course = yield* refineCourse(course, samples, aligned);
+    }
+    return misfits < MOST_MISFITS;
   }
 
   /** Brings the reference up to date, after `lap` has ended or, with none, after a changed verdict. */
   function* update(lap, trail) {
     const samples = lap?.samples;
     if (lap) choice.hold(lap);
-    if (course && samples && isEligible(lap)) yield* learnFrom(lap, samples, trail);
-    if (!announced) yield* announce();
-    yield* announce();
+    if (course && samples && isEligible(lap) && !(yield* learnFrom(lap, samples, trail))) {
+      yield* startCourse(lap, samples);
+      if (outside && !fits(yield* align(outside))) outside = null;
+    }
+    yield* announceAll();
   }
 
   /** Takes a lap from another session, or null for none. False if it does not cross our lines. */
@@ -97,7 +122,7 @@ export const createReferenceKeeper = (onChange, { against, isOpen, gates }) => {
     const lap = given && (yield* recut(given, plane, startGate, finishGate));
     if (given && !lap) return false;
     outside = lap && { ...lap, ownStartMs: given.startMs, pinned: Boolean(given.pinned) };
-    yield* announce();
+    yield* announceAll();
     return true;
   }
 

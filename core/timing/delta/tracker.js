@@ -28,7 +28,7 @@ export const createTracker = (firstCourse) => {
   let searchedMs = -Infinity;
   let trail = { marks: [], journals: [] };
   // Where the lap began. Until its end draws near, that is the filter's earlier place.
-  let [start, earlierMs] = [{ tMs: null, courseS: 0 }, NaN];
+  let [start, earlierMs] = [{ tMs: null, courseS: 0, pace: 1 }, NaN];
   const slip = { x: 0, y: 0, sudden: 0, hasJumped: false };
   const offsets = createOffsetWatch();
 
@@ -99,7 +99,9 @@ export const createTracker = (firstCourse) => {
     slip.x += sample.slipX;
     slip.y += sample.slipY;
     slip.hasJumped ||= sample.hasJumped;
-    if (estimate && sample.tMs - last.tMs < STEP_MS) return false;
+    // The last prediction of a lap should be its time, so near the line every sample counts.
+    const isAtLine = Math.abs(course.lapS - lastS) < 1;
+    if (estimate && sample.tMs - last.tMs < STEP_MS && !isAtLine) return false;
     if (estimate && sample.tMs - last.tMs < LOST.longestGapMs) step(sample);
     else estimate = null;
     if (!estimate) search(sample, likelyS);
@@ -110,7 +112,7 @@ export const createTracker = (firstCourse) => {
 
   /** Counts the place from the start line again. `isOnTime` if the line was seen to be crossed. */
   const beginLap = (startMs, isOnTime) => {
-    start = { tMs: null, courseS: 0 };
+    start = { tMs: null, courseS: 0, pace: 1 };
     clearTrail();
     if (!estimate) {
       last = null;
@@ -125,6 +127,7 @@ export const createTracker = (firstCourse) => {
       crossSeam(filter, placeAt(course, 0), course.noise);
       filter.transition(EARLIER_PLACE, 1, PLACE, 1);
       start.tMs = earlierMs = startMs;
+      start.pace = Math.max(FORM.lapping / 2, filter.state[PACE]);
       leaveMark(startMs, EARLIER_PLACE);
     }
     settle(last);
@@ -134,8 +137,9 @@ export const createTracker = (firstCourse) => {
   const adopt = (refined) => {
     if (refined === course) return;
     estimate?.adopt(refined);
-    for (const mark of trail.marks) Object.assign(mark, movedOnto(refined, course, mark));
-    start.courseS = risingValueAt(course, refined.timeS, start.courseS);
+    for (const mark of [...trail.marks, start])
+      Object.assign(mark, movedOnto(refined, course, mark));
+
     lastS = risingValueAt(course, refined.timeS, lastS);
     course = refined;
   };
@@ -154,7 +158,8 @@ export const createTracker = (firstCourse) => {
       form: one.driver.form,
       sideM: state[SIDE],
       doubtS: Math.sqrt(covariance[PLACE][PLACE]),
-      startS: isStartLive ? state[EARLIER_PLACE] : start.courseS,
+      // How long the car had been on the course when the lap began.
+      startS: (isStartLive ? state[EARLIER_PLACE] : start.courseS) / start.pace,
     };
   };
 

@@ -1,5 +1,5 @@
 import { placeAt } from "../delta/course.js";
-import { lengthOf, mix } from "../numbers.js";
+import { mix, square } from "../numbers.js";
 import { pointOnCurve } from "../signal/curve.js";
 import { OUTAGE_MS } from "../signal/prediction.js";
 import { isPrecise } from "../signal/receiverWatch.js";
@@ -8,7 +8,7 @@ import { isPrecise } from "../signal/receiverWatch.js";
 const LONGEST_TIMED_GAP_MS = 8000;
 
 // Fitted: lines differ too much from lap to lap for the course to show a smaller error than this.
-const LEAST_SHIFT_M = 1;
+const LINE_DOUBT_M = 0.7;
 
 const pointBeside = (course, courseS, sideM, tMs) => {
   const { x, y, east, north } = placeAt(course, courseS);
@@ -36,8 +36,10 @@ export const createTimedPath = (live) => {
     const place = isPrecise(sample) ? null : live.timedPlaceAt(sample.tMs);
     if (!place) return sample;
     const point = pointBeside(place.course, place.courseS, place.sideM, sample.tMs);
-    const shiftM = lengthOf(point.x - sample.x, point.y - sample.y);
-    const { x, y } = Math.max(sample.errorM, shiftM) < LEAST_SHIFT_M ? sample : point;
+    const variance =
+      square(sample.errorM) + (square(point.x - sample.x) + square(point.y - sample.y)) / 2;
+    const gain = variance / (variance + square(LINE_DOUBT_M));
+    const [x, y] = [mix(sample.x, point.x, gain), mix(sample.y, point.y, gain)];
     return { tMs: sample.tMs, x, y, vx: sample.vx, vy: sample.vy, place };
   };
 

@@ -12,17 +12,18 @@ const PUSH = [PUSH_OFFSET, PLACE, PACE, SIDE, SIDE_RATE];
 
 /** Fitted: how far each sum strays from the usual lap's at one tick, and wanders in a second. */
 export const STRAY = {
-  turnRad: 0.02,
-  turnPerYawRate: 0.1,
-  turnWanderRad: 0.004,
-  pushMps: 0.2,
-  pushWanderMps: 0.2,
-  // Assumed: an innovation of more deviations than this is a knock, and moves only the offset.
-  knockSigmas: 3,
-  // Assumed: a sensor counts for less while its innovations are larger than they should be.
-  distrustShare: 0.05,
-  mostSurprise: 30,
+  turnRad: 0.045,
+  turnPerYawRate: 0.05,
+  turnWanderRad: 0.005,
+  pushMps: 0.6,
+  pushWanderMps: 0.35,
+  // The further wander, as a multiple of what the measured vibration would cause if it were noise.
+  turnPerShake: 0.2,
+  pushPerShake: 6,
 };
+// Assumed: an innovation of more deviations than this is a knock, and moves only the offset. And a
+// sensor counts for less while its innovations are larger than they should be.
+export const DISTRUST = { knockSigmas: 5, share: 0.06, mostSurprise: 30, usual: 1 };
 // Physical: at a walking pace, the way that a car points says nothing of where it is going.
 const SLOWEST_MPS = 5;
 const UNKNOWN_VARIANCE = 100;
@@ -51,17 +52,17 @@ export const createFusion = (
       covariance[offset][offset] += UNKNOWN_VARIANCE;
       return distrust;
     }
-    covariance[offset][offset] += distrust * square(wander) * TICK_S;
+    covariance[offset][offset] += distrust * wander * TICK_S;
     const surprise = filter.observe(
       indexes,
       jacobian,
       innovation,
       distrust * stray,
-      STRAY.knockSigmas,
+      DISTRUST.knockSigmas,
     );
     return Math.max(
       1,
-      distrust * mix(1, Math.min(surprise, STRAY.mostSurprise), STRAY.distrustShare),
+      distrust * mix(1, Math.min(surprise / DISTRUST.usual, DISTRUST.mostSurprise), DISTRUST.share),
     );
   };
 
@@ -76,7 +77,7 @@ export const createFusion = (
       [1, yawRate, 1 / speed, -pull / speed, 0],
       turnOf(tick, mount) - predicted,
       square(STRAY.turnRad) + square(STRAY.turnPerYawRate * yawRate),
-      STRAY.turnWanderRad,
+      square(STRAY.turnWanderRad) + STRAY.turnPerShake * tick.turnShake,
       memory.turnDistrust,
     );
   };
@@ -90,7 +91,7 @@ export const createFusion = (
       [1, state[PACE] * slopeAt(course, push, state[PLACE]), speed, -yawRate, 0],
       pushOf(tick, mount) - predicted,
       square(STRAY.pushMps),
-      STRAY.pushWanderMps,
+      square(STRAY.pushWanderMps) + STRAY.pushPerShake * tick.pushShake,
       memory.pushDistrust,
     );
   };

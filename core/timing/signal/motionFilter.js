@@ -64,7 +64,7 @@ export const createMotionFilter = (plane) => {
   const setVelocity = (sample) => {
     const { reading } = sample;
     sample.dopplerSpeed = verdict.trustsSpeed ? reading.speed : null;
-    sample.bearing = sample.dopplerSpeed !== null && verdict.trustsBearing ? reading.bearing : null;
+    sample.bearing = sample.dopplerSpeed === null ? null : reading.bearing;
     if (sample.gapMs > LONGEST_BRIDGE_MS) velocityFrom = sample;
     const spanMs = sample.tMs - velocityFrom.tMs;
     if (sample.bearing !== null) {
@@ -158,7 +158,8 @@ export const createMotionFilter = (plane) => {
     const check = receiver.isFast ? fastCheck : slowCheck;
     verdict = check.verdict;
     lastReading = readingOf(fix, plane, lastReading);
-    const { tMs, x, y, speed, bearing } = lastReading;
+    const { tMs, x, y, speed } = lastReading;
+    const bearing = verdict.trustsBearing ? lastReading.bearing : null;
     // The check comes second, or a wild fix would discredit the speed and heading that expose it.
     const samples = place({ tMs, x, y, speed, bearing }, receiver.isNewSource);
     check.add(lastReading, strays.length === 1);

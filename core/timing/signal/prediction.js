@@ -47,7 +47,7 @@ export const predictReading = (last, lastVariance, reading, verdict) => {
   const isOutage = reading.tMs - last.tMs > OUTAGE_MS;
   const seconds = (reading.tMs - last.tMs) / 1000;
   const step = verdict.trustsSpeed ? reckon(last.reading, reading, noise) : null;
-  const hasBearing = step !== null && step.hasBearing && verdict.trustsBearing;
+  const hasBearing = step !== null && step.hasBearing;
   let move;
   if (hasBearing) move = moveOf(step.x, step.y, reckoningVariance(seconds, step.pathM), 0);
   else move = step ? moveBySpeed(last, reading, step, seconds) : moveByMomentum(last, seconds);

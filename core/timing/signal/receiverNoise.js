@@ -20,8 +20,8 @@ export const NOISE = {
   // Assumed: between the swing of phones that smooth (4 to 9 m) and of those that do not (under 1 m).
   evenSwingM: 2,
   // Fitted: a slip beyond this, and so many deviations, is a sudden error and not usual noise.
-  suddenM: 3,
-  suddenSigmas: 5,
+  suddenM: 1.5,
+  suddenSigmas: 3.5,
 };
 // Assumed: the longest lag, and the squared changes of velocity that move it halfway from none.
 const LAG = { mostS: 1.5, priorWeight: 30, kept: 0.995 };
