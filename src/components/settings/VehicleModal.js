@@ -1,35 +1,66 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { useForm } from "react-hook-form";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
-import { useVehicleUpdate } from "../../hooks/settings/useVehicles.js";
-import { Button, FormField, SheetModal } from "../common/index.js";
+import { useVehicleEditor } from "../../hooks/settings/useVehicles.js";
+import {
+  Button,
+  Confirmed,
+  ConfirmModal,
+  FormField,
+  OptionRow,
+  SheetModal,
+} from "../common/index.js";
 
-const NAME_NEEDED = "home:settings.nameNeeded";
-const vehicleSchema = z.object({
-  id: z.string(),
-  name: z.string().trim().min(1, NAME_NEEDED).max(60, NAME_NEEDED),
-  notes: z.string().max(2000, "home:settings.notesTooLong"),
-});
+const MergeButton = ({ vehicle, editor: { others, sessionCount, merge } }) => {
+  const { t } = useTranslation("season", { keyPrefix: "vehicle" });
+  const [into, setInto] = useState(null);
+  return (
+    <>
+      <Button label={t("merge")} variant="secondary" onPress={() => setInto(others[0])} />
+      <ConfirmModal
+        visible={into !== null}
+        title={t("mergeTitle", { name: vehicle.name })}
+        message={t("mergeMessage", { count: sessionCount })}
+        confirmLabel={t("mergeConfirm", { name: into?.name })}
+        busy={merge.isPending}
+        onConfirm={() => merge.mutate(into.id)}
+        onCancel={() => setInto(null)}
+      >
+        {others.map((other) => (
+          <OptionRow
+            key={other.id}
+            title={other.name}
+            selected={other.id === into?.id}
+            onPress={() => setInto(other)}
+          />
+        ))}
+      </ConfirmModal>
+    </>
+  );
+};
 
 /** Closing it saves too, so that typed notes are not lost. */
 export const VehicleModal = ({ vehicle, onClose }) => {
-  const { t } = useTranslation("home");
-  const { control, handleSubmit } = useForm({
-    defaultValues: vehicle,
-    resolver: zodResolver(vehicleSchema),
-  });
-  const update = useVehicleUpdate(onClose);
-  const save = handleSubmit((values) => update.mutate(values));
+  const { t } = useTranslation("season");
+  const editor = useVehicleEditor(vehicle, onClose);
+  const { control, save, sessionCount } = editor;
   return (
     <SheetModal
       visible
-      title={t("settings.vehicle")}
+      title={t("vehicle.title")}
       onClose={save}
-      footer={<Button label={t("save")} busy={update.isPending} onPress={save} />}
+      footer={<Button label={t("save")} busy={editor.isSaving} onPress={save} />}
     >
-      <FormField control={control} name="name" label={t("settings.vehicleName")} />
-      <FormField control={control} name="notes" label={t("settings.vehicleNotes")} multiline />
+      <FormField control={control} name="name" label={t("vehicle.name")} />
+      <FormField control={control} name="notes" label={t("notes")} multiline />
+      {editor.others.length > 0 && <MergeButton vehicle={vehicle} editor={editor} />}
+      <Confirmed
+        mutation={editor.remove}
+        title={t("vehicle.deleteTitle", { name: vehicle.name })}
+        message={t("vehicle.deleteMessage", { count: sessionCount })}
+        confirmLabel={t("delete")}
+      >
+        {(ask) => <Button label={t("vehicle.delete")} variant="danger" onPress={ask} />}
+      </Confirmed>
     </SheetModal>
   );
 };
