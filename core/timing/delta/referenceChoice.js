@@ -12,14 +12,15 @@ export const fastestOf = (laps, count) =>
 /**
  * Chooses what to drive `against`: the "best" lap, the "previous" one, or the "optimal" one, which is
  * the best way through each corner between `gates()`. Only laps that may be chosen keep their samples.
+ * In a shared car, `isOwnLap` leaves out the laps of whoever is not driving now.
  */
-export const createReferenceChoice = (against, gates) => {
+export const createReferenceChoice = (against, gates, isOwnLap = () => true) => {
   let held = [];
   const holdersOf = (laps) => cornerHolders(laps.filter(isEligible), gates().length + 1);
 
   const hold = (lap) => {
     const all = [...held, lap];
-    const whole = all.filter(({ samples }) => samples);
+    const whole = all.filter(({ samples }) => samples).filter(isOwnLap);
     const wanted = new Set([
       ...fastestOf(whole, HELD.fastest),
       // The verdict on the latest lap may yet change, either way.
@@ -36,7 +37,7 @@ export const createReferenceChoice = (against, gates) => {
    * session has its own (a faster one, for "best"), and for good if it is pinned.
    */
   const choose = (outside) => {
-    const own = held.filter(isEligible);
+    const own = held.filter(isEligible).filter(isOwnLap);
     const best = referenceLap(outside, fastestOf(own, 1)[0]);
     if (against === "best" || outside?.pinned || own.length === 0) return best ? [best] : [];
     if (against === "previous") return own.slice(-1);

@@ -21,8 +21,8 @@ const fits = (aligned, share = 1) => aligned?.overlap > share * SAME_LAYOUT_OVER
  * Keeps the course, and the reference as its time at each knot. The methods are jobs. `onChange` gets
  * `{course, reference, isNewCourse}` and returns a job, which is run before they are next changed.
  */
-export const createReferenceKeeper = (onChange, { against, isOpen, gates }) => {
-  const choice = createReferenceChoice(against, gates);
+export const createReferenceKeeper = (onChange, { against, isOwnLap, isOpen, gates }) => {
+  const choice = createReferenceChoice(against, gates, isOwnLap);
   let [course, founder, announced, reference, outside] = [null, null, null, null, null];
   // How each lap lies along this course.
   let alignments = new WeakMap();
