@@ -16,16 +16,16 @@ import {
 /** Fitted: what each measurement errs by at least, and with the motion and the measured noise. */
 export const ERROR = {
   speedMps: 0.15,
-  speedPerAcceleration: 0.04,
+  speedPerAcceleration: 0.15,
   speedPerScatter: 0.04,
   speedPerSwing: 0.5,
   speedPerSudden: 1,
   bearingRad: 0.025,
-  bearingPerYawRate: 0.05,
+  bearingPerYawRate: 0.08,
   bearingPerScatter: 0.0003,
   bearingPerSwing: 0.001,
   alongM: 0.2,
-  acrossM: 0.5,
+  acrossM: 0.8,
   positionPerSwing: 0.03,
   // A knot's doubt is shared by the knots around it, so it counts for more than fresh noise would.
   doubtTimes: 3,

@@ -12,7 +12,7 @@ export const NOISE = {
   // Assumed: a step's residual is cut at this many deviations, so that a wild fix counts for little.
   mostSigmas: 3,
   // Fitted: drift cannot be seen in one step, but a signal that scatters also drifts.
-  leastDriftM: 0.5,
+  leastDriftM: 0.45,
   driftPerScatter: 1.6,
   // Fitted: the share of a swing that is left after a step, and the swing that reckoning alone shows.
   swingKept: 0.8,
