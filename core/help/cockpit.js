@@ -67,7 +67,7 @@ export const cockpitPages = [
           "“Low GPS rate – delta less accurate”: fewer than 5 positions a second. That is normal for a phone alone.",
           "“No GPS”: no position for 3 seconds. Other channels are still logged, and the gap is marked.",
           "“Unofficial line”: the start line was learned from the driving, so times can differ from the circuit's.",
-          "A camera or an aerial at the bottom right: filming or streaming. It is orange and crossed out while that has stopped.",
+          "A camera or an aerial: filming or streaming. It is orange and crossed out while that has stopped. Tap the aerial for the reason, and for the stream's link.",
           "An orange plug: a device is not connected. The app tries every 5 seconds, and timing goes on.",
         ],
       },

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TOUCH_SIZE } from "../../constants/theme.js";
 import { ScreenBoundary } from "../shell/ScreenBoundary.js";
+import { CrewMessagePanel } from "../streaming/CrewMessagePanel.js";
 import { SessionCamera } from "../video/SessionCamera.js";
 import { AlarmPanel } from "./AlarmPanel.js";
 import { DeltaBar } from "./DeltaBar.js";
@@ -41,6 +42,7 @@ const Sideways = ({ session, width, height, controls, onStop, onMute, onDismissA
     <View style={[styles.fill, styles.middle]}>
       <LiveCentre logOnly={session.logOnly} />
       <ExtraFields session={session} width={width * FIELDS_SHARE} largest={height * 0.17} />
+      <CrewMessagePanel size={height * 0.2} />
       <AlarmPanel size={height * 0.3} onDismiss={onDismissAlarm} />
     </View>
     <View style={[styles.row, styles.foot]}>
@@ -66,6 +68,7 @@ const Upright = ({ session, width, height, controls, onStop, onMute, onDismissAl
     <View style={styles.column}>
       <LiveCentre logOnly={session.logOnly} />
       <ExtraFields isRow session={session} width={(width - GAP) / 2} largest={height * 0.07} />
+      <CrewMessagePanel size={width * 0.18} />
       <AlarmPanel size={width * 0.3} onDismiss={onDismissAlarm} />
     </View>
     {(session.logOnly ? [["laps"]] : [["predicted"], ["last", "best", "laps"]]).map(

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { formatReading } from "../../../core/cockpit/fields.js";
 import { useLive } from "../../hooks/recording/useLive.js";
 import { Icon } from "../common/index.js";
+import { StreamNote } from "../streaming/StreamButton.js";
 import { GpsMark } from "./GpsMark.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { LIVE_COLORS } from "./liveLook.js";
@@ -12,7 +13,6 @@ const WORDS = { size: 14, maxFontSizeMultiplier: 1.1 };
 /** Devices that work need no mark. */
 const MARK_ICONS = {
   filming: { working: "video", failed: "video-off" },
-  streaming: { working: "access-point", failed: "access-point-off" },
   devices: { failed: "power-plug-off" },
 };
 
@@ -69,6 +69,7 @@ export const LiveStatusLine = ({ session, lines }) => {
       {isLineLearned && !session.logOnly && (
         <LiveLabel {...WORDS}>{t("tracks:unofficial.badge")}</LiveLabel>
       )}
+      <StreamNote {...WORDS} numberOfLines={lines} />
       <Marks />
     </View>
   );

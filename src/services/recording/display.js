@@ -11,7 +11,7 @@ export const BLANK_DISPLAY = {
   /** One of REFERENCES, and who drove that lap if it was someone else. */
   referenceKind: "sessionBest",
   referenceDriver: null,
-  /** Whether each of `filming`, `streaming` and `devices` works. One not in use is absent. */
+  /** Whether each of `filming` and `devices` works. One not in use is absent. */
   marks: {},
   saveProblem: null,
   isSearching: true,

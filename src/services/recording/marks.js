@@ -1,4 +1,4 @@
-/** Gathers what cameras, the stream and devices report. A mark works if all of its sources do. */
+/** Gathers what cameras and devices report. A mark works if all of its sources do. */
 export const createMarks = () => {
   const sources = {};
   let marks = {};
