@@ -8,6 +8,8 @@ import { pointSchema } from "./track.js";
  * @property {string|null} trackId The saved track that it is filed under.
  * @property {Track|null} track A copy of the track as its laps were timed.
  * @property {string|null} vehicleId
+ * @property {string} notes
+ * @property {"dry"|"damp"|"wet"|null} conditions
  * @property {number} startedAt Epoch ms. Samples and laps count from here.
  * @property {number|null} endedAt
  * @property {string[]} deviceIds

@@ -1,23 +1,32 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { keepPreviousData, useMutation } from "@tanstack/react-query";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { cornerAt } from "../../../core/cockpit/practice.js";
 import { db } from "../../services/logbook/database.js";
 import { showError } from "../../services/noticeService.js";
 import { playSoundCheck, startLiveSession } from "../../services/recording/recordingService.js";
-import { lastSetup, recallSetup, rememberChoice } from "../../services/recording/setupMemory.js";
+import {
+  lastSetup,
+  recallSetup,
+  recallVehicleName,
+  rememberChoice,
+} from "../../services/recording/setupMemory.js";
 import { setupSchema } from "../../services/recording/setupSchema.js";
 import { useLogbookQuery } from "../common/useLogbook.js";
 import { useSessionStart } from "./useSessionStart.js";
 
 /** The choices of Session setup, which start from the last ones on this track, and Go. */
 export const useSessionSetup = (practiceAtFirst) => {
-  const { control, setValue, handleSubmit } = useForm({
+  const { control, getValues, setValue, handleSubmit } = useForm({
     resolver: zodResolver(setupSchema),
-    defaultValues: lastSetup.get(),
+    defaultValues: { ...lastSetup.get(), vehicleName: "" },
     mode: "onChange",
   });
+  useEffect(() => {
+    const fillIn = (name) => getValues("vehicleName") || setValue("vehicleName", name);
+    recallVehicleName(db).then(fillIn, showError);
+  }, [getValues, setValue]);
   const values = useWatch({ control });
   const { vehicleName } = values;
   const [track, setTrack] = useState(null);

@@ -1,12 +1,13 @@
 import { DEFAULT_CHOICES, driverChoicesSchema } from "../../../core/model/session.js";
 import { findChosenLap } from "../logbook/references.js";
-import { findVehicle } from "../logbook/vehicles.js";
+import { listSessions } from "../logbook/sessions.js";
+import { findVehicle, getVehicle, vehicleNamed } from "../logbook/vehicles.js";
 import { defineSetting } from "../settingsService.js";
 
 /** The choices of the last Session setup. Its `reference` is the one for a track not driven yet. */
 export const lastSetup = defineSetting("lastSetup", {
   ...DEFAULT_CHOICES,
-  vehicleName: "",
+  vehicleId: null,
   deviceIds: [],
   reference: "sessionBest",
   // Going public is decided each time, so this is never changed.
@@ -21,9 +22,28 @@ const ONE_TRACK_REFERENCES = ["lap", "target"];
 
 const update = (setting, changes) => setting.set({ ...setting.get(), ...changes });
 
+/** A vehicle's own keys come first, then those of the vehicles that were merged into it. */
 const keysOf = async (db, { track, vehicleName }) => {
-  const vehicleKey = (await findVehicle(db, vehicleName))?.id ?? vehicleName.trim();
-  return { vehicleKey, outingKey: `${track?.id ?? ""} ${vehicleKey}` };
+  const vehicleKeys = (await findVehicle(db, vehicleName))?.ids ?? [vehicleName.trim()];
+  return { vehicleKeys, outingKeys: vehicleKeys.map((key) => `${track?.id ?? ""} ${key}`) };
+};
+
+const firstKept = (setting, keys) => keys.map((key) => setting.get()[key]).find(Boolean);
+
+/** What the vehicle of the last Session setup is called now. */
+export const recallVehicleName = async (db) =>
+  (await getVehicle(db, lastSetup.get().vehicleId))?.name ?? "";
+
+/** Version 0.1.0 stored that vehicle's name. If it has been renamed since, its session knows it. */
+export const upgradeLastSetup = async (db) => {
+  const { vehicleName, ...choices } = lastSetup.get();
+  if (!vehicleName) return;
+  const [last] = await listSessions(db, { kinds: ["live"], limit: 1 });
+  const vehicle =
+    (await findVehicle(db, vehicleName)) ??
+    (await getVehicle(db, last?.vehicleId)) ??
+    (await vehicleNamed(db, vehicleName));
+  await lastSetup.set({ ...choices, vehicleId: vehicle?.id ?? null });
 };
 
 /** Keeps one of the driver's choices at once, so that a demo drive can be used to try it. */
@@ -35,12 +55,13 @@ export const playbackChoices = () =>
   driverChoicesSchema.omit({ logOnly: true, camera: true }).parse(lastSetup.get());
 
 export const rememberSetup = async (db, setup) => {
-  const { track, vehicleName, deviceIds } = setup;
+  const { track, deviceIds } = setup;
   const { reference, referenceLapId, targetMs, alarmLimits } = setup.options;
-  const { vehicleKey, outingKey } = await keysOf(db, setup);
+  const { vehicleKeys, outingKeys } = await keysOf(db, setup);
+  const [[vehicleKey], [outingKey]] = [vehicleKeys, outingKeys];
   const general = ONE_TRACK_REFERENCES.includes(reference) ? {} : { reference };
   await Promise.all([
-    update(lastSetup, { vehicleName, deviceIds, ...general }),
+    update(lastSetup, { vehicleId: vehicleKey || null, deviceIds, ...general }),
     update(vehicleAlarms, { [vehicleKey]: alarmLimits }),
     track?.id && update(referenceChoices, { [outingKey]: { reference, referenceLapId, targetMs } }),
   ]);
@@ -51,12 +72,12 @@ export const rememberSetup = async (db, setup) => {
  * `{reference, targetMs, lap}`. A chosen lap that has been deleted since is forgotten.
  */
 export const recallSetup = async (db, outing) => {
-  const { vehicleKey, outingKey } = await keysOf(db, outing);
+  const { vehicleKeys, outingKeys } = await keysOf(db, outing);
   const usual = { reference: lastSetup.get().reference };
-  const { referenceLapId, ...against } = referenceChoices.get()[outingKey] ?? usual;
+  const { referenceLapId, ...against } = firstKept(referenceChoices, outingKeys) ?? usual;
   const lap = referenceLapId && (await findChosenLap(db, referenceLapId));
   return {
     against: lap === null ? usual : { ...against, lap },
-    alarmLimits: vehicleAlarms.get()[vehicleKey] ?? {},
+    alarmLimits: firstKept(vehicleAlarms, vehicleKeys) ?? {},
   };
 };

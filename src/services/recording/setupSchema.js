@@ -1,8 +1,9 @@
 import { z } from "zod";
 import { driverChoicesSchema } from "../../../core/model/session.js";
+import { vehicleNameSchema } from "../../../core/model/vehicle.js";
 
 export const setupSchema = driverChoicesSchema.extend({
-  vehicleName: z.string().trim().max(60, { error: "recording:setup.vehicleTooLong" }),
+  vehicleName: vehicleNameSchema,
   deviceIds: z.array(z.string()),
   liveStream: z.boolean(),
 });

@@ -1,11 +1,18 @@
 import { addLap, listLaps } from "../../../src/services/logbook/laps.js";
 import { createSession, deleteSession } from "../../../src/services/logbook/sessions.js";
-import { updateVehicle, vehicleNamed } from "../../../src/services/logbook/vehicles.js";
+import {
+  deleteVehicle,
+  mergeVehicle,
+  updateVehicle,
+  vehicleNamed,
+} from "../../../src/services/logbook/vehicles.js";
 import {
   lastSetup,
   playbackChoices,
   recallSetup,
+  recallVehicleName,
   rememberSetup,
+  upgradeLastSetup,
 } from "../../../src/services/recording/setupMemory.js";
 import { setupSchema } from "../../../src/services/recording/setupSchema.js";
 import { restoreSettings } from "../../../src/services/settingsService.js";
@@ -50,6 +57,28 @@ test("a reference is kept by track and vehicle, and alarms by vehicle, through a
   expect(await recallSetup(db, outing("a", "miata"))).toEqual({ against: target, alarmLimits });
   expect(await recallSetup(db, outing("b", "Miata"))).toEqual({ against: usual, alarmLimits });
   expect(await recallSetup(db, outing("a", "Kart"))).toEqual({ against: usual, alarmLimits: {} });
+});
+
+test("the vehicle named in release 0.1.0 is found, though it was renamed there", async () => {
+  const db = await openTestLogbook();
+  const vehicle = await vehicleNamed(db, "Miata");
+  await createSession(db, { startedAt: 0, state: "saved", vehicleId: vehicle.id });
+  await lastSetup.set({ ...mockSetup, vehicleName: "MX-5" });
+  await upgradeLastSetup(db);
+  await updateVehicle(db, { ...vehicle, name: "Roadster" });
+  expect(await recallVehicleName(db)).toBe("Roadster");
+});
+
+test("the last vehicle and its choices follow a merge, and go with a delete", async () => {
+  const db = await openTestLogbook();
+  const [typo, kart] = [await vehicleNamed(db, "Krat"), await vehicleNamed(db, "Kart")];
+  const options = { reference: "target", targetMs: 45_000 };
+  await rememberSetup(db, { ...outing("a", "Krat"), options });
+  await mergeVehicle(db, { id: typo.id, intoId: kart.id });
+  expect(await recallVehicleName(db)).toBe("Kart");
+  expect((await recallSetup(db, outing("a", "Kart"))).against).toEqual(options);
+  await deleteVehicle(db, kart.id);
+  expect(await recallVehicleName(db)).toBe("");
 });
 
 test("a chosen lap is recalled until its session is deleted", async () => {
