@@ -24,6 +24,7 @@ export const createLapTimer = ({
   track = null,
   reference = null,
   against = "best",
+  isOwnLap,
   isDeltaWanted = true,
 } = {}) => {
   const [guard, jobs, events] = [createFixGuard(), createJobs(), []];
@@ -34,7 +35,7 @@ export const createLapTimer = ({
   const timerFor = (own) => {
     timed = own;
     const emit = (event) => own === timed && events.push(event);
-    const made = createTrackTimer({ track: own, jobs, emit, against, isDeltaWanted });
+    const made = createTrackTimer({ track: own, jobs, emit, against, isOwnLap, isDeltaWanted });
     if (outside) made.setReference(outside);
     return made;
   };
@@ -101,7 +102,8 @@ export const createLapTimer = ({
   };
 
   const referenceTrace = () => timer?.referenceTrace() ?? null;
-  return { addFix, addChannels, frameAt, setReference, referenceTrace, finish };
+  const pitEntryMs = () => timer?.pitEntryMs() ?? null;
+  return { addFix, addChannels, frameAt, setReference, referenceTrace, pitEntryMs, finish };
 };
 
 /** The track as an event leaves it. */

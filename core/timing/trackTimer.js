@@ -5,6 +5,7 @@ import { gateOn } from "./laps/gate.js";
 import { createLapCounter } from "./laps/lapCounter.js";
 import { recordOf } from "./laps/lapRecord.js";
 import { laneLengthM, tagsOf } from "./laps/lapTags.js";
+import { createPitEntry } from "./laps/pitEntry.js";
 import { createPitWatch } from "./laps/pitWatch.js";
 import { createRunCounter } from "./laps/runCounter.js";
 import { createTrace } from "./laps/trace.js";
@@ -22,18 +23,19 @@ const beyond = (from, to) => {
 };
 
 /** Times guarded fixes on a circuit or a point-to-point course whose start line is known. */
-export const createTrackTimer = ({ track, jobs, emit, against, isDeltaWanted }) => {
+export const createTrackTimer = ({ track, jobs, emit, against, isOwnLap, isDeltaWanted }) => {
   const plane = planeAround(lineCentre(track.startLine));
   const gate = gateOn(plane, track.startLine);
   const finishGate = track.finishLine ? gateOn(plane, track.finishLine) : null;
   const [motion, trace] = [createMotionFilter(plane), createTrace()];
   const route = () => direction.state.route;
   const pits = createPitWatch(gate, route, () => direction.review());
+  const pitEntry = createPitEntry(route);
   let [session, directions, outside] = [null, [], null];
 
   /** What the directions share. Once its laps are withdrawn, nothing more is heard from it. */
   const openSession = () => {
-    const own = { track, plane, gate, finishGate, trace, jobs, against, isDeltaWanted };
+    const own = { track, plane, gate, finishGate, trace, jobs, against, isOwnLap, isDeltaWanted };
     own.emit = (event) => own === session && emit(event);
     own.tagsOf = (record, lapM) => (finishGate ? {} : tagsOf(record, pits, lapM));
     [session, directions] = [own, []];
@@ -107,6 +109,7 @@ export const createTrackTimer = ({ track, jobs, emit, against, isDeltaWanted }) 
     if (before === null) return;
     if (isFirstStep && isSteadyStep()) counter.follow([beyond(last, before), before], before, last);
     if (!finishGate) pits.add(before, last);
+    pitEntry.add(last);
     counter.add(before, last);
     if (!pits.state.inPit) direction.comparison.callSplits(sample.tMs);
   };
@@ -153,6 +156,7 @@ export const createTrackTimer = ({ track, jobs, emit, against, isDeltaWanted }) 
     setReference,
     referenceTrace: () => direction.comparison.referenceTrace(),
     frameAt,
+    pitEntryMs: pitEntry.enteredMs,
     lastLap: () => lastLap,
     speed: () => last?.speed ?? 0,
     receiver: () => motion.receiver,

@@ -10,7 +10,7 @@ const GATE_REACH_M = 25;
 
 /** Joins the laps of one direction to the estimator: the reference, the delta and the corner calls. */
 export const createComparison = (session) => {
-  const { plane, gate, finishGate, trace, jobs, emit, against, isDeltaWanted } = session;
+  const { plane, gate, finishGate, trace, jobs, emit, against, isOwnLap, isDeltaWanted } = session;
   const live = createLiveDelta(finishGate ?? gate);
   const [splits, pathTo] = [createSplitCaller(live), createTimedPath(live)];
   let [course, startMs, standIn] = [null, null, null];
@@ -36,7 +36,7 @@ export const createComparison = (session) => {
     course = change.course;
     if (change.isNewCourse) yield* placeGates(wantedGates);
   }
-  const options = { against, isOpen: Boolean(finishGate), gates: () => gates };
+  const options = { against, isOwnLap, isOpen: Boolean(finishGate), gates: () => gates };
   const keeper = createReferenceKeeper(useReference, options);
 
   function* adoptOutside(lap) {
