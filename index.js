@@ -1,8 +1,14 @@
 import "./src/services/installRandom.js";
 import { registerRootComponent } from "expo";
 import { App } from "./src/App.js";
+import { isWatchPage } from "./src/services/cloud/live/linkWatching.js";
 import { startApp } from "./src/store/startApp.js";
+import { WatchPage } from "./src/WatchPage.js";
 
-// The start-up gate shows a failure.
-startApp().catch(() => {});
-registerRootComponent(App);
+if (isWatchPage()) {
+  registerRootComponent(WatchPage);
+} else {
+  // The start-up gate shows a failure.
+  startApp().catch(() => {});
+  registerRootComponent(App);
+}

@@ -4,6 +4,7 @@ import { drivingPages } from "./driving.js";
 import { logPages } from "./logs.js";
 import { reviewPages } from "./review.js";
 import { startPages } from "./start.js";
+import { streamingPages } from "./streaming.js";
 import { supportPages } from "./support.js";
 
 /**
@@ -17,6 +18,7 @@ export const HELP_GROUPS = [
   { title: "On track", topic: "timing", pages: drivingPages },
   { title: "Devices", topic: "devices", pages: devicePages },
   { title: "After the session", topic: "analysis", pages: [...reviewPages, ...logPages] },
+  { title: "Pit crew", topic: "cloud", pages: streamingPages },
   { title: "Cloud and your data", topic: "cloud", pages: cloudPages },
   { title: "Support", topic: "other", pages: supportPages },
 ];

@@ -54,6 +54,10 @@ export const QUESTIONS = {
     email, change server, need an account, sign in failed, switch account, locked out`,
   teams: `invite a friend, join a team, leave a team, remove a member, create a team, share with
     friends`,
+  streaming: `stream not working, off air, let my family watch, share a live link, revoke a link,
+    podium key, live telemetry, crew cannot see me, stop streaming`,
+  "pit-wall": `watch a teammate live, live timing on a laptop, message the driver, call the driver in,
+    message not delivered, link has ended, nobody is live, pit board`,
   "mobile-data": `wifi only, uses too much data, data limit, save data, abroad, waiting for wifi,
     tethering, data plan`,
   "deleting-data": `delete my account, close my account, delete my data, delete a session, privacy,

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import fastifyStatic from "@fastify/static";
+import { WATCH_PAGE } from "../../core/api/liveStream.js";
 
 const BUILD_DIR = fileURLToPath(new URL("../../dist/web", import.meta.url));
 
@@ -24,4 +25,5 @@ export const webRoutes = async (app) => {
       );
     },
   });
+  app.get(WATCH_PAGE, { schema: { hide: true } }, (_, reply) => reply.sendFile("index.html"));
 };

@@ -16,6 +16,7 @@ import { HomeScreen } from "./HomeScreen.js";
 import { ImportScreen } from "./ImportScreen.js";
 import { LiveTimerScreen } from "./LiveTimerScreen.js";
 import { MathChannelsScreen } from "./MathChannelsScreen.js";
+import { PitWallScreen } from "./PitWallScreen.js";
 import { ReplayScreen } from "./ReplayScreen.js";
 import { SessionSetupScreen } from "./SessionSetupScreen.js";
 import { SessionSummaryScreen } from "./SessionSummaryScreen.js";
@@ -53,6 +54,7 @@ export const STACK_ROUTES = {
   Backup: { component: BackupScreen },
   CloudStorage: { component: CloudStorageScreen },
   Team: { component: TeamScreen },
+  PitWall: { component: PitWallScreen },
   DataUse: { component: DataUseScreen },
   Help: { component: HelpScreen },
   HelpPage: { component: HelpPageScreen },
