@@ -2,36 +2,42 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { AppText } from "./AppText.js";
 import { Card } from "./Card.js";
 import { IconSquare } from "./Icon.js";
-import { Row } from "./Section.js";
+import { Touchable } from "./Touchable.js";
 
-/** Two columns of `tiles`, each `{label, icon, tone, busy, onPress}`. */
+const ICON_SIZE = 36;
+
+/** Four columns of `tiles`, each `{label, icon, tone, busy, onPress}`. */
 export const TileGrid = ({ tiles }) => (
-  <Row wrap style={styles.grid}>
+  <Card style={styles.grid}>
     {tiles.map(({ label, icon, tone, busy, onPress }) => (
-      <Card key={label} aria-label={label} style={styles.tile} disabled={busy} onPress={onPress}>
+      <Touchable
+        key={label}
+        aria-label={label}
+        style={styles.tile}
+        disabled={busy}
+        onPress={onPress}
+      >
         {busy ? (
           <ActivityIndicator style={styles.wait} />
         ) : (
-          <IconSquare name={icon} tone={tone} size={36} />
+          <IconSquare name={icon} tone={tone} size={ICON_SIZE} />
         )}
-        <AppText variant="strong" maxFontSizeMultiplier={1.3} style={styles.label}>
+        <AppText variant="caption" tone="plain" centered maxFontSizeMultiplier={1.3}>
           {label}
         </AppText>
-      </Card>
+      </Touchable>
     ))}
-  </Row>
+  </Card>
 );
 
 const styles = StyleSheet.create({
-  grid: { gap: 10, alignItems: "stretch" },
-  tile: {
-    flexBasis: "40%",
-    flexGrow: 1,
+  grid: {
     flexDirection: "row",
-    alignItems: "center",
-    gap: 10,
-    padding: 10,
+    flexWrap: "wrap",
+    gap: 0,
+    paddingVertical: 6,
+    paddingHorizontal: 4,
   },
-  wait: { width: 36, height: 36 },
-  label: { flex: 1, fontSize: 14 },
+  tile: { width: "25%", alignItems: "center", gap: 4, paddingVertical: 6, paddingHorizontal: 2 },
+  wait: { width: ICON_SIZE, height: ICON_SIZE },
 });

@@ -5,13 +5,14 @@ import { useLogbookQuery } from "../common/useLogbook.js";
 
 const PAGE_SIZE = 20;
 
-/** The newest sessions. `showMore` reads further back. */
-export const useRecentSessions = () => {
+/** The newest sessions, of one track or among `ids` if given. `showMore` reads further back. */
+export const useRecentSessions = ({ trackId, ids } = {}) => {
   const [limit, setLimit] = useState(PAGE_SIZE);
+  const wanted = { trackId, ids: ids?.slice(0, limit), limit };
   const query = useLogbookQuery(
     ["sessions", "laps", "vehicles"],
-    ["recentSessions", limit],
-    (db) => listSessions(db, { limit }),
+    ["recentSessions", wanted],
+    (db) => listSessions(db, wanted),
     { placeholderData: keepPreviousData, gcTime: 0 },
   );
   const showMore = () => {

@@ -75,11 +75,12 @@ export const updateSession = (db, id, changes) =>
   db.updateTable("sessions").set(toRow(changes)).where("id", "=", id).execute();
 
 /** Saved sessions, newest first. Teammates' logs come only when `kinds` names "shared". */
-export const listSessions = async (db, { kinds = OWN_KINDS, trackId, limit } = {}) => {
+export const listSessions = async (db, { kinds = OWN_KINDS, trackId, ids, limit } = {}) => {
   const rows = await described(db)
     .where("state", "=", "saved")
     .where("kind", "in", kinds)
     .$if(trackId !== undefined, (query) => query.where("trackId", "=", trackId))
+    .$if(ids !== undefined, (query) => query.where("sessions.id", "in", ids))
     .$if(limit !== undefined, (query) => query.limit(limit))
     .orderBy("startedAt", "desc")
     .execute();
