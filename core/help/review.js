@@ -1,4 +1,5 @@
 import { analysisPages } from "./analysis.js";
+import { seasonPages } from "./season.js";
 
 export const reviewPages = [
   {
@@ -21,14 +22,15 @@ export const reviewPages = [
       },
       {
         heading: "The laps",
-        text: "Tap a lap to see its sectors, to analyse it, or to change whether it counts as valid. In-laps, out-laps, formation laps and standing starts are listed, but are never your best. On a point-to-point course each run is listed in place of a lap.",
+        text: "Each row is a lap: its time, what it lost to your best, and its splits. The arrows above the table show more splits, and the fastest of each is bold and green. A lap that is missing data says for how long. Tap a lap to see all its splits, to analyse it, or to change whether it counts as valid. In-laps, out-laps, formation laps and standing starts are listed, but are never your best. On a point-to-point course each run is listed in place of a lap.",
       },
       {
         heading: "What next",
-        text: "“Analyse” compares laps. “Export video” draws your data over a clip. “Upload” archives the session in your account. The bin deletes it from this phone.",
+        text: "“Analyse” compares laps. “Export video” draws your data over a clip. “Upload” archives the session in your account. The pencil changes its vehicle, conditions and notes, and the bin deletes it from this phone. In a session of over 25 laps, the notes, track and upload are under “Details”.",
       },
     ],
   },
+  ...seasonPages,
   ...analysisPages,
   {
     id: "video",
@@ -65,9 +67,17 @@ export const reviewPages = [
       {
         heading: "Export",
         steps: [
-          "Choose a lap or a range of laps, up to 30 minutes, and what the overlay shows.",
+          "Choose a lap or a range of laps, up to 30 minutes, and what the overlay shows. If two cameras filmed them, choose one under “Camera”.",
           "Tap “Export”, and keep the app open until it ends.",
           "The video is saved to your gallery. “Cancel export” stops it and leaves no file.",
+        ],
+      },
+      {
+        heading: "What you get",
+        points: [
+          "A lap that spans several files is joined. What was not filmed is skipped, and so is the wait between two runs.",
+          "HDR video from a phone is converted, so that it looks right on any screen.",
+          "If a file is cut off or damaged, the export fails and says so. Remove the clip and add it again.",
         ],
       },
       {

@@ -1,35 +1,52 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 import { lapContext } from "../../core/text/trackWording.js";
 import { formatDateTime } from "../../core/utils/format.js";
-import { UploadCard } from "../components/cloud/UploadCard.js";
-import { Button, ChoiceRow, EmptyState, QueryView, Screen } from "../components/common/index.js";
+import {
+  Button,
+  ChoiceRow,
+  EmptyState,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+} from "../components/common/index.js";
 import { SessionKindBadge } from "../components/home/SessionRow.js";
 import { LeftVenueBanner } from "../components/recording/LeftVenueBanner.js";
 import { PracticeCard } from "../components/recording/PracticeCard.js";
+import { SessionDetailsModal } from "../components/season/SessionDetailsModal.js";
 import { CostliestCorners } from "../components/summary/CostliestCorners.js";
 import { DeleteSessionButton } from "../components/summary/DeleteSessionButton.js";
-import { GapsBanner } from "../components/summary/GapsBanner.js";
 import { LapModal } from "../components/summary/LapModal.js";
-import { LapRow } from "../components/summary/LapRow.js";
 import { LapTimesCard } from "../components/summary/LapTimesCard.js";
 import { PaceCard } from "../components/summary/PaceCard.js";
 import { SessionActions } from "../components/summary/SessionActions.js";
+import { SessionDetails } from "../components/summary/SessionDetails.js";
 import { StintList } from "../components/summary/StintList.js";
-import { SessionTrackCard } from "../components/tracks/SessionTrackCard.js";
+import { useLapTable } from "../components/summary/useLapTable.js";
+import { UnofficialBadge } from "../components/tracks/UnofficialBadge.js";
 import { useSessionSummary } from "../hooks/summary/useSessionSummary.js";
 
-const VIEWS = ["laps", "debrief"];
+/** Under a longer table nobody would find the details, so they get a view of their own. */
+const MOST_LAPS_ABOVE_DETAILS = 25;
 
-const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
+const Summary = ({ summary, navigation }) => {
+  const { session, laps, gaps, figures } = summary;
   const { t } = useTranslation("summary");
   const [isHidden, setHidden] = useState(Boolean(session.options.logOnly));
   const [view, setView] = useState("laps");
   const [openLapId, setOpenLapId] = useState(null);
+  const [isEditing, setEditing] = useState(false);
+  const table = useLapTable(summary, setOpenLapId);
   const openLap = laps.find((lap) => lap.id === openLapId);
   const { track } = session;
   const context = lapContext(track);
   const hasTimes = !isHidden && laps.length > 0;
+  const isLong = hasTimes && laps.length > MOST_LAPS_ABOVE_DETAILS;
+  const views = ["laps", "debrief", ...(isLong || view === "details" ? ["details"] : [])];
+  const conditions = session.conditions && t(`season:conditions.${session.conditions}`);
+  const edit = session.kind === "shared" ? undefined : () => setEditing(true);
 
   const analyse = (params) => {
     setOpenLapId(null);
@@ -39,24 +56,32 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
   return (
     <Screen
       title={session.track?.name ?? t("home:unknownTrack")}
-      subtitle={[formatDateTime(session.startedAt), session.vehicleName]
+      subtitle={[formatDateTime(session.startedAt), session.vehicleName, conditions]
         .filter(Boolean)
         .join(" · ")}
       actions={
-        <DeleteSessionButton sessionId={session.id} onDeleted={() => navigation.popToTop()} />
+        <>
+          {edit && <IconButton icon="pencil" label={t("season:details.edit")} onPress={edit} />}
+          <DeleteSessionButton sessionId={session.id} onDeleted={() => navigation.popToTop()} />
+        </>
       }
       footer={
         <SessionActions session={session} onAnalyse={() => analyse({ sessionId: session.id })} />
       }
       list={{
-        data: hasTimes && view === "laps" ? laps : [],
-        initialNumToRender: 20,
-        renderItem: ({ item }) => (
-          <LapRow lap={item} figures={figures} track={track} onOpen={setOpenLapId} />
+        ...(hasTimes && view === "laps" ? table : { data: [] }),
+        contentContainerStyle: styles.table,
+        ListFooterComponent: (!isLong || view === "details") && (
+          <SessionDetails session={session} gaps={gaps} onEdit={edit} />
         ),
       }}
     >
-      <SessionKindBadge kind={session.kind} />
+      {(session.kind !== "live" || track?.isLineLearned) && (
+        <Row wrap>
+          <SessionKindBadge kind={session.kind} />
+          <UnofficialBadge track={track} />
+        </Row>
+      )}
       {isHidden && (
         <EmptyState icon="eye-off" title={t("hidden")} message={t("hiddenWhy")}>
           <Button label={t("showTimes")} variant="secondary" onPress={() => setHidden(false)} />
@@ -72,12 +97,9 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
       {hasTimes && <PaceCard figures={figures} lapCount={laps.length} track={track} />}
       {hasTimes && <PracticeCard session={session} />}
       <LeftVenueBanner session={session} />
-      <SessionTrackCard session={session} />
-      <GapsBanner gaps={gaps} />
-      <UploadCard sessionId={session.id} />
       {hasTimes && (
         <ChoiceRow
-          options={VIEWS.map((value) => ({ value, label: t(value, { context }) }))}
+          options={views.map((value) => ({ value, label: t(value, { context }) }))}
           value={view}
           onChange={setView}
         />
@@ -92,6 +114,7 @@ const Summary = ({ summary: { session, laps, gaps, figures }, navigation }) => {
           <StintList stints={figures.stints} />
         </>
       )}
+      {isEditing && <SessionDetailsModal session={session} onClose={() => setEditing(false)} />}
       {openLap && (
         <LapModal
           lap={openLap}
@@ -117,3 +140,5 @@ export const SessionSummaryScreen = ({ route, navigation }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ table: { gap: 0 } });

@@ -1,61 +1,96 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { figuresFor } from "../../../core/analysis/debrief.js";
+import { lapEndMs } from "../../../core/model/lap.js";
 import { lapContext } from "../../../core/text/trackWording.js";
 import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
-import { FONTS } from "../../constants/theme.js";
-import { AppText, Badge, Card, Row } from "../common/index.js";
+import { usePalette } from "../../contexts/PreferencesContext.js";
+import { AppText, Badge, Row, Touchable } from "../common/index.js";
+import { GapBadges } from "./Gaps.js";
+import { LapCell } from "./LapCell.js";
+import { ROW_PADDING } from "./lapColumns.js";
 
-export const LapRow = memo(function LapRow({ lap, figures, track, onOpen }) {
+const badgesOf = (t, { valid, invalidReason, tag, reversed, overruled }) =>
+  [
+    !valid && invalidReason !== "grid" && { label: t("invalid"), tone: "danger" },
+    tag && { label: t(`tags.${tag}`) },
+    reversed && { label: t("reversed") },
+    overruled && { label: t("overruled"), tone: "info" },
+  ].filter(Boolean);
+
+/** One line of the lap table. `gaps` are the whole session's. */
+export const LapRow = memo(function LapRow({ lap, columns, figures, gaps, track, onOpen }) {
   const { t } = useTranslation("summary");
-  const { id, number, timeMs, sectorMs, valid, reversed, tag, invalidReason, overruled } = lap;
+  const { border, tones } = usePalette();
+  const { id, number, timeMs, sectorMs, valid, tag, invalidReason } = lap;
+  const { widths, splits } = columns;
   const { bestMs, bestSectorMs } = figuresFor(lap, figures);
   const isBest = valid && timeMs === bestMs;
+  const loss = valid && (isBest ? t("bestBadge") : formatDelta(timeMs - bestMs));
+  const tone = valid ? "plain" : "muted";
+  const badges = badgesOf(t, lap);
+  const ownGaps = gaps.filter(
+    ({ startMs, endMs }) => startMs < lapEndMs(lap) && (endMs ?? Infinity) > lap.startMs,
+  );
+  const spoken = [
+    t("lap", { number, context: lapContext(track) }),
+    formatLapTime(timeMs),
+    loss,
+    ...badges.map(({ label }) => label),
+    ownGaps.length > 0 && t("gaps", { count: ownGaps.length }),
+  ];
+  const look = { borderColor: border, backgroundColor: isBest ? tones.success.tint : undefined };
+
   return (
-    <Card size="row" testID="lap-row" style={styles.card} onPress={() => onOpen(id)}>
-      <Row>
-        <Row wrap style={styles.fill}>
-          <AppText variant="strong">{t("lap", { number, context: lapContext(track) })}</AppText>
-          {isBest && <Badge label={t("bestBadge")} tone="success" icon="trophy" />}
-          {!valid && invalidReason !== "grid" && <Badge label={t("invalid")} tone="danger" />}
-          {tag && <Badge label={t(`tags.${tag}`)} />}
-          {reversed && <Badge label={t("reversed")} />}
-          {overruled && <Badge label={t("overruled")} tone="info" />}
-        </Row>
-        {valid && !isBest && <AppText variant="secondary">{formatDelta(timeMs - bestMs)}</AppText>}
-        <AppText variant="time" tone={valid ? undefined : "muted"} testID="lap-time">
+    <Touchable
+      testID="lap-row"
+      aria-label={spoken.filter(Boolean).join(", ")}
+      style={[styles.row, look]}
+      onPress={() => onOpen(id)}
+    >
+      <View style={styles.cells}>
+        <LapCell leading width={widths.number}>
+          {number}
+        </LapCell>
+        <LapCell bold={valid} tone={tone} width={widths.time} testID="lap-time">
           {formatLapTime(timeMs)}
-        </AppText>
-      </Row>
-      {!valid && !tag && invalidReason && (
-        <AppText variant="secondary">{t(`reasons.${invalidReason}`)}</AppText>
-      )}
-      {sectorMs.length > 0 && (
-        <Row wrap style={styles.sectors}>
-          {sectorMs.map((ms, sector) => {
-            const isFastest = valid && ms !== null && ms === bestSectorMs[sector];
-            return (
-              <AppText
-                key={sector}
-                variant="caption"
-                tone={isFastest ? "success" : "muted"}
-                style={[styles.sector, isFastest && styles.fastest]}
-              >
-                {formatLapTime(ms, 2)}
-              </AppText>
-            );
-          })}
+        </LapCell>
+        <LapCell bold={isBest} tone={isBest ? "success" : "muted"} width={widths.loss}>
+          {loss}
+        </LapCell>
+        {splits.map(({ index }) => {
+          const ms = sectorMs[index];
+          const isFastest = valid && ms > 0 && ms === bestSectorMs[index];
+          return (
+            <LapCell
+              key={index}
+              bold={isFastest}
+              tone={isFastest ? "success" : tone}
+              width={widths.split}
+            >
+              {formatLapTime(ms, 2)}
+            </LapCell>
+          );
+        })}
+      </View>
+      {badges.length + ownGaps.length > 0 && (
+        <Row wrap style={[styles.marks, { paddingLeft: widths.number }]}>
+          {badges.map((badge) => (
+            <Badge key={badge.label} {...badge} />
+          ))}
+          {ownGaps.length > 0 && <GapBadges lap={lap} gaps={ownGaps} />}
+          {!valid && !tag && invalidReason && (
+            <AppText variant="caption">{t(`reasons.${invalidReason}`)}</AppText>
+          )}
         </Row>
       )}
-    </Card>
+    </Touchable>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 12, gap: 6 },
-  fill: { flex: 1 },
-  sectors: { columnGap: 8, rowGap: 2 },
-  sector: { minWidth: 36, textAlign: "right", fontVariant: ["tabular-nums"] },
-  fastest: { fontFamily: FONTS.bold },
+  row: { gap: 4, paddingVertical: 12, paddingHorizontal: ROW_PADDING, borderBottomWidth: 1 },
+  cells: { flexDirection: "row" },
+  marks: { columnGap: 6, rowGap: 4 },
 });

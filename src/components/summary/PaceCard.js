@@ -15,24 +15,24 @@ export const PaceCard = ({ figures, lapCount, track }) => {
     ...(figures.reversed && { bestReversed: formatLapTime(figures.reversed.bestMs) }),
   };
   return (
-    <Card size="hero">
-      <View>
-        <AppText variant="secondary" centered>
-          {t("best", { context })}
-        </AppText>
-        <AppText variant="hero" centered testID="summary-best">
-          {formatLapTime(figures.bestMs)}
-        </AppText>
-      </View>
-      <Row wrap>
-        {Object.entries(others).map(([name, value]) => (
-          <View key={name} style={styles.figure}>
-            <AppText variant="time" testID={`summary-${name}`}>
-              {value}
-            </AppText>
-            <AppText variant="secondary">{t(name, { context })}</AppText>
-          </View>
-        ))}
+    <Card size="hero" style={styles.card}>
+      <Row wrap style={styles.halves}>
+        <View style={styles.half}>
+          <AppText variant="secondary">{t("best", { context })}</AppText>
+          <AppText variant="hero" style={styles.best} testID="summary-best">
+            {formatLapTime(figures.bestMs)}
+          </AppText>
+        </View>
+        <View style={styles.half}>
+          {Object.entries(others).map(([name, value]) => (
+            <Row key={name} style={styles.figure}>
+              <AppText variant="secondary">{t(name, { context })}</AppText>
+              <AppText variant="time" testID={`summary-${name}`}>
+                {value}
+              </AppText>
+            </Row>
+          ))}
+        </View>
       </Row>
       <TrustNote name="trust" errorMs={figures.errorMs} />
     </Card>
@@ -40,5 +40,9 @@ export const PaceCard = ({ figures, lapCount, track }) => {
 };
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: 80, alignItems: "center", gap: 2 },
+  card: { paddingVertical: 12, gap: 6 },
+  halves: { columnGap: 12 },
+  half: { flexGrow: 1, gap: 2 },
+  best: { fontSize: 34 },
+  figure: { justifyContent: "space-between" },
 });

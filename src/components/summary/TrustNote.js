@@ -13,7 +13,7 @@ export const TrustNote = ({ name, errorMs }) => {
   const isPoor = marginMs >= POOR_MARGIN_MS;
   const seconds = formatLapTime(marginMs, isPoor ? 1 : 2);
   return (
-    <AppText variant="secondary" centered>
+    <AppText variant="secondary">
       {t(name, { seconds, context: isPoor ? "poor" : undefined })}
     </AppText>
   );

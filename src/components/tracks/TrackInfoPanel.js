@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { useUnits } from "../../contexts/PreferencesContext.js";
 import { AppText, Badge, Banner, Button, ProgressBar, Row } from "../common/index.js";
+import { SeasonRow } from "../season/SeasonRow.js";
 import { trackFacts } from "./trackFacts.js";
 import { UnofficialBadge } from "./UnofficialBadge.js";
 
@@ -53,6 +54,7 @@ export const TrackInfoPanel = ({ track, actions, onEdit, onDrive, onAdopt }) => 
           <Button label={t("retime.action")} variant="secondary" onPress={retime} />
         </Banner>
       )}
+      <SeasonRow trackId={track.id} />
       <Row wrap>
         <Button
           label={t("info.edit")}

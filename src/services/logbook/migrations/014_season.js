@@ -5,10 +5,6 @@ const STATEMENTS = [
   sql`alter table sessions add column conditions text`,
   sql`alter table vehicles add column mergedInto text`,
   sql`alter table vehicles add column isDeleted integer`,
-  // A session's row holds its whole track, so a track's page reads these two indexes alone.
-  sql`drop index sessionsByTrack`,
-  sql`create index sessionsByTrack
-    on sessions (trackId, startedAt, state, kind, vehicleId, conditions, id)`,
   sql`create index lapsByPace on laps (sessionId, valid, reversed, timeMs)`,
   sql`create index sessionsByVehicle on sessions (vehicleId, state, startedAt)`,
 ];

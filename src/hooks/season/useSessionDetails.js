@@ -1,0 +1,22 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm } from "react-hook-form";
+import { sessionDetailsSchema } from "../../../core/model/sessionDetails.js";
+import { saveSessionDetails } from "../../services/logbook/sessionDetails.js";
+import { useLogbookMutation } from "../common/useLogbook.js";
+
+export const useSessionDetails = ({ id, vehicleName, conditions, notes }, onDone) => {
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { vehicleName: vehicleName ?? "", conditions, notes },
+    resolver: zodResolver(sessionDetailsSchema),
+  });
+  const saving = useLogbookMutation((db, details) => saveSessionDetails(db, id, details), {
+    onSuccess: onDone,
+  });
+  return {
+    control,
+    vehicle: useController({ control, name: "vehicleName" }).field,
+    conditions: useController({ control, name: "conditions" }).field,
+    save: formState.isDirty ? handleSubmit((details) => saving.mutate(details)) : onDone,
+    isSaving: saving.isPending,
+  };
+};
