@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { OWN_KINDS, sessionOptionsSchema } from "../../../core/model/session.js";
 import { newId } from "../../utils/ids.js";
 
-const JSON_FIELDS = ["track", "deviceIds", "options"];
+const JSON_FIELDS = ["track", "deviceIds", "lineup", "options"];
 
 const toRow = (fields) => {
   const row = { ...fields };
