@@ -27,6 +27,7 @@ import { TicketDetailScreen } from "./TicketDetailScreen.js";
 import { TicketFormScreen } from "./TicketFormScreen.js";
 import { TicketsScreen } from "./TicketsScreen.js";
 import { TrackDetailScreen } from "./TrackDetailScreen.js";
+import { TrackSeasonScreen } from "./TrackSeasonScreen.js";
 import { TracksScreen } from "./TracksScreen.js";
 
 export const TAB_ROUTES = {
@@ -42,6 +43,7 @@ export const STACK_ROUTES = {
   SessionSummary: { component: SessionSummaryScreen },
   Corner: { component: CornerScreen },
   TrackDetail: { component: TrackDetailScreen },
+  TrackSeason: { component: TrackSeasonScreen },
   SessionSetup: { component: SessionSetupScreen },
   Import: { component: ImportScreen },
   Replay: { component: ReplayScreen },
