@@ -148,7 +148,7 @@ export const cloudPages = [
       },
       {
         heading: "Everything in the cloud",
-        text: "“Delete my cloud data” removes your backup, logs, video, exports, streaming key and your tickets' attachments and diagnostics from the server, and switches backup off on your phones. Your account, teams and ticket conversations stay, and so do the sessions on this phone.",
+        text: "“Delete my cloud data” removes your backup, logs, video, exports, live streams, streaming key and your tickets' attachments and diagnostics from the server, and switches backup off on your phones. Your account, teams and ticket conversations stay, and so do the sessions on this phone.",
       },
       {
         heading: "Your account",

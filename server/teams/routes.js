@@ -67,6 +67,7 @@ export const teamsRoutes = async (app) => {
         await addMember(trx, team, invited.id);
         return { teamId: team.id, userId: invited.id, handle: invited.handle };
       });
+      app.bus.accessChanged(member.userId);
       return reply.code(201).send(member);
     },
   });
@@ -79,6 +80,7 @@ export const teamsRoutes = async (app) => {
     },
     handler: async (request, reply) => {
       await asOwner(request, (trx, team) => removeMember(trx, team, request.params.userId));
+      app.bus.accessChanged(request.params.id);
       return reply.code(204).send();
     },
   });
@@ -88,6 +90,7 @@ export const teamsRoutes = async (app) => {
     schema: { summary: "Leave a team", params: idParams },
     handler: async ({ user, params }, reply) => {
       await leaveTeam(db, params.id, user.id);
+      app.bus.accessChanged(params.id);
       return reply.code(204).send();
     },
   });

@@ -9,6 +9,7 @@ import { SignInPrompt } from "../components/cloud/SignInPrompt.js";
 import { TeamList } from "../components/cloud/TeamList.js";
 import { TransferList } from "../components/cloud/TransferList.js";
 import { ChoiceRow, IconButton, ListRow, Screen, Section } from "../components/common/index.js";
+import { LiveNowRow } from "../components/pitWall/LiveNowRow.js";
 import { useSignedInUser } from "../hooks/cloud/useAccount.js";
 import { refreshCloudData, useOwnLogs, useTeamLogs } from "../hooks/cloud/useCloudData.js";
 
@@ -54,6 +55,7 @@ export const CloudScreen = ({ navigation }) => {
       ) : (
         <SignInPrompt />
       )}
+      {user && <LiveNowRow always />}
       {user && <BackupRow onPress={() => navigation.navigate("Backup")} />}
       <DataUseRow onPress={() => navigation.navigate("DataUse")} />
       <TransferList matches={hasNoCard} />

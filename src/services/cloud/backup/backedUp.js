@@ -23,6 +23,8 @@ export const PHONE_ONLY_SETTINGS = {
   serverUrl: true,
   welcomeSeen: true,
   "streaming.lastKnownSetup": true,
+  "streaming.nextLink": true,
+  "streaming.lastStream": true,
   dataPolicy: ["networks", "mobileDataPaused"],
   lastSetup: ["deviceIds", "vehicleName", "liveStream"],
 };
