@@ -21,6 +21,16 @@ const SESSION_TABLES = [
 ];
 export const BACKED_UP = [...SESSION_TABLES, ...Object.keys(TABLES)];
 
+// So that a column which is added later is tested too.
+const fillUnusedColumns = async (db, table) => {
+  const row = await db.selectFrom(table).selectAll().executeTakeFirst();
+  const { columns } = (await db.introspection.getTables()).find(({ name }) => name === table);
+  for (const { name, dataType } of columns) {
+    if (dataType === "TEXT" && !row[name])
+      await db.updateTable(table).set(name, '"secret"').execute();
+  }
+};
+
 /** A row in every table that is backed up. What no teammate may see says "secret". */
 export const fillLogbook = async (phone) => {
   const { db, settings } = phone;
@@ -39,6 +49,8 @@ export const fillLogbook = async (phone) => {
   await saveTrack(db, (await getSession(db, id)).track);
   await saveMathChannel(db, HALF);
   await saveLayout(db, { ...DEFAULT_LAYOUT, name: "A/B & more?", channelIds: [HALF.id] });
+  await fillUnusedColumns(db, "sessions");
+  await fillUnusedColumns(db, "vehicles");
   settings.set("units", "imperial");
   settings.set("serverUrl", "https://phone-only.invalid");
   settings.set("dataPolicy", {
