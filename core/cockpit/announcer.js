@@ -38,7 +38,7 @@ export const createAnnouncer = (planner, { voice, voiceCalls, leastSpokenMs }) =
       const saidAtMs = alarmSaidAtMs.get(alarm.channel) ?? -Infinity;
       if (alarm.isStale || tMs - saidAtMs < ALARM_REPEAT_MS) return;
       alarmSaidAtMs.set(alarm.channel, tMs);
-      planner.interrupt({ tone: "alarm", text: alarmPhrase(alarm) });
+      planner.interrupt({ tone: "alarm", text: alarmPhrase(alarm), isVital: true });
     },
   };
 };

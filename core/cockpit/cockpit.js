@@ -9,6 +9,7 @@ import { decimalsIf, isInDoubt } from "./doubt.js";
 import { TIMER_FIELDS } from "./fields.js";
 import { createLineWatch } from "./lineWatch.js";
 import { cornerAt } from "./practice.js";
+import { createRaceRules } from "./raceRules.js";
 import { createReadings } from "./readings.js";
 import { createRoadAhead } from "./roadAhead.js";
 import { createSpeechPlanner } from "./speechPlanner.js";
@@ -36,6 +37,10 @@ const blankOwn = () => ({
   alarm: null,
   /** The pit crew's, as `createCrewCalls` gives it. */
   crewMessage: null,
+  /** Against the race's rules. The stage is "soon", "box", "over" or null. */
+  stintLeftMs: null,
+  stintStage: null,
+  stopLeftMs: null,
   isMuted: false,
 });
 
@@ -56,6 +61,7 @@ export const createCockpit = (timing, choices = {}) => {
   const planner = createSpeechPlanner(road);
   const announce = createAnnouncer(planner, options);
   const crew = createCrewCalls(planner, options);
+  const rules = createRaceRules(planner, options);
   const [trendAt, lastMinimum] = [createTrend(), createLastMinimum()];
   const dismissed = new Map();
   const events = [];
@@ -69,6 +75,7 @@ export const createCockpit = (timing, choices = {}) => {
   const flashOf = (event, tMs, frame) => {
     if (event.type === "lapsWithdrawn") bestPace = createBestPace();
     if (event.type === "split") return lines.split(event, tMs, frame);
+    if (event.type === "lap") rules.addLap(event.lap);
     if (event.type !== "lap" || event.revised) return null;
     bestPace.endLap(event.lap);
     own.lapDecimals = decimalsIf(isInDoubt(event.lap.errorMs, own.lapDecimals === 1));
@@ -100,12 +107,15 @@ export const createCockpit = (timing, choices = {}) => {
     const { deltaMs, deltaErrorMs, speedKph } = frame;
     const trace = timing.referenceTrace();
     if (deltaMs !== null) doubtMs = isInDoubt(deltaErrorMs, doubtMs > 0) ? deltaErrorMs : 0;
-    if (frame.reversed !== shown.reversed) bestPace = createBestPace();
+    if (frame.reversed !== shown.reversed || frame.driver !== shown.driver) {
+      bestPace = createBestPace();
+    }
     own.decimals = decimalsIf(doubtMs > 0);
     road.follow(tMs, frame, trace);
     lines.addSpeed(speedKph);
     for (const event of events.splice(0)) tell(flashOf(event, tMs, frame), tMs);
     watchAlarms(tMs, speedKph);
+    Object.assign(own, rules.follow(tMs, frame));
 
     shown = targetMs ? frameAgainstTarget(frame, targetMs) : frame;
     shownAtMs = tMs;
@@ -113,7 +123,7 @@ export const createCockpit = (timing, choices = {}) => {
     own.bestPace = bestPace.follow(frame, trace, recordFor(frame));
     own.cornerMinimumKph = lastMinimum(speedKph);
     const planned = planner.next(tMs);
-    const call = own.isMuted && planned?.tone !== "alarm" ? null : planned;
+    const call = own.isMuted && !planned?.isVital ? null : planned;
     own.crewMessage = crew.advance(tMs, call);
     return call;
   };

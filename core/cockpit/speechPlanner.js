@@ -8,6 +8,7 @@ const LEAST_SHARE = 0.5;
  * @typedef {object} Call What the driver hears: a tone, then the words if there are any.
  * @property {"rising"|"falling"|"level"|"alarm"} tone
  * @property {string} [text]
+ * @property {boolean} [isVital] Heard even when muted, and never dropped for want of a straight.
  */
 
 /** Decides when each Call is heard. `road` is from `createRoadAhead`. */
@@ -22,6 +23,11 @@ export const createSpeechPlanner = (road) => {
     busyUntilMs = tMs + durationMs;
     if (call.text) spokenAtMs = tMs;
     return { ...call, tMs, durationMs };
+  };
+
+  const endLongWaits = (tMs) => {
+    for (const { call, untilMs } of waiting) if (tMs > untilMs && call.isVital) urgent.push(call);
+    waiting = waiting.filter(({ untilMs }) => tMs <= untilMs);
   };
 
   const wordsThatFit = (call, tMs) => {
@@ -54,13 +60,13 @@ export const createSpeechPlanner = (road) => {
     next: (tMs) => {
       const offered = passing;
       passing = null;
+      if (waiting.length > 0) endLongWaits(tMs);
       if (urgent.length > 0 && tMs >= urgentUntilMs) {
         const call = play(urgent.shift(), tMs);
         urgentUntilMs = busyUntilMs;
         return call;
       }
       if (tMs < busyUntilMs || (!offered && waiting.length === 0)) return null;
-      waiting = waiting.filter(({ untilMs }) => tMs <= untilMs);
       const words = tMs - spokenAtMs >= CALL_SPACING_MS && wordsThatFit(offered, tMs);
       if (words) return play(words, tMs);
       return offered && play({ tone: offered.tone }, tMs);

@@ -16,6 +16,7 @@ import { pointSchema } from "./track.js";
  * @property {"armed"|"running"|"importing"|"saved"} state
  * @property {"local"|"uploading"|"uploaded"|"failed"} uploadState
  * @property {boolean} liveStream
+ * @property {Lineup|null} lineup Who drove when, in a shared car.
  * @property {object} options As `sessionOptionsSchema` says.
  */
 
@@ -70,6 +71,12 @@ export const sessionOptionsSchema = z
     practiceAt: pointSchema,
     /** By channel, where the driver has changed it: the limit, or null for no alarm. */
     alarmLimits: z.record(z.string(), z.number().nullable()),
+    /** A race's rules. With `stintsByDriver`, only a change of driver ends a stint. */
+    stintLimitMs: z.number().positive().nullable(),
+    minStopMs: z.number().positive().nullable(),
+    stintsByDriver: z.boolean(),
+    /** As `createPitStops` keeps them, so that its clocks go on after a resume. */
+    pitStops: z.array(z.object({ inMs: z.number(), outMs: z.number().nullable() })),
     /** The session ended itself. */
     leftVenue: z.boolean(),
     /** The start line was learned from the driving, or came with the file. */
@@ -83,5 +90,9 @@ export const sessionOptionsSchema = z
     checksum: z.string(),
   })
   .partial();
+
+/** Whether a running session shares its car, or has a race's rules for stints and stops. */
+export const isEndurance = ({ drivers, stintLimitMs, minStopMs }) =>
+  Boolean(drivers || stintLimitMs || minStopMs);
 
 export const usesPhoneCamera = ({ camera }) => camera === "back" || camera === "front";

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { AppText, Button, Screen, Section, SwitchRow } from "../components/common/index.js";
 import { SessionDevicePicker } from "../components/devices/SessionDevicePicker.js";
+import { RaceOptions } from "../components/endurance/RaceOptions.js";
 import { AlarmsOption } from "../components/recording/AlarmsOption.js";
 import { FieldsOption } from "../components/recording/FieldsOption.js";
 import { LocationBanner } from "../components/recording/LocationBanner.js";
@@ -70,6 +71,7 @@ export const SessionSetupScreen = ({ route }) => {
         <FieldsOption {...bind("fields")} />
         <AlarmsOption {...bindRecalled("alarmLimits")} />
       </Section>
+      <RaceOptions {...bindRecalled("race")} />
       <Section title={t("setup.extras")}>
         <CameraOption {...bind("camera")} />
         <StreamingOption {...bind("liveStream")} />

@@ -18,7 +18,7 @@ export const sessionEvents = new EventEmitter();
 
 /**
  * `status` is idle, starting, running, saving or unsaved. `current` is the session, as
- * `{id, kind, startedAt, ...options}`, from its start until it is saved or given up.
+ * `{id, kind, startedAt, drivers, ...options}`, from its start until it is saved or given up.
  */
 export const NO_SESSION = { status: "idle", current: null, savedId: null, problem: null };
 

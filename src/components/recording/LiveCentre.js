@@ -1,7 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useIsPitTimed } from "../../hooks/endurance/useIsPitTimed.js";
 import { useLive } from "../../hooks/recording/useLive.js";
+import { PitTimer } from "../endurance/PitTimer.js";
 import { DeltaReadout } from "./DeltaReadout.js";
 import { LiveLabel } from "./LiveLabel.js";
 import { LIVE_COLORS } from "./liveLook.js";
@@ -25,21 +27,22 @@ const Headline = ({ name, color, width, height }) => {
   );
 };
 
-const Content = ({ logOnly, ...box }) => {
+const Content = ({ session, ...box }) => {
   const hasFix = useLive((live) => live.hasFix);
   const isSearching = useLive((live) => live.isSearching);
+  if (useIsPitTimed(session)) return <PitTimer {...box} />;
   if (isSearching) return <Headline name="searching" color={LIVE_COLORS.label} {...box} />;
   if (!hasFix) return <Headline name="noGps" color={LIVE_COLORS.warning} {...box} />;
-  if (logOnly) return <Headline name="logOnly" color={LIVE_COLORS.text} {...box} />;
+  if (session.logOnly) return <Headline name="logOnly" color={LIVE_COLORS.text} {...box} />;
   return <DeltaReadout {...box} />;
 };
 
 /** The middle of the Live timer, which takes all the room that is left. */
-export const LiveCentre = ({ logOnly }) => {
+export const LiveCentre = ({ session }) => {
   const [box, setBox] = useState(null);
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setBox(nativeEvent.layout)}>
-      {box && <Content logOnly={logOnly} width={box.width} height={box.height} />}
+      {box && <Content session={session} width={box.width} height={box.height} />}
     </View>
   );
 };

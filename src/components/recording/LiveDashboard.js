@@ -1,6 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { isEndurance } from "../../../core/model/session.js";
 import { TOUCH_SIZE } from "../../constants/theme.js";
+import { useDriverChoice } from "../../hooks/endurance/useDriverChoice.js";
+import { DriverButtons } from "../endurance/DriverButtons.js";
 import { ScreenBoundary } from "../shell/ScreenBoundary.js";
 import { CrewMessagePanel } from "../streaming/CrewMessagePanel.js";
 import { SessionCamera } from "../video/SessionCamera.js";
@@ -20,11 +23,11 @@ const MARGIN = 10;
 const GAP = 10;
 const FIELDS_SHARE = 0.2;
 
-const Band = ({ logOnly, style }) => (
+const Band = ({ session, style }) => (
   <View style={[styles.band, style]}>
-    {!logOnly && (
+    {!session.logOnly && (
       <>
-        <ReferenceLine />
+        <ReferenceLine hasStintClock={!isEndurance(session)} />
         <DeltaBar />
         <SplitFlash />
       </>
@@ -32,58 +35,80 @@ const Band = ({ logOnly, style }) => (
   </View>
 );
 
-const Sideways = ({ session, width, height, controls, onStop, onMute, onDismissAlarm }) => (
+const Sideways = ({ session, width, height, controls, driverButtons, ...actions }) => (
   <>
     <View style={styles.row}>
-      <MuteButton session={session} onChange={onMute} />
-      <Band logOnly={session.logOnly} style={styles.fill} />
-      <HoldToStopButton onStop={onStop} />
+      <MuteButton session={session} onChange={actions.onMute} />
+      <Band session={session} style={styles.fill} />
+      <HoldToStopButton onStop={actions.onStop} />
     </View>
     <View style={[styles.fill, styles.middle]}>
-      <LiveCentre logOnly={session.logOnly} />
-      <ExtraFields session={session} width={width * FIELDS_SHARE} largest={height * 0.17} />
-      <CrewMessagePanel size={height * 0.2} />
-      <AlarmPanel size={height * 0.3} onDismiss={onDismissAlarm} />
-    </View>
-    <View style={[styles.row, styles.foot]}>
-      <LapFigures
-        names={session.logOnly ? ["laps"] : ["predicted", "last", "best", "laps"]}
-        width={width - controls.length * (TOUCH_SIZE + GAP)}
-        largest={height * 0.15}
+      <LiveCentre session={session} />
+      <ExtraFields
+        session={session}
+        width={width * FIELDS_SHARE}
+        largest={height * 0.17}
+        onAskDriver={actions.onAskDriver}
       />
-      {controls}
+      <CrewMessagePanel size={height * 0.2} />
+      <AlarmPanel size={height * (driverButtons ? 0.15 : 0.3)} onDismiss={actions.onDismissAlarm} />
     </View>
+    {driverButtons || (
+      <View style={[styles.row, styles.foot]}>
+        <LapFigures
+          names={session.logOnly ? ["laps"] : ["predicted", "last", "best", "laps"]}
+          width={width - controls.length * (TOUCH_SIZE + GAP)}
+          largest={height * 0.15}
+        />
+        {controls}
+      </View>
+    )}
     <LiveStatusLine session={session} lines={1} />
   </>
 );
 
-const Upright = ({ session, width, height, controls, onStop, onMute, onDismissAlarm }) => (
+const Upright = ({ session, width, height, controls, driverButtons, ...actions }) => (
   <View style={styles.column}>
     <View style={styles.row}>
-      <MuteButton session={session} onChange={onMute} />
+      <MuteButton session={session} onChange={actions.onMute} />
       <View style={[styles.row, styles.fill, styles.centred]}>{controls}</View>
-      <HoldToStopButton onStop={onStop} />
+      <HoldToStopButton onStop={actions.onStop} />
     </View>
-    <Band logOnly={session.logOnly} />
+    <Band session={session} />
     <View style={styles.column}>
-      <LiveCentre logOnly={session.logOnly} />
-      <ExtraFields isRow session={session} width={(width - GAP) / 2} largest={height * 0.07} />
+      <LiveCentre session={session} />
+      <ExtraFields
+        isRow
+        session={session}
+        width={(width - GAP) / 2}
+        largest={height * 0.07}
+        onAskDriver={actions.onAskDriver}
+      />
       <CrewMessagePanel size={width * 0.18} />
-      <AlarmPanel size={width * 0.3} onDismiss={onDismissAlarm} />
+      <AlarmPanel size={width * 0.3} onDismiss={actions.onDismissAlarm} />
     </View>
-    {(session.logOnly ? [["laps"]] : [["predicted"], ["last", "best", "laps"]]).map(
-      (names, row) => (
-        <LapFigures
-          key={names[0]}
-          names={names}
-          width={width}
-          largest={height * (row ? 0.055 : 0.1)}
-        />
-      ),
-    )}
+    {driverButtons ||
+      (session.logOnly ? [["laps"]] : [["predicted"], ["last", "best", "laps"]]).map(
+        (names, row) => (
+          <LapFigures
+            key={names[0]}
+            names={names}
+            width={width}
+            largest={height * (row ? 0.055 : 0.1)}
+          />
+        ),
+      )}
     <LiveStatusLine session={session} lines={3} />
   </View>
 );
+
+/** In a shared car, the driver buttons take the place of the lap times while they are open. */
+const Figures = ({ Layout, ...props }) => {
+  const { session, width } = props;
+  const { isOpen, toggle, choose } = useDriverChoice(session);
+  const buttons = <DriverButtons drivers={session.drivers} width={width} onChoose={choose} />;
+  return <Layout {...props} driverButtons={isOpen && buttons} onAskDriver={toggle} />;
+};
 
 /** The Live timer's layout. It never draws again by itself: each part follows its own figure. */
 export const LiveDashboard = (props) => {
@@ -100,7 +125,7 @@ export const LiveDashboard = (props) => {
   return (
     <View style={[styles.page, padding]}>
       <ScreenBoundary wayOut={<HoldToStopButton onStop={props.onStop} />}>
-        <Layout {...props} width={width - 2 * side} height={height} />
+        <Figures {...props} Layout={Layout} width={width - 2 * side} height={height} />
       </ScreenBoundary>
       {/* Outside both layouts, so that turning the phone does not cut the film. */}
       <View style={[styles.camera, { left: side, top: cameraTop }]}>

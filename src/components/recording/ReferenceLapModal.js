@@ -1,12 +1,16 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
+import { driverOf } from "../../../core/model/lineup.js";
 import { formatDateTime, formatLapTime } from "../../../core/utils/format.js";
 import { useReferenceSessions, useValidLaps } from "../../hooks/recording/useReferenceLaps.js";
 import { Badge, Button, EmptyState, ListRow, QueryView, SheetModal } from "../common/index.js";
+import { UnofficialBadge } from "../tracks/UnofficialBadge.js";
+
+const dotted = (...parts) => parts.filter(Boolean).join(" · ");
 
 export const describeSession = ({ startedAt, vehicleName, options }) =>
-  [options.ownerHandle, vehicleName, formatDateTime(startedAt)].filter(Boolean).join(" · ");
+  dotted(options.ownerHandle, vehicleName, formatDateTime(startedAt));
 
 const Rows = ({ query, renderRow, empty }) => (
   <QueryView query={query}>
@@ -42,6 +46,7 @@ const Sessions = ({ track, onChoose }) => {
           {session.kind !== "live" && (
             <Badge tone="info" label={t(`reference.kinds.${session.kind}`)} />
           )}
+          <UnofficialBadge track={{ isLineLearned: session.isLineLearned }} />
         </ListRow>
       )}
     />
@@ -56,7 +61,10 @@ const Laps = ({ session, onChoose }) => {
       renderRow={(lap) => (
         <ListRow
           title={formatLapTime(lap.timeMs)}
-          subtitle={t("reference.lapNumber", { number: lap.number })}
+          subtitle={dotted(
+            t("reference.lapNumber", { number: lap.number }),
+            driverOf(lap, session.lineup),
+          )}
           onPress={() => onChoose({ ...lap, session })}
         />
       )}

@@ -19,7 +19,7 @@ const StintClock = () => {
 };
 
 /** Names what the delta is measured against, beside the stint clock. A long name gives way. */
-export const ReferenceLine = () => {
+export const ReferenceLine = ({ hasStintClock }) => {
   const { t } = useTranslation("recording");
   const [kind, driver, context, time] = useLive((live) => [
     live.referenceKind,
@@ -39,7 +39,7 @@ export const ReferenceLine = () => {
       ) : (
         <LiveLabel size={15}>{t("live.noReference")}</LiveLabel>
       )}
-      {context !== "run" && <StintClock />}
+      {hasStintClock && context !== "run" && <StintClock />}
     </View>
   );
 };

@@ -42,13 +42,14 @@ export const useSessionSetup = (practiceAtFirst) => {
   ).data;
 
   const start = useSessionStart(async (checked) => {
-    const { against, alarmLimits } = { ...(await recall()), ...changed };
+    const { against, alarmLimits, race } = { ...(await recall()), ...changed };
     const { lap, ...reference } = against;
     return startLiveSession({
       ...checked,
       ...reference,
       referenceLapId: lap?.id,
       alarmLimits,
+      race,
       practiceAt: cornerAt(track, practiceAt) === null ? undefined : practiceAt,
       track,
     });
@@ -65,7 +66,7 @@ export const useSessionSetup = (practiceAtFirst) => {
         rememberChoice(name, value).catch(showError);
       },
     }),
-    /** The same for `against` and `alarmLimits`, whose value is missing until it has been read. */
+    /** The same for `against`, `alarmLimits` and `race`, whose value is missing until it is read. */
     bindRecalled: (name) => ({
       value: changed[name] ?? recalled?.[name],
       onChange: (value) => setChanged({ ...changed, [name]: value }),

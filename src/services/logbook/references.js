@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { bestLap, lapRange, lapsSameWayAs, referenceLap } from "../../../core/model/lap.js";
+import { driverOf } from "../../../core/model/lineup.js";
 import { fitsLayoutLength, SAME_VENUE_M, trackLocation } from "../../../core/model/track.js";
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { findAllTimeBest, getLap } from "./laps.js";
@@ -23,16 +24,16 @@ export const findChosenLap = async (db, lapId) => {
   return session && { ...lap, session };
 };
 
-const chosenLap = (db, { trackId, vehicleId, startedAt, options }) => {
+const chosenLap = (db, { trackId, vehicleId, driver, startedAt, options }) => {
   switch (options.reference) {
     case "lap":
       return findChosenLap(db, options.referenceLapId);
     case "todayBest":
-      return findAllTimeBest(db, { trackId, vehicleId, since: startOfDay(startedAt) });
+      return findAllTimeBest(db, { trackId, vehicleId, driver, since: startOfDay(startedAt) });
     // A target takes its shape from the best lap that there is.
     case "target":
     case "allTimeBest":
-      return findAllTimeBest(db, { trackId, vehicleId });
+      return findAllTimeBest(db, { trackId, vehicleId, driver });
     default:
       return null;
   }
@@ -40,7 +41,7 @@ const chosenLap = (db, { trackId, vehicleId, startedAt, options }) => {
 
 /**
  * The lap that a session starts out against, as the timer takes it, or null. `ownLaps` are the
- * session's so far, when it is resumed. A lap chosen by hand stays even when it is beaten.
+ * driver's in the session so far. A lap chosen by hand stays even when it is beaten.
  */
 export const loadReference = async (db, session, ownLaps) => {
   const chosen = await chosenLap(db, session);
@@ -50,7 +51,7 @@ export const loadReference = async (db, session, ownLaps) => {
   if (!lap) return null;
   const { sessionId = session.id, startMs, timeMs, reversed } = lap;
   const fixes = await readFixes(db, sessionId, lapRange(lap));
-  const driver = lap.session?.options.ownerHandle;
+  const driver = driverOf(lap, lap.session?.lineup) ?? lap.session?.options.ownerHandle;
   return { fixes, startMs, timeMs, reversed, pinned, driver };
 };
 
@@ -74,10 +75,12 @@ export const listReferenceSessions = async (db, track) => {
       "kind",
       "startedAt",
       "options",
+      "lineup",
       VEHICLE_NAME,
       fn.min("timeMs").as("bestLapMs"),
       sql`json_extract(track, '$.startLine')`.as("startLine"),
       sql`json_extract(track, '$.lengthM')`.as("lengthM"),
+      sql`json_extract(track, '$.isLineLearned')`.as("isLineLearned"),
     ])
     .where(IS_SHOWN)
     .where("kind", "!=", "demo")
@@ -87,5 +90,9 @@ export const listReferenceSessions = async (db, track) => {
     .execute();
   return sessions
     .filter((session) => isOnTrack(track, session))
-    .map((session) => ({ ...session, options: JSON.parse(session.options) }));
+    .map((session) => ({
+      ...session,
+      options: JSON.parse(session.options),
+      lineup: JSON.parse(session.lineup),
+    }));
 };

@@ -1,19 +1,19 @@
+import { createPitStops } from "../../../core/cockpit/pitStops.js";
 import { CHANNEL_STREAM, FIX_STREAM } from "../../../core/logFormats/blocks.js";
 import { NO_GPS_MS } from "../../../core/model/frame.js";
+import { withDriverFrom } from "../../../core/model/lineup.js";
 import { createLapTimer, trackAfter } from "../../../core/timing/lapTimer.js";
 import { logDiagnostic } from "../diagnosticLog.js";
-import { findAllTimeBest, listLaps } from "../logbook/laps.js";
-import { loadReference } from "../logbook/references.js";
+import { listLaps } from "../logbook/laps.js";
 import { updateSession } from "../logbook/sessions.js";
 import { forEachStoredRows } from "../logbook/storedRows.js";
 import { LONG_BREAK_MS } from "./resuming.js";
 import { createScoreboard } from "./scoreboard.js";
+import { readSessionReference } from "./sessionReference.js";
 import { createSessionSaver } from "./sessionSaver.js";
 
 /** A resumed timer sees this much before the last stored lap, so that it is up to speed by then. */
 const RUN_UP_MS = 10_000;
-const RECORDS = ["todayBest", "allTimeBest"];
-const KEPT_BY_THE_TIMER = ["previous", "optimal"];
 
 /**
  * Takes a session's samples (tMs from its start) to the timer and the logbook. It carries on at
@@ -22,27 +22,29 @@ const KEPT_BY_THE_TIMER = ["previous", "optimal"];
  */
 export const openRecorder = async ({ db, session, fromMs, fallbackReference, onEvent }) => {
   const saver = createSessionSaver({ db, sessionId: session.id });
-  const { reference: chosen = "sessionBest" } = session.options;
-  let { track, options } = session;
-  let [board, timer, outside, record] = [null, null, null, null];
-  let isOutsideRejected = false;
+  let { track, options, lineup } = session;
+  let [board, timer, reference] = [null, null, null];
   let lastFix = null;
   let listener = null;
   // Live samples that wait while the stored ones are timed again.
-  let [held, moving] = [null, null];
+  let held = null;
+  // Changes of layout and of driver read the logbook, one after another.
+  let reading = Promise.resolve();
+
+  const readReference = (laps) =>
+    readSessionReference(db, { ...session, track, lineup }, laps, fallbackReference);
 
   const startTimer = async (laps) => {
-    const onTrack = { ...session, trackId: track?.id ?? null };
-    outside = (await loadReference(db, onTrack, laps)) ?? fallbackReference ?? null;
-    record = session.kind === "live" ? await findAllTimeBest(db, onTrack) : null;
-    const against = KEPT_BY_THE_TIMER.includes(chosen) ? chosen : "best";
-    timer = createLapTimer({ track, reference: outside, against });
-    [board, isOutsideRejected] = [createScoreboard(laps), false];
+    reference = await readReference(laps);
+    const { outside, against } = reference;
+    const isOwnLap = (lap) => board.isOwnLap(lap);
+    board = createScoreboard(laps, lineup);
+    timer = createLapTimer({ track, reference: outside, against, isOwnLap });
   };
 
   const changeSession = (nextTrack, addedOptions) => {
     [track, options] = [nextTrack, { ...options, ...addedOptions }];
-    const changes = { track, options };
+    const changes = { track, options, lineup };
     saver.add("session", () => updateSession(db, session.id, changes));
   };
 
@@ -56,11 +58,11 @@ export const openRecorder = async ({ db, session, fromMs, fallbackReference, onE
     }
     if (type === "lapsWithdrawn") {
       // A resumed timer can speak only for its own laps.
-      board = createScoreboard(board.storedLaps);
+      board = createScoreboard(board.storedLaps, lineup);
       saver.keepOnlyLaps(board.storedLaps);
     }
     if (type === "rejectedCrossing") logDiagnostic("timing", type, { reason: event.reason });
-    if (type === "referenceRejected") isOutsideRejected = true;
+    if (type === "referenceRejected") reference.reject();
     const next = trackAfter(track, event);
     if (next !== track) changeSession(next, type === "trackLearned" && { trackLearned: true });
     listener?.(event);
@@ -102,25 +104,43 @@ export const openRecorder = async ({ db, session, fromMs, fallbackReference, onE
     held = null;
   };
 
+  const switchReference = async () => {
+    // On a full disk, the driver's laps that are stored already still serve.
+    await saver.flushSamples().catch(() => {});
+    reference = await readReference(board.laps);
+    timer.setReference(reference.outside);
+  };
+
+  /** `driver` got in at the stop that is under way or, out on the track, at the last one. */
+  const changeDriver = (driver) => {
+    const staysIn = driver === lineup.changes.at(-1).driver;
+    if (staysIn && !pits.isHalted()) return;
+    lineup = withDriverFrom(lineup, pits.confirm(), driver);
+    changeSession(track);
+    board.setLineup(lineup);
+    reading = reading
+      .then(switchReference)
+      .catch(({ code }) => logDiagnostic("timing", "referenceFailed", { code }));
+  };
+
   const storedLaps = await listLaps(db, session.id);
   await startTimer(storedLaps);
   // In silence: this also finds a lap whose fixes were stored just before a kill.
   await timeStored(storedLaps.length > 0 ? { sinceMs: storedLaps.at(-1).startMs - RUN_UP_MS } : {});
+  const pits = createPitStops({
+    stored: options.pitStops,
+    seenMs: lastFix?.tMs,
+    enteredMs: () => timer.pitEntryMs(),
+    onChange: (pitStops) => changeSession(track, { pitStops }),
+  });
   if (lastFix && fromMs - lastFix.tMs >= LONG_BREAK_MS) {
     timer.finish().forEach(handle);
     await startTimer(board.laps);
+    pits.skipBreak();
   }
   listener = onEvent;
 
-  /** What a frame's reference is, and who drove it if that was someone else. */
-  const referenceOf = ({ reversed }) => {
-    const fits = !isOutsideRejected && Boolean(reversed) === Boolean(outside?.reversed);
-    const isInUse = chosen === "lap" ? fits && outside?.pinned : fits || !RECORDS.includes(chosen);
-    return {
-      referenceKind: isInUse ? chosen : "sessionBest",
-      referenceDriver: (isInUse && outside?.driver) || null,
-    };
-  };
+  const stintFromMs = () => (options.stintsByDriver ? lineup?.changes.at(-1).fromMs : undefined);
 
   return {
     addFix: (fix) => {
@@ -135,19 +155,20 @@ export const openRecorder = async ({ db, session, fromMs, fallbackReference, onE
     addOptions: (added) => changeSession(track, added),
     saveIfDue: saver.saveIfDue,
     saveProblem: saver.problem,
-    moveTo: (otherTrack) => (moving = moveTo(otherTrack)),
+    moveTo: (otherTrack) => (reading = reading.then(() => moveTo(otherTrack))),
+    changeDriver,
     track: () => track,
     /** A lap that changes is replaced by a new object. */
     laps: () => board.laps,
-    recordMs: () => record?.timeMs,
+    recordMs: () => reference.recordMs,
     lastFix: () => lastFix,
-    frameAt: (tMs) => board.countInto(timer.frameAt(tMs)),
+    frameAt: (tMs) => pits.countInto(board.countInto(timer.frameAt(tMs)), tMs, stintFromMs()),
     referenceTrace: () => timer.referenceTrace(),
-    referenceOf,
+    referenceOf: (frame) => reference.describe(frame),
 
     /** Saves the session as ended at `endMs`. If it rejects, it can be called again. */
     close: async (endMs) => {
-      await moving;
+      await reading;
       timer.finish().forEach(handle);
       markLostPosition(endMs);
       return saver.close(session.startedAt + endMs);

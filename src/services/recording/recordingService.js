@@ -1,4 +1,5 @@
 import { differencePhrase } from "../../../core/cockpit/phrases.js";
+import { startingLineup } from "../../../core/model/lineup.js";
 import { i18n, t } from "../../../core/text/i18n.js";
 import { openSessionFeed } from "../devices/deviceService.js";
 import { requestLocationPermission } from "../devices/phone/phoneLocation.js";
@@ -8,7 +9,7 @@ import { unitsSetting } from "../preferences.js";
 import { sessionEvents, sessionState } from "../runningSession.js";
 import { watchLayout } from "../tracks/layoutWatch.js";
 import { createSessionControl } from "./sessionControl.js";
-import { playbackChoices, rememberSetup } from "./setupMemory.js";
+import { NO_RACE, playbackChoices, rememberSetup } from "./setupMemory.js";
 import { hush, prepareVoice, say } from "./voice.js";
 
 const DEMO_DRIVERS = 1_000_000;
@@ -41,12 +42,15 @@ export const startLiveSession = async ({
   vehicleName,
   deviceIds,
   liveStream,
+  race = NO_RACE,
   ...options
 }) => {
   await requirePreciseLocation();
   const setup = { track, vehicleName, deviceIds, liveStream, options };
-  await sessionControl.startLive(setup);
-  rememberSetup(db, setup).catch(showError);
+  const { drivers, owner, ...rules } = race;
+  const lineup = startingLineup(race);
+  await sessionControl.startLive({ ...setup, lineup, options: { ...options, ...rules } });
+  rememberSetup(db, { ...setup, race }).catch(showError);
 };
 
 export const startDemoDrive = () => {

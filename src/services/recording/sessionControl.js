@@ -60,7 +60,7 @@ export const createSessionControl = (app) => {
 
   /** `source` is where the samples come from: see `liveSource` and `playbackSource`. */
   const launch = async (session, source) => {
-    const { id, kind, startedAt, options } = session;
+    const { id, kind, startedAt, lineup, options } = session;
     // With the voice off too, for the alarms.
     await voice.prepare({ isFilming: usesPhoneCamera(options) }).catch(noteVoiceFailure);
     await updateSession(db, id, { state: "running" });
@@ -78,7 +78,10 @@ export const createSessionControl = (app) => {
       },
     );
     logDiagnostic("recording", "started", { kind });
-    change({ status: "running", current: { id, kind, startedAt, ...options } });
+    change({
+      status: "running",
+      current: { id, kind, startedAt, drivers: lineup?.drivers, ...options },
+    });
   };
 
   const exclusively =
@@ -168,6 +171,7 @@ export const createSessionControl = (app) => {
       if (isMuted) voice.hush().catch(noteVoiceFailure);
     },
     dismissAlarm: () => run?.dismissAlarm(),
+    changeDriver: (driver) => isIn("running") && run.changeDriver(driver),
 
     setSpeed: (speed) => {
       if (!isIn("running")) return;

@@ -137,6 +137,7 @@ export const startSessionRun = async (
     setSpeed: (next) => feed.setSpeed((speed = next)),
     setMuted: cockpit.setMuted,
     dismissAlarm: cockpit.dismissAlarm,
+    changeDriver: recorder.changeDriver,
     /** Stops the feed and saves. If it rejects, nothing is lost yet and it can be called again. */
     stop: async () => {
       halt(nowMs());

@@ -17,6 +17,10 @@ export const lastSetup = defineSetting("lastSetup", {
 /** By track and vehicle, and by vehicle. */
 const referenceChoices = defineSetting("referenceChoices", {});
 const vehicleAlarms = defineSetting("vehicleAlarms", {});
+const vehicleRaces = defineSetting("vehicleRaces", {});
+
+/** A race is a lineup's `drivers` and `owner`, with any of the rules in a session's options. */
+export const NO_RACE = { drivers: [], owner: null };
 
 const ONE_TRACK_REFERENCES = ["lap", "target"];
 
@@ -63,12 +67,13 @@ export const rememberSetup = async (db, setup) => {
   await Promise.all([
     update(lastSetup, { vehicleId: vehicleKey || null, deviceIds, ...general }),
     update(vehicleAlarms, { [vehicleKey]: alarmLimits }),
+    update(vehicleRaces, { [vehicleKey]: setup.race }),
     track?.id && update(referenceChoices, { [outingKey]: { reference, referenceLapId, targetMs } }),
   ]);
 };
 
 /**
- * What was last used on this track in this vehicle: `alarmLimits`, and `against` as
+ * What was last used on this track in this vehicle: `alarmLimits`, `race`, and `against` as
  * `{reference, targetMs, lap}`. A chosen lap that has been deleted since is forgotten.
  */
 export const recallSetup = async (db, outing) => {
@@ -79,5 +84,6 @@ export const recallSetup = async (db, outing) => {
   return {
     against: lap === null ? usual : { ...against, lap },
     alarmLimits: firstKept(vehicleAlarms, vehicleKeys) ?? {},
+    race: firstKept(vehicleRaces, vehicleKeys) ?? NO_RACE,
   };
 };
