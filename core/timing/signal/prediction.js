@@ -12,7 +12,7 @@ export const WILD = { floorM: 5, sigmas: 4, swings: 10, outageVariance: 3 };
 export const RECKONING = {
   mps: 0.2,
   pathShare: 0.01,
-  unseen: 0.1,
+  unseen: 0.2,
   driftShare: 0.03,
   swingShare: 1,
 };

@@ -2,7 +2,7 @@ import { clamp, mix, square } from "../numbers.js";
 
 export const NOISE = {
   // Assumed: the scatter of a receiver that has yet to show any, and how many steps that counts for.
-  firstScatterM: 0.5,
+  firstScatterM: 0.4,
   firstSteps: 6,
   memorySteps: 150,
   leastScatterM: 0.03,
