@@ -15,14 +15,14 @@ export const analysisPages = [
         heading: "The figures",
         points: [
           "“Braking point” is where the speed starts to fall, counted back from the corner's exit line. It needs no brake sensor.",
-          "“Entry speed” is read where the first of the two laps brakes. If it is low, look at the corner before.",
+          "“Entry speed” is read just before the first of the two laps brakes. If it is low, look at the corner before.",
           "“Minimum speed” is the speed that you carry through, and “Exit speed” is read at the exit line.",
           "Brake and throttle are graphed if they were logged.",
         ],
       },
       {
         heading: "The sentence",
-        text: "It states only what is larger than the error measured in those two laps. A phone can tell about 25 m and 7 km/h, and an external receiver about 5 m and 2 km/h. Closer figures are marked “Within GPS error”.",
+        text: "It states only what is larger than the error measured in those two laps. A good phone can tell about 25 m and 7 km/h, and an external receiver about 5 m and 2 km/h. Closer figures are marked “Within GPS error”.",
       },
     ],
   },

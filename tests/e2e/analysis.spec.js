@@ -3,6 +3,7 @@ import { csvOfDrive } from "../support/driveLog.js";
 import { makeTimecodeClip, shownTimeMs } from "../support/timecodeClip.js";
 import { button, openTab } from "./support/controls.js";
 import { expect, test } from "./support/fixtures.js";
+import { inspect } from "./support/inspection.js";
 import { analyseWithClip, importIntoAnalysis } from "./support/logs.js";
 
 const lapTimesMs = [40_000, 42_000, 43_000, 44_000, 45_000];
@@ -11,7 +12,8 @@ const LOG = { name: "drive.csv", buffer: csvOfDrive(drive) };
 
 const valuesIn = (page, graph) => page.getByTestId(`graph-${graph}`).getByTestId("cursor-value");
 const numberOf = async (text) => Number((await text.first().innerText()).replace("−", "-"));
-const apart = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+const apart = (a, b) =>
+  Math.hypot(a.x - b.x + (a.width - b.width) / 2, a.y - b.y + (a.height - b.height) / 2);
 
 const dragTo = async (page, share) => {
   const graph = page.getByRole("slider", { name: "Delta graph" });
@@ -84,6 +86,19 @@ test("up to four laps are chosen, and a saved layout outlasts a restart", async 
   await expect(valuesIn(app, "Speed")).toHaveCount(4);
   await app.getByTestId("lap-chip").nth(1).click();
   await expect(app.getByText("seconds behind lap 2")).toBeVisible();
+  await expect(app.getByTestId("lap-chip").last()).toBeInViewport({ ratio: 1 });
+
+  await test.step("zoomed, in landscape", async () => {
+    const upright = app.viewportSize();
+    await app.setViewportSize({ width: upright.height, height: upright.width });
+    await expect(app.getByTestId("graph-Delta")).toBeInViewport({ ratio: 1 });
+    await dragTo(app, 0.5);
+    await button(app, "Zoom in").dblclick();
+    await dragTo(app, 1);
+    await expect(app.getByTestId("cursor-position")).toHaveText(/^56\d m/);
+    await inspect(app, "analysis-landscape");
+    await app.setViewportSize(upright);
+  });
 
   await button(app, "Layout").click();
   await app.getByRole("checkbox", { name: "Engine speed" }).click();
@@ -92,6 +107,10 @@ test("up to four laps are chosen, and a saved layout outlasts a restart", async 
   await button(app, "Save layout").click();
   await expect(button(app, "Delete Engine only")).toBeVisible();
   await app.getByRole("checkbox", { name: "Engine speed" }).click();
+  await app.getByLabel("Layout name").fill("engine only");
+  await button(app, "Save layout").click();
+  await expect(app.getByText("Replace Engine only?")).toBeVisible();
+  await button(app, "Cancel").click();
 
   await app.reload();
   await openTab(app, "Analysis");

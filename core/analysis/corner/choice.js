@@ -7,7 +7,7 @@ import { stretchesOf } from "./stretches.js";
  * The `laps` that have a time through a corner. `lap` is the one asked for, or else the typical one
  * whose loss the debrief gives. `best` is the quickest there of the other valid ones.
  */
-export const chooseCornerLaps = (allLaps, corner, lapId) => {
+export const chooseCornerLaps = (allLaps, corner, lapId = null) => {
   const msOf = (lap) => cornerTimesOf(lap)[corner];
   const laps = allLaps.filter((lap) => stretchesOf(lap).some((each) => each.corner === corner));
   const asked = laps.find(({ id }) => id === lapId);

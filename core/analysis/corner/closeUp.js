@@ -46,10 +46,10 @@ const pedalsIn = (runs) =>
 
 /**
  * One corner of two recorded laps, cut at the lines of `own`. `runs`, `timesMs` and `figures` hold
- * the rival's first. Throws an Error that says why if they cannot be compared.
+ * its own first. Throws an Error that says why if they cannot be compared.
  */
 export const cornerCloseUp = (own, rival, corner) => {
-  const recorded = [rival, own];
+  const recorded = [own, rival];
   const { traces, corners, leftOut } = compareLaps(recorded, own);
   if (leftOut.length > 0) throw new Error(leftOut[0].reason);
   const stretch = corners.find((each) => each.corner === corner);

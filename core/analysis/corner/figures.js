@@ -4,12 +4,15 @@ import { stepsCovering, valueAt } from "../series.js";
 // A run is a trace with its `speedKph` column and its `receiver`'s errors. A figure is
 // `{value, error}`, where the error is one standard deviation.
 
-// Assumed: a smaller fall in speed is a lift or tyre scrub, and has no braking point.
+// Assumed: a smaller fall in speed, or one under 0.2 g, is a lift and has no braking point.
 const LEAST_BRAKING_KPH = 8;
+const LEAST_BRAKING_KPH_PER_S = 7;
 // The braking line is drawn through these shares of the fall: past the lift, and before turn-in.
 const BRAKING_LINE = [0.2, 0.55];
 // Fitted: the share of the time between readings by which the start of braking is in doubt.
 const BRAKING_PER_INTERVAL = 0.1;
+// Assumed: this long before the braking point, or one reading if that is longer, nothing has slowed.
+const UNBRAKED_MS = 300;
 
 const stepsOf = (run, fromM, toM) => stepsCovering(run.distM, fromM, toM);
 
@@ -49,7 +52,9 @@ const slowingOf = (runs, { fromM, toM }) => {
 const speedAt = (run, atM) => {
   const lapMs = valueAt(run.distM, run.tMs, atM);
   const kphAt = (ms) => valueAt(run.tMs, run.speedKph, ms);
-  const kphPerS = kphAt(lapMs + 500) - kphAt(lapMs - 500) || 0;
+  const [before, after] = [kphAt(lapMs) - kphAt(lapMs - 500), kphAt(lapMs + 500) - kphAt(lapMs)];
+  // Doubt about the place matters on a slope, and not at a peak or a dip.
+  const kphPerS = before * after > 0 ? before + after : 0;
   const { near, timingS, placeM } = run.receiver;
   const doubtS = lengthOf(timingS, Math.min(1, (3.6 * placeM) / kphAt(lapMs)));
   const error = lengthOf(near(run.sessionMsAt(lapMs)).speedKph, kphPerS * doubtS);
@@ -71,23 +76,26 @@ const brakingPoint = (run, first, slowest) => {
     return mix(tMs[step], tMs[step + 1], past);
   });
   const fallMs = (lateMs - earlyMs) / (BRAKING_LINE[1] - BRAKING_LINE[0]);
+  const kphPerS = (1000 * fallKph) / fallMs;
+  if (!(kphPerS >= LEAST_BRAKING_KPH_PER_S)) return null;
   const lapMs = Math.max(tMs[peak], earlyMs - BRAKING_LINE[0] * fallMs);
 
   const reading = receiver.near(run.sessionMsAt(earlyMs));
   const doubtS = Math.hypot(
     receiver.timingS,
     BRAKING_PER_INTERVAL * reading.intervalS,
-    (reading.speedKph * fallMs) / (1000 * fallKph),
+    reading.speedKph / kphPerS,
   );
   return {
     value: valueAt(tMs, run.distM, lapMs),
     error: lengthOf(receiver.placeM, (doubtS * speedKph[peak]) / 3.6),
+    unbrakedM: valueAt(tMs, run.distM, lapMs - Math.max(UNBRAKED_MS, 1000 * reading.intervalS)),
   };
 };
 
 /**
  * Each run's `braking` point and its `entry`, `minimum` and `exit` speeds in a stretch, or null if
- * GPS was lost there. Entry is read where the first of them brakes, so at one place for all.
+ * GPS was lost there. Entry is read at one place for all, just before the first of them brakes.
  */
 export const cornerFigures = (runs, stretch) => {
   const hasGap = (run) => {
@@ -105,7 +113,7 @@ export const cornerFigures = (runs, stretch) => {
       exit: speedAt(run, stretch.toM),
     };
   });
-  const brakingM = found.flatMap(({ braking }) => braking?.value ?? []);
-  const entryM = brakingM.length > 0 ? Math.min(...brakingM) : slowingM;
+  const unbrakedM = found.flatMap(({ braking }) => braking?.unbrakedM ?? []);
+  const entryM = unbrakedM.length > 0 ? Math.min(...unbrakedM) : slowingM;
   return runs.map((run, index) => ({ ...found[index], entry: speedAt(run, entryM) }));
 };

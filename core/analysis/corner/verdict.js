@@ -10,7 +10,7 @@ export const formatFigure = (name, value, units) =>
   (name === "braking" ? formatLength : formatSpeed)(value, units);
 
 /** By figure, `{by, margin, isSure}`: the driver's less the rival's, against the GPS error. */
-export const differencesOf = ([rival, own]) =>
+export const differencesOf = ([own, rival]) =>
   Object.fromEntries(
     FIGURES.map((name) => {
       const by = own[name]?.value - rival[name]?.value;
@@ -20,7 +20,7 @@ export const differencesOf = ([rival, own]) =>
   );
 
 /** The speed that surely differs most. One that goes the way of the time comes before any other. */
-const tellingSpeed = ({ figures: [rival], timesMs: [rivalMs, ownMs] }, differences) => {
+const tellingSpeed = ({ figures: [, rival], timesMs: [ownMs, rivalMs] }, differences) => {
   const explains = (name) => differences[name].by * (ownMs - rivalMs) < 0;
   // Time goes with the share of speed that is lost, so 5 km/h counts for more in the slow part.
   const shareOf = (name) => Math.abs(differences[name].by) / rival[name].value;

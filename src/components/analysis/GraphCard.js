@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { valueAt } from "../../../core/analysis/series.js";
 import { AppText, Card, Row } from "../common/index.js";
-import { GraphPlot, PLOT_HEIGHT } from "./GraphPlot.js";
+import { GraphPlot, PLOT_HEIGHT, SCALE_WIDTH } from "./GraphPlot.js";
 import { formatGraphValue, lapWording } from "./labels.js";
 import { LapMark } from "./LapMark.js";
 import { ScrubArea } from "./ScrubArea.js";
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   // A fixed share each, so that nothing moves under the finger as the figures change width.
   value: { minWidth: "25%", gap: 4, paddingRight: 4 },
   digits: { fontVariant: ["tabular-nums"] },
-  plot: { height: PLOT_HEIGHT },
+  plot: { height: PLOT_HEIGHT, marginLeft: SCALE_WIDTH },
 });

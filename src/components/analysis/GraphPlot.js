@@ -9,6 +9,8 @@ import { plotPath } from "./plotPath.js";
 import { plotScale } from "./plotScale.js";
 
 export const PLOT_HEIGHT = 116;
+// A label that needs more room runs on over the plot.
+export const SCALE_WIDTH = 32;
 const INSET = { top: 7, bottom: 21 };
 const TICK_HEIGHT = 14;
 // Dashes tell the laps apart for those who cannot tell the colours.
@@ -62,9 +64,7 @@ export const GraphPlot = memo(function GraphPlot({ graph, from, to, corners, mar
 const styles = StyleSheet.create({
   tick: {
     position: "absolute",
-    left: 2,
-    paddingHorizontal: 2,
-    borderRadius: 3,
+    left: -SCALE_WIDTH,
     fontSize: 11,
     lineHeight: TICK_HEIGHT,
   },

@@ -75,12 +75,15 @@ export const LapPanes = ({ comparison, layout, mathChannels, isLandscape }) => {
           panes={layout.panes}
           style={isLandscape ? styles.fill : { height }}
         />
-        <ZoomBar
-          cursor={cursor}
-          cursorText={isLandscape ? x : cursorText}
-          trackName={isLandscape && cursor.corner ? "" : trackName}
-        />
-        {cursor.isZoomed && <LapStrip cursor={cursor} cursorText={cursorText} />}
+        {/* The strip takes its room from whichever side keeps the buttons under the finger. */}
+        <View style={isLandscape && styles.upwards}>
+          <ZoomBar
+            cursor={cursor}
+            cursorText={isLandscape ? x : cursorText}
+            trackName={isLandscape && cursor.corner ? "" : trackName}
+          />
+          {cursor.isZoomed && <LapStrip cursor={cursor} cursorText={cursorText} />}
+        </View>
       </View>
       <ScrollView style={styles.fill} contentContainerStyle={styles.graphs}>
         <UnofficialBadge track={comparison.track} />
@@ -97,6 +100,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: "row", gap: 8 },
   side: { width: "34%" },
+  upwards: { flexDirection: "column-reverse" },
   pictures: { flexDirection: "row", gap: 8 },
   picture: { flex: 1, minHeight: 0, borderRadius: RADIUS.row, overflow: "hidden" },
   video: { flex: 1.3, borderWidth: 2 },

@@ -83,7 +83,7 @@ export const CornerLapChoice = ({ view, onChoose }) => {
   const { t } = useTranslation("analysis");
   const [sheet, setSheet] = useState(null);
   const { own, rival, isTypical, closeUp } = view;
-  const [rivalMs, ownMs] = closeUp?.timesMs ?? [];
+  const [ownMs, rivalMs] = closeUp?.timesMs ?? [];
   const titleOf = (side, ms) =>
     side.lap ? joined(t("lap", lapWording(side)), ms && formatLapTime(ms, 2)) : t("corner.choose");
   const rivalNote =
@@ -92,14 +92,12 @@ export const CornerLapChoice = ({ view, onChoose }) => {
       : shortOriginOf(rival.session, t);
   const sides = [
     {
-      index: 1,
       purpose: t("corner.chooseLap", lapWording(own)),
       title: titleOf(own, ownMs),
       note: t(isTypical ? "corner.typical" : "corner.thisSession"),
       Options: LapOptions,
     },
     {
-      index: 0,
       purpose: t("corner.chooseRival"),
       title: titleOf(rival, rivalMs),
       note: rivalNote,
@@ -114,8 +112,8 @@ export const CornerLapChoice = ({ view, onChoose }) => {
   return (
     <>
       <View style={styles.cards}>
-        {sides.map((side) => (
-          <LapCard key={side.index} {...side} onPress={() => setSheet(side)} />
+        {sides.map((side, index) => (
+          <LapCard key={index} index={index} {...side} onPress={() => setSheet(side)} />
         ))}
       </View>
       {sheet && (

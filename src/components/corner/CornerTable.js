@@ -6,28 +6,23 @@ import { lapWording } from "../analysis/labels.js";
 import { LapMark } from "../analysis/LapMark.js";
 import { AppText, Card, Row } from "../common/index.js";
 
-// The driver's own lap is the second of a close-up, and is read first.
-const COLUMNS = [1, 0];
-
 /** Both laps' braking points and speeds. A row says so when the two are too close to tell apart. */
 export const CornerTable = ({ closeUp: { runs, figures, exitM } }) => {
   const { t } = useTranslation("analysis");
   const units = useUnits();
   if (!figures) return null;
   const differences = differencesOf(figures);
-  const textOf = (name, index) => {
-    const { value } = figures[index][name] ?? {};
-    return formatFigure(name, name === "braking" ? exitM - value : value, units);
-  };
+  const textOf = (name, value) =>
+    formatFigure(name, name === "braking" ? exitM - value : value, units);
 
   return (
     <Card>
       <Row>
         <AppText style={styles.name} />
-        {COLUMNS.map((index) => (
+        {runs.map((run, index) => (
           <Row key={index} wrap style={[styles.cell, styles.heading]}>
             <LapMark index={index} />
-            <AppText variant="caption">{t("lap", lapWording(runs[index]))}</AppText>
+            <AppText variant="caption">{t("lap", lapWording(run))}</AppText>
           </Row>
         ))}
       </Row>
@@ -41,9 +36,9 @@ export const CornerTable = ({ closeUp: { runs, figures, exitM } }) => {
                 <AppText variant="caption">{`\n${t("corner.withinError")}`}</AppText>
               )}
             </AppText>
-            {COLUMNS.map((index) => (
+            {figures.map((ofRun, index) => (
               <AppText key={index} variant={isSure ? "time" : "body"} style={styles.cell}>
-                {textOf(name, index)}
+                {textOf(name, ofRun[name]?.value)}
               </AppText>
             ))}
           </Row>

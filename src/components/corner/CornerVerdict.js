@@ -9,7 +9,7 @@ import { AppText, Card } from "../common/index.js";
 export const CornerVerdict = ({ closeUp }) => {
   const { t } = useTranslation("analysis");
   const units = useUnits();
-  const [rivalMs, ownMs] = closeUp.timesMs;
+  const [ownMs, rivalMs] = closeUp.timesMs;
   const isLoss = ownMs > rivalMs;
   return (
     <Card size="hero" style={styles.card}>

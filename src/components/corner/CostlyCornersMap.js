@@ -18,12 +18,16 @@ export const CostlyCornersMap = ({ session: { id, track }, costliest, onOpen }) 
     const lossOf = ({ corner }) => costliest.find(({ sector }) => sector === corner)?.lossMs;
     return {
       track: { ...track, sectorLines: [], cornerLines: [] },
-      paths: stretches.map((stretch) => ({
-        id: stretch.corner,
-        points: stretch.points,
-        color: tones[lossOf(stretch) ? "danger" : "neutral"].fill,
-        isBold: Boolean(lossOf(stretch)),
-      })),
+      paths: [
+        { id: "lap", color: tones.neutral.fill, points: stretches.flatMap(({ points }) => points) },
+        ...stretches.filter(lossOf).map(({ corner, points }) => ({
+          id: corner,
+          color: tones.danger.fill,
+          width: 6,
+          // Short at its start, so that two in a row do not join.
+          points: points.slice(points.length >> 3),
+        })),
+      ],
       marks: stretches.filter(lossOf).map(({ corner, name, mark, points }) => ({
         key: `costly ${corner}`,
         address: { corner },

@@ -49,13 +49,13 @@ export const DrawnLayers = memo(function DrawnLayers(props) {
             strokeWidth={Math.max(5 / scale, ROAD_WIDTH_M)}
           />
         )}
-        {paths.map(({ id, points, color, isBold }) => (
+        {paths.map(({ id, points, color, width = 2 }) => (
           <Stroke
             key={id}
             plane={plane}
             points={points}
             stroke={color}
-            strokeWidth={(isBold ? 6 : 2) / scale}
+            strokeWidth={width / scale}
           />
         ))}
       </G>

@@ -62,8 +62,8 @@ export const TiledMap = (props) => {
       {outline?.length > 1 && (
         <Stroke points={outline} isClosed={!isOpen} color="#FFFFFFB0" width={5} />
       )}
-      {paths.map(({ id, points, color, isBold }) => (
-        <Stroke key={id} points={points} color={color} width={isBold ? 7 : 3} />
+      {paths.map(({ id, points, color, width = 3 }) => (
+        <Stroke key={id} points={points} color={color} width={width} />
       ))}
       {lines.map(
         ({ key, ends, color }) =>

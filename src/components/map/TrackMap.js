@@ -25,7 +25,7 @@ const gatesOf = (track) =>
   }));
 
 /**
- * A track's outline and lines, with racing `paths` `[{id, color, points: [{lat, lon}], isBold}]`,
+ * A track's outline and lines, with racing `paths` `[{id, color, points: [{lat, lon}], width}]`,
  * to which the view is fitted, and `dots` `[{id, color, lat, lon, size}]`. Dots are cheap to move
  * while the rest keep their identity. Lines go by their address in the track, and `marks` are more
  * of them, in `gatesOf`'s form. `insets` keeps the track clear of floating cards.

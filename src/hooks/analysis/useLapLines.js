@@ -3,8 +3,9 @@ import { lineBetween, placeAt } from "../../../core/analysis/comparison.js";
 import { usePalette } from "../../contexts/PreferencesContext.js";
 
 const MAP_POINTS = 400;
-// Each dot is smaller than the one under it, so all show when they are in one place.
+// What lies underneath is larger, so that it shows when the laps are in one place.
 const DOT = { top: 10, ring: 7 };
+const LINE_WIDTH = { first: 5, others: 2 };
 
 /** Each lap's line between `from` and `to` on the axis, and where a cursor at `x` puts its dot. */
 export const useLapLines = (traces, { axis, from, to, x }) => {
@@ -16,6 +17,7 @@ export const useLapLines = (traces, { axis, from, to, x }) => {
       traces.map((trace, index) => ({
         id: trace.lap.id,
         color: series[index],
+        width: index === 0 ? LINE_WIDTH.first : LINE_WIDTH.others,
         points: lineBetween(trace, axis, range, MAP_POINTS),
       })),
     [traces, axis, range, series],

@@ -3,14 +3,21 @@ import { channelGraphs } from "../../../core/analysis/graphs.js";
 import { valueAt } from "../../../core/analysis/series.js";
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { timeLaps } from "../../../core/timing/lapTimer.js";
-import { distanceM } from "../../../core/utils/geo.js";
+import { distanceM, headingBetween, lineAcross, lineCentre } from "../../../core/utils/geo.js";
 import { plotPath } from "../../../src/components/analysis/plotPath.js";
 import { findChosenLaps } from "../../../src/services/logbook/chosenLaps.js";
 import { importLog } from "../../../src/services/logbook/importLog.js";
-import { deleteMathChannel, saveMathChannel } from "../../../src/services/logbook/mathChannels.js";
+import {
+  deleteMathChannel,
+  freeRecordedNames,
+  listMathChannels,
+  saveMathChannel,
+} from "../../../src/services/logbook/mathChannels.js";
 import { updateSession } from "../../../src/services/logbook/sessions.js";
 import { saveTrack } from "../../../src/services/logbook/tracks.js";
+import { recordedLaps } from "../../support/cornerDrive.js";
 import { csvOfDrive, sessionOfDrive } from "../../support/driveLog.js";
+import { backwards, inTurn } from "../../support/drives.js";
 import { openTestLogbook } from "../../support/logbook.js";
 
 // Lap 2 loses all its time in the second quarter.
@@ -64,6 +71,35 @@ test("a lap of another circuit is left out with the reason", () => {
   expect(leftOut).toMatchObject([{ reason: expect.stringContaining("start line") }]);
 });
 
+test("reversed laps are compared with each other, and meet the corners backwards", () => {
+  const laps = recordedLaps({ ...drive, fixes: inTurn(drive.fixes, backwards(drive.fixes)) });
+  const [one, other] = laps.filter(({ lap }) => lap.reversed && lap.valid);
+  const { traces, corners, leftOut } = compareLaps([one, laps[0], other]);
+  expect(leftOut).toMatchObject([
+    { lap: laps[0].lap, reason: "It was driven the other way round" },
+  ]);
+  expect(corners.map(({ corner }) => corner)).toEqual([2, 1, 0]);
+  const atLine = placeAt(traces[1], "distance", corners[0].toM);
+  expect(distanceM(atLine, lineCentre(drive.track.sectorLines[1]))).toBeLessThan(3);
+});
+
+test("a teammate's run is cut at the viewer's start and finish, and is no match for a lap", () => {
+  const { outline } = drive.track;
+  const lineAt = (i) => lineAcross(outline[i], headingBetween(outline[i], outline[i + 1]));
+  const runsOn = (start, finish, fields) => {
+    const track = { startLine: lineAt(start), finishLine: lineAt(finish), sectorLines: [] };
+    return recordedLaps({ ...drive, track }, fields);
+  };
+  const [own] = runsOn(5, 100);
+  const [theirs, slower] = runsOn(2, 103, { kind: "shared" });
+  const { traces, leftOut } = compareLaps([theirs, own, slower]);
+  expect(leftOut).toEqual([]);
+  expect(theirs.lap.timeMs - own.lap.timeMs).toBeGreaterThan(1000);
+  expect(Math.max(...traces[1].deltaMs.map(Math.abs))).toBeLessThan(50);
+  expect(traces[2].deltaMs.at(-1)).toBeGreaterThan(300);
+  expect(compareLaps([first, theirs]).leftOut[0].reason).toMatch(/point-to-point/);
+});
+
 test("graphs convert speed, work out maths channels, and leave gaps empty", () => {
   const { startMs } = second.lap;
   const fixes = second.fixes.filter(({ tMs }) => tMs < startMs + 10_000 || tMs > startMs + 14_000);
@@ -99,6 +135,20 @@ describe("in the logbook", () => {
     const own = await importLog(db, csvOfDrive(drive));
     const chosen = await findChosenLaps(db, { sessionId: shared.id });
     expect(chosen.map(({ session }) => session.id)).toEqual([own.id, shared.id]);
+  });
+
+  test("a maths channel gives its name up to a log's own, and its users follow", async () => {
+    const saved = { slip: "rpm / 2", slip_2: "1", twice: "slip * 2 + slip_2" };
+    for (const [name, expression] of Object.entries(saved)) {
+      await saveMathChannel(db, { id: name, name, expression, unit: "" });
+    }
+    expect(await freeRecordedNames(db, ["rpm", "slip"])).toEqual([{ from: "slip", to: "slip_3" }]);
+    expect(await listMathChannels(db)).toMatchObject([
+      { name: "slip_2" },
+      { id: "slip", name: "slip_3", expression: "rpm / 2" },
+      { expression: "slip_3 * 2 + slip_2" },
+    ]);
+    expect(await freeRecordedNames(db, ["rpm", "slip"])).toEqual([]);
   });
 
   test("a maths channel that another uses cannot be deleted", async () => {
