@@ -39,6 +39,8 @@ export const fillLogbook = async (phone) => {
   await updateVehicle(db, { ...vehicle, notes: "secret pressures" });
   await updateSession(db, id, {
     vehicleId: vehicle.id,
+    notes: "secret line",
+    conditions: "wet",
     options: { referenceLapId: "secret" },
     deviceIds: ["secret"],
   });

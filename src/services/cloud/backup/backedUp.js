@@ -5,7 +5,7 @@
  * `where` which rows are the driver's.
  */
 export const TABLES = {
-  vehicles: { key: "lower(name)", title: "name" },
+  vehicles: { key: "id", title: "name" },
   tracks: {
     key: "id || ' ' || origin",
     title: "json_extract(packed, '$.name')",
@@ -26,7 +26,7 @@ export const PHONE_ONLY_SETTINGS = {
   "streaming.nextLink": true,
   "streaming.lastStream": true,
   dataPolicy: ["networks", "mobileDataPaused"],
-  lastSetup: ["deviceIds", "vehicleName", "liveStream"],
+  lastSetup: ["deviceIds", "liveStream"],
 };
 
 /** Settings with an entry for each track, vehicle or adapter. Two phones' entries are joined. */

@@ -1,6 +1,7 @@
 import { CLIP } from "../../../../core/api/backupParts.js";
 import { startRepeatingJob } from "../../../../core/utils/repeatingJob.js";
 import { createObservable } from "../../../utils/observable.js";
+import { settleVehicles } from "../../logbook/vehicles.js";
 import { isSameOwner } from "../owners.js";
 import { sizeOf } from "./backupReport.js";
 import { itemId } from "./cloudIndex.js";
@@ -18,13 +19,17 @@ const MAX_FRUITLESS_TRIES = 3;
 
 const NOTHING = { plan: {}, items: [] };
 
+const isVehicle = ({ kind }) => kind === "vehicles";
+const isBehind = ({ standing }) => standing === "newer" || standing === "conflict";
+
 /** What the `plan` wants done with an item, as the wishes of a sync job, or null. */
 const wishesFor = (item, plan) => {
   if (plan.restore && isToRestore(item, plan.restore)) {
     const waitsForSession = item.kind === CLIP && !item.session.print;
     return waitsForSession ? null : { fetch: true, keep: { side: "theirs", clash: clashOf(item) } };
   }
-  const follows = item.standing === "newer" && (hasFile(item) || plan.isOn || plan.restore);
+  const follows =
+    item.standing === "newer" && (hasFile(item) || isVehicle(item) || plan.isOn || plan.restore);
   return follows || isToBackUp(item, plan) ? {} : null;
 };
 
@@ -73,6 +78,9 @@ export const createBackupPlanner = (dependencies) => {
     if (!owner) return overview.set(NOTHING);
     const [plan, all] = [await readPlan(db, owner), await items.survey(owner)];
     if (!isSameOwner(owner, account.owner())) return;
+
+    // Until every renaming is in, two different vehicles can seem to share a name.
+    if (!all.filter(isVehicle).some(isBehind)) await settleVehicles(db);
 
     const due = all.filter((item) => wishesFor(item, plan));
     const isAwaited = (item) => item.standing === "newer" || isToRestore(item, plan.restore);

@@ -42,7 +42,8 @@ const lastAgreed = ({ agreed, sent }, theirs) => {
  * Where both did, `keep` ("mine" or "theirs") settles that part's group; else it gives `clashes`.
  * `taken` names what comes from the cloud, and `agree(prints)` takes the parts' prints as written.
  */
-export const mergeParts = (item, cloudParts, { keep, groupOf = String, localParts = [] }) => {
+export const mergeParts = (item, cloudParts, rules) => {
+  const { keep, groupOf = String, localParts = [], derivedParts = [] } = rules;
   const [mine, theirs] = [printsOf(item.parts ?? {}), printsOf(cloudParts)];
   const { local, remote } = lastAgreed(item.parts ? item : {}, theirs);
   // With no shared past, a part that an upgrade has only added fields to is the later one.
@@ -56,7 +57,9 @@ export const mergeParts = (item, cloudParts, { keep, groupOf = String, localPart
 
   const differing = differingNames(mine, theirs);
   const group = (name) => groupOf(name, differing);
-  const clashing = new Set(differing.filter(iChanged).filter(theyChanged).map(group));
+  // A part that is worked out from others is settled with them.
+  const decisive = differing.filter((name) => !derivedParts.includes(name));
+  const clashing = new Set(decisive.filter(iChanged).filter(theyChanged).map(group));
   const isInClash = (name) => clashing.has(group(name));
   if (clashing.size > 0 && !keep) return { clashes: differing.filter(isInClash) };
   const wonBy = (side, hasChanged) =>

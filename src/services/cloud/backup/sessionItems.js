@@ -17,13 +17,13 @@ import { listGaps } from "../../logbook/gaps.js";
 import { listLaps, replaceLaps } from "../../logbook/laps.js";
 import { insertBlocks, readBlocks } from "../../logbook/samples.js";
 import { createSession, getSession, updateSession } from "../../logbook/sessions.js";
-import { vehicleNamed } from "../../logbook/vehicles.js";
+import { restoreVehicle } from "../../logbook/vehicles.js";
 import { insertRows } from "../../logbook/writes.js";
 import { downloadLog } from "../logDownload.js";
 import { PRIVATE_SESSION_TABLES } from "./backedUp.js";
 import { knownColumns, without } from "./rows.js";
 
-const PHONE_COLUMNS = ["id", "vehicleId", "state", "uploadState"];
+const PHONE_COLUMNS = ["id", "state", "uploadState"];
 const TIMED_ON = ["session/track", "samples"];
 const CHILD_TABLES = ["laps", "gaps", "sampleBlocks", ...PRIVATE_SESSION_TABLES];
 
@@ -76,13 +76,14 @@ const write = async (trx, { key: id }, parts, downloaded) => {
   if (isNew) await createSession(trx, { ...fields, id, state: "saved" });
   else await updateSession(trx, id, fields);
 
-  const unshared = without(fieldsUnder(PRIVATE, parts), PHONE_COLUMNS);
+  const { vehicleId, ...unshared } = without(fieldsUnder(PRIVATE, parts), PHONE_COLUMNS);
   const columns = { ...(await knownColumns(trx, "sessions", unshared)), state: "saved" };
   await trx.updateTable("sessions").set(columns).where("id", "=", id).execute();
   for (const table of PRIVATE_SESSION_TABLES) await replaceRows(trx, table, id, unshared[table]);
   // A guest's car is named in the session's options, and is none of the driver's vehicles.
   if ((await getSession(trx, id)).vehicleName !== vehicleName) {
-    await updateSession(trx, id, { vehicleId: (await vehicleNamed(trx, vehicleName))?.id ?? null });
+    const vehicle = await restoreVehicle(trx, { id: vehicleId, name: vehicleName });
+    await updateSession(trx, id, { vehicleId: vehicle?.id ?? null });
   }
 
   const lapIds = isNew ? { ...unshared.lapIds } : lapIdsOf(await listLaps(trx, id));
@@ -119,6 +120,7 @@ export const sessionItems = ({ db, files }) => ({
   trafficKind: "log",
   unfinishedPath: (key) => `/sessions/${key}/unfinished`,
   localParts: [`${PRIVATE}lapIds`],
+  derivedParts: ["session/vehicleName"],
   read,
   write,
   // Laps that were timed on different lines or samples cannot be mixed, so one choice settles all.
