@@ -52,7 +52,6 @@ export const fillLogbook = async (phone) => {
   await saveMathChannel(db, HALF);
   await saveLayout(db, { ...DEFAULT_LAYOUT, name: "A/B & more?", channelIds: [HALF.id] });
   await fillUnusedColumns(db, "sessions");
-  await fillUnusedColumns(db, "vehicles");
   settings.set("units", "imperial");
   settings.set("serverUrl", "https://phone-only.invalid");
   settings.set("dataPolicy", {

@@ -26,7 +26,7 @@ export const PHONE_ONLY_SETTINGS = {
   "streaming.nextLink": true,
   "streaming.lastStream": true,
   dataPolicy: ["networks", "mobileDataPaused"],
-  lastSetup: ["deviceIds", "liveStream"],
+  lastSetup: ["deviceIds", "vehicleId", "vehicleName", "liveStream"],
 };
 
 /** Settings with an entry for each track, vehicle or adapter. Two phones' entries are joined. */
