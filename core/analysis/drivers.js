@@ -22,6 +22,14 @@ export const stintsWithDrivers = (laps, lineup) => {
     });
 };
 
+/** The laps, with `newDriver` on each that a driver's turn begins with. */
+export const markNewDrivers = (laps, lineup) =>
+  laps.map((lap, index) => {
+    const newDriver = driverOf(lap, lineup);
+    const before = index > 0 ? driverOf(laps[index - 1], lineup) : null;
+    return newDriver === before ? lap : { ...lap, newDriver };
+  });
+
 /** Each driver who has a lap, with their `laps`, the debrief's `figures` of those, and `drivenMs`. */
 export const splitByDriver = (laps, lineup) =>
   (lineup?.drivers ?? [])

@@ -1,7 +1,9 @@
 import { cockpitPages } from "./cockpit.js";
+import { endurancePages } from "./endurance.js";
 
 export const drivingPages = [
   ...cockpitPages,
+  ...endurancePages,
   {
     id: "missing-laps",
     title: "Missing or invalid laps",

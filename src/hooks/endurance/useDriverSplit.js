@@ -1,18 +1,25 @@
 import { useMemo, useState } from "react";
-import { splitByDriver, stintsWithDrivers } from "../../../core/analysis/drivers.js";
+import {
+  markNewDrivers,
+  splitByDriver,
+  stintsWithDrivers,
+} from "../../../core/analysis/drivers.js";
 import { updateSession } from "../../services/logbook/sessions.js";
 import { useLogbookMutation } from "../common/useLogbook.js";
 
-/** A summary's `laps` and `figures` for the chosen `driver`, or for the whole car; and its `stints`. */
+const splitUp = ({ laps, session: { lineup } }) => ({
+  allLaps: markNewDrivers(laps, lineup),
+  shares: splitByDriver(laps, lineup),
+  allStints: stintsWithDrivers(laps, lineup),
+});
+
+/** A summary with the `laps`, `figures` and `stints` of the chosen `driver`, or of the whole car. */
 export const useDriverSplit = (summary) => {
-  const { session, laps: allLaps } = summary;
   const [chosen, setDriver] = useState(null);
-  const [shares, stints] = useMemo(
-    () => [splitByDriver(allLaps, session.lineup), stintsWithDrivers(allLaps, session.lineup)],
-    [allLaps, session.lineup],
-  );
-  const { driver = null, laps, figures } = shares.find((one) => one.driver === chosen) ?? summary;
-  return { session, allLaps, shares, stints, driver, setDriver, laps, figures };
+  const { allLaps, shares, allStints } = useMemo(() => splitUp(summary), [summary]);
+  const share = shares.find(({ driver }) => driver === chosen);
+  const stints = allStints.filter(({ driver }) => !share || driver === chosen);
+  return { ...summary, driver: null, laps: allLaps, ...share, stints, allLaps, shares, setDriver };
 };
 
 export const useLineupChange = (sessionId) =>

@@ -6,6 +6,7 @@ import {
   passesOf,
   usualPass,
 } from "../../../core/cockpit/practice.js";
+import { lapsDrivenBy } from "../../../core/model/lineup.js";
 import { RECORD_KINDS } from "../../../core/model/session.js";
 import { listLaps } from "../logbook/laps.js";
 import { readFixes } from "../logbook/samples.js";
@@ -35,7 +36,8 @@ export const readPracticeResult = async (db, sessionId) => {
   if (corner === null) return null;
 
   const stages = [];
-  const ends = async ({ id }) => firstAndLast(passesOf(await listLaps(db, id), corner));
+  const ends = async ({ id, lineup }) =>
+    firstAndLast(passesOf(lapsDrivenBy(await listLaps(db, id), lineup), corner));
   const add = async (name, { id }, passes) =>
     passes.length > 0 && stages.push({ name, ...(await measure(db, id, passes)) });
 

@@ -46,17 +46,30 @@ test("the choices of release 0.1.0 keep their meaning", async () => {
   expect(against).toEqual({ reference: "allTimeBest" });
 });
 
-test("a reference is kept by track and vehicle, and alarms by vehicle, through a renaming", async () => {
+test("a reference is kept by track and vehicle, and alarms and drivers by vehicle, through a renaming", async () => {
   const db = await openTestLogbook();
   const vehicle = await vehicleNamed(db, "MX-5");
   const [target, usual] = [{ reference: "target", targetMs: 90_000 }, { reference: "allTimeBest" }];
   const alarmLimits = { coolantC: 105 };
-  await rememberSetup(db, { ...outing("a", "MX-5"), options: { ...target, alarmLimits } });
+  const race = { drivers: ["Ana", "Ben"], owner: "Ana", minStopMs: 90_000 };
+  await rememberSetup(db, { ...outing("a", "MX-5"), race, options: { ...target, alarmLimits } });
   await updateVehicle(db, { ...vehicle, name: "Miata" });
 
-  expect(await recallSetup(db, outing("a", "miata"))).toEqual({ against: target, alarmLimits });
-  expect(await recallSetup(db, outing("b", "Miata"))).toEqual({ against: usual, alarmLimits });
-  expect(await recallSetup(db, outing("a", "Kart"))).toEqual({ against: usual, alarmLimits: {} });
+  expect(await recallSetup(db, outing("a", "miata"))).toEqual({
+    against: target,
+    alarmLimits,
+    race,
+  });
+  expect(await recallSetup(db, outing("b", "Miata"))).toEqual({
+    against: usual,
+    alarmLimits,
+    race,
+  });
+  expect(await recallSetup(db, outing("a", "Kart"))).toEqual({
+    against: usual,
+    alarmLimits: {},
+    race: { drivers: [], owner: null },
+  });
 });
 
 test("the vehicle named in release 0.1.0 is found, though it was renamed there", async () => {
