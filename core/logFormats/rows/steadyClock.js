@@ -1,5 +1,5 @@
 import { t } from "../../text/i18n.js";
-import { distanceM } from "../../utils/geo.js";
+import { distanceM, headingBetween, wrapDegrees } from "../../utils/geo.js";
 import { quantile } from "./quantile.js";
 
 // All assumed.
@@ -10,23 +10,31 @@ const LEAST_JUMP_MS = 500;
 const SURE_JUMP_MS = 5000;
 /** Longer than any lap, so a car that is found one stride further on was never away. */
 const CLOCK_CHANGE_MS = 600_000;
-const MOVING_M_PER_MS = 0.005;
+/** 30 km/h: above a paddock's pace, and the speed at which loggers pause themselves. */
+const DRIVING_M_PER_MS = 30 / 3600;
+const SAME_COURSE_DEG = 45;
 /** Put where a log breaks off for an unknown time, so that no lap across it can be a best. */
 const BREAK_MS = 60_000;
 
-/** Whether the car in `rows` carries on from `latest`, and whether it is moving. */
-const followOn = (latest, rows) => {
+const isElsewhere = (row, other) => row.lat !== other.lat || row.lon !== other.lon;
+const isDriven = ([from, to]) =>
+  distanceM(from, to) > DRIVING_M_PER_MS * Math.abs(to.tMs - from.tMs);
+
+const keepsCourse = (before, after) =>
+  [before, after].every(isDriven) &&
+  Math.abs(wrapDegrees(headingBetween(...after) - headingBetween(...before))) < SAME_COURSE_DEG;
+
+/** Whether the car in `rows` carries on from its last two places, and whether it does so at speed. */
+const followOn = (earlier, latest, rows) => {
   const first = rows.find(({ lat }) => lat !== null);
-  const second = rows.find(
-    ({ lat, lon }) => lat !== null && (lat !== first.lat || lon !== first.lon),
-  );
+  const second = rows.find((row) => row.lat !== null && isElsewhere(row, first));
   if (!latest || !second) return { hasPath: Boolean(second) };
   const [gapM, strideM] = [distanceM(latest, first), distanceM(first, second)];
   return {
     hasPath: true,
     carriesOn: gapM <= 3 * strideM + 5,
     isSameRow: gapM === 0 && first.tMs === 0,
-    isMoving: strideM > MOVING_M_PER_MS * Math.abs(second.tMs - first.tMs),
+    isUnbroken: earlier !== null && keepsCourse([earlier, latest], [first, second]),
   };
 };
 
@@ -37,7 +45,7 @@ const followOn = (latest, rows) => {
 export const steadyClock = (addRow, damage) => {
   let [lastMs, lastReadingMs, offsetMs, jumpMs] = [-Infinity, -Infinity, 0, 0];
   let [rowCount, disorder] = [0, 0];
-  let latest = null;
+  let [earlier, latest] = [null, null];
   let held = [];
 
   const drop = (row) => {
@@ -50,7 +58,10 @@ export const steadyClock = (addRow, damage) => {
     // Sensors report a little out of step with the receiver, so each is held to its own order.
     if (tMs < (row.lat === null ? lastReadingMs : latest?.tMs)) return drop(row);
     if (row.lat === null) lastReadingMs = tMs;
-    else latest = row;
+    else {
+      if (latest !== null && isElsewhere(row, latest)) earlier = latest;
+      latest = row;
+    }
     if (tMs > lastMs) lastMs = tMs;
     rowCount += 1;
     addRow(row);
@@ -92,8 +103,8 @@ export const steadyClock = (addRow, damage) => {
   const bridge = (rows, stepMs) => {
     const leapMs = rows[0].tMs + offsetMs - lastMs;
     if (leapMs >= -jumpMs && leapMs < CLOCK_CHANGE_MS) return 0;
-    const { hasPath, carriesOn, isSameRow, isMoving } = followOn(latest, rows);
-    if (leapMs > 0 && !(carriesOn && isMoving)) return 0;
+    const { hasPath, carriesOn, isSameRow, isUnbroken } = followOn(earlier, latest, rows);
+    if (leapMs > 0 && !(carriesOn && isUnbroken)) return 0;
     if (!carriesOn) {
       const caughtUp = rows.findIndex(({ tMs }) => tMs + offsetMs > lastMs);
       if (caughtUp > 0 && rows[0].tMs > jumpMs) return caughtUp;

@@ -76,6 +76,23 @@ test("an outage and a pause keep their length", () => {
   expect([timesOf(log), log.notes]).toEqual([timesOf({ fixes: kept }), []]);
 });
 
+const STINT = FIXES.slice(0, 200);
+test.each([
+  ["the car comes back the other way", STINT, STINT.toReversed()],
+  [
+    "the car stood still, though its receiver wakes with a jump",
+    [...STINT, ...[1, 2, 3].map((i) => ({ ...FIXES[199], lat: FIXES[199].lat + i * 1e-7 }))],
+    FIXES.slice(199),
+  ],
+])("a pause that ends where it began keeps its length if %s", (_name, before, after) => {
+  const fixes = [...before, ...after].map((fix, i) => ({
+    ...fix,
+    tMs: 200 * i + (i < before.length ? 0 : HOUR_MS),
+  }));
+  const log = read(fixes.map(lineOf));
+  expect([timesOf(log), log.notes]).toEqual([timesOf({ fixes }), []]);
+});
+
 test("rows that were written twice are read once", () => {
   const log = read(LINES.toSpliced(200, 0, ...LINES.slice(160, 200)));
   expect([timesOf(log), log.rowsLeftOut]).toEqual([TIMES, 40]);
