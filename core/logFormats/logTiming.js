@@ -22,7 +22,7 @@ export const createLogTiming = (track, rulings = []) => {
   const { add, results } = createResults(track);
   return {
     addFix: (fix) => timer.addFix(fix).forEach(add),
-    addChannels: (row) => timer.addChannels?.(row).forEach(add),
+    addChannels: (row) => timer.addChannels(row).forEach(add),
     finish: () => {
       timer.finish().forEach(add);
       return { ...results, laps: results.laps.map((lap) => withRuling(lap, rulings)) };

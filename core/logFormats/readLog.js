@@ -3,7 +3,7 @@ import { t } from "../text/i18n.js";
 import { FORMAT_NAMES, LOG_FORMATS } from "./formats/index.js";
 import { checkLogSize } from "./limits.js";
 import { createDamageReport } from "./rows/damage.js";
-import { isForce } from "./rows/forceCheck.js";
+import { isHeldToPath } from "./rows/forceCheck.js";
 import { createSampler } from "./rows/sampler.js";
 import { steadyClock } from "./rows/steadyClock.js";
 import { createSurvey } from "./rows/survey.js";
@@ -25,7 +25,10 @@ function* survey(reader, venue) {
   const damage = createDamageReport();
   const { addRow, addMark, isDone, hasPosition, findings } = createSurvey(reader);
   const clock = steadyClock(addRow, damage);
-  yield* readUntil(isDone, reader.readRows({ addRow: clock.add, addMark, damage, wants: isForce }));
+  yield* readUntil(
+    isDone,
+    reader.readRows({ addRow: clock.add, addMark, damage, wants: isHeldToPath }),
+  );
   clock.end();
   if (!hasPosition()) {
     throw new Error([t("logs:errors.noPositions"), damage.first.rows].filter(Boolean).join(" "));

@@ -25,7 +25,6 @@ const strideOf = (rows) => {
   return {
     speed: middle.speed,
     heading: middle.heading,
-    channels: from.channels,
     lengthM,
     timeMs,
     pathKph: (3600 * lengthM) / timeMs,
@@ -67,6 +66,8 @@ export const createMotionCheck = () => {
   const strides = [];
   let [rows, before] = [[], null];
   let [repeatsInStride, stridesWithRepeats] = [0, 0];
+  // The latest readings in this stride and in the one before. They may come in rows of their own.
+  let [readings, channels] = [{}, {}];
 
   const isDone = () => strides.length >= STRIDES.enough;
 
@@ -78,11 +79,14 @@ export const createMotionCheck = () => {
     if (row.tMs - rows[0].tMs < STRIDE_MS.least) return;
     const stride = strideOf(rows);
     if (before && isSteady(stride, before)) {
-      strides.push({ ...stride, ...forcesBetween(before, stride) });
+      strides.push({ ...stride, channels, ...forcesBetween(before, stride) });
       if (repeatsInStride > 0) stridesWithRepeats += 1;
     }
     [rows, before, repeatsInStride] = [[row], stride, 0];
+    [channels, readings] = [readings, {}];
   };
+
+  const addReadings = (row) => Object.assign(readings, row.channels);
 
   const findings = (statedUnit) => {
     const unit = findSpeedUnit(strides, statedUnit);
@@ -104,5 +108,5 @@ export const createMotionCheck = () => {
     };
   };
 
-  return { add, findings, isDone };
+  return { add, addReadings, findings, isDone };
 };

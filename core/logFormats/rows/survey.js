@@ -37,6 +37,7 @@ export const createSurvey = (reader) => {
     firstMs ??= row.tMs;
     if (row.utcMs !== null) utcOffsetMs ??= row.utcMs - row.tMs;
     if (row.lap !== null) marks.addLapNumber(row);
+    if (row.channels !== null) motion.addReadings(row);
     if (row.lat === null || row.tMs === lastFixMs) return;
     lastFixMs = row.tMs;
     motion.add(row);

@@ -292,11 +292,27 @@ describe("against the path", () => {
     expect(log.notes).toEqual([]);
   });
 
+  // To the left, in m/s².
+  const cornering = (r, i) => {
+    const turn = (ROWS[i - 1] ?? r).heading - (ROWS[i + 1] ?? r).heading;
+    return (r.ms * Math.sin((turn * Math.PI) / 180)) / 0.4;
+  };
+  const gaining = (r, i) => ((ROWS[i + 1] ?? r).ms - (ROWS[i - 1] ?? r).ms) / 0.4;
+
+  test.each([
+    ["longitudinalG", (r, i) => gaining(r, i) / 9.8],
+    ["lateralG", (r, i) => cornering(r, i) / 9.8],
+    ["yawRateDps", (r, i) => (57 * cornering(r, i)) / (r.ms + 1)],
+    ["steeringDeg", (r, i) => 40 + (2000 * cornering(r, i)) / (r.ms + 1) ** 2],
+  ])("%s gets our sign, whichever the logger gave it", (name, valueOf) => {
+    for (const sign of [1, -1]) {
+      const { channelRows } = readWith(name, (r, i) => [sign * valueOf(r, i)]);
+      const misses = ROWS.map((r, i) => Math.abs(channelRows[i].channels[name] - valueOf(r, i)));
+      expect(Math.max(...misses)).toBe(0);
+    }
+  });
+
   test("cornering in m/s² on the forward axis becomes lateral g", () => {
-    const cornering = (r, i) => {
-      const turn = (ROWS[i + 1] ?? r).heading - (ROWS[i - 1] ?? r).heading;
-      return (r.ms * Math.sin((turn * Math.PI) / 180)) / 0.4;
-    };
     const { channelRows } = readWith("AccelX,AccelY", (r, i) => [cornering(r, i), 0]);
     expect(channelRows.map(({ channels }) => channels)).toEqual(
       ROWS.map((r, i) => ({
