@@ -65,10 +65,17 @@ export const distancesFromOutline = (outline, places) => {
   const plane = planeAround(outline[0]);
   const toXY = ({ lat, lon }) => plane.toXY(lat, lon);
   const points = [...outline, outline[0]].map(toXY);
+  // Places come in order along a path, so the last one's segment rules out most of the others.
+  let nearest = 1;
   return places.map(toXY).map((place) => {
-    let leastM = Infinity;
+    const awayFrom = (index) => footOnSegment(place, points[index - 1], points[index]).awayM;
+    let leastM = awayFrom(nearest);
     for (let index = 1; index < points.length; index++) {
-      leastM = Math.min(leastM, footOnSegment(place, points[index - 1], points[index]).awayM);
+      const fromX = points[index - 1].x - place.x;
+      const toX = points[index].x - place.x;
+      if (fromX > leastM ? toX > leastM : fromX < -leastM && toX < -leastM) continue;
+      const awayM = awayFrom(index);
+      if (awayM < leastM) [leastM, nearest] = [awayM, index];
     }
     return leastM;
   });

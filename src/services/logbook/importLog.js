@@ -21,9 +21,9 @@ import { atomically } from "./writes.js";
 const READING_SHARE = 0.7;
 const SAME_LINE_M = 1;
 
-const findLayout = async (db, { path, track, venue }) => {
+const findLayout = async (db, { path, track, venue }, pace) => {
   const named = venue && parseTrack({ name: venue });
-  const layout = await pickLayout(db, path, track ?? named);
+  const layout = await pickLayout(db, path, track ?? named, { pace });
   if (!layout) return track ?? (await suggestTrack(db, path[path.length >> 1])) ?? named;
   if (!hasSameEnds(layout, track)) return layout;
   // An export from another phone brings the corners, and their names, that this one lacks.
@@ -32,9 +32,9 @@ const findLayout = async (db, { path, track, venue }) => {
 };
 
 // From the stored samples, so that timing the session again, or its export, gives the same laps.
-const timeSession = async (db, sessionId, log, signal, onShare) => {
+const timeSession = async (db, sessionId, log, pace, onShare) => {
   const rulings = log.rulings.map((lap) => ({ ...lap, startMs: lap.startMs - log.firstMs }));
-  const timer = createPacedTimer(await findLayout(db, log), { rulings, signal });
+  const timer = createPacedTimer(await findLayout(db, log, pace), { rulings, pace });
   const streams = log.hasMotion ? [FIX_STREAM, CHANNEL_STREAM] : [FIX_STREAM];
   await forEachStoredRows(db, sessionId, streams, (rows, share) => {
     onShare(share);
@@ -82,7 +82,7 @@ export const importLog = async (db, source, choices = {}) => {
     const earlierId = await findSameDrive(db, path, startedAt);
     if (earlierId) return { id: earlierId, isDuplicate: true };
 
-    const { track, laps } = await timeSession(db, id, { ...log, ...stored }, signal, (share) =>
+    const { track, laps } = await timeSession(db, id, { ...log, ...stored }, pace, (share) =>
       onProgress(READING_SHARE + (1 - READING_SHARE) * share),
     );
     if (isOnOtherLine(log.track, track))

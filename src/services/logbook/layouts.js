@@ -17,6 +17,7 @@ import { nearestOnOutline } from "../../../core/tracks/outline.js";
 import { hasSameEnds, linesOf } from "../../../core/tracks/trackLines.js";
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { newId } from "../../utils/ids.js";
+import { createPacer } from "../../utils/pacer.js";
 import { listLaps } from "./laps.js";
 import { createPacedTimer } from "./pacedTimer.js";
 import { readFixes } from "./samples.js";
@@ -34,10 +35,11 @@ const linesAlone = ({ startLine, finishLine, headingDeg, isLineLearned }) => ({
   sectorLines: [],
 });
 
-const lapsAt = async (sample, track) => {
-  const timer = createPacedTimer(track && linesAlone(track));
+const lapsAt = async (sample, track, pace) => {
+  const timer = createPacedTimer(track && linesAlone(track), { pace });
   await timer.add(sample.map((fix) => ({ fix })));
   const timed = timer.finish();
+  await pace();
   const laps = tellingLaps(timed.laps).map((lap) => samplesIn(sample, lapRange(lap, 0)));
   return {
     track: track ?? timed.track,
@@ -50,15 +52,14 @@ const lapsAt = async (sample, track) => {
  * `{track, shapes, validCount}` of the laps at the first of `tracks` that has valid ones, else at a
  * learned line. Invalid laps are the last resort, unless `fewestValid` rules them out.
  */
-export const findLaps = async (sample, tracks, fewestValid = 0) => {
-  const isPassed = ({ startLine }) => {
-    const centre = lineCentre(startLine);
-    return sample.some((fix) => distanceM(fix, centre) < NEAR_LINE_M);
-  };
+export const findLaps = async (sample, tracks, { fewestValid = 0, pace = createPacer() } = {}) => {
   const isFirstOnLine = (track) => track === tracks.find((other) => hasSameEnds(track, other));
   let doubtful = null;
-  for (const track of [...tracks.filter(isFirstOnLine).filter(isPassed), null]) {
-    const driven = await lapsAt(sample, track);
+  for (const track of [...tracks.filter(isFirstOnLine), null]) {
+    await pace();
+    const centre = track && lineCentre(track.startLine);
+    if (centre && !sample.some((fix) => distanceM(fix, centre) < NEAR_LINE_M)) continue;
+    const driven = await lapsAt(sample, track, pace);
     if (driven.shapes.length === 0 || driven.validCount < fewestValid) continue;
     if (driven.validCount > 0) return driven;
     doubtful ??= driven;
@@ -67,19 +68,18 @@ export const findLaps = async (sample, tracks, fewestValid = 0) => {
 };
 
 /** The layout that the laps fit best; of equals, one that runs their way, then the earlier. */
-const bestFitting = (shapes, layouts, chosen) =>
-  layouts
-    .map((track) => {
-      const fit = Math.max(...shapes.map((shape) => fitOf(shape, track)));
-      const isConfirmed = track === chosen && fit === FIT.length;
-      return {
-        track,
-        fit: isConfirmed ? FIT.outline : fit,
-        isAgainst: runsAgainst(shapes[0], track),
-      };
-    })
-    .filter(({ fit }) => fit > FIT.none)
-    .sort((a, b) => b.fit - a.fit || a.isAgainst - b.isAgainst)[0]?.track;
+const bestFitting = async (shapes, layouts, chosen, pace) => {
+  const fits = [];
+  for (const track of layouts) {
+    await pace();
+    const fit = Math.max(...shapes.map((shape) => fitOf(shape, track)));
+    if (fit === FIT.none) continue;
+    const isConfirmed = track === chosen && fit === FIT.length;
+    const isAgainst = runsAgainst(shapes[0], track);
+    fits.push({ track, fit: isConfirmed ? FIT.outline : fit, isAgainst });
+  }
+  return fits.sort((a, b) => b.fit - a.fit || a.isAgainst - b.isAgainst)[0]?.track;
+};
 
 /** A catalogue's direction may be wrong, so it gives way to the first valid laps driven there. */
 const facingTheLaps = (track, { shapes: [shape], validCount }) => {
@@ -114,9 +114,12 @@ export const newLayout = (lines, layouts, name = t("tracks:names.new")) => {
  * `keepFindings` saves. `given` is what the drive came with: the driver's choice, a learned line, or
  * a file's line or name. Null if the drive holds no lap, or under `fewestValid` valid ones.
  */
-export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
+export const pickLayout = async (db, fixes, given = null, options = {}) => {
+  const { fewestValid, pace = createPacer() } = options;
+  await pace();
   const sample = sampleOf(fixes);
   if (sample.length === 0) return null;
+  await pace();
   const here = await listLayoutsAt(db, sample[sample.length >> 1]);
   const chosen = here.find(({ id }) => id === given?.id);
   const layouts = here.sort(
@@ -129,10 +132,10 @@ export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
   const driven = await findLaps(
     sample,
     given?.isLineLearned ? [...timed, ...brought] : [...brought, ...timed],
-    fewestValid,
+    { fewestValid, pace },
   );
   if (!driven) return null;
-  const fitting = bestFitting(driven.shapes, timed, chosen);
+  const fitting = await bestFitting(driven.shapes, timed, chosen, pace);
   if (fitting) return facingTheLaps(fitting, driven);
   // Laps through the pits, or cut short, are no proof of another layout.
   if (driven.validCount === 0 && timed.includes(driven.track)) return driven.track;
@@ -150,10 +153,11 @@ export const pickLayout = async (db, fixes, given = null, fewestValid = 0) => {
 
 /** The path of a session's typical quick lap, in its track's own direction, or null. */
 const shapeOfSession = async (db, { id, track }) => {
-  const paths = [];
+  const [paths, pace] = [[], createPacer()];
   for (const lap of tellingLaps(await listLaps(db, id)).filter(({ valid }) => valid)) {
     const fixes = (await readFixes(db, id, lapRange(lap, 0))).filter(createThinner());
     paths.push(lap.reversed ? fixes.reverse() : fixes);
+    await pace();
   }
   return shapesOf(paths, Boolean(track.finishLine))[0] ?? null;
 };

@@ -5,9 +5,8 @@ import { createPacer } from "../../utils/pacer.js";
 const ROWS_BETWEEN_PAUSES = 8;
 
 /** Times a recorded drive from its rows `{tMs, fix, channels}`, and lets the screen draw meanwhile. */
-export const createPacedTimer = (track, { rulings, signal } = {}) => {
+export const createPacedTimer = (track, { rulings, pace = createPacer() } = {}) => {
   const { addChannels, addFix, finish } = createLogTiming(track, rulings);
-  const pace = createPacer(signal);
   let count = 0;
   return {
     add: async (rows) => {

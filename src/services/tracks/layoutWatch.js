@@ -23,7 +23,7 @@ export const checkLayout = async (db, sessionId) => {
   const { track: timed } = await getSession(db, sessionId);
   const { lastMs } = await sampleExtent(db, sessionId, FIX_STREAM);
   const fixes = await readThinned(db, sessionId, { fromMs: lastMs - RECENT_MS });
-  const track = await pickLayout(db, fixes, timed, LAPS_TO_BE_SURE);
+  const track = await pickLayout(db, fixes, timed, { fewestValid: LAPS_TO_BE_SURE });
   if (!track) return null;
   if (await hasSavedLine(db, track)) return { isChanged: track.id !== timed?.id, track };
   const leavesSavedTrack = await hasSavedLine(db, timed);
