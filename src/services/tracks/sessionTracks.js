@@ -75,8 +75,7 @@ export const putOnTrack = async (db, session, track) => {
 export const isLineInDoubt = (session, track) =>
   session.lapCount === 0 && Boolean(track?.isOwn && track.startLine) && !track.outline;
 
-/** Files a session that has ended under the layout that was driven, and keeps what it taught. */
-export const fileSession = async (db, sessionId) => {
+const putOnLayoutDriven = async (db, sessionId) => {
   const session = await getSession(db, sessionId);
   if (!session || session.kind === "demo") return;
   const chosen = session.trackId && (await getTrack(db, session.trackId));
@@ -86,6 +85,15 @@ export const fileSession = async (db, sessionId) => {
   if (!track || (isLineInDoubt(session, chosen) && track.isLineLearned)) return;
   await putOnTrack(db, session, track);
 };
+
+/** Files a session that has ended under the layout that was driven, and keeps what it taught. */
+export const fileSession = (db, sessionId) =>
+  putOnLayoutDriven(db, sessionId).finally(() =>
+    db.deleteFrom("unfiledSessions").where("sessionId", "=", sessionId).execute(),
+  );
+
+/** `{sessionId}` for each session that was stopped, but not filed before the app was killed. */
+export const listUnfiledSessions = (db) => db.selectFrom("unfiledSessions").selectAll().execute();
 
 /** `venue`, or else a new track, with the line and the shape of a session's own laps. */
 export const trackFromDrive = async (db, session, venue) => {

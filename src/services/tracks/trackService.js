@@ -6,7 +6,7 @@ import { showError } from "../noticeService.js";
 import { queryClient } from "../queryClient.js";
 import { sessionEvents, sessionRunning } from "../runningSession.js";
 import { installBundledTracks, refreshCatalogue } from "./catalogueCache.js";
-import { fileSession } from "./sessionTracks.js";
+import { fileSession, listUnfiledSessions } from "./sessionTracks.js";
 
 const FRESH_MS = 6 * 3_600_000;
 const AFTER_FIRST_SCREEN_MS = 1500;
@@ -55,6 +55,10 @@ const file = async ({ sessionId }) => {
   sessionBeingFiled.set(null);
 };
 
+const fileLeftovers = async () => {
+  for (const unfiled of await listUnfiledSessions(db)) await file(unfiled);
+};
+
 /** Keeps the catalogue fresh, and files each session under the layout that was driven. */
 export const startTracks = () => {
   setTimeout(() => {
@@ -62,4 +66,5 @@ export const startTracks = () => {
     subscribeToAll([serverUrl, network, sessionRunning], refreshIfDue);
   }, AFTER_FIRST_SCREEN_MS);
   sessionEvents.on("stopped", file);
+  fileLeftovers().catch(showError);
 };

@@ -2,7 +2,7 @@ import { cornerLinesOf } from "../../../core/model/track.js";
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { lineAcross, planeAround } from "../../../core/utils/geo.js";
 import { findAllTimeBest } from "../../../src/services/logbook/laps.js";
-import { getSession } from "../../../src/services/logbook/sessions.js";
+import { getSession, updateSession } from "../../../src/services/logbook/sessions.js";
 import {
   getTrack,
   listTracks,
@@ -13,7 +13,11 @@ import { findGuide } from "../../../src/services/tracks/editorGuide.js";
 import { checkLayout } from "../../../src/services/tracks/layoutWatch.js";
 import { missesPath, placeLine, START } from "../../../src/services/tracks/lineEditing.js";
 import { listStaleSessions } from "../../../src/services/tracks/retimeSession.js";
-import { fileSession, moveSession } from "../../../src/services/tracks/sessionTracks.js";
+import {
+  fileSession,
+  listUnfiledSessions,
+  moveSession,
+} from "../../../src/services/tracks/sessionTracks.js";
 import { acceptTrackOffer, findTrackOffer } from "../../../src/services/tracks/trackOffers.js";
 import { openTestLogbook } from "../../support/logbook.js";
 import { recordingFixes } from "../../support/recordings.js";
@@ -157,8 +161,20 @@ test("a running session is told of another layout after two laps, and not before
   expect(await check("kart", fixes)).toMatchObject({ isChanged: true, track: { id: "ring" } });
   expect(await check("ring", fixes)).toMatchObject({ isChanged: false });
   await db.deleteFrom("tracks").execute();
-  const unsaved = await storeDrive(db, fixes, track);
-  expect(await checkLayout(db, unsaved.id)).toMatchObject({ isChanged: false });
+  for (const isLineLearned of [false, true]) {
+    const unsaved = await storeDrive(db, fixes, { ...track, id: "unsaved", isLineLearned });
+    expect(await checkLayout(db, unsaved.id)).toMatchObject({ isChanged: false });
+  }
+});
+
+test("a session waits to be filed from the moment that its stop is saved", async () => {
+  const { id } = await storeDrive(db, fixes.slice(0, 50), null);
+  await updateSession(db, id, { state: "running" });
+  expect(await listUnfiledSessions(db)).toEqual([]);
+  await updateSession(db, id, { state: "saved" });
+  expect(await listUnfiledSessions(db)).toEqual([{ sessionId: id }]);
+  await fileSession(db, id);
+  expect(await listUnfiledSessions(db)).toEqual([]);
 });
 
 test("a new track's lines are placed on a drive that was made there", async () => {

@@ -13,6 +13,13 @@ const STATEMENTS = [
     where origin = 'own' and json_extract(packed, '$.startLine.aLat') in (${learnedLines})`,
   sql`update sessions set track = json_set(track, '$.isLineLearned', json('true'))
     where json_extract(track, '$.startLine.aLat') in (${learnedLines})`,
+  // Written with the stop itself, so that a kill cannot leave a session on the wrong layout.
+  sql`create table unfiledSessions (
+    sessionId text primary key references sessions on delete cascade
+  )`,
+  sql`create trigger sessionStopped after update of state on sessions
+    when old.state in ('armed', 'running') and new.state = 'saved'
+    begin insert or ignore into unfiledSessions values (new.id); end`,
 ];
 
 export const up = async (db) => {
