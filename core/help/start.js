@@ -7,7 +7,7 @@ export const startPages = [
     summary: "From the paddock to a live delta.",
     keywords: "start begin home demo new",
     screens: ["Home"],
-    related: ["mounting", "replay", "live-timer", "hardware"],
+    related: ["mounting", "replay", "live-timer", "hardware", "season"],
     sections: [
       {
         heading: "Time your laps",
@@ -104,7 +104,7 @@ export const startPages = [
     summary: "Units, appearance and vehicles.",
     keywords: "mph miles metric imperial dark light theme car",
     screens: ["Settings"],
-    related: ["mobile-data", "account"],
+    related: ["vehicles", "mobile-data", "account"],
     sections: [
       {
         heading: "Units and appearance",
@@ -112,7 +112,7 @@ export const startPages = [
       },
       {
         heading: "Vehicles",
-        text: "A vehicle appears here once you name it in Session setup. Tap it to rename it or keep notes, such as tyre pressures.",
+        text: "A vehicle appears here once you name it in Session setup. Tap it to rename, merge or delete it, or to keep notes, such as tyre pressures.",
       },
     ],
   },
