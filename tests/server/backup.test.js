@@ -39,7 +39,7 @@ const twoPhonesInStep = async () => {
 
 test("every table of the logbook is backed up, or is known to belong to the phone", async () => {
   const phonesOwn =
-    /^(sqlite_|kysely_|ticket)|^(devices|exports|dataUsage|transfers|cloudItems|teamLogs|backupPlans|sessionPrints)$/;
+    /^(sqlite_|kysely_|ticket)|^(devices|exports|dataUsage|transfers|cloudItems|teamLogs|backupPlans|sessionPrints|unfiledSessions)$/;
   const { rows } = await sql`select name from sqlite_master where type = 'table'`.execute(
     (await newPhone()).db,
   );
