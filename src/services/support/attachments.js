@@ -51,6 +51,8 @@ export const createAttachments = ({ db, files, transfers }) => {
         await upload({ ref, beginPath: path, chunkPath: path, headers });
         await settle(ref, "sent");
       } catch (error) {
+        // The ticket was deleted from another phone, so no Retry could send this.
+        if (error.code === "not_found") return settle(ref, "dropped");
         if (error.code !== "erased") throw error;
         await eraseExtras(ticketId, { runningRef: ref });
       }
