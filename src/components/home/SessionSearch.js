@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useVehicles } from "../../hooks/settings/useVehicles.js";
 import {
   AppText,
+  Banner,
   Button,
   IconButton,
   OptionRow,
@@ -69,6 +70,7 @@ export const SessionSearch = ({ search }) => {
         <Filter search={search} field="trackId" options={search.tracks} />
         <Filter search={search} field="vehicleId" options={vehicles} />
       </Row>
+      {search.error && <Banner tone="danger" message={search.error.message} />}
       {search.ids?.length > 0 && (
         <AppText variant="secondary" aria-live="polite">
           {t("search.found", { count: search.ids.length })}

@@ -39,7 +39,10 @@ const Progress = ({ vehicle: { best, outings, progress } }) => {
 export const ProgressChart = ({ season }) => {
   const { t } = useTranslation("season");
   const [chosenId, choose] = useState();
-  const vehicle = season.find(({ vehicleId }) => vehicleId === chosenId) ?? season[0];
+  const vehicle =
+    season.find(({ vehicleId }) => vehicleId === chosenId) ??
+    season.find(({ progress }) => progress.length > 1) ??
+    season[0];
   const optionOf = ({ vehicleId, name }) => ({ value: vehicleId, label: name ?? t("noVehicle") });
   return (
     <Section title={t("track.progress")}>

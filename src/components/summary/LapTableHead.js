@@ -46,7 +46,12 @@ export const LapTableHead = ({ columns, track, onTurn }) => {
           </LapCell>
         ))}
         {splits.map(({ index, name }) => (
-          <LapCell key={index} variant="caption" numberOfLines={2} style={{ width: widths.split }}>
+          <LapCell
+            key={index}
+            variant="caption"
+            numberOfLines={2}
+            style={[styles.split, { width: widths.split }]}
+          >
             {name}
           </LapCell>
         ))}
@@ -57,6 +62,7 @@ export const LapTableHead = ({ columns, track, onTurn }) => {
 
 const styles = StyleSheet.create({
   head: { borderBottomWidth: 1 },
+  split: { paddingLeft: 6 },
   pager: { justifyContent: "flex-end", gap: 0 },
   names: {
     flexDirection: "row",

@@ -4,7 +4,7 @@ import { cornerName } from "../../../core/text/trackWording.js";
 /** Beyond this, not even one split would fit beside a lap's time on a small phone. */
 export const MAX_FONT_SCALE = 1.3;
 export const ROW_PADDING = 6;
-const WIDTHS = { number: 30, time: 72, loss: 56, split: 60 };
+const WIDTHS = { number: 30, time: 72, loss: 56, split: 57 };
 
 /**
  * The table's columns in `width`: their `widths`, and the `splits` of one `page` as `{index, name}`.

@@ -5,12 +5,18 @@ import { useLogbookQuery } from "../common/useLogbook.js";
 /** `filter` is null until the search is opened. `ids` are the matches, once they are known. */
 export const useSessionSearch = () => {
   const [filter, setFilter] = useState(null);
-  const index = useLogbookQuery(["sessions", "vehicles"], "sessionIndex", readSessionIndex, {
-    enabled: filter !== null,
-    structuralSharing: false,
-  }).data;
+  const { data: index, error } = useLogbookQuery(
+    ["sessions", "vehicles"],
+    "sessionIndex",
+    readSessionIndex,
+    {
+      enabled: filter !== null,
+      structuralSharing: false,
+    },
+  );
   return {
     filter,
+    error,
     tracks: index?.tracks ?? [],
     ids: useMemo(
       () => (filter && index ? searchSessions(index, filter) : undefined),

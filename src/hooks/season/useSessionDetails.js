@@ -12,11 +12,15 @@ export const useSessionDetails = ({ id, vehicleName, conditions, notes }, onDone
   const saving = useLogbookMutation((db, details) => saveSessionDetails(db, id, details), {
     onSuccess: onDone,
   });
+  // Another phone's change can arrive while the form is open, and must not be written over.
+  const { dirtyFields } = formState;
+  const edited = (values) =>
+    Object.fromEntries(Object.entries(values).filter(([name]) => dirtyFields[name]));
   return {
     control,
     vehicle: useController({ control, name: "vehicleName" }).field,
     conditions: useController({ control, name: "conditions" }).field,
-    save: formState.isDirty ? handleSubmit((details) => saving.mutate(details)) : onDone,
+    save: formState.isDirty ? handleSubmit((values) => saving.mutate(edited(values))) : onDone,
     isSaving: saving.isPending,
   };
 };
