@@ -12,6 +12,7 @@ import {
   Row,
   Screen,
 } from "../components/common/index.js";
+import { DriverChoice, DriverPace } from "../components/endurance/DriverSplit.js";
 import { SessionKindBadge } from "../components/home/SessionRow.js";
 import { LeftVenueBanner } from "../components/recording/LeftVenueBanner.js";
 import { PracticeCard } from "../components/recording/PracticeCard.js";
@@ -26,19 +27,21 @@ import { SessionDetails } from "../components/summary/SessionDetails.js";
 import { StintList } from "../components/summary/StintList.js";
 import { useLapTable } from "../components/summary/useLapTable.js";
 import { UnofficialBadge } from "../components/tracks/UnofficialBadge.js";
+import { useDriverSplit } from "../hooks/endurance/useDriverSplit.js";
 import { useSessionSummary } from "../hooks/summary/useSessionSummary.js";
 
 /** Under a longer table nobody would find the details, so they get a view of their own. */
 const MOST_LAPS_ABOVE_DETAILS = 25;
 
 const Summary = ({ summary, navigation }) => {
-  const { session, laps, gaps, figures } = summary;
+  const split = useDriverSplit(summary);
+  const { session, laps, gaps, figures } = split;
   const { t } = useTranslation("summary");
   const [isHidden, setHidden] = useState(Boolean(session.options.logOnly));
   const [view, setView] = useState("laps");
   const [openLapId, setOpenLapId] = useState(null);
   const [isEditing, setEditing] = useState(false);
-  const table = useLapTable(summary, setOpenLapId);
+  const table = useLapTable(split, setOpenLapId);
   const openLap = laps.find((lap) => lap.id === openLapId);
   const { track } = session;
   const context = lapContext(track);
@@ -94,6 +97,7 @@ const Summary = ({ summary, navigation }) => {
           message={t("noLapsWhy")}
         />
       )}
+      {hasTimes && <DriverChoice split={split} />}
       {hasTimes && <PaceCard figures={figures} lapCount={laps.length} track={track} />}
       {hasTimes && <PracticeCard session={session} />}
       <LeftVenueBanner session={session} />
@@ -109,9 +113,10 @@ const Summary = ({ summary, navigation }) => {
           {laps.filter((lap) => lap.valid).length < 2 && (
             <EmptyState title={t("noDebrief", { context })} />
           )}
+          <DriverPace split={split} />
           <LapTimesCard laps={laps} />
           <CostliestCorners figures={figures} track={session.track} session={session} />
-          <StintList stints={figures.stints} />
+          <StintList split={split} />
         </>
       )}
       {isEditing && <SessionDetailsModal session={session} onClose={() => setEditing(false)} />}

@@ -11,8 +11,9 @@ import { GapBadges } from "./Gaps.js";
 import { LapCell } from "./LapCell.js";
 import { ROW_PADDING } from "./lapColumns.js";
 
-const badgesOf = (t, { valid, invalidReason, tag, reversed, overruled }) =>
+const badgesOf = (t, { valid, invalidReason, tag, reversed, overruled, newDriver }) =>
   [
+    newDriver && { label: newDriver, icon: "racing-helmet", tone: "info" },
     !valid && invalidReason !== "grid" && { label: t("invalid"), tone: "danger" },
     tag && { label: t(`tags.${tag}`) },
     reversed && { label: t("reversed") },

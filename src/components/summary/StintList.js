@@ -1,29 +1,32 @@
 import { useTranslation } from "react-i18next";
 import { formatClock, formatLapTime } from "../../../core/utils/format.js";
 import { AppText, ListRow, Section } from "../common/index.js";
+import { StintDriverButton } from "../endurance/StintDriverButton.js";
 
-export const StintList = ({ stints }) => {
+/** `split` is from `useDriverSplit`. */
+export const StintList = ({ split }) => {
   const { t } = useTranslation("summary");
-  if (stints.length < 2) return null;
+  if (split.stints.length < 2 && !split.session.lineup) return null;
   return (
     <Section title={t("stints")}>
-      {stints.map(({ firstLap, lastLap, durationMs, bestMs, averageMs }, i) => (
+      {split.stints.map((stint) => (
         <ListRow
-          key={firstLap}
+          key={stint.firstLap}
           testID="stint-row"
-          title={t("stint", { number: i + 1 })}
+          title={t("stint", { number: stint.number })}
           subtitle={t("stintLaps", {
-            first: firstLap,
-            last: lastLap,
-            duration: formatClock(durationMs),
+            first: stint.firstLap,
+            last: stint.lastLap,
+            duration: formatClock(stint.durationMs),
           })}
-          right={<AppText variant="time">{formatLapTime(bestMs)}</AppText>}
+          right={<AppText variant="time">{formatLapTime(stint.bestMs)}</AppText>}
         >
-          {averageMs !== null && (
+          {stint.averageMs !== null && (
             <AppText variant="secondary">
-              {t("stintAverage", { time: formatLapTime(averageMs) })}
+              {t("stintAverage", { time: formatLapTime(stint.averageMs) })}
             </AppText>
           )}
+          <StintDriverButton split={split} stint={stint} />
         </ListRow>
       ))}
     </Section>
