@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 import { accessTopic } from "../bus/bus.js";
 import { openBroadcast } from "./broadcast.js";
@@ -18,11 +19,14 @@ const WRITE_SPACING_MS = 50;
 export const serveCar = (app, socket, { userId, isSignedIn, podium, broadcasts }) => {
   const connection = manageConnection(socket, app.log);
   const reply = (message) => socket.send(JSON.stringify(message));
+  const connectionId = randomUUID();
   const inbox = [];
   let [broadcast, relay] = [null, null];
   let [receivedCount, carriedCount, ackedCount] = [0, 0, 0];
   let [isWriting, wroteAt] = [false, -Infinity];
+  /** Whom the stream reaches. Null until a `start` names an audience. */
   let reach = null;
+  let sessionId;
 
   const acknowledge = () => {
     if (carriedCount > ackedCount) reply({ type: "ack", count: (ackedCount = carriedCount) });
@@ -102,6 +106,10 @@ export const serveCar = (app, socket, { userId, isSignedIn, podium, broadcasts }
     if (++receivedCount > MOST_MESSAGES_PER_CHECK) return connection.putOff("tooManyMessages");
     const { message, fault } = parseCarMessage(bytes);
     if (fault) return connection.refuse("malformed", fault);
+    if (sessionId === undefined && message.sessionId !== undefined) {
+      ({ sessionId } = message);
+      app.bus.publish(driverTopic(userId), { type: "streaming", sessionId, connectionId });
+    }
     inbox.push(message);
     drain();
   });
@@ -109,12 +117,20 @@ export const serveCar = (app, socket, { userId, isSignedIn, podium, broadcasts }
   const checkSignIn = async () => {
     if (!(await isSignedIn())) connection.refuse("signedOut");
   };
-  const onNews = ({ type }) => {
-    if (type === "replaced" || type === "erased") connection.refuse(type);
-    if (type === "keyRemoved" && !reach) connection.refuse("noKey");
+  // A phone's own abandoned try can arrive late, and must not end its stream for good.
+  const newsHandlers = {
+    connected: () => reach || connection.refuse("replaced"),
+    streaming: (other) => {
+      if (other.connectionId === connectionId || sessionId === undefined) return;
+      if (other.sessionId === sessionId) connection.putOff("reconnected");
+      else connection.refuse("replaced");
+    },
+    keyRemoved: () => reach || connection.refuse("noKey"),
+    erased: () => connection.refuse("erased"),
   };
+  const onNews = (news) => newsHandlers[news.type]?.(news);
 
-  app.bus.publish(driverTopic(userId), { type: "replaced" });
+  app.bus.publish(driverTopic(userId), { type: "connected" });
   connection.onClose(app.bus.subscribe(driverTopic(userId), onNews));
   connection.onClose(
     app.bus.subscribe(accessTopic(userId), () => checkSignIn().catch(connection.fail)),

@@ -6,6 +6,7 @@ import {
   LINK_PROTOCOL,
   LIVE_PATH,
   NOT_LIVE,
+  TRY_AGAIN_LATER,
   WATCH_PATH,
 } from "../../core/api/liveStream.js";
 import { startRepeatingJob } from "../../core/utils/repeatingJob.js";
@@ -32,6 +33,8 @@ const MAX_MESSAGE_BYTES = 4096;
 const CREW_MESSAGES_PER_MINUTE = 12;
 // Everyone on a circuit's Wi-Fi has one address, and they all come back together after a restart.
 const JOINS_PER_MINUTE = 3000;
+// Of one link or account. Each may hold half a megabyte.
+const MOST_WATCHERS = 2000;
 const UPKEEP_EVERY_MS = 60_000;
 
 const params = z.object({ id: z.string().regex(/^\w{1,64}$/) });
@@ -50,6 +53,8 @@ export const streamingRoutes = async (app) => {
   await app.register(fastifyWebsocket, { options: { maxPayload: MAX_MESSAGE_BYTES } });
   const podium = servePodium(app);
   const broadcasts = new Set();
+  /** By open socket, the link or account that it watches with. */
+  const viewers = new Map();
 
   const upkeep = startRepeatingJob({
     job: async () => {
@@ -111,6 +116,12 @@ export const streamingRoutes = async (app) => {
     schema: { summary: "Watch your teams' cars or a link's, a WebSocket", querystring: watchQuery },
     handler: (socket, request) => {
       const key = linkKeyOf(request);
+      const viewer = key ?? request.user.id;
+      if ([...viewers.values()].filter((other) => other === viewer).length >= MOST_WATCHERS) {
+        return socket.close(TRY_AGAIN_LATER, "tooManyWatchers");
+      }
+      viewers.set(socket, viewer);
+      socket.on("close", () => viewers.delete(socket));
       const look = key ? lookByLink(key) : lookAsUser(request);
       serveWatcher(app, socket, { look, seesMessages: !key, ...request.query });
     },

@@ -20,8 +20,9 @@ export const serveWatcher = (app, socket, { look, seesMessages, everyMs }) => {
   /** By car or access id, the function that ends its subscription. */
   const [watched, followed] = [new Map(), new Map()];
   let [unsent, unsentBytes] = [[], 0];
-  let [isLooking, mustLook, mustReload] = [false, false, false];
-  let toldIds = null;
+  /** The watched cars whose laps so far have been sent. */
+  const sentIds = new Set();
+  let [isLooking, mustLook] = [false, false];
 
   const send = (event) => new Promise((resolve) => socket.send(JSON.stringify([event]), resolve));
   const sendClock = () => send({ type: "clock", now: Date.now() });
@@ -81,13 +82,15 @@ export const serveWatcher = (app, socket, { look, seesMessages, everyMs }) => {
     // A change between that look and a new subscription would go unheard.
     if (keepSubscribed(followed, [...accessIds, ...carIds], follow).length > 0) mustLook = true;
     if (mustLook) return;
-    const added = keepSubscribed(watched, carIds, watch);
-    const toSend = mustReload ? carIds : added;
-    mustReload = false;
-    if (toldIds === null) sendClock();
-    for (const id of toSend) await sendCar(id);
-    if (carIds.join() !== toldIds) send({ type: "cars", ids: carIds });
-    toldIds = carIds.join();
+    keepSubscribed(watched, carIds, watch);
+    sentIds.forEach((id) => watched.has(id) || sentIds.delete(id));
+    sendClock();
+    for (const id of carIds.filter((each) => !sentIds.has(each))) {
+      sentIds.add(id);
+      await sendCar(id);
+      if (mustLook) return;
+    }
+    send({ type: "cars", ids: carIds });
   };
 
   async function refresh() {
@@ -104,7 +107,7 @@ export const serveWatcher = (app, socket, { look, seesMessages, everyMs }) => {
 
   connection.onClose(
     bus.subscribe(EVENTS_MISSED, () => {
-      mustReload = true;
+      sentIds.clear();
       refresh();
     }),
   );

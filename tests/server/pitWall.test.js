@@ -172,6 +172,19 @@ describeOnBothDatabases("the pit wall", (server) => {
     await until(look, { cars: [{ laps }] });
   });
 
+  test("only another session replaces a stream, and not the phone's own late handshake", async () => {
+    const car = await goLive(driver);
+    const look = await watchCars(crew);
+    const { socket } = await openRawSocket(server.url, "/live", driver);
+    car.laps.push(lapNumbered(1));
+    await until(look, { cars: [{ laps: [{}] }] });
+    socket.close();
+
+    await goLive(driver, { sessionId: "on another phone" });
+    await until(() => car, { state: "replaced" });
+    await until(look, { cars: [{ laps: [] }] });
+  });
+
   test("deleting cloud data ends the stream and removes what it stored", async () => {
     const car = await goLive(driver, { laps: lapsUpTo(2) });
     await goLive(crew);
