@@ -27,6 +27,8 @@ export const createCarReport = ({ session, run, channels, tell }) => {
   const sessionId = session.id;
   const readings = createReadings(channels);
   let [sampledMs, vehicleName] = [-Infinity, undefined];
+  /** Of the pit stop in hand, or else the last one. */
+  let stopMs;
   let lastStatus = { tMs: -Infinity, news: null };
 
   const lapMessage = (lap) => ({
@@ -77,6 +79,7 @@ export const createCarReport = ({ session, run, channels, tell }) => {
   const reportStatus = (isMetered) => {
     const tMs = run.nowMs();
     const { hasFix, driver, stintMs, inPit, pitMs, concerns } = run.view();
+    if (inPit) stopMs = pitMs;
     const raised = concerns.filter(({ raisedAtMs }) => raisedAtMs !== null);
     const alarms = raised.map(({ channel }) => channel);
     // A channel in alarm is shown even if it was not chosen.
@@ -102,7 +105,7 @@ export const createCarReport = ({ session, run, channels, tell }) => {
       driver: shortened(driver),
       stintMs: rounded(stintMs),
       inPit: inPit || undefined,
-      pitMs: rounded(pitMs),
+      pitMs: rounded(stopMs),
       channels: Object.fromEntries(heard),
       alarms: alarms.length > 0 ? alarms : undefined,
     });

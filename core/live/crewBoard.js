@@ -70,7 +70,7 @@ const viewOf = ({ sample, status = {}, messages, ...car }, now) => {
     driver: status.driver ?? null,
     inPit: Boolean(status.inPit),
     stintMs: runOn(status.stintMs),
-    pitMs: runOn(status.pitMs),
+    pitMs: status.inPit ? runOn(status.pitMs) : (status.pitMs ?? null),
     readings: Object.entries(status.channels ?? {}).map(([channel, value]) => ({
       channel,
       value,
@@ -107,12 +107,8 @@ export const createCrewBoard = () => {
     add,
     /** For a new connection, whose first event sets the clock afresh. */
     forgetClock: () => (clockLagMs = null),
-    /** Null until the server has said which cars there are. They keep their order. */
+    /** Null until the server has named them. A new car goes last, so none moves under a finger. */
     cars: (now) =>
-      isLoaded
-        ? [...cars.values()]
-            .sort((a, b) => (a.handle < b.handle ? -1 : 1))
-            .map((car) => viewOf(car, now - clockLagMs))
-        : null,
+      isLoaded ? [...cars.values()].map((car) => viewOf(car, now - clockLagMs)) : null,
   };
 };

@@ -7,12 +7,11 @@ const SHOWN_MS = { alone: 10_000, beforeAnother: 4000, afterWords: 3000 };
  * `planner` is from `createSpeechPlanner`.
  */
 export const createCrewCalls = (planner, { voice, logOnly }) => {
-  const isSpeaking = voice && !logOnly;
   const waiting = [];
   let shown = null;
   let [shownAtMs, heldUntilMs] = [0, 0];
 
-  const showNext = (tMs) => {
+  const showNext = (tMs, isSpeaking) => {
     const message = waiting.shift();
     shown = message ? { ...message, isSpoken: false } : null;
     [shownAtMs, heldUntilMs] = [tMs, isSpeaking ? tMs + WORTH_SAYING_MS : tMs];
@@ -22,14 +21,16 @@ export const createCrewCalls = (planner, { voice, logOnly }) => {
 
   return {
     add: (message) => waiting.push(message),
-    /** `call` is what the driver starts to hear at `tMs`. Gives `{id, from, text, isSpoken}`, or null. */
-    advance: (tMs, call) => {
+    /** `call` is the planner's at `tMs`. Gives `{id, from, text, isSpoken}`, or null. */
+    advance: (tMs, call, isMuted) => {
       if (call?.isFromCrew) {
-        shown = { ...shown, isSpoken: true };
+        shown = { ...shown, isSpoken: !isMuted };
         heldUntilMs = tMs + call.durationMs + SHOWN_MS.afterWords;
       }
       const leastMs = waiting.length > 0 ? SHOWN_MS.beforeAnother : SHOWN_MS.alone;
-      if (!shown || tMs > Math.max(heldUntilMs, shownAtMs + leastMs)) showNext(tMs);
+      if (!shown || tMs > Math.max(heldUntilMs, shownAtMs + leastMs)) {
+        showNext(tMs, voice && !logOnly && !isMuted);
+      }
       return shown;
     },
   };

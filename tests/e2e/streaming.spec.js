@@ -64,14 +64,14 @@ test("a team, a link and Podium watch a session, and the crew calls it in", asyn
   // The page's clock runs only while it drives, and the server must get a word in.
   let drivenMs = drive.truth.timeAt(2, 0.2);
   await gps.driveTo(drivenMs);
-  const whileDriving = (read) => expect.poll(() => gps.driveTo((drivenMs += 2000)).then(read), { intervals: [200] });
+  const whileDriving = (read) =>
+    expect.poll(() => gps.driveTo((drivenMs += 2000)).then(read), { intervals: [200] });
   await whileDriving(() => tab.getByTestId("crew-delta").allTextContents()).toEqual([
     expect.stringMatching(/\d\.\d\d/),
   ]);
   await expect(tab.getByTestId("live-lap")).toHaveCount(1);
   await expect(tab.getByTestId("crew-best")).toHaveText(await app.getByTestId("best").innerText());
   expect(podium.samples.at(-1).Latitude).toBeCloseTo(drive.fixes[0].lat, 1);
-  await inspect(tab, "link");
 
   const crew = await (await browser.newContext({ viewport: LAPTOP })).newPage();
   await openApp(crew, server.url);
@@ -80,10 +80,9 @@ test("a team, a link and Podium watch a session, and the crew calls it in", asyn
   await button(crew, /Live now/).click();
   const parked = await parkCar(server, chief, team.id);
   await expect(text(crew, "Coolant hot")).toBeVisible();
-  await button(crew, "Box this lap").last().click();
+  await button(crew, "Box this lap").first().click();
   await expect(app.getByTestId("crew-message")).toContainText("Box this lap");
   await whileDriving(gps.spoken).toContain("Box this lap");
-  await inspect(app, "message");
   await whileDriving(() => crew.getByTestId("sent-message").innerText()).toMatch(/spoken/);
   await inspect(crew, "pit-wall");
   parked.close();

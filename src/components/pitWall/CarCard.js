@@ -13,12 +13,12 @@ const TONES = { live: "success", late: "warning", waiting: "neutral", ended: "ne
 const Heading = ({ car }) => {
   const { t } = useTranslation("streaming");
   const { vehicleName, handle, trackName, standing, ageMs } = car;
+  const name = car.driver ?? (vehicleName && handle);
+  const about = [name && t("wall.driver", { name }), trackName].filter(Boolean).join(" · ");
   return (
     <View style={styles.heading}>
       <AppText variant="section">{vehicleName || handle}</AppText>
-      <AppText variant="secondary">
-        {[t("wall.driver", { name: car.driver ?? handle }), trackName].filter(Boolean).join(" · ")}
-      </AppText>
+      {about ? <AppText variant="secondary">{about}</AppText> : null}
       <Row wrap>
         <Badge label={t(`wall.standings.${standing}`)} tone={TONES[standing]} />
         {car.inPit && standing !== "ended" && <Badge label={t("wall.inPit")} tone="info" />}
@@ -72,6 +72,6 @@ export const CarCard = ({ car, style, children }) => (
 
 const styles = StyleSheet.create({
   heading: { gap: 4 },
-  parts: { flexDirection: "row", flexWrap: "wrap", columnGap: 32, rowGap: 16 },
-  part: { flexBasis: 280, flexGrow: 1, flexShrink: 1, gap: 12 },
+  parts: { flexDirection: "row", flexWrap: "wrap", columnGap: 24, rowGap: 16 },
+  part: { flexBasis: 260, flexGrow: 1, flexShrink: 1, gap: 12 },
 });

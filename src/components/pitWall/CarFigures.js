@@ -42,7 +42,11 @@ export const CarFigures = ({ car }) => {
         />
         <Figure {...named("best")} value={formatLapTime(car.bestLap?.timeMs, 2)} />
         <Figure {...named("stint")} tone={fleetingTone} value={formatClock(car.stintMs)} />
-        <Figure {...named("pit")} tone={fleetingTone} value={formatClock(car.pitMs)} />
+        <Figure
+          {...named(car.inPit || car.pitMs === null ? "pit" : "lastPit")}
+          tone={fleetingTone}
+          value={formatClock(car.pitMs)}
+        />
         {car.readings.map(({ channel, value, isRaised }) => (
           <Figure
             key={channel}
