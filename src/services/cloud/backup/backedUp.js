@@ -30,4 +30,4 @@ export const PHONE_ONLY_SETTINGS = {
 };
 
 /** Settings with an entry for each track, vehicle or adapter. Two phones' entries are joined. */
-export const KEYED_SETTINGS = ["referenceChoices", "vehicleAlarms", "carSetups"];
+export const KEYED_SETTINGS = ["referenceChoices", "vehicleAlarms", "vehicleRaces", "carSetups"];
