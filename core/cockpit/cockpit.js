@@ -75,9 +75,9 @@ export const createCockpit = (timing, choices = {}) => {
   const flashOf = (event, tMs, frame) => {
     if (event.type === "lapsWithdrawn") bestPace = createBestPace();
     if (event.type === "split") return lines.split(event, tMs, frame);
-    if (event.type === "lap") rules.addLap(event.lap);
     if (event.type !== "lap" || event.revised) return null;
     bestPace.endLap(event.lap);
+    rules.addLap(event.lap);
     own.lapDecimals = decimalsIf(isInDoubt(event.lap.errorMs, own.lapDecimals === 1));
     return lines.lap(event.lap, { ...shown, recordMs: recordFor(event.lap) });
   };

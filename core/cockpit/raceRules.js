@@ -6,6 +6,8 @@ const MINUTE_MS = 60_000;
 const SOON = { leastMs: 5 * MINUTE_MS, laps: 3 };
 /** A lap may be this much slower than the last. With no lap yet, it is taken to be this long. */
 const NEXT_LAP = { share: 1.1, unknownMs: 2 * MINUTE_MS };
+/** A lap behind a safety car takes up to this many of the best. A longer one had a stoppage in it. */
+const SLOWEST_LAP_SHARE = 2.5;
 const STAGES = [null, "soon", "box", "over"];
 /** Words that find no straight in this time are said wherever the car is. */
 const WAIT_FOR_STRAIGHT_MS = 20_000;
@@ -60,7 +62,8 @@ export const createRaceRules = (planner, { stintLimitMs, minStopMs }) => {
     stintWasMs = stintMs;
     if (!stintLimitMs || stintMs === null) return null;
     const leftMs = stintLimitMs - stintMs;
-    const lapMs = NEXT_LAP.share * (lastLapMs ?? bestLapMs ?? NEXT_LAP.unknownMs);
+    const paceMs = bestLapMs ?? lastLapMs ?? NEXT_LAP.unknownMs;
+    const lapMs = NEXT_LAP.share * Math.min(lastLapMs ?? paceMs, SLOWEST_LAP_SHARE * paceMs);
     const due = stageOf(leftMs, stintLimitMs, lapMs, lapElapsedMs);
     const isNews = STAGES.indexOf(due) > STAGES.indexOf(stage);
     if (!inPit && (isNews || (due === "over" && tMs - saidAtMs >= OVER_REPEAT_MS))) {
@@ -81,6 +84,8 @@ export const createRaceRules = (planner, { stintLimitMs, minStopMs }) => {
   return {
     addLap: ({ tag, timeMs }) => {
       if (!tag) lastLapMs = timeMs;
+      // A car that stayed out is judged afresh, and called again.
+      if (stage === "box") stage = "soon";
     },
     /** Gives `{stintLeftMs, stintStage, stopLeftMs}`, each null where it does not apply. */
     follow: (tMs, frame) => ({

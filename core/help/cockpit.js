@@ -5,7 +5,7 @@ export const cockpitPages = [
     summary: "Track, vehicle, devices, camera and reference lap.",
     keywords: "go new session",
     screens: ["SessionSetup"],
-    related: ["live-timer", "voice", "practice", "alarms", "permissions"],
+    related: ["live-timer", "voice", "practice", "alarms", "endurance", "permissions"],
     sections: [
       {
         heading: "Track and vehicle",
@@ -42,7 +42,7 @@ export const cockpitPages = [
     summary: "The delta, the predicted lap, corner splits and warnings.",
     keywords: "prediction predictive dashboard display",
     screens: ["LiveTimer"],
-    related: ["voice", "alarms", "missing-laps", "gnss-receiver"],
+    related: ["voice", "alarms", "endurance", "missing-laps", "gnss-receiver"],
     sections: [
       {
         heading: "The delta",

@@ -3,60 +3,72 @@ import { StyleSheet, View } from "react-native";
 import { useLive } from "../../hooks/recording/useLive.js";
 import { Touchable } from "../common/index.js";
 import { LiveLabel } from "../recording/LiveLabel.js";
-import { HEADER_HEIGHT, LIVE_COLORS } from "../recording/liveLook.js";
+import { LETTER_WIDTH, LIVE_COLORS } from "../recording/liveLook.js";
 
-const [GAP, LEAST_WIDTH, ONE_ROW_HEIGHT] = [8, 120, 76];
+const [GAP, PADDING, HEIGHT] = [6, 4, 76];
+const NAME_SIZE = { least: 14, most: 28 };
 
 const questionOf = ({ isHalted, pitMs }) => {
   if (!isHalted) return "whoDrives";
   return pitMs === null ? "whoStarts" : "whoIsNext";
 };
 
-/** One button for each driver, sized for a glove, in as few rows as `width` allows. */
-export const DriverButtons = ({ drivers, width, onChoose }) => {
+/** What the buttons ask. */
+export const DriverQuestion = () => {
+  const { t } = useTranslation("endurance");
+  return (
+    <LiveLabel size={24} color={LIVE_COLORS.text} maxFontSizeMultiplier={1} style={styles.name}>
+      {t(`live.${useLive(questionOf)}`)}
+    </LiveLabel>
+  );
+};
+
+const nameLook = (name, width) => {
+  const words = name.split(" ");
+  const fitting = width / (LETTER_WIDTH * Math.max(...words.map(({ length }) => length)));
+  return {
+    size: Math.min(NAME_SIZE.most, Math.max(NAME_SIZE.least, fitting)),
+    // A word that is too long is cut short, not broken.
+    numberOfLines: fitting < NAME_SIZE.least ? 1 : 2,
+  };
+};
+
+/** One button for each driver, sized for a glove, in rows of at most `mostAcross`. */
+export const DriverButtons = ({ drivers, width, mostAcross, onChoose }) => {
   const { t } = useTranslation("endurance");
   const current = useLive((live) => live.driver);
-  const question = t(`live.${useLive(questionOf)}`);
-  const rows = Math.ceil(drivers.length / Math.floor(width / LEAST_WIDTH));
-  const columns = Math.ceil(drivers.length / rows);
-  const box = {
-    width: Math.floor((width + GAP) / columns - GAP),
-    height: rows > 1 ? HEADER_HEIGHT : ONE_ROW_HEIGHT,
-  };
+  const columns = Math.ceil(drivers.length / Math.ceil(drivers.length / mostAcross));
+  const each = Math.floor((width + GAP) / columns - GAP);
   return (
-    <View role="radiogroup" aria-label={question} style={styles.group}>
-      <LiveLabel maxFontSizeMultiplier={1}>{question}</LiveLabel>
-      <View style={styles.buttons}>
-        {drivers.map((driver) => (
-          <Touchable
-            key={driver}
-            role="radio"
-            aria-checked={driver === current}
-            onPress={() => onChoose(driver)}
-            style={[styles.button, box, driver === current && styles.current]}
+    <View role="radiogroup" aria-label={t("drivers.title")} style={styles.buttons}>
+      {drivers.map((driver) => (
+        <Touchable
+          key={driver}
+          role="radio"
+          aria-checked={driver === current}
+          onPress={() => onChoose(driver)}
+          style={[styles.button, { width: each }, driver === current && styles.current]}
+        >
+          <LiveLabel
+            {...nameLook(driver, each - 2 * PADDING)}
+            color={driver === current ? LIVE_COLORS.page : LIVE_COLORS.text}
+            selectable={false}
+            maxFontSizeMultiplier={1}
+            style={styles.name}
           >
-            <LiveLabel
-              size={driver.length > box.width / 20 ? 17 : 26}
-              color={driver === current ? LIVE_COLORS.page : LIVE_COLORS.text}
-              numberOfLines={2}
-              selectable={false}
-              maxFontSizeMultiplier={1}
-              style={styles.name}
-            >
-              {driver}
-            </LiveLabel>
-          </Touchable>
-        ))}
-      </View>
+            {driver}
+          </LiveLabel>
+        </Touchable>
+      ))}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  group: { gap: 3 },
   buttons: { flexDirection: "row", flexWrap: "wrap", gap: GAP },
   button: {
-    paddingHorizontal: 6,
+    height: HEIGHT,
+    paddingHorizontal: PADDING,
     borderRadius: 16,
     justifyContent: "center",
     backgroundColor: LIVE_COLORS.rule,

@@ -5,10 +5,10 @@ import { MAX_DRIVERS, newDriverSchema } from "../../../core/model/lineup.js";
 import { AppText, Button, FormField, SheetModal } from "../common/index.js";
 
 /**
- * A sheet that lists `drivers` as its children do, over a field for one more. The first name that it
+ * A sheet with the `rows` of `drivers`, a field for one more, and any choices. The first name that it
  * asks for is the user's own. Done adds a name that was left in the field.
  */
-export const DriversModal = ({ title, about, drivers, onAdd, onClose, children }) => {
+export const DriversModal = ({ title, about, drivers, onAdd, onClose, rows, children }) => {
   const { t } = useTranslation("endurance");
   const { control, handleSubmit, getValues, reset } = useForm({
     resolver: zodResolver(newDriverSchema(drivers)),
@@ -32,7 +32,7 @@ export const DriversModal = ({ title, about, drivers, onAdd, onClose, children }
       onClose={onClose}
     >
       {about ? <AppText variant="secondary">{about}</AppText> : null}
-      {children}
+      {rows}
       {drivers.length < MAX_DRIVERS && (
         <>
           <FormField
@@ -52,6 +52,7 @@ export const DriversModal = ({ title, about, drivers, onAdd, onClose, children }
           />
         </>
       )}
+      {children}
     </SheetModal>
   );
 };

@@ -18,8 +18,7 @@ export const LineupModal = ({ race: { drivers, owner }, onChange, onClose }) => 
         onChange({ drivers: [...drivers, name], owner: drivers.length > 0 ? owner : name })
       }
       onClose={onClose}
-    >
-      {options.map(({ value: name }) => (
+      rows={options.map(({ value: name }) => (
         <ListRow
           key={name}
           title={name}
@@ -36,6 +35,7 @@ export const LineupModal = ({ race: { drivers, owner }, onChange, onClose }) => 
           }
         />
       ))}
+    >
       {drivers.length > 1 && (
         <ChoiceRow
           label={t("drivers.starts")}

@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TIMED_RULES } from "../../../core/cockpit/raceRules.js";
-import { formatClock } from "../../../core/utils/format.js";
 import { ListRow, Section } from "../common/index.js";
 import { LineupModal } from "./LineupModal.js";
 import { RaceRulesModal } from "./RaceRulesModal.js";
@@ -13,7 +12,7 @@ export const RaceOptions = ({ value: race, onChange }) => {
   if (!race) return null;
   const rules = Object.keys(TIMED_RULES)
     .filter((name) => race[name])
-    .map((name) => t(`rules.${name}.summary`, { time: formatClock(race[name]) }));
+    .map((name) => t(`rules.${name}.summary`, { amount: race[name] / TIMED_RULES[name].unitMs }));
   const sheet = {
     race,
     onChange: (changes) => onChange({ ...race, ...changes }),

@@ -42,7 +42,7 @@ export const RaceRulesModal = ({ race, onChange, onClose }) => {
           hint={t(`rules.${name}.hint`)}
         />
       ))}
-      {race.drivers.length > 1 && (
+      {race.drivers.length > 0 && (
         <SwitchRow
           title={t("rules.stintsByDriver")}
           subtitle={t("rules.stintsByDriverDetail")}

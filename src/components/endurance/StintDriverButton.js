@@ -21,8 +21,7 @@ const StintDriverModal = ({ session: { id, lineup }, laps, stint, onClose }) => 
       drivers={lineup?.drivers ?? []}
       onAdd={lineup ? choose : begin}
       onClose={onClose}
-    >
-      {lineup?.drivers.map((driver) => (
+      rows={lineup?.drivers.map((driver) => (
         <OptionRow
           key={driver}
           title={driver}
@@ -30,6 +29,7 @@ const StintDriverModal = ({ session: { id, lineup }, laps, stint, onClose }) => 
           onPress={() => choose(driver)}
         />
       ))}
+    >
       {lineup && (
         <SwitchRow
           title={t("stint.isMe", { name: stint.driver })}

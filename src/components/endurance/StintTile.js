@@ -16,7 +16,10 @@ const readStint = ({ stintMs, stintLeftMs, stintStage }) => {
   return [stintStage === "box" ? "box" : "left", formatClock(stintLeftMs)];
 };
 
-/** The stint clock under its driver's name. With a limit it counts down. A tap changes the driver. */
+/**
+ * The stint clock under its driver's name. With a limit it counts down. A tap changes the driver.
+ * `isCompact` leaves room for one line of words: the name, until there is a warning.
+ */
 export const StintTile = ({ width, largest, isCompact, onPress }) => {
   const { t } = useTranslation("endurance");
   const [label, figure] = useLive(readStint);
@@ -46,7 +49,7 @@ export const StintTile = ({ width, largest, isCompact, onPress }) => {
             size={fitDigits(figure.padStart(5, "0"), width - 2 * PADDING, largest)}
             color={ink}
           />
-          <LiveLabel {...words}>{t(`live.${label}`)}</LiveLabel>
+          <LiveLabel {...words}>{(isCompact && !ground && driver) || t(`live.${label}`)}</LiveLabel>
         </>
       )}
     </Tile>

@@ -6,10 +6,7 @@ import { useLive } from "../../hooks/recording/useLive.js";
 import { PitTimer } from "../endurance/PitTimer.js";
 import { DeltaReadout } from "./DeltaReadout.js";
 import { LiveLabel } from "./LiveLabel.js";
-import { LIVE_COLORS } from "./liveLook.js";
-
-/** A generous average for Inter, as a share of the font size. */
-const LETTER_WIDTH = 0.68;
+import { LETTER_WIDTH, LIVE_COLORS } from "./liveLook.js";
 
 const Headline = ({ name, color, width, height }) => {
   const { t } = useTranslation("recording");

@@ -1,9 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { MAX_DRIVERS } from "../../../core/model/lineup.js";
 import { isEndurance } from "../../../core/model/session.js";
 import { TOUCH_SIZE } from "../../constants/theme.js";
 import { useDriverChoice } from "../../hooks/endurance/useDriverChoice.js";
-import { DriverButtons } from "../endurance/DriverButtons.js";
+import { DriverButtons, DriverQuestion } from "../endurance/DriverButtons.js";
 import { ScreenBoundary } from "../shell/ScreenBoundary.js";
 import { CrewMessagePanel } from "../streaming/CrewMessagePanel.js";
 import { SessionCamera } from "../video/SessionCamera.js";
@@ -22,10 +23,12 @@ import { SplitFlash } from "./SplitFlash.js";
 const MARGIN = 10;
 const GAP = 10;
 const FIELDS_SHARE = 0.2;
+const DRIVERS_ACROSS_UPRIGHT = 3;
 
-const Band = ({ session, style }) => (
+const Band = ({ session, isAsking, style }) => (
   <View style={[styles.band, style]}>
-    {!session.logOnly && (
+    {isAsking && <DriverQuestion />}
+    {!isAsking && !session.logOnly && (
       <>
         <ReferenceLine hasStintClock={!isEndurance(session)} />
         <DeltaBar />
@@ -39,19 +42,21 @@ const Sideways = ({ session, width, height, controls, driverButtons, ...actions 
   <>
     <View style={styles.row}>
       <MuteButton session={session} onChange={actions.onMute} />
-      <Band session={session} style={styles.fill} />
+      <Band session={session} isAsking={Boolean(driverButtons)} style={styles.fill} />
       <HoldToStopButton onStop={actions.onStop} />
     </View>
     <View style={[styles.fill, styles.middle]}>
       <LiveCentre session={session} />
-      <ExtraFields
-        session={session}
-        width={width * FIELDS_SHARE}
-        largest={height * 0.17}
-        onAskDriver={actions.onAskDriver}
-      />
+      {!driverButtons && (
+        <ExtraFields
+          session={session}
+          width={width * FIELDS_SHARE}
+          largest={height * 0.17}
+          onAskDriver={actions.onAskDriver}
+        />
+      )}
       <CrewMessagePanel size={height * 0.2} />
-      <AlarmPanel size={height * (driverButtons ? 0.15 : 0.3)} onDismiss={actions.onDismissAlarm} />
+      <AlarmPanel size={height * (driverButtons ? 0.24 : 0.3)} onDismiss={actions.onDismissAlarm} />
     </View>
     {driverButtons || (
       <View style={[styles.row, styles.foot]}>
@@ -74,7 +79,7 @@ const Upright = ({ session, width, height, controls, driverButtons, ...actions }
       <View style={[styles.row, styles.fill, styles.centred]}>{controls}</View>
       <HoldToStopButton onStop={actions.onStop} />
     </View>
-    <Band session={session} />
+    <Band session={session} isAsking={Boolean(driverButtons)} />
     <View style={styles.column}>
       <LiveCentre session={session} />
       <ExtraFields
@@ -105,9 +110,16 @@ const Upright = ({ session, width, height, controls, driverButtons, ...actions }
 /** In a shared car, the driver buttons take the place of the lap times while they are open. */
 const Figures = ({ Layout, ...props }) => {
   const { session, width } = props;
-  const { isOpen, toggle, choose } = useDriverChoice(session);
-  const buttons = <DriverButtons drivers={session.drivers} width={width} onChoose={choose} />;
-  return <Layout {...props} driverButtons={isOpen && buttons} onAskDriver={toggle} />;
+  const { isOpen, ask, choose } = useDriverChoice(session);
+  const buttons = (
+    <DriverButtons
+      drivers={session.drivers}
+      width={width}
+      mostAcross={Layout === Sideways ? MAX_DRIVERS : DRIVERS_ACROSS_UPRIGHT}
+      onChoose={choose}
+    />
+  );
+  return <Layout {...props} driverButtons={isOpen && buttons} onAskDriver={ask} />;
 };
 
 /** The Live timer's layout. It never draws again by itself: each part follows its own figure. */

@@ -12,6 +12,9 @@ export const LIVE_COLORS = {
   best: "#D08BFF",
 };
 
+/** A generous average for Inter, as a share of the font size. */
+export const LETTER_WIDTH = 0.68;
+
 export const HEADER_HEIGHT = 60;
 
 /** Mute and Stop are sized for a glove. Being equally wide, they centre the bar over the delta. */

@@ -17,7 +17,7 @@ export const useDriverChoice = ({ drivers = [] }) => {
 
   return {
     isOpen: isHalted || isAsked,
-    toggle: () => setAsked(!isAsked),
+    ask: () => setAsked(true),
     choose: (driver) => {
       sessionControl.changeDriver(driver);
       setAsked(false);

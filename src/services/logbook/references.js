@@ -4,6 +4,7 @@ import { driverOf } from "../../../core/model/lineup.js";
 import { fitsLayoutLength, SAME_VENUE_M, trackLocation } from "../../../core/model/track.js";
 import { distanceM, lineCentre } from "../../../core/utils/geo.js";
 import { findAllTimeBest, getLap } from "./laps.js";
+import { isDrivenBy } from "./lineups.js";
 import { readFixes } from "./samples.js";
 import { getSession, IS_SHOWN, VEHICLE_NAME } from "./sessions.js";
 import { findVehicle } from "./vehicles.js";
@@ -63,8 +64,11 @@ const isOnTrack = (track, { trackId, startLine, lengthM }) => {
   return isNear && fitsLayoutLength(lengthM, track.lengthM);
 };
 
-/** Sessions with valid laps on `track`, teammates' included, fastest first. */
-export const listReferenceSessions = async (db, track) => {
+/**
+ * Sessions with valid laps on `track`, teammates' included, fastest first. With `byOwner`, a shared
+ * car's session is judged by its owner's laps alone.
+ */
+export const listReferenceSessions = async (db, track, { byOwner = false } = {}) => {
   const sessions = await db
     .selectFrom("sessions")
     .innerJoin("laps", "laps.sessionId", "sessions.id")
@@ -85,6 +89,7 @@ export const listReferenceSessions = async (db, track) => {
     .where(IS_SHOWN)
     .where("kind", "!=", "demo")
     .where("valid", "=", 1)
+    .$if(byOwner, (query) => query.where(isDrivenBy()))
     .groupBy("sessions.id")
     .orderBy("bestLapMs")
     .execute();
