@@ -11,7 +11,7 @@ import { createObservable, derive } from "../utils/observable.js";
  *   stopped {sessionId}                      everything is in the logbook by then
  *
  * Those features emit `mark {name, source, isWorking}` to light their mark on the Live timer.
- * `name` is "filming" or "streaming", and `source` tells one camera from another.
+ * `name` is "filming", and `source` tells one camera from another.
  * They emit `crewMessage {id, from, text}` to have it shown, and spoken on a straight.
  */
 export const sessionEvents = new EventEmitter();

@@ -55,7 +55,7 @@ const Sideways = ({ session, width, height, controls, driverButtons, ...actions 
           onAskDriver={actions.onAskDriver}
         />
       )}
-      <CrewMessagePanel size={height * 0.2} />
+      <CrewMessagePanel />
       <AlarmPanel size={height * (driverButtons ? 0.24 : 0.3)} onDismiss={actions.onDismissAlarm} />
     </View>
     {driverButtons || (
@@ -89,7 +89,7 @@ const Upright = ({ session, width, height, controls, driverButtons, ...actions }
         largest={height * 0.07}
         onAskDriver={actions.onAskDriver}
       />
-      <CrewMessagePanel size={width * 0.18} />
+      <CrewMessagePanel />
       <AlarmPanel size={width * 0.3} onDismiss={actions.onDismissAlarm} />
     </View>
     {driverButtons ||
