@@ -59,11 +59,12 @@ test.each([
 });
 
 test.each([400_000, 420_000, 440_000])(
-  "a limit of %d ms calls the car in on its last lap",
+  "a limit of %d ms calls the car in on its last lap, and again if it stays out",
   (limitMs) => {
     const { laps, spoken } = race({ laps: 9, rateHz: 1 }, { stintLimitMs: limitMs, voice: false });
-    expect(spoken.slice(0, 3).map(({ text }) => text)).toEqual([
+    expect(spoken.slice(0, 4).map(({ text }) => text)).toEqual([
       "3 minutes left in the stint",
+      "stint limit, box this lap",
       "stint limit, box this lap",
       "stint over, box now",
     ]);
