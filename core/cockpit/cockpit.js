@@ -123,9 +123,8 @@ export const createCockpit = (timing, choices = {}) => {
     own.bestPace = bestPace.follow(frame, trace, recordFor(frame));
     own.cornerMinimumKph = lastMinimum(speedKph);
     const planned = planner.next(tMs);
-    const call = own.isMuted && !planned?.isVital ? null : planned;
-    own.crewMessage = crew.advance(tMs, call);
-    return call;
+    own.crewMessage = crew.advance(tMs, planned, own.isMuted);
+    return own.isMuted && !planned?.isVital ? null : planned;
   };
 
   const readField = (name) =>
