@@ -78,6 +78,7 @@ export const secondsPastGate = (course, gate, dx, dy) => {
   return clamp(pastGateM(gate, { x: x + dx, y: y + dy }) / closingMps || 0, -1, 1);
 };
 
+// Assumed: rates are taken over this many knots either side.
 const SLOPE_REACH = 2;
 
 /** A job that works out a course's lengths and rates from its other columns. */
@@ -101,8 +102,9 @@ export function* completeCourse(parts) {
 }
 
 const SEARCH_STRIDE = 3;
+// Assumed: a car within about 50° of a stretch may be on it.
 const SAME_WAY_COSINE = 0.6;
-// Of two stretches side by side, this many metres count as much as being a whole lap out.
+// Assumed: of two stretches side by side, this many metres count as much as being a whole lap out.
 const LIKELY_PLACE_M = 25;
 
 /** Where on the course a sample is, within `reachM`, or null. It favours `likelyS`, if given. */

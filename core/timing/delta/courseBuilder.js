@@ -5,12 +5,14 @@ import { STILL_MPS } from "../signal/odometer.js";
 import { completeCourse } from "./course.js";
 import { profileOf } from "./lapProfile.js";
 
+// Physical: a racing line is straight to within 8 cm over this time.
 const KNOT_MS = 200;
-const MOST_KNOTS = 2000;
+// Assumed: the limit keeps a long lap's course ready within seconds, and a seam is about 2 s long.
+const MOST_KNOTS = 1600;
 const SEAM_KNOTS = 10;
 // Assumed: on another day a receiver may sit this far off, however steady it is.
 const OTHER_DAY_M = 1.5;
-export const CONSENSUS = {
+const CONSENSUS = {
   // Assumed: the course goes on following the driver, as the track and the line change.
   leastShare: 0.12,
   // Fitted: the usual pace leaves a slow lap behind, by this share for each share that a lap is faster.

@@ -17,11 +17,11 @@ import {
 } from "./processModel.js";
 
 // Assumed: a wide track with its run-off, and the deviations of the receiver allowed beyond it.
-export const REACH = { trackM: 22, sigmas: 5 };
+const REACH = { trackM: 22, sigmas: 5 };
 // Physical: a receiver's heading means nothing below this speed.
 const SLOWEST_MPS = 4;
 // Assumed: how far the distance driven in a step may be from the prediction, and still be usual.
-export const USUAL_STEP = { share: 0.15, sigmas: 3 };
+const USUAL_STEP = { share: 0.15, sigmas: 3 };
 // Physical: pace changes too little over a shorter lag to be worth a prediction of its own.
 const LEAST_LAG_S = 0.1;
 const NO_TICKS = [];

@@ -1,16 +1,17 @@
 import { repeat } from "../jobs.js";
 import { clamp, lengthOf, mix, square, wrapRadians } from "../numbers.js";
 import { curveThrough, slopesOf } from "../signal/curve.js";
+import { STILL_MPS } from "../signal/odometer.js";
 import { OUTAGE_MS } from "../signal/prediction.js";
 import { swingShare } from "../signal/receiverNoise.js";
 import { RECEIVER } from "./processModel.js";
 
-const LEAST_SPEED_MPS = 1;
+const SLOPE_US = 0.4;
 // Assumed: the unseen acceleration during an outage, in m/s², and how long a sudden error lingers.
-export const DOUBT = { unseenAcceleration: 3, memoryS: 2 };
+const DOUBT = { unseenAcceleration: 3, memoryS: 2 };
 // Fitted: a receiver that swings puts itself right later. This share of a slip was wrong a second before.
 // Of a swing that lasts through a whole corner, hindsight then shows the second share.
-export const HINDSIGHT = { back: 0.65, lastingShare: 0.4 };
+const HINDSIGHT = { back: 0.42, lastingShare: 0.12 };
 
 /** A job that gives the variance that sudden errors, before or after, add to each sample. */
 function* doubtsOf(samples) {
@@ -61,7 +62,11 @@ function* swingLagOf(samples, path) {
 /** The speed and the unwrapped bearing at each sample's own time, from the path where unreported. */
 function* velocitiesOf(samples, times, path) {
   const { speedLagS, bearingLagS } = samples.at(-1).noise;
-  const [vx, vy] = [slopesOf(times, path.x), slopesOf(times, path.y)];
+  function* slopes(values) {
+    yield SLOPE_US * values.length;
+    return slopesOf(times, values);
+  }
+  const [vx, vy] = [yield* slopes(path.x), yield* slopes(path.y)];
   const [speeds, bearings] = [[], []];
   yield* repeat(samples.length, 2, (i) => {
     speeds.push(samples[i].dopplerSpeed ?? lengthOf(vx[i], vy[i]));
@@ -70,9 +75,9 @@ function* velocitiesOf(samples, times, path) {
   });
   // A car at rest points the way that it goes next.
   for (let i = samples.length - 2; i >= 0; i--) {
-    if (speeds[i] < 2 * LEAST_SPEED_MPS) bearings[i] = bearings[i + 1];
+    if (speeds[i] < 2 * STILL_MPS) bearings[i] = bearings[i + 1];
   }
-  const [speedSlopes, bearingSlopes] = [slopesOf(times, speeds), slopesOf(times, bearings)];
+  const [speedSlopes, bearingSlopes] = [yield* slopes(speeds), yield* slopes(bearings)];
   const curves = () => {
     const speedAt = curveThrough(times, speeds, speedSlopes);
     const bearingAt = curveThrough(times, bearings, bearingSlopes);
@@ -106,7 +111,7 @@ export function* profileOf(samples, zeroMs, timeS) {
     const time = timeS[knot];
     x[knot] = xAt(time);
     y[knot] = yAt(time);
-    speed[knot] = Math.max(LEAST_SPEED_MPS, speedAt(time));
+    speed[knot] = Math.max(STILL_MPS, speedAt(time));
     bearing[knot] = bearingAt(time);
     while (next < times.length - 1 && times[next] < time) next++;
     const sinceS = time - times[next - 1];

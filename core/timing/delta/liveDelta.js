@@ -2,7 +2,7 @@ import { createTicker, TICK_MS } from "../motion/ticks.js";
 import { clamp } from "../numbers.js";
 import { isPrecise } from "../signal/receiverWatch.js";
 import { risingValueAt } from "./course.js";
-import { createReadout } from "./readout.js";
+import { createReadout, isFresh } from "./readout.js";
 import { traceOf } from "./referenceTrace.js";
 import { createTracker } from "./tracker.js";
 
@@ -10,7 +10,7 @@ import { createTracker } from "./tracker.js";
 const CATCH_UP_SAMPLES = 40;
 // Physical: a phone may hold its fixes back for a minute, while its motion rows keep coming.
 const MOST_WAITING_TICKS = 90_000 / TICK_MS;
-// Physical: between samples closer than this, the motion sensors have nothing to add.
+// Physical: between a dedicated receiver's samples, closer than this, the motion sensors have nothing to add.
 const SPARSE_MS = 500;
 // Fitted: the filter takes a phone's errors as smooth and even, so it doubts a little too little.
 const CROSSING_DOUBT = 1.1;
@@ -31,13 +31,13 @@ export const createLiveDelta = (gate) => {
   // The ticks since the last sample, and the fork that has taken them.
   const waiting = [];
   let ahead = null;
+  let isSparse = true;
 
   const lookAhead = (ticks) => {
     if (ticks.length === 0 || !course?.motion || !tracker?.isLocked()) return;
     const { sample } = tracker.viewOf();
-    if (sample.gapMs < SPARSE_MS) return;
     ahead ??= tracker.fork();
-    for (const tick of ticks) if (readout.isFresh(sample, tick.tMs)) ahead.takeTick(tick);
+    for (const tick of ticks) if (isFresh(sample, tick.tMs)) ahead.takeTick(tick);
   };
 
   const show = (isEased) => {
@@ -54,15 +54,15 @@ export const createLiveDelta = (gate) => {
   const follow = (sample) => tracker.follow(sample, lap && (sample.tMs - lap.startMs) / 1000);
 
   const add = (sample) => {
+    isSparse = sample.gapMs >= SPARSE_MS || !isPrecise(sample);
     if (waiting.length > 0) {
-      const due = waiting.splice(0, waiting.findLastIndex(({ tMs }) => tMs <= sample.tMs) + 1);
-      if (sample.gapMs >= SPARSE_MS) sample.ticks = due;
+      sample.ticks = waiting.splice(0, waiting.findLastIndex(({ tMs }) => tMs <= sample.tMs) + 1);
     }
     if (tracker && follow(sample)) showAfresh(true);
   };
 
   const addMotion = (row) => {
-    const tick = tickOf(row);
+    const tick = isSparse ? tickOf(row) : null;
     if (!tick?.turn) return;
     if (waiting.push(tick) > MOST_WAITING_TICKS) waiting.shift();
     lookAhead([tick]);

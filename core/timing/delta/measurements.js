@@ -14,7 +14,7 @@ import {
 } from "./processModel.js";
 
 /** Fitted: what each measurement errs by at least, and with the motion and the measured noise. */
-export const ERROR = {
+const ERROR = {
   speedMps: 0.15,
   speedPerAcceleration: 0.15,
   speedPerScatter: 0.04,
@@ -23,7 +23,7 @@ export const ERROR = {
   bearingRad: 0.025,
   bearingPerYawRate: 0.08,
   bearingPerScatter: 0.0003,
-  bearingPerSwing: 0.001,
+  bearingPerSwing: 0.0004,
   alongM: 0.2,
   acrossM: 0.8,
   positionPerSwing: 0.03,
@@ -31,7 +31,7 @@ export const ERROR = {
   doubtTimes: 3,
 };
 /** Fitted: an innovation of more deviations than this is a sudden act of the driver's. */
-export const SUDDEN = { speed: 2, bearing: 2, along: 5, across: 2 };
+const SUDDEN = { speed: 2, bearing: 2, along: 5, across: 2 };
 
 const SPEED = [PACE, PLACE, SIDE, LAG, SIDE_RATE];
 const BEARING = [SIDE_RATE, PLACE, SIDE, LAG, PACE];

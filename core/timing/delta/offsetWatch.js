@@ -1,13 +1,13 @@
 import { clamp, mix, square } from "../numbers.js";
 
-export const OFFSETS = {
+const OFFSETS = {
   // Assumed: about a lap, over which the driver's line averages out, and the most that one fix says.
   memoryS: 50,
   mostM: 5,
   // Fitted: the shift that differing lines leave all the same.
   lineM: 0.8,
   // Fitted: how far those lines differ, and the swing for each unit of variance beyond that.
-  weaveM: 2,
+  weaveM: 1,
   swingTimes: 2,
   // Assumed: how long the swing is watched for, and for how much of that its first measure counts.
   swingMemoryS: 200,

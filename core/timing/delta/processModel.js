@@ -18,8 +18,8 @@ export const DRIVING = {
   unrestMemoryS: 6,
   // The change of speed in a second, in m/s: anywhere, and for each m/s² of braking or cornering.
   steadyMps: 0.45,
-  brakingShare: 0.25,
-  corneringShare: 0.08,
+  brakingShare: 0.2,
+  corneringShare: 0.07,
   unrestShare: 0.7,
   // Sideways speed, in m/s: anywhere, for each m/s of speed, and for a car that has left its pace.
   sideRateMps: 0.8,
@@ -37,9 +37,9 @@ export const RECEIVER = {
   swingMemoryS: 9,
   // As shares of the measured swing: the variance that is new each second, and that a snap leaves.
   swingGrowth: 0.1,
-  snapLeft: 0.5,
+  snapLeft: 0.3,
   // A slip of this many deviations of the swing is the receiver snapping back to the truth.
-  snapSigmas: 2.5,
+  snapSigmas: 3,
   // How far and how long the lag wanders at worst, and the swing at which it has half that variance.
   halfLagSwingM: 8,
   lagSigmaS: 0.7,

@@ -11,7 +11,11 @@ const HOME = { fromS: 1.2, overS: 1, watchS: 4, missedS: 5 };
 const TREND = { memoryS: 0.7, steadyShare: 0.012 };
 // Fitted: the reference's place and the lap's start are in doubt as well as the car's place.
 const DELTA_DOUBT = 1.8;
+// Assumed: a gate that a car crawls past is dated as if at this pace.
 const SLOWEST_PACE = 0.3;
+
+/** Whether the delta may still be carried on from `sample` at `tMs`. */
+export const isFresh = (sample, tMs) => tMs - sample.tMs <= STALE_MS;
 
 /** Turns the tracker's latest view into what the driver sees and hears until the next one. */
 export const createReadout = (gate) => {
@@ -21,7 +25,6 @@ export const createReadout = (gate) => {
   let zeroMs = 0;
   let [stepMs, homeMs, lossRate, doubtS] = [0, 0, 0, 0];
 
-  const isFresh = (sample, tMs) => tMs - sample.tMs <= STALE_MS;
   const referenceMsAt = (courseS) =>
     1000 * risingValueAt(basis.course, basis.reference.timeS, courseS);
 
@@ -102,5 +105,5 @@ export const createReadout = (gate) => {
     return { tMs, deltaMs: tMs - zeroMs - referenceMsAt(courseS), zeroMs, doubtS: view.doubtS };
   };
 
-  return { show, readingAt, passingOf, isFresh };
+  return { show, readingAt, passingOf };
 };

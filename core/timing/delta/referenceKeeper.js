@@ -7,7 +7,7 @@ import { createReferenceChoice, fastestOf, isEligible } from "./referenceChoice.
 
 // Assumed, as shares of the usual lap's time. A slower lap than the first says nothing of the usual
 // one. A course that a lap beats by the second was made of a warm-up, or has a spin in it.
-export const LAP_TIME = { representative: 1.08, outgrown: 0.93 };
+const LAP_TIME = { representative: 1.08, outgrown: 0.93 };
 // Assumed: a lap that shares less of its way with the course is of another layout. One that shares
 // under half of that cannot be compared at all.
 const SAME_LAYOUT_OVERLAP = 0.8;

@@ -3,7 +3,8 @@ import { lengthOf } from "../numbers.js";
 // A difference that would be spoken as no tenths is even on any receiver.
 const LEAST_CALLED_MS = 50;
 // Fitted: a gain within this many deviations is even, so that under 3% of calls go the wrong way.
-export const CALL = { sigmas: 1.6 };
+const EVEN_SIGMAS = 1.6;
+// Assumed: by this long after a gate, the driver is busy with the next corner.
 const LATE_MS = 3000;
 
 /** Calls each gate as the car passes it: what was gained or lost since the gate before. */
@@ -32,7 +33,7 @@ export const createSplitCaller = (live) => {
         tMs: Math.round(passing.tMs),
         gainMs,
         totalMs: Math.round(passing.deltaMs),
-        even: Math.abs(gainMs) < Math.max(LEAST_CALLED_MS, CALL.sigmas * doubtMs),
+        even: Math.abs(gainMs) < Math.max(LEAST_CALLED_MS, EVEN_SIGMAS * doubtMs),
       });
     }
   };

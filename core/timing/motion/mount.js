@@ -6,7 +6,7 @@ import { cross, dot, norm, plus, scaled, squareTo, unit, ZERO } from "./vectors.
 // Assumed: a stretch is long beside the error in a receiver's lag, and short beside a corner.
 const STRETCH = { leastMs: 1900, slowestMps: 5, fewest: 10 };
 // Assumed: a sensor that correlates less with the receiver does not move with the car.
-export const CORRELATION = { turn: 0.8, push: 0.7 };
+const CORRELATION = { turn: 0.8, push: 0.7 };
 
 /** The ticks' sums at `tMs`, or null if the sensors were silent then. */
 const sumsAt = (ticks, tMs) => {

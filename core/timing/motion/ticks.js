@@ -6,6 +6,7 @@ import { dot, plus, scaled, ZERO } from "./vectors.js";
 export const GRAVITY = 9.80665;
 /** Physical: a car's heading and speed change smoothly over this time. */
 export const TICK_MS = 200;
+export const TICK_S = TICK_MS / 1000;
 // Assumed: over a longer silence, too much turning goes unmeasured.
 const LONGEST_GAP_MS = 400;
 // Physical: the full scale of a phone's sensors. A larger value is no reading.

@@ -1,12 +1,12 @@
+import { median } from "../../utils/statistics.js";
 import { repeat } from "../jobs.js";
 import { mix } from "../numbers.js";
 import { curveThrough } from "../signal/curve.js";
 import { fitMount } from "./mount.js";
+import { FIRST_WATCH, hasMoved, watchAfter } from "./mountWatch.js";
 import { TICK_MS } from "./ticks.js";
 import { dot } from "./vectors.js";
 
-// Assumed: mounts that differ by under 20° are one mount, fitted twice.
-const SAME_MOUNT_COSINE = 0.94;
 // Assumed: the sensors may miss this much of either end of a lap.
 const LONGEST_MISSED_MS = 5 * TICK_MS;
 
@@ -18,13 +18,18 @@ export const turnOf = (tick, { up, restRotation }) =>
 export const pushOf = (tick, { forward, restForce }) =>
   dot(tick.push, forward) - (dot(restForce, forward) * (tick.tMs - tick.sinceMs)) / 1000;
 
-const isSameMount = (one, other) =>
-  dot(one.up, other.up) > SAME_MOUNT_COSINE && dot(one.forward, other.forward) > SAME_MOUNT_COSINE;
-
 const coversLap = (ticks, fromMs, toMs) =>
   ticks[0]?.tMs < fromMs + LONGEST_MISSED_MS &&
   ticks.at(-1).tMs > toMs - LONGEST_MISSED_MS &&
   ticks[0].sinceMs === ticks.at(-1).sinceMs;
+
+/** A job that adds its usual `wobble` to a mount. Null if the phone left it during these ticks. */
+function* withWobble(mount, ticks) {
+  const watches = [FIRST_WATCH];
+  yield* repeat(ticks.length, 4, (i) => watches.push(watchAfter(watches[i], ticks[i], mount)));
+  const wobble = median(watches.filter((_, i) => i % 16 === 0).map((watch) => watch.wobble));
+  return watches.some((watch) => hasMoved(watch, wobble)) ? null : { ...mount, wobble };
+}
 
 /**
  * A job that gives what the phone usually feels on the way to each knot: `{mount, turn, push}`, or
@@ -37,8 +42,8 @@ export function* learnMotion(usual, samples, { zeroMs, timeS }, share) {
   if (!coversLap(ticks, zeroMs, zeroMs + 1000 * timeS.at(-1))) return usual;
   const fitted = yield* fitMount(samples, ticks);
   if (!fitted?.followsTurns) return null;
-  const known = usual && isSameMount(usual.mount, fitted) ? usual : null;
-  const mount = known?.mount ?? fitted;
+  const mount = yield* withWobble(fitted, ticks);
+  if (!mount) return null;
   const times = ticks.map(({ tMs }) => (tMs - zeroMs) / 1000);
 
   function* columnOf(valueOf, before) {
@@ -52,6 +57,6 @@ export function* learnMotion(usual, samples, { zeroMs, timeS }, share) {
     });
     return column;
   }
-  const turn = yield* columnOf(turnOf, known?.turn);
-  return { mount, turn, push: yield* columnOf(pushOf, known?.push) };
+  const turn = yield* columnOf(turnOf, usual?.turn);
+  return { mount, turn, push: yield* columnOf(pushOf, usual?.push) };
 }

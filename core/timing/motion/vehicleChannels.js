@@ -33,10 +33,11 @@ const seriesOf = (ticks, name, rest, axis, unitSize) => {
 /**
  * The vehicle's `longitudinalG`, `lateralG` and `yawRateDps` (forwards and left are positive), from
  * the phone's own axes in any mount. `series` and the result hold `{tMs, values}` by channel name.
- * A channel is left out if its sensor is missing, or does not move with the vehicle.
+ * A channel is left out if its sensor is missing, or does not move with the vehicle, and all are
+ * if a device has recorded its own.
  */
 export const vehicleChannels = (fixes, series) => {
-  if (!series.phoneXG || fixes.length === 0) return {};
+  if (!series.phoneXG || series.longitudinalG || fixes.length === 0) return {};
   const ticks = rowsOf(series).map(createTicker()).filter(Boolean);
   const mount = runNow(fitMount(runNow(samplesOf(fixes, planeAround(fixes[0]))), ticks));
   if (!mount) return {};

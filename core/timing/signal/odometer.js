@@ -1,7 +1,9 @@
 import { lengthOf, wrapRadians } from "../numbers.js";
 import { chordShare } from "./reckoning.js";
 
+/** Assumed: a parked receiver reports less than this. */
 export const STILL_MPS = 1;
+// Assumed: long beside a fix's jitter, and short beside a corner.
 const STRIDE_M = 6;
 
 /** Adds to each sample's `odometerM` in strides, since the jitter of every fix would add up. */

@@ -7,9 +7,9 @@ export const OUTAGE_MS = 1500;
 export const VELOCITY_BASELINE_MS = 380;
 // Assumed: a fix is wild when it lies this far, plus this many deviations, from the prediction.
 // A receiver that swings wide also snaps back, by several times its usual swing.
-export const WILD = { floorM: 5, sigmas: 4, swings: 10, outageVariance: 3 };
+const WILD = { floorM: 5, sigmas: 4, swings: 10, outageVariance: 3 };
 // Fitted: the error of reckoning, and the shares of the drift and the swing that are new each second.
-export const RECKONING = {
+const RECKONING = {
   mps: 0.2,
   pathShare: 0.01,
   unseen: 0.2,

@@ -1,6 +1,6 @@
 import { clamp, mix, square } from "../numbers.js";
 
-export const NOISE = {
+const NOISE = {
   // Assumed: the scatter of a receiver that has yet to show any, and how many steps that counts for.
   firstScatterM: 0.4,
   firstSteps: 6,
