@@ -3,7 +3,7 @@ import { createLapMatcher } from "../timing/matchLap.js";
 import { isOpposite } from "../tracks/outline.js";
 import { cornerLabels, stretchesOf } from "./corner/stretches.js";
 import { cutAtLines, leavingHeadingOf } from "./lapCut.js";
-import { recordedColumns } from "./recordedColumns.js";
+import { channelNamesOf, recordedColumns } from "./recordedColumns.js";
 import { stepsCovering, valueAt } from "./series.js";
 
 export const MAX_LAPS = 4;
@@ -28,7 +28,7 @@ const traceOf = (recorded, cut, distanceAt) => {
     lat: columnOf("lat", Infinity).values,
     lon: columnOf("lon", Infinity).values,
     sessionMsAt: cut.sessionMsAt,
-    channelNames: Object.keys(recorded.channels),
+    channelNames: channelNamesOf(recorded.channels),
     recordedColumn: (name) => (name === "distM" ? { values: distM, jumps: [] } : columnOf(name)),
   };
 };

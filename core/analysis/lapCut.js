@@ -3,11 +3,14 @@ import { t } from "../text/i18n.js";
 import { recutLap } from "../timing/delta/outsideLap.js";
 import { runNow } from "../timing/jobs.js";
 import { crossingOf, gateOn, GRACE_M } from "../timing/laps/gate.js";
+import { lengthOf } from "../timing/numbers.js";
 import { distanceM, headingBetween, lineCentre, planeAround } from "../utils/geo.js";
 
 const SAME_LINE_M = 0.05;
 // Far enough from the line to show which way the car left it, whatever the receiver's scatter.
 const UNDER_WAY_M = 15;
+// Fixes are passed over for as long as it would take to reach the line at this speed.
+const OUTRUNS_ALL_MPS = 200;
 
 const isSamePlace = (line, other) =>
   Boolean(other) && distanceM(lineCentre(line), lineCentre(other)) < SAME_LINE_M;
@@ -17,13 +20,15 @@ export const crossingTimes = (fixes, line) => {
   const plane = planeAround(lineCentre(line));
   const gate = gateOn(plane, line);
   const times = [];
-  let from = null;
+  let [from, soonestMs] = [null, -Infinity];
   for (const { tMs, lat, lon } of fixes) {
+    if (tMs < soonestMs) continue;
     const { x, y } = plane.toXY(lat, lon);
     const to = { tMs, x, y };
     const crossing = from && crossingOf(gate, from, to, GRACE_M);
     if (crossing) times.push(crossing.tMs);
     from = to;
+    soonestMs = tMs + (1000 * (lengthOf(x, y) - gate.halfWidthM - GRACE_M)) / OUTRUNS_ALL_MPS;
   }
   return times;
 };

@@ -1,5 +1,6 @@
 import { CHANNELS } from "../model/channels.js";
 import { NO_GPS_MS } from "../model/frame.js";
+import { vehicleChannels } from "../timing/motion/vehicleChannels.js";
 import { distanceM } from "../utils/geo.js";
 import { resample } from "./series.js";
 
@@ -7,6 +8,14 @@ import { resample } from "./series.js";
 const MISSED_READINGS = 3;
 // Too many quantities stay within 2π for the values alone to show an angle in radians.
 const ANGLE_NAME = /yaw|head|course|bearing|angle|rad/i;
+
+// What can be worked out from the phone's own sensors, and the channel that each needs.
+const FROM_PHONE = { longitudinalG: "phoneXG", lateralG: "phoneXG", yawRateDps: "phoneXDps" };
+
+export const channelNamesOf = (channels) => [
+  ...Object.keys(FROM_PHONE).filter((name) => channels[FROM_PHONE[name]] && !channels[name]),
+  ...Object.keys(channels),
+];
 
 const longestGapMs = ({ tMs }) => {
   const steps = Float64Array.from(tMs.slice(1), (time, index) => time - tMs[index]).sort();
@@ -58,13 +67,17 @@ export const speedsOf = (fixes) =>
 export const recordedColumns = ({ fixes, channels }, times) => {
   const tMs = fixes.map((fix) => fix.tMs);
   const ofFixes = (field, angle) => ({ tMs, values: fixes.map((fix) => fix[field]), angle });
+  let fromPhone;
   const seriesOf = (name) => {
     if (name === "lat") return ofFixes(name);
     if (name === "lon") return ofFixes(name, SIGNED_DEGREES);
     if (name === "heading") return ofFixes(name, COMPASS);
     if (name === "speedKph") return { tMs, values: speedsOf(fixes) };
-    if (!Object.hasOwn(channels, name)) return null;
-    return { ...channels[name], angle: angleRangeOf(name, channels[name]) };
+    if (Object.hasOwn(channels, name)) {
+      return { ...channels[name], angle: angleRangeOf(name, channels[name]) };
+    }
+    if (!Object.hasOwn(FROM_PHONE, name)) return null;
+    return (fromPhone ??= vehicleChannels(fixes, channels))[name];
   };
 
   return (name, maxGapMs) => {

@@ -14,7 +14,7 @@ const viewOf = (wantedFrom, width, at) => {
 
 const widthAfter = (view, factor) => clamp(widthOf(view) / factor, NARROWEST, 1);
 
-export const isZoomed = (view) => widthOf(view) < 1;
+export const isZoomed = (view) => widthOf(view) < 1 - NARROWEST;
 
 /** The view about a cursor `at`, magnified by `factor`. */
 export const centredOn = (view, at, factor = 1) => {

@@ -55,12 +55,13 @@ export const cornerCloseUp = (own, rival, corner) => {
   const stretch = corners.find((each) => each.corner === corner);
   if (!stretch) throw new Error(t("analysis:errors.missesCorner"));
 
-  // One receiver is as late on both laps. Between two, lateness would pass for later braking.
+  const receivers = recorded.map(({ fixes }) => receiverErrorOf(fixes));
   const isOneSession = own.session.id === rival.session.id;
-  const runs = traces.map((trace, index) => {
-    const receiver = receiverErrorOf(recorded[index].fixes);
-    return runOf(trace, receiver, isOneSession ? 0 : receiver.lagMs);
-  });
+  // One receiver is as late on both laps. Between two, lateness would pass for later braking.
+  const isOneReceiver = isOneSession && receivers[0].isDedicated === receivers[1].isDedicated;
+  const runs = receivers.map((receiver, index) =>
+    runOf(traces[index], receiver, isOneReceiver ? 0 : receiver.lagMs),
+  );
   const figures = cornerFigures(runs, stretch);
 
   const lapMsAt = (run, metres) => valueAt(run.distM, run.tMs, metres);

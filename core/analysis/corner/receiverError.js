@@ -73,5 +73,11 @@ export const receiverErrorOf = (fixes) => {
       intervalS: ((from.speedKph === null ? 2 : 1) * (to.tMs - from.tMs)) / 1000,
     };
   };
-  return { placeM: errorM, timingS: SECONDS_PER_METRE * errorM, lagMs: 1000 * speedLagS, near };
+  return {
+    placeM: errorM,
+    timingS: SECONDS_PER_METRE * errorM,
+    lagMs: 1000 * speedLagS,
+    isDedicated: isPrecise(last),
+    near,
+  };
 };

@@ -18,7 +18,6 @@ export const CornerBands = memo(function CornerBands({ corners, from, to, width 
     return (
       <View
         key={corner.corner}
-        testID="corner-band"
         style={[styles.band, box, corner.corner % 2 === 1 && { backgroundColor: field }]}
       >
         <AppText variant="caption" allowFontScaling={false} numberOfLines={1} style={styles.label}>

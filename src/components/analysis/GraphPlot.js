@@ -49,7 +49,6 @@ export const GraphPlot = memo(function GraphPlot({ graph, from, to, corners, mar
       {ticks.map((y, index) => (
         <AppText
           key={index}
-          testID="axis-label"
           variant="caption"
           allowFontScaling={false}
           style={[styles.tick, { top: toY(y) - TICK_HEIGHT / 2, backgroundColor: `${card}D9` }]}

@@ -19,14 +19,10 @@ import { ZoomBar } from "./ZoomBar.js";
 const PICTURES_HEIGHT_SHARE = 0.2;
 const TIGHT = { top: -16, bottom: -12, left: -12, right: -12 };
 
-const Pictures = ({ comparison: { track, traces }, cursor, panes, style }) => {
+const Pictures = ({ comparison: { track, traces }, cursor, hasMap, filmed, style }) => {
   const { t } = useTranslation("analysis");
   const { paths, dots } = useLapLines(traces, cursor);
-  const filmed = useFilmedIndex(traces);
   const endsOnly = useMemo(() => track && { ...track, sectorLines: [], cornerLines: [] }, [track]);
-  const hasMap = panes.includes("map");
-  const hasVideo = panes.includes("video") && filmed >= 0;
-  if (!hasMap && !hasVideo) return null;
   return (
     <View style={[styles.pictures, style]}>
       {hasMap && (
@@ -38,7 +34,7 @@ const Pictures = ({ comparison: { track, traces }, cursor, panes, style }) => {
           style={styles.picture}
         />
       )}
-      {hasVideo && (
+      {filmed >= 0 && (
         <View
           aria-label={t("videoOf", lapWording(traces[filmed]))}
           style={[styles.picture, styles.video, { borderColor: dots[filmed].color }]}
@@ -65,24 +61,30 @@ export const LapPanes = ({ comparison, layout, mathChannels, isLandscape }) => {
     formatAxisValue(layout.axis, at, units),
   );
   const cursorText = t("graph.position", { x, length });
-  const trackName = trackNameOf(comparison, t);
+  const filmedIndex = useFilmedIndex(comparison.traces);
+  const filmed = layout.panes.includes("video") ? filmedIndex : -1;
+  const hasMap = layout.panes.includes("map");
+  const hasPictures = hasMap || filmed >= 0;
+  const isSplit = isLandscape && hasPictures;
+  const controlStyle = isLandscape && !isSplit && styles.fill;
 
   return (
-    <View style={[styles.fill, isLandscape && styles.sideBySide]}>
-      <View style={isLandscape && styles.side}>
-        <Pictures
-          {...{ comparison, cursor }}
-          panes={layout.panes}
-          style={isLandscape ? styles.fill : { height }}
-        />
-        {/* The strip takes its room from whichever side keeps the buttons under the finger. */}
-        <View style={isLandscape && styles.upwards}>
+    <View style={[styles.fill, isSplit && styles.sideBySide]}>
+      <View style={isSplit && styles.side}>
+        {hasPictures && (
+          <Pictures
+            {...{ comparison, cursor, hasMap, filmed }}
+            style={isSplit ? styles.fill : { height }}
+          />
+        )}
+        <View style={isLandscape && (isSplit ? styles.stripAbove : styles.stripBeside)}>
           <ZoomBar
             cursor={cursor}
-            cursorText={isLandscape ? x : cursorText}
-            trackName={isLandscape && cursor.corner ? "" : trackName}
+            cursorText={isSplit ? x : cursorText}
+            trackName={isSplit && cursor.corner ? "" : trackNameOf(comparison, t)}
+            style={controlStyle}
           />
-          {cursor.isZoomed && <LapStrip cursor={cursor} cursorText={cursorText} />}
+          {cursor.isZoomed && <LapStrip {...{ cursor, cursorText }} style={controlStyle} />}
         </View>
       </View>
       <ScrollView style={styles.fill} contentContainerStyle={styles.graphs}>
@@ -100,7 +102,9 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: "row", gap: 8 },
   side: { width: "34%" },
-  upwards: { flexDirection: "column-reverse" },
+  // The strip comes and goes on the side that leaves the zoom buttons under the finger.
+  stripAbove: { flexDirection: "column-reverse" },
+  stripBeside: { flexDirection: "row-reverse" },
   pictures: { flexDirection: "row", gap: 8 },
   picture: { flex: 1, minHeight: 0, borderRadius: RADIUS.row, overflow: "hidden" },
   video: { flex: 1.3, borderWidth: 2 },

@@ -7,7 +7,11 @@ import { CornerBands } from "./CornerBands.js";
 import { ScrubArea } from "./ScrubArea.js";
 
 /** The whole lap, with the zoomed part framed. Dragging along it moves that part. */
-export const LapStrip = ({ cursor: { view, corners, length, centreOn, frame }, cursorText }) => {
+export const LapStrip = ({
+  cursor: { view, corners, length, centreOn, frame },
+  cursorText,
+  style,
+}) => {
   const { t } = useTranslation("analysis");
   const { border, tones } = usePalette();
   const part = {
@@ -16,7 +20,7 @@ export const LapStrip = ({ cursor: { view, corners, length, centreOn, frame }, c
     borderColor: tones.info.fill,
   };
   return (
-    <Row style={styles.row}>
+    <Row style={[styles.row, style]}>
       <ScrubArea
         label={t("zoom.strip")}
         valueText={cursorText}

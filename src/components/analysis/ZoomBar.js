@@ -32,8 +32,13 @@ const ZoomButtons = memo(function ZoomButtons({ corner, isZoomed, zoom, frame })
 });
 
 /** Where the cursor is, and the buttons that zoom about it. */
-export const ZoomBar = ({ cursor: { corner, isZoomed, zoom, frame }, cursorText, trackName }) => (
-  <Row style={styles.bar}>
+export const ZoomBar = ({
+  cursor: { corner, isZoomed, zoom, frame },
+  cursorText,
+  trackName,
+  style,
+}) => (
+  <Row style={[styles.bar, style]}>
     <View style={styles.place}>
       <AppText variant="secondary" numberOfLines={1}>
         <AppText variant="strong" style={styles.corner}>

@@ -96,9 +96,13 @@ const Canvas = ({ size, places, padding, dots, interactive, smallestSpanM, ...sc
         ))}
       {dots.map(({ size = DOT_SIZE, ...dot }) => {
         const { x, y } = toScreen(plane, view, dot);
-        const transform = [{ translateX: x - size / 2 }, { translateY: y - size / 2 }];
+        const transform = [{ translateX: x }, { translateY: y }];
         return (
-          <View key={dot.id} testID={`map-dot-${dot.id}`} style={[styles.dot, { transform }]}>
+          <View
+            key={dot.id}
+            testID={`map-dot-${dot.id}`}
+            style={[styles.dot, { transform, left: -size / 2, top: -size / 2 }]}
+          >
             <CarDot color={dot.color} size={size} />
           </View>
         );
@@ -127,7 +131,7 @@ export const DrawnMap = (props) => {
 };
 
 const styles = StyleSheet.create({
-  dot: { position: "absolute", left: 0, top: 0, pointerEvents: "none" },
+  dot: { position: "absolute", pointerEvents: "none" },
   buttons: {
     position: "absolute",
     zIndex: 2,

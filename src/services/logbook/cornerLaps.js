@@ -14,7 +14,7 @@ import { readFixes } from "./samples.js";
 import { getSession } from "./sessions.js";
 
 // A search of a session reads only this many of its fastest laps.
-const SEARCHED_LAPS = 12;
+const SEARCHED_LAPS = 8;
 
 const validLapsOf = async (db, sessionId) =>
   (await listLaps(db, sessionId)).filter(({ valid }) => valid).sort(fastestFirst);

@@ -3,7 +3,13 @@ import { channelGraphs } from "../../../core/analysis/graphs.js";
 import { valueAt } from "../../../core/analysis/series.js";
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { timeLaps } from "../../../core/timing/lapTimer.js";
-import { distanceM, headingBetween, lineAcross, lineCentre } from "../../../core/utils/geo.js";
+import {
+  distanceM,
+  headingBetween,
+  lineAcross,
+  lineCentre,
+  wrapDegrees,
+} from "../../../core/utils/geo.js";
 import { plotPath } from "../../../src/components/analysis/plotPath.js";
 import { findChosenLaps } from "../../../src/services/logbook/chosenLaps.js";
 import { importLog } from "../../../src/services/logbook/importLog.js";
@@ -112,6 +118,23 @@ test("graphs convert speed, work out maths channels, and leave gaps empty", () =
   expect(at(speed, 0, 12_000) * 1.609344).toBeCloseTo(at(road, 0, 12_000), 0);
   expect(at(speed, 1, 12_000)).toBeNaN();
   expect(brake).toMatchObject({ id: "brakeBar", isEmpty: true });
+});
+
+test("the car's forces come from the sensors of a phone that lies sideways in it", () => {
+  const tMs = drive.fixes.slice(1).map((fix) => fix.tMs - 50);
+  const axis = (forceOf) => ({
+    tMs,
+    values: tMs.map((_, i) => forceOf(...drive.fixes.slice(i, i + 2))),
+  });
+  const channels = {
+    phoneXG: axis((from, to) => (to.speedKph * wrapDegrees(to.heading - from.heading)) / 202.3),
+    phoneYG: axis((from, to) => (to.speedKph - from.speedKph) / 3.53),
+    phoneZG: axis(() => 1),
+  };
+  const { traces } = compareLaps([{ ...first, channels }]);
+  expect(traces[0].channelNames).toEqual(["longitudinalG", "lateralG", ...Object.keys(channels)]);
+  const [{ lines }] = channelGraphs(traces, { axis: "time", channelIds: ["longitudinalG"] }, []);
+  expect(Math.min(...lines[0].ys)).toBeCloseTo(-1.02, 1);
 });
 
 test("a drawn line keeps a narrow peak and breaks at a gap", () => {
