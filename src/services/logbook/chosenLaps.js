@@ -1,5 +1,6 @@
 import { compareLaps, isAnothers, MAX_LAPS } from "../../../core/analysis/comparison.js";
-import { fastestFirst, lapRange, lapsSameWayAs } from "../../../core/model/lap.js";
+import { bestLap, fastestFirst, lapRange, lapsSameWayAs } from "../../../core/model/lap.js";
+import { lapsDrivenBy } from "../../../core/model/lineup.js";
 import { SESSION_KINDS } from "../../../core/model/session.js";
 import { getLap, listLaps } from "./laps.js";
 import { listReferenceSessions } from "./references.js";
@@ -17,9 +18,11 @@ const suggestLaps = async (db, session) => {
   const laps = await listLaps(db, session.id);
   laps.sort(fastestFirst);
   const isTeammates = isAnothers(session) && session.track?.startLine;
-  const atTrack = isTeammates ? await listReferenceSessions(db, session.track) : [];
+  const atTrack = isTeammates
+    ? await listReferenceSessions(db, session.track, { byOwner: true })
+    : [];
   const own = atTrack.find((other) => !isAnothers(other));
-  const ownBest = own ? (await listLaps(db, own.id)).filter((lap) => lap.isBest) : [];
+  const ownBest = own ? [bestLap(lapsDrivenBy(await listLaps(db, own.id), own.lineup))] : [];
   return [...ownBest, ...lapsSameWayAs(laps[0], laps)].slice(0, 2);
 };
 
