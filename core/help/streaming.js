@@ -62,7 +62,7 @@ export const streamingPages = [
       },
       {
         heading: "Mobile data",
-        text: "In the app, watching follows the rule for “Live streaming” and is counted there. It takes about 1.4 MB an hour for each car, and stops when you leave the screen. A link's page takes 3 MB the first time it opens, and about 5 MB an hour.",
+        text: "In the app, watching follows the rule for “Live streaming” and is counted there. It takes about 1.5 MB an hour for each car, and stops when you leave the screen. A link's page takes 3 MB the first time it opens, and about 5 MB an hour.",
       },
     ],
   },

@@ -14,9 +14,10 @@ export const accessTopic = (id) => `access:${id}`;
 export const openBus = async ({ databaseUrl }, log) => {
   const topics = new EventEmitter();
 
-  const publish = (topic, event = {}) => {
+  /** An event that `isFleeting` gives way to the next of its type while the bridge is behind. */
+  const publish = (topic, event = {}, isFleeting = false) => {
     const json = JSON.stringify(event);
-    bridge?.send(`${topic} ${json}`);
+    bridge?.send(`${topic} ${json}`, isFleeting ? topic + event.type : undefined);
     topics.emit(topic, event, json);
   };
 

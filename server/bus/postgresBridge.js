@@ -1,6 +1,7 @@
 import pg from "pg";
 
 const CHANNEL = "laptimer_events";
+const NOTIFY_EACH = "select pg_notify($1, payload) from unnest($2::text[]) as payload";
 // PostgreSQL refuses a payload of 8,000 bytes.
 const MAX_PAYLOAD_BYTES = 7900;
 const MAX_WAITING_LINES = 50_000;
@@ -28,7 +29,7 @@ const intoPayloads = (lines) => {
  */
 export const openPostgresBridge = async ({ databaseUrl, log, onLine, onRecovered }) => {
   let client = null;
-  let waiting = [];
+  const waiting = new Map();
   let [isSending, isClosed] = [false, false];
   let retry;
 
@@ -60,7 +61,8 @@ export const openPostgresBridge = async ({ databaseUrl, log, onLine, onRecovered
   function lose(lost, error) {
     if (lost !== client) return;
     log.warn(`Live events between instances have stopped, and will resume: ${error.message}`);
-    [client, waiting] = [null, []];
+    client = null;
+    waiting.clear();
     lost.end();
     reconnect();
   }
@@ -69,15 +71,12 @@ export const openPostgresBridge = async ({ databaseUrl, log, onLine, onRecovered
   const flush = async () => {
     if (isSending || !client) return;
     const sender = client;
+    const payloads = intoPayloads(waiting.values());
+    waiting.clear();
     isSending = true;
-    await sender
-      .query("select pg_notify($1, payload) from unnest($2::text[]) as payload", [
-        CHANNEL,
-        intoPayloads(waiting.splice(0)),
-      ])
-      .catch((error) => lose(sender, error));
+    await sender.query(NOTIFY_EACH, [CHANNEL, payloads]).catch((error) => lose(sender, error));
     isSending = false;
-    if (waiting.length > 0) flush();
+    if (waiting.size > 0) flush();
   };
 
   await connect();
@@ -85,9 +84,11 @@ export const openPostgresBridge = async ({ databaseUrl, log, onLine, onRecovered
   const probe = setInterval(flush, TIMEOUT_MS);
 
   return {
-    send: (line) => {
+    /** A line replaces one with the same `key` that is still waiting. */
+    send: (line, key = Symbol()) => {
       if (!client) return;
-      if (waiting.push(line) > MAX_WAITING_LINES) lose(client, new Error("PostgreSQL is behind"));
+      waiting.set(key, line);
+      if (waiting.size > MAX_WAITING_LINES) lose(client, new Error("PostgreSQL is behind"));
       flush();
     },
     close: () => {

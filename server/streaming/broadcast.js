@@ -36,6 +36,7 @@ export const openBroadcast = async (app, { userId, start, reply, onReach, onErro
   const { db, bus } = app;
   const car = await openCar(db, userId, start);
   const { id } = car;
+  const topic = carTopic(id);
   const held = summaryOf(car, await listLaps(db, id));
   const latest = JSON.parse(car.latest);
   const newestMs = { sample: -Infinity, status: -Infinity };
@@ -112,8 +113,8 @@ export const openBroadcast = async (app, { userId, start, reply, onReach, onErro
     show: ({ sessionId, tMs, ...event }) => {
       if (tMs < newestMs[event.type]) return;
       newestMs[event.type] = tMs;
-      event.at = dateOf(tMs);
-      publish((latest[event.type] = event));
+      latest[event.type] = Object.assign(event, { at: dateOf(tMs), car: id });
+      bus.publish(topic, event, true);
     },
     /** Any other message, or several laps. */
     store: (messages) => writers[messages[0].type](...messages),

@@ -20,8 +20,13 @@ export const manageConnection = (socket, log) => {
     close(TRY_AGAIN_LATER, "serverError");
   };
   const every = (intervalMs, work) => {
-    const timer = setInterval(() => work()?.catch(fail), intervalMs);
-    onClose(() => clearInterval(timer));
+    const run = () => {
+      timer = setTimeout(run, intervalMs);
+      work()?.catch(fail);
+    };
+    // Connections that open together, as after a restart, must not do their work together.
+    let timer = setTimeout(run, Math.random() * intervalMs);
+    onClose(() => clearTimeout(timer));
   };
 
   socket.on("close", () => cleanUps.forEach((cleanUp) => cleanUp()));
