@@ -1,6 +1,7 @@
 import { bestLap } from "../../../core/model/lap.js";
 import { RECORD_KINDS } from "../../../core/model/session.js";
 import { newId } from "../../utils/ids.js";
+import { isDrivenBy } from "./lineups.js";
 import { atomically, insertRows } from "./writes.js";
 
 const toRow = (sessionId, lap) => ({
@@ -71,8 +72,11 @@ export const overruleLap = (db, id, valid) =>
     .where("id", "=", id)
     .execute();
 
-/** The driver's fastest valid forward lap of a track in a vehicle, with its session's start, or null. */
-export const findAllTimeBest = async (db, { trackId, vehicleId, since = 0 }) => {
+/**
+ * The fastest valid forward lap of a track in a vehicle, with its session's start, or null. It is the
+ * logbook owner's, unless another `driver` of their car is named.
+ */
+export const findAllTimeBest = async (db, { trackId, vehicleId, driver, since = 0 }) => {
   const row = await db
     .selectFrom("laps")
     .innerJoin("sessions", "sessions.id", "laps.sessionId")
@@ -83,6 +87,7 @@ export const findAllTimeBest = async (db, { trackId, vehicleId, since = 0 }) => 
     .where("reversed", "=", 0)
     .where("startedAt", ">=", since)
     .where("kind", "in", RECORD_KINDS)
+    .where(isDrivenBy(driver))
     .where("vehicleId", vehicleId ? "=" : "is", vehicleId ?? null)
     .orderBy("timeMs")
     .limit(1)
