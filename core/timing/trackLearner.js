@@ -2,7 +2,7 @@ import { planeAround } from "../utils/geo.js";
 import { corneringLevel, measureLap } from "./circuit/lapShape.js";
 import { learnCircuit } from "./circuit/learnCircuit.js";
 import { createLoopFinder } from "./circuit/loopFinder.js";
-import { findPitLane } from "./circuit/pitLane.js";
+import { findTrackEntry } from "./circuit/trackEntry.js";
 import { WHOLE_BUDGET_US } from "./jobs.js";
 import { createMotionFilter } from "./signal/motionFilter.js";
 
@@ -55,9 +55,9 @@ export const createTrackLearner = (jobs, adopt) => {
     const loopMps = (1000 * shape.lengthM) / loopMs;
     const isPaddock = cornering < PADDOCK.corneringMps2 && loopMps < PADDOCK.mps;
     if (!isPaddock && cornering > (claim?.hardest ?? 0)) {
-      const pitLane = yield* findPitLane(backlog, loop, loopMps);
+      const entry = yield* findTrackEntry(backlog, loop, loopMps);
       yield WHOLE_BUDGET_US;
-      const circuit = learnCircuit(loop, pitLane);
+      const circuit = learnCircuit(loop, entry);
       yield WHOLE_BUDGET_US;
       yield* adopt(circuit, backlog);
       claim = { cornering, loopMs, hardest: UNLAPPED_SHARE * cornering, laps: 0, lap: null };

@@ -1,7 +1,7 @@
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { timeLaps } from "../../../core/timing/lapTimer.js";
 import { distanceM, lineCentre, planeAround } from "../../../core/utils/geo.js";
-import { circling, inTurn, parked } from "../../support/drives.js";
+import { circling, during, inTurn, parked } from "../../support/drives.js";
 import { framesOf, largest, layout, ofType, runTimer } from "./support.js";
 
 describe("with no set-up", () => {
@@ -56,6 +56,21 @@ describe("with no set-up", () => {
     const { track } = timeLaps(drive.fixes, null);
     expect(track.isLineLearned).toBe(true);
     expect(distanceM(lineCentre(track.startLine), drive.track.location)).toBeLessThan(200);
+  });
+
+  test("a wait at the pit exit leaves the line back along the lane", () => {
+    const corners = layout([700, 0], [700, 300], [-700, 300], [-700, 0]);
+    const pitStops = [{ afterLap: 0, stopMs: 30_000, laneOffsetM: 20, laneM: 700, boxM: 280 }];
+    const drive = generateDrive({ corners, pitStops, rateHz: 1, receiver: "phone", runUpM: 400 });
+    const { track } = timeLaps(drive.fixes, null);
+    expect(distanceM(lineCentre(track.startLine), drive.track.location)).toBeLessThan(200);
+  });
+
+  test("a log that was cut just outside its laps keeps them all", () => {
+    const corners = layout([250, 0], [250, 400], [700, 600], [-700, 600], [-250, 400], [-250, 0]);
+    const { fixes, truth } = generateDrive({ corners, laps: 2, rateHz: 1, receiver: "phone" });
+    const cut = during(fixes, truth.timeAt(1, 0) - 4000, truth.timeAt(3, 0) + 4000);
+    expect(timeLaps(cut, null).laps).toHaveLength(2);
   });
 
   test.each([
