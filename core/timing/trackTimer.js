@@ -10,15 +10,16 @@ import { createPitWatch } from "./laps/pitWatch.js";
 import { createRunCounter } from "./laps/runCounter.js";
 import { createTrace } from "./laps/trace.js";
 import { mix } from "./numbers.js";
-import { createMotionFilter } from "./signal/motionFilter.js";
+import { createMotionFilter, SAMPLE_INTERVAL_MS } from "./signal/motionFilter.js";
 import { OUTAGE_MS } from "./signal/prediction.js";
 
-// Assumed: a log that was cut at the line has its outermost fix within this many steps of it.
-const EDGE = { steps: 1.5, slowestMps: 5 };
+// Assumed: a log that was cut at its logger's own line ends within this long, or so many steps, of ours.
+const EDGE = { ms: 500, steps: 1.5, slowestMps: 5 };
 
 /** Where the step from one point to another would have led, had the log gone on. */
 const beyond = (from, to) => {
-  const at = (name) => mix(from[name], to[name], 1 + EDGE.steps);
+  const steps = Math.max(EDGE.steps, EDGE.ms / Math.abs(to.tMs - from.tMs));
+  const at = (name) => mix(from[name], to[name], 1 + steps);
   return { tMs: at("tMs"), x: at("x"), y: at("y") };
 };
 
@@ -116,7 +117,9 @@ export const createTrackTimer = ({ track, jobs, emit, against, isOwnLap, isDelta
 
   const finish = () => {
     motion.flush().forEach(addSample);
-    if (isSteadyStep()) counter.follow([last, beyond(before, last)], before, last);
+    if (!isSteadyStep()) return;
+    const [earlier] = trace.between(last.tMs - SAMPLE_INTERVAL_MS);
+    counter.follow([last, beyond(earlier, last)], before, last);
   };
 
   const addChannels = (row) => {

@@ -1,5 +1,6 @@
 import { fitsLayoutLength } from "../../model/track.js";
 import { median } from "../../utils/statistics.js";
+import { quickestCredibleMs } from "./credibleTime.js";
 import { cutsShort } from "./route.js";
 
 // From the specification.
@@ -18,8 +19,6 @@ const VOTES = { listed: 3, holed: 0.4 };
 // Laps differ in length by the first for their lines alone, and agree within the second.
 const SAME_LINE = { metres: 15, share: 0.005 };
 const AGREE_SHARE = 0.04;
-// A time with a larger standard error is seconds out too often to stand as the best.
-const DOUBTFUL_ERROR_MS = 1500;
 const TAG_REASONS = { in: "pit", out: "pit", formation: "grid", standing: "grid" };
 const COMPARE_US_A_CRUMB = 12;
 
@@ -36,7 +35,7 @@ const seenFault = (record) => {
 /**
  * The verdicts on the laps of one direction. They rest on the usual route, that of a lap of median
  * length, so an odd first lap or a wrong listed length is outvoted as laps arrive. A record holds
- * what was seen of a lap: `route`, `tag`, `hasStopped`, `hasGap`, `hasHole` and `hasMissedLine`.
+ * what was seen of a lap: see lapRecord.js and lapTags.js.
  */
 export const createLapBook = (listedM, isPointToPoint) => {
   // `expectedM` is the usual length by position, and `isMeasured` once two laps agree on it.
@@ -75,7 +74,7 @@ export const createLapBook = (listedM, isPointToPoint) => {
   };
 
   const elect = () => {
-    const voters = open.filter((record) => record.route && !seenFault(record));
+    const voters = open.filter((record) => record.isTraced && !seenFault(record));
     if (voters.length === 0) {
       if (open.some(({ route }) => route === state.route)) state.route = null;
       return;
@@ -106,7 +105,7 @@ export const createLapBook = (listedM, isPointToPoint) => {
       state.isMeasured || (state.route && !needsComparing && fitsListing(state.route));
     const trustsListing = listedM !== null && !isRouteProven;
     const share = drivenM / (trustsListing ? listedM : (state.route?.lengthM ?? drivenM));
-    if (share < TOO_SHORT_SHARE) return "tooShort";
+    if (share < TOO_SHORT_SHARE) return hasHole ? "gap" : "tooShort";
     if (share > TWO_LAPS_SHARE) return hasHole ? "gap" : "missedLine";
     const isUnderListing = trustsListing && !hasHole && route?.pathM < listedM && share < 1;
     return isCut || (isUnderListing && !fitsListing(route)) ? "cut" : null;
@@ -115,16 +114,19 @@ export const createLapBook = (listedM, isPointToPoint) => {
   /** Judges the open laps afresh. It sets each one's `invalidReason`, and returns them. */
   const review = () => {
     elect();
+    for (const record of open) record.invalidReason = seenFault(record) ?? lengthFault(record);
+    const clean = open.filter((record) => !record.invalidReason);
+    const leastMs = Math.min(
+      closedBest?.timeMs ?? Infinity,
+      quickestCredibleMs(clean, state.route),
+    );
     state.best = closedBest;
-    for (const record of open) {
-      record.invalidReason = seenFault(record) ?? lengthFault(record);
-      const isCandidate = !record.invalidReason && record.errorMs < DOUBTFUL_ERROR_MS;
-      if (isCandidate) state.best = quicker(state.best, record);
+    for (const record of clean) {
+      if (record.timeMs < leastMs) record.invalidReason = "poorFix";
+      else state.best = quicker(state.best, record);
     }
-    const bestMs = state.best?.timeMs ?? Infinity;
-    for (const record of open) {
-      if (record.timeMs < bestMs) record.invalidReason ??= "poorFix";
-      if (record.timeMs > TOO_SLOW_TIMES * bestMs) record.invalidReason ??= "tooSlow";
+    for (const record of clean) {
+      if (record.timeMs > TOO_SLOW_TIMES * state.best.timeMs) record.invalidReason = "tooSlow";
     }
     return open;
   };

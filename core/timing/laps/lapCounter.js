@@ -1,5 +1,6 @@
 import { median } from "../../utils/statistics.js";
 import { GRACE_M, wayOfHeading } from "./gate.js";
+import { missedPasses } from "./missedPasses.js";
 import { createPassWatch } from "./passes.js";
 import { placeOfCar, routeOf, senseOf, valueAt } from "./route.js";
 import { createUsualCrossing, isSlowBeside } from "./usualCrossing.js";
@@ -75,18 +76,23 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
   };
 
   const isOnLineStretch = (pass) => {
-    if (pass.isOnRoute || usual.hasApproachOf(pass)) return true;
-    if (pass.way !== usual.way || senseOf(loop, pass) < 0) return false;
+    if (pass.isOnRoute) return true;
+    if (pass.way !== usual.way) return false;
     const isNear = usual.asideM(pass) < MISPLACED_LINE.metres;
-    if (isNear && isDue(start, pass, usualRoute().lengthM)) return true;
-    if (isOnOtherStretch(pass)) return false;
-    return !usual.isAside(pass) || (isSlowBeside(pass, usual.speed) && hasBeenRound(pass));
+    const isOnTime = isDue(start, pass, usualRoute().lengthM);
+    if (!isOnTime && (isOnOtherStretch(pass) || !(isNear || hasBeenRound(pass)))) return false;
+    if (usual.hasApproachOf(pass)) return true;
+    if (senseOf(loop, pass) < 0) return false;
+    const mayBeLane = isSlowBeside(pass, usual.speed) && hasBeenRound(pass);
+    return (isNear && (isOnTime || !usual.isAside(pass))) || (mayBeLane && !isOnOtherStretch(pass));
   };
 
   const closesLoop = (first, pass) => {
     if (first.way !== pass.way || !isLapApart(first, pass)) return false;
     if (pass.travelM - first.travelM < ROUND_SHARE * timer.route()?.lengthM) return false;
     if (loop && senseOf(loop, first) * senseOf(loop, pass) < 0) return false;
+    if (loop && senseOf(loop, pass) > 0 && isOnOtherStretch(pass)) return false;
+    if (first.isUnseen || pass.isUnseen) return (first.isUnseen ? pass : first).beyondM <= GRACE_M;
     const alone = createUsualCrossing(first.way);
     alone.add(first);
     const [slower, faster] = first.speed < pass.speed ? [first, pass] : [pass, first];
@@ -97,7 +103,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     if (isSlowBeside(first, pass.speed)) return first.beyondM <= 0 && pass.beyondM <= GRACE_M;
     return (
       (first.isAtEdge && pass.isAtEdge) ||
-      !alone.isAside(pass) ||
+      (!alone.isAside(pass) && alone.asideM(pass) < metres) ||
       alone.hasApproachOf(pass) ||
       isDue(first, pass, timer.lapLengthM()) ||
       (first.isFromPits && slower === first && pass.beyondM <= 0 && first.beyondM <= 0)
@@ -105,13 +111,13 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
   };
 
   /** How much nearer the gate's middle another stretch of this loop passed. The nearest is meant. */
-  const rivalLeadM = (first, pass) => {
+  const rivalLeadM = (first, pass, pick = median) => {
     const speed = Math.max(first.speed, pass.speed);
     const own = [first, pass].filter((one) => !isSlowBeside(one, speed));
     const rivals = loose.filter(
       ({ tMs, isInPit, isUnseen }) => tMs > first.tMs && !isInPit && !isUnseen,
     );
-    return median(own.map(offCentreM)) - Math.min(...rivals.map(offCentreM));
+    return pick(own.map(offCentreM)) - Math.min(...rivals.map(offCentreM));
   };
 
   /** Counts all passes again, but for those on the stretch that was taken for the line's. */
@@ -125,7 +131,8 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
 
   const isOutvoted = (pass) => {
     if (!trial || pass.isUnseen || start.isUnseen) return false;
-    const laps = trial.leadsM.push(rivalLeadM(start, pass));
+    // Each lap is judged by its better end, or one stray pass would vote twice.
+    const laps = trial.leadsM.push(rivalLeadM(start, pass, (ends) => Math.min(...ends)));
     if (laps > 1 && median(trial.leadsM) > HANDICAP_M) return true;
     if (laps === TRIAL_LAPS) trial = null;
     return false;
@@ -134,15 +141,16 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
   const adopt = (first, pass) => {
     forwardWay ??= pass.way;
     usual = createUsualCrossing(pass.way);
-    const passes = [first, pass];
-    loop = routeOf(trace.between(first.tMs, pass.tMs), first, pass);
+    const missed = missedPasses(first, pass, loose, trace);
+    const passes = [first, ...missed, pass];
+    loop = routeOf(trace.between(passes.at(-2).tMs, pass.tMs), passes.at(-2), pass);
     // Now that the lap's length is known, it may account for passes that were too far out before.
     for (const earlier of [...loose].reverse()) {
       const isLaneOutside = earlier.beyondM > 0 && isSlowBeside(earlier, pass.speed);
       if (earlier.way !== pass.way || isLaneOutside || senseOf(loop, earlier) < 0) continue;
       if (isDue(earlier, passes[0], loop.lengthM)) passes.unshift(earlier);
     }
-    passes.forEach(usual.add);
+    passes.filter((each) => !missed.includes(each)).forEach(usual.add);
     passes.forEach((each, i) => count(each, passes[i - 1]));
   };
 
@@ -164,6 +172,9 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
       if (!trial) trace.forgetBefore(start.tMs);
       // A car that was counted in the pit lane may come back out before the line.
       const isRestart = usual.isInLane(start) && !hasBeenRound(pass);
+      if (!isDue(start, pass, usualRoute().lengthM)) {
+        for (const missed of missedPasses(start, pass, loose, trace)) count(missed, start);
+      }
       usual.add(pass);
       count(pass, isRestart ? null : start);
     } else {

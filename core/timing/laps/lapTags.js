@@ -1,5 +1,6 @@
+import { isPrecise } from "../signal/receiverWatch.js";
 import { offsetOnGateM } from "./gate.js";
-import { isSlowBeside } from "./usualCrossing.js";
+import { isSlowBeside, TRACK_SIDE_M } from "./usualCrossing.js";
 
 const TAGS = { pit: { to: "in", from: "out" }, grid: { to: "formation", from: "standing" } };
 
@@ -14,11 +15,10 @@ const GRID = { asideM: 12, bend: 0.05 };
 const SETTING_OUT_M = 250;
 // A spin stops a car for less.
 const LONGEST_SPIN_MS = 20_000;
-// A car this far beside the usual crossing, and further than its receiver strays, took another road.
-const MISSED_LINE = { metres: 40, sigmas: 4 };
+// A car this far beside the usual crossing took another road. Only a dedicated receiver can show it.
+const MISSED_LINE_M = 45;
 
-const isMissed = (pass) =>
-  pass.usual.asideM(pass) > MISSED_LINE.metres + MISSED_LINE.sigmas * pass.usual.strayM(pass);
+const isMissed = (pass) => isPrecise(pass.sample) && pass.usual.asideM(pass) > MISSED_LINE_M;
 
 export const laneLengthM = (lapM) =>
   Math.min(LONGEST_LANE.metres, LONGEST_LANE.lapShare * (lapM ?? Infinity));
@@ -34,7 +34,9 @@ const passageOf = (pass, pits, lapM) => {
     Math.max(usual.asideM(pass), usual.asideM({ offsetM: offsetOnGateM(pits.gate, stop) })) <
       GRID.asideM + usual.strayM(pass) + GRID.bend * awayM(stop);
   if (stops.some(isOnGrid)) return { via: "grid", stops };
-  const isSettingOut = pass.travelM < SETTING_OUT_M && isSlowBeside(pass, usual.speed);
+  const isSettingOut =
+    pass.travelM < SETTING_OUT_M &&
+    (isSlowBeside(pass, usual.speed) || (isSlowed && usual.asideM(pass) > TRACK_SIDE_M));
   const isInLane = isSettingOut || usual.isInLane(pass) || stops.some(pits.isPitStop);
   return isInLane ? { via: "pit", stops } : { stops: [] };
 };

@@ -12,6 +12,8 @@ const AWAY_M = 40;
 const APPROACH = { strideM: 60, count: 8, fewest: 3 };
 // Fitted: how far two approaches along one stretch differ in shape, and lie apart, for each place.
 const SAME_APPROACH = { metres: 8, sigmas: 2, metresAPlace: 2, shiftMAPlace: 8 };
+// Fitted: with more allowed for a receiver, the stretches of a kart track all look alike.
+const MOST_STRAY_M = 10;
 // Assumed: a car keeps within this ratio of the usual pace through a gap in the fixes.
 const GAP_PACE_RATIO = 3;
 const LONGEST_CHORD_MS = 30_000;
@@ -26,7 +28,8 @@ export const isSameApproach = (one, other) => {
   const mean = (valueOf) => apart.reduce((sum, step) => sum + valueOf(step), 0) / count;
   const [shiftX, shiftY] = [mean(({ x }) => x), mean(({ y }) => y)];
   const { metres, sigmas, metresAPlace, shiftMAPlace } = SAME_APPROACH;
-  const slackM = metres + sigmas * Math.max(one.strayM, other.strayM) + metresAPlace * count;
+  const strayM = Math.min(MOST_STRAY_M, Math.max(one.strayM, other.strayM));
+  const slackM = metres + sigmas * strayM + metresAPlace * count;
   return (
     lengthOf(shiftX, shiftY) < shiftMAPlace * count &&
     mean(({ x, y }) => lengthOf(x - shiftX, y - shiftY)) < slackM
@@ -35,7 +38,7 @@ export const isSameApproach = (one, other) => {
 
 /**
  * Sees each pass of a gate, on it or beyond its ends, and judges none. A pass is a crossing with
- * `travelM`, `strayM`, its `approach`, and `awayMs`, the time spent away from the gate so far.
+ * `travelM`, `strayM`, its slip and `approach`, and `awayMs`, the time spent away from the gate so far.
  * One that fell in a gap `isUnseen`, and `isOnRoute` if the usual route shows that it took place.
  */
 export const createPassWatch = (gate, trace, onPass) => {
@@ -55,6 +58,8 @@ export const createPassWatch = (gate, trace, onPass) => {
       travelM,
       awayMs,
       strayM: to.strayM,
+      slipM: lengthOf(to.slipX, to.slipY),
+      slipAsideM: to.slipX * gate.normalY - to.slipY * gate.normalX,
       sample: to.sample,
       approach: trace.placesBefore(travelM, APPROACH.strideM, APPROACH.count),
     });

@@ -15,7 +15,7 @@ const SHORT_CUT = { metres: 20, sigmas: 6 };
 
 /** Whether nothing is known of how far the car went since the sample before. */
 const isBlind = ({ dopplerSpeed, hasJumped, gapMs }) =>
-  dopplerSpeed === null ? hasJumped || gapMs > OUTAGE_MS : gapMs > 2 * OUTAGE_MS;
+  hasJumped || gapMs > (dopplerSpeed === null ? 1 : 2) * OUTAGE_MS;
 
 const pointAt = (tMs, from, to) => {
   const at = (name) => mix(from[name], to[name], (tMs - from.tMs) / (to.tMs - from.tMs));

@@ -92,6 +92,7 @@ export const createRunCounter = ({ gate, finishGate, headingDeg, track, trace, t
       errorMs: LAUNCH_ERROR_SHARE * (tMs - rest.tMs),
       travelM,
       strayM,
+      slipM: 0,
       sample: point.sample,
     });
   };

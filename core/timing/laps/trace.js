@@ -7,17 +7,21 @@ const MOST_POINTS = 9000;
 // Fitted: a receiver's swings are twice its measured error. Its slow drift cannot be measured from
 // one fix to the next, and is taken as half of the accuracy that it claims, within reason.
 const STRAY = { errors: 2, accuracyShare: 0.5, mostDriftM: 5 };
+// Assumed: a position that slips from its speed and heading by more each second than its usual error
+// and this share of the speed is on an excursion, which lasts about this long.
+const EXCURSION = { speedShare: 0.04, memoryMs: 25_000 };
 const PARKED = { mps: 1, intervalMs: 1000 };
 
 /**
- * The recent drive, as points `{tMs, x, y, speed, strayM, travelM, path, sample}`. `strayM` is how far
- * the place may be off, as a standard deviation. `travelM` sums the speed,
- * so a stray position adds nothing to it. `path` is the timed path since the sample
- * before, which is empty after a gap that is too long to time a gate across.
+ * The recent drive, as points `{tMs, x, y, speed, strayM, slipX, slipY, travelM, path, sample}`.
+ * `strayM` is how far the place may be off, as a standard deviation, and the slip is how far an
+ * excursion has lately moved it. `travelM` sums the speed, so a stray position adds nothing to it.
+ * `path` is the timed path since the sample before, which is empty after a gap too long to time.
  */
 export const createTrace = () => {
   const points = [];
   let last = null;
+  let [slipX, slipY] = [0, 0];
 
   const stepM = (sample) => {
     const bySpeedM = ((last.speed + sample.speed) * sample.gapMs) / 2000;
@@ -26,12 +30,23 @@ export const createTrace = () => {
     return sample.gapMs > LONGEST_BRIDGE_MS ? chordM : Math.max(chordM, bySpeedM);
   };
 
+  const followExcursion = (sample) => {
+    const kept = EXCURSION.memoryMs / (EXCURSION.memoryMs + sample.gapMs);
+    slipX *= kept;
+    slipY *= kept;
+    const usualM = ((sample.errorM + EXCURSION.speedShare * sample.speed) * sample.gapMs) / 1000;
+    if (sample.bearing === null || sample.slipX ** 2 + sample.slipY ** 2 < usualM ** 2) return;
+    slipX += sample.slipX;
+    slipY += sample.slipY;
+  };
+
   const add = (sample, path) => {
     const { tMs, x, y, speed, errorM, accuracyM } = sample;
     const driftM = Math.min(STRAY.mostDriftM, STRAY.accuracyShare * accuracyM);
-    const strayM = lengthOf(STRAY.errors * errorM, driftM);
     const travelM = last ? last.travelM + stepM(sample) : 0;
-    last = { tMs, x, y, speed, strayM, travelM, path, sample };
+    if (last) followExcursion(sample);
+    const strayM = lengthOf(STRAY.errors * errorM, driftM);
+    last = { tMs, x, y, speed, strayM, slipX, slipY, travelM, path, sample };
     const sinceMs = points.length > 0 ? tMs - points[points.length - 1].tMs : Infinity;
     const isKept = speed > PARKED.mps || sinceMs >= PARKED.intervalMs;
     if (isKept && points.push(last) > 1.1 * MOST_POINTS) {
@@ -50,8 +65,9 @@ export const createTrace = () => {
       const wantedM = travelM - strideM * (places.length + 1);
       if (to.tMs - from.tMs > LONGEST_BRIDGE_MS) break;
       const share = (wantedM - from.travelM) / (to.travelM - from.travelM);
+      const at = (name) => mix(from[name], to[name], share);
       if (from.travelM >= wantedM) i--;
-      else places.push({ x: mix(from.x, to.x, share), y: mix(from.y, to.y, share) });
+      else places.push({ tMs: at("tMs"), x: at("x"), y: at("y"), travelM: wantedM });
     }
     return places;
   };

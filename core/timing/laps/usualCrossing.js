@@ -7,6 +7,8 @@ const VOTERS = 7;
 export const TRACK_SIDE_M = 7;
 // Physical: for a normal error, the standard deviation is this many median deviations.
 const SIGMAS_A_MEDIAN = 1.48;
+// Assumed: the slip shows at least this share of an excursion, whose slow part it misses.
+const SLIP_SEEN_SHARE = 0.6;
 // Assumed: a pit lane is driven at under this share of racing speed. Physical: limits end at 80 km/h.
 const LANE = { speedShare: 0.6, fastestMps: 25 };
 
@@ -30,7 +32,13 @@ export const createUsualCrossing = (way) => {
     scatterM = SIGMAS_A_MEDIAN * median(voters.map(asideM));
   };
 
-  const asideM = ({ offsetM, isUnseen }) => (isUnseen ? 0 : Math.abs(offsetM - usual.offsetM));
+  /** How far beside the usual place a pass lies, less what an excursion of the fixes explains. */
+  const asideM = ({ offsetM, slipAsideM = 0, isUnseen }) => {
+    if (isUnseen) return 0;
+    const seenM = offsetM - usual.offsetM;
+    const explainedM = Math.max(0, (Math.sign(seenM) * slipAsideM) / SLIP_SEEN_SHARE);
+    return Math.max(0, Math.abs(seenM) - explainedM);
+  };
   /** How far this receiver is seen to stray at the line, as a standard deviation. */
   const strayM = (pass) => Math.max(pass.strayM, scatterM);
   const isAside = (pass) => asideM(pass) > Math.hypot(TRACK_SIDE_M, 2 * strayM(pass));

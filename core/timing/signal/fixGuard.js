@@ -5,6 +5,8 @@ const WRAP_SLACK_MS = 10_000;
 // Assumed: a leap of the clock is believed once it has lasted this long, or the car has gone further
 // than it could between two fixes.
 const LEAP = { suspectMs: 10_000, fixes: 8, lastsMs: 3000, steps: 2, slackM: 10 };
+// Assumed: no car stops dead from this speed between two fixes, and no parked fix wanders as fast.
+const MOVING_KPH = 20;
 const FASTEST_KPH = 700;
 const NONE = [];
 
@@ -38,6 +40,13 @@ export const createFixGuard = () => {
     return hasLasted || hasMoved ? leapt : NONE;
   };
 
+  /** Android gives 0 for a speed or a heading that it does not have. */
+  const isFalseStop = (fix) =>
+    fix.speedKph === 0 &&
+    last !== null &&
+    (last.speedKph ?? Infinity) > MOVING_KPH &&
+    3600 * distanceM(last, fix) > MOVING_KPH * (fix.tMs - lastMs);
+
   const admit = (fix) => {
     if (!Number.isFinite(fix?.tMs) || !isPlace(fix)) return NONE;
     wrappedMs -= wrapAt(fix.tMs);
@@ -51,6 +60,7 @@ export const createFixGuard = () => {
       heading: within(fix.heading, 0, 360),
       accuracyM: within(fix.accuracyM, Number.MIN_VALUE, Number.MAX_VALUE),
     };
+    if (isFalseStop(clean)) [clean.speedKph, clean.heading] = [null, null];
     const isLeap = tMs - lastMs > LEAP.suspectMs && last !== null;
     const admitted = isLeap ? followLeap(clean) : [clean];
     if (admitted === NONE) return NONE;

@@ -117,6 +117,24 @@ describe.each([
     expect(largest(lapErrors(laps, truth))).toBeLessThan(250);
   });
 
+  test("a log that ends a few metres short of the line keeps its last lap", () => {
+    const { track, fixes, truth } = drive({ laps: 2 });
+    const { laps } = timeLaps(during(fixes, 0, truth.timeAt(3, 0) - 300), track);
+    expect(verdicts(laps)).toEqual(VALID(2));
+    expect(largest(lapErrors(laps, truth))).toBeLessThan(250);
+  });
+
+  test("a log that begins on a fast pit exit road opens with an out-lap", () => {
+    const corners = layout([700, 0], [700, 300], [-700, 300], [-700, 0]);
+    const onRoad = (lap, share) => bump(lap + share, 1, 0.15);
+    const pace = (lap, share) => 1 - 0.35 * onRoad(lap, share);
+    const offsetM = (lap, share) => 14 * onRoad(lap, share);
+    const { track, fixes, truth } = drive({ corners, laps: 3, pace, offsetM, runUpM: 600 });
+    const rolling = during(fixes, truth.timeAt(1, 0) - 5000, Infinity);
+    expect(rolling[0].speedKph).toBeGreaterThan(90);
+    expect(verdictsOf({ fixes: rolling, track })).toEqual(["out", ...VALID(2)]);
+  });
+
   test("loops of the paddock beside the line add no valid lap, before or after", () => {
     const { track, fixes } = drive({ corners: HORSESHOE, vehicle: "kart" });
     const paddock = circling(beside(track, -35, -65), 35, 5, 4);
