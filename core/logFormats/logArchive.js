@@ -4,6 +4,7 @@ import { strFromU8, strToU8, Unzip, UnzipPassThrough, unzipSync, zipSync } from 
 import { z } from "zod";
 import { longList, MAX_LAPS, smallValue } from "../api/logLimits.js";
 import { lapSchema } from "../model/lap.js";
+import { lineupSchema } from "../model/lineup.js";
 import { SESSION_KINDS } from "../model/session.js";
 import { trackSchema } from "../model/track.js";
 import { t } from "../text/i18n.js";
@@ -35,6 +36,7 @@ const SHARED_SHAPE = {
       vehicleName: text.nullable(),
       startedAt: epochMs,
       endedAt: epochMs.nullable(),
+      lineup: lineupSchema.nullish(),
     }),
   ),
   laps: longList(lapSchema, MAX_LAPS),

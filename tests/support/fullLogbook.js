@@ -1,3 +1,4 @@
+import { startingLineup } from "../../core/model/lineup.js";
 import { PRIVATE_SESSION_TABLES, TABLES } from "../../src/services/cloud/backup/backedUp.js";
 import { DEFAULT_LAYOUT, saveLayout } from "../../src/services/logbook/analysisLayouts.js";
 import { noteCameraStart } from "../../src/services/logbook/clips.js";
@@ -41,6 +42,7 @@ export const fillLogbook = async (phone) => {
     vehicleId: vehicle.id,
     notes: "secret line",
     conditions: "wet",
+    lineup: startingLineup({ drivers: ["Ana", "Ben"], owner: "Ana" }),
     options: { referenceLapId: "secret" },
     deviceIds: ["secret"],
   });
