@@ -89,7 +89,7 @@ export const createExporter = ({
     if (!available) {
       throw new Error(t("video:errors.noFfmpeg"));
     }
-    for (const clip of footage.clips) {
+    for (const clip of new Set(footage.parts.map((part) => part.clip))) {
       await transfer(() => cloud.uploadClip(clip.id, { approved: isApproved() }), signal);
     }
   };

@@ -1,10 +1,21 @@
 import { exportRequestSchema, RESULT_HOLD_MS, TICK_MS } from "../../../core/api/exportRequest.js";
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { overlaySubtitles } from "../../../server/exports/overlay.js";
+import { createSampleWriter } from "../../../src/services/logbook/sampleWriter.js";
 import { takesOf } from "../../../src/services/video/clipTimeline.js";
 import { filmedLaps, planExport } from "../../../src/services/video/exportPlan.js";
 import { backwards, inTurn, parked } from "../../support/drives.js";
 import { clipRow, exportOf, openDrivenSession, openSessionOf } from "../../support/videoSession.js";
+
+const mockChannelRows = [];
+jest.mock("../../../core/timing/lapTimer.js", () => {
+  const real = jest.requireActual("../../../core/timing/lapTimer.js");
+  const createLapTimer = (options) => {
+    const timer = real.createLapTimer(options);
+    return { ...timer, addChannels: (row) => mockChannelRows.push(row) && timer.addChannels(row) };
+  };
+  return { ...real, createLapTimer };
+});
 
 let driven;
 beforeAll(async () => (driven = await openDrivenSession([30_000, 31_200, 30_400])));
@@ -164,6 +175,17 @@ describe("the overlay", () => {
     }
     const nearFinishMs = exported.overlay.delta.valuesMs.at(-RESULT_HOLD_MS / TICK_MS - 3);
     expect(Math.abs((nearFinishMs ?? NaN) - Math.max(0, second - first))).toBeLessThan(60);
+  });
+
+  test("the timer gets the phone's motion, from before the lap on", async () => {
+    const own = await openSessionOf(driven.drive);
+    const times = [own.laps[0].startMs, own.laps[1].startMs + 50];
+    const writer = createSampleWriter(own.db, own.session.id);
+    for (const tMs of times)
+      writer.addChannels({ tMs, deviceId: "phone", channels: { phoneZG: 1 } });
+    await writer.close();
+    await exportOf(own, 1, 1);
+    expect(mockChannelRows).toMatchObject(times.map((tMs) => ({ tMs, channels: { phoneZG: 1 } })));
   });
 
   test("a reversed lap is compared only with laps that ran its way", async () => {
