@@ -27,7 +27,7 @@ export const TimeChart = ({ times, labelOf, describe }) => {
   const seconds = shown.map(({ timeMs }) => timeMs / 1000);
   const [fastest, slowest] = [Math.min(...seconds), Math.max(...seconds)];
   const margin = Math.max(0.1, (slowest - fastest) / 10);
-  const label = (value) => formatLapTime(value * 1000, 1);
+  const label = (value) => formatLapTime(value * 1000, slowest - fastest < 0.5 ? 2 : 1);
   return (
     <Card testID="time-chart" style={styles.card}>
       <LineChart
