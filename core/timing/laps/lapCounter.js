@@ -138,6 +138,17 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     return false;
   };
 
+  const countOn = (pass) => {
+    if (!trial) trace.forgetBefore(start.tMs);
+    // A car that was counted in the pit lane may come back out before the line.
+    const isRestart = usual.isInLane(start) && !hasBeenRound(pass);
+    if (!isRestart && !isDue(start, pass, usualRoute().lengthM)) {
+      for (const missed of missedPasses(start, pass, loose, trace)) count(missed, start);
+    }
+    usual.add(pass);
+    count(pass, isRestart ? null : start);
+  };
+
   const adopt = (first, pass) => {
     forwardWay ??= pass.way;
     usual = createUsualCrossing(pass.way);
@@ -169,14 +180,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     if (usual && isOnLineStretch(pass)) {
       pass.usual = usual;
       if (isOutvoted(pass)) return recount();
-      if (!trial) trace.forgetBefore(start.tMs);
-      // A car that was counted in the pit lane may come back out before the line.
-      const isRestart = usual.isInLane(start) && !hasBeenRound(pass);
-      if (!isDue(start, pass, usualRoute().lengthM)) {
-        for (const missed of missedPasses(start, pass, loose, trace)) count(missed, start);
-      }
-      usual.add(pass);
-      count(pass, isRestart ? null : start);
+      countOn(pass);
     } else {
       const from = loose.findLast((first) => closesLoop(first, pass));
       if (!from || rivalLeadM(from, pass) > 0) {

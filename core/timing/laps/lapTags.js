@@ -11,7 +11,7 @@ const LONGEST_LANE = { metres: 600, lapShare: 0.4 };
 const UP_TO_SPEED_SHARE = 0.75;
 // The grid is on the line's own straight, which may bend by this much for each metre.
 const GRID = { asideM: 12, bend: 0.05 };
-// A car that is slow at the line this soon after its log began is leaving the pits.
+// A car that is slow at the line this soon after its log began is leaving the pits, aside or not.
 const SETTING_OUT_M = 250;
 // A spin stops a car for less.
 const LONGEST_SPIN_MS = 20_000;
@@ -35,8 +35,9 @@ const passageOf = (pass, pits, lapM) => {
       GRID.asideM + usual.strayM(pass) + GRID.bend * awayM(stop);
   if (stops.some(isOnGrid)) return { via: "grid", stops };
   const isSettingOut =
-    pass.travelM < SETTING_OUT_M &&
-    (isSlowBeside(pass, usual.speed) || (isSlowed && usual.asideM(pass) > TRACK_SIDE_M));
+    isSlowed && usual.asideM(pass) > TRACK_SIDE_M
+      ? pass.travelM < laneLengthM(lapM)
+      : pass.travelM < SETTING_OUT_M && isSlowBeside(pass, usual.speed);
   const isInLane = isSettingOut || usual.isInLane(pass) || stops.some(pits.isPitStop);
   return isInLane ? { via: "pit", stops } : { stops: [] };
 };

@@ -102,7 +102,7 @@ export const createPassWatch = (gate, trace, onPass) => {
     if (Math.abs(pastM) > Math.max(DRIVEN.metres, DRIVEN.accuracies * to.sample.accuracyM)) {
       approachedFrom = pastM < 0 ? -1 : 1;
     }
-    if ((from.x - gate.x) ** 2 + (from.y - gate.y) ** 2 > AWAY_M ** 2) awayMs += to.tMs - from.tMs;
+    if (lengthOf(from.x - gate.x, from.y - gate.y) > AWAY_M) awayMs += to.tMs - from.tMs;
     if (to.path.length > 0) follow(to.path, from, to);
     else bridge(from, to, route);
   };

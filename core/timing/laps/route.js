@@ -15,7 +15,7 @@ const SHORT_CUT = { metres: 20, sigmas: 6 };
 
 /** Whether nothing is known of how far the car went since the sample before. */
 const isBlind = ({ dopplerSpeed, hasJumped, gapMs }) =>
-  hasJumped || gapMs > (dopplerSpeed === null ? 1 : 2) * OUTAGE_MS;
+  dopplerSpeed === null ? hasJumped || gapMs > OUTAGE_MS : gapMs > 2 * OUTAGE_MS;
 
 const pointAt = (tMs, from, to) => {
   const at = (name) => mix(from[name], to[name], (tMs - from.tMs) / (to.tMs - from.tMs));
@@ -111,7 +111,7 @@ export const valueAt = ({ crumbs }, { index, share }, name) =>
   mix(crumbs[index][name], crumbs[index + 1][name], share);
 
 /** The crumbs of `lap` that lie on `usual`, in its order, each with its place there. */
-const align = (lap, usual) => {
+const align = (lap, usual, longestSkipM) => {
   const reachM = onRouteM(Math.max(lap.strayM, usual.strayM));
   const indexAt = (metres) =>
     floorIndex(usual.crumbs.length, (i) => usual.crumbs[i].travelM, metres);
@@ -128,8 +128,9 @@ const align = (lap, usual) => {
     const due = indexAt(dueM + SEARCH_M);
     const place =
       placeOn(usual, crumb, reachM, heading, mark.place.index, due) ??
-      // The rest of the lap is a long search, and a stray fix may lie on another stretch.
-      (i % 3 === 0 && before !== mark.crumb ? placeOn(usual, crumb, reachM, heading, due) : null);
+      // One stray fix may lie on a later stretch.
+      (before !== mark.crumb &&
+        placeOn(usual, crumb, reachM, heading, due, indexAt(dueM + longestSkipM)));
     if (place) marks.push({ crumb, place });
   }
   marks.push(atLine(lap.crumbs.at(-1), usual.crumbs.length - 2, 1));
@@ -144,7 +145,7 @@ export const cutsShort = (lap, usual) => {
   const leastM = SHORT_CUT.metres + SHORT_CUT.sigmas * Math.max(lap.strayM, usual.strayM);
   const mostM = 2 * (usual.lengthM - lap.lengthM);
   if (mostM < leastM) return false;
-  return align(lap, usual).some((from, i, marks) => {
+  return align(lap, usual, mostM).some((from, i, marks) => {
     const to = marks[Math.min(i + 3, marks.length - 1)];
     const own = (name) => to.crumb[name] - from.crumb[name];
     const usually = (name) => valueAt(usual, to.place, name) - valueAt(usual, from.place, name);

@@ -12,6 +12,11 @@ const STRAY = { errors: 2, accuracyShare: 0.5, mostDriftM: 5 };
 const EXCURSION = { speedShare: 0.04, memoryMs: 25_000 };
 const PARKED = { mps: 1, intervalMs: 1000 };
 
+const isOnExcursion = ({ slipX, slipY, bearing, errorM, speed, gapMs }) => {
+  const usualM = ((errorM + EXCURSION.speedShare * speed) * gapMs) / 1000;
+  return bearing !== null && slipX * slipX + slipY * slipY > usualM * usualM;
+};
+
 /**
  * The recent drive, as points `{tMs, x, y, speed, strayM, slipX, slipY, travelM, path, sample}`.
  * `strayM` is how far the place may be off, as a standard deviation, and the slip is how far an
@@ -21,7 +26,6 @@ const PARKED = { mps: 1, intervalMs: 1000 };
 export const createTrace = () => {
   const points = [];
   let last = null;
-  let [slipX, slipY] = [0, 0];
 
   const stepM = (sample) => {
     const bySpeedM = ((last.speed + sample.speed) * sample.gapMs) / 2000;
@@ -30,21 +34,14 @@ export const createTrace = () => {
     return sample.gapMs > LONGEST_BRIDGE_MS ? chordM : Math.max(chordM, bySpeedM);
   };
 
-  const followExcursion = (sample) => {
-    const kept = EXCURSION.memoryMs / (EXCURSION.memoryMs + sample.gapMs);
-    slipX *= kept;
-    slipY *= kept;
-    const usualM = ((sample.errorM + EXCURSION.speedShare * sample.speed) * sample.gapMs) / 1000;
-    if (sample.bearing === null || sample.slipX ** 2 + sample.slipY ** 2 < usualM ** 2) return;
-    slipX += sample.slipX;
-    slipY += sample.slipY;
-  };
-
   const add = (sample, path) => {
     const { tMs, x, y, speed, errorM, accuracyM } = sample;
     const driftM = Math.min(STRAY.mostDriftM, STRAY.accuracyShare * accuracyM);
     const travelM = last ? last.travelM + stepM(sample) : 0;
-    if (last) followExcursion(sample);
+    const kept = EXCURSION.memoryMs / (EXCURSION.memoryMs + sample.gapMs);
+    const isSlipping = isOnExcursion(sample);
+    const slipX = last ? kept * last.slipX + (isSlipping ? sample.slipX : 0) : 0;
+    const slipY = last ? kept * last.slipY + (isSlipping ? sample.slipY : 0) : 0;
     const strayM = lengthOf(STRAY.errors * errorM, driftM);
     last = { tMs, x, y, speed, strayM, slipX, slipY, travelM, path, sample };
     const sinceMs = points.length > 0 ? tMs - points[points.length - 1].tMs : Infinity;

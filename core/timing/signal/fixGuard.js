@@ -28,6 +28,7 @@ export const createFixGuard = () => {
 
   const wrapAt = (tMs) => {
     const stepMs = tMs + wrappedMs - lastMs;
+    if (stepMs > -WRAP_SLACK_MS && stepMs < WRAP_SLACK_MS) return 0;
     const days = Math.round(stepMs / DAY_MS);
     return Math.abs(stepMs - days * DAY_MS) < WRAP_SLACK_MS ? days * DAY_MS : 0;
   };
@@ -40,9 +41,7 @@ export const createFixGuard = () => {
     return hasLasted || hasMoved ? leapt : NONE;
   };
 
-  /** Android gives 0 for a speed or a heading that it does not have. */
-  const isFalseStop = (fix) =>
-    fix.speedKph === 0 &&
+  const isStillMoving = (fix) =>
     last !== null &&
     (last.speedKph ?? Infinity) > MOVING_KPH &&
     3600 * distanceM(last, fix) > MOVING_KPH * (fix.tMs - lastMs);
@@ -60,7 +59,9 @@ export const createFixGuard = () => {
       heading: within(fix.heading, 0, 360),
       accuracyM: within(fix.accuracyM, Number.MIN_VALUE, Number.MAX_VALUE),
     };
-    if (isFalseStop(clean)) [clean.speedKph, clean.heading] = [null, null];
+    // Android gives 0 for a speed or a heading that it does not have.
+    if (clean.speedKph === 0 && isStillMoving(clean))
+      [clean.speedKph, clean.heading] = [null, null];
     const isLeap = tMs - lastMs > LEAP.suspectMs && last !== null;
     const admitted = isLeap ? followLeap(clean) : [clean];
     if (admitted === NONE) return NONE;

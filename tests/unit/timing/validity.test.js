@@ -1,5 +1,6 @@
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { timeLaps } from "../../../core/timing/lapTimer.js";
+import { during, inTurn } from "../../support/drives.js";
 import { VALID, framesOf, kart, largest, layout, runTimer, verdicts } from "./support.js";
 
 describe("validity", () => {
@@ -78,6 +79,13 @@ describe("validity", () => {
   test("a small cut on a long circuit is caught by place, where the length hides it", () => {
     const { laps } = timeLaps(joined([full, short, full].map(long)), trackOf(long(full)));
     expect(verdicts(laps)).toEqual(["valid", "cut", "valid"]);
+  });
+
+  test.each([1, 5])("a cut that turns too sharply to follow is caught at %i Hz", (rateHz) => {
+    const { track, fixes, truth } = generateDrive({ corners: long(full), rateHz });
+    const [from, to] = [0.44, 0.56].map((share) => truth.timeAt(2, share));
+    const day = inTurn(during(fixes, 0, from), during(fixes, to, Infinity));
+    expect(verdicts(timeLaps(day, track).laps)).toEqual(["valid", "cut", "valid"]);
   });
 
   test("with no listed length, a first lap that was cut is struck out once two full laps agree", () => {
