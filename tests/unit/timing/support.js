@@ -15,7 +15,7 @@ export const runTimer = (fixes, options, frameMs = 200) => {
     for (; nextMs < fix.tMs; nextMs += frameMs) {
       frames.push({ tMs: nextMs, ...timer.frameAt(nextMs) });
     }
-    timer.addFix(fix).forEach(note(fix.tMs));
+    (fix.channels ? timer.addChannels(fix) : timer.addFix(fix)).forEach(note(fix.tMs));
   }
   timer.finish().forEach(note(Infinity));
   return { ...results, events, frames, timer };
