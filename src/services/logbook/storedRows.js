@@ -26,7 +26,7 @@ export const forEachBlock = async (db, sessionId, streams, visit, fromMs, toMs) 
  * Blocks that end before `fromMs`, or begin after `toMs`, are skipped.
  */
 export const forEachStoredRows = (db, sessionId, streams, visit, fromMs, toMs) => {
-  const pending = new Map();
+  let pending = new Map();
   const rowAt = (tMs) =>
     pending.get(tMs) ?? pending.set(tMs, { tMs, fix: null, channels: null }).get(tMs);
 
@@ -40,8 +40,13 @@ export const forEachStoredRows = (db, sessionId, streams, visit, fromMs, toMs) =
   const addBlock = ({ stream, bytes }, nextBlock, share) => {
     if (stream === FIX_STREAM) for (const fix of decodeFixes(bytes)) rowAt(fix.tMs).fix ??= fix;
     else addChannels(decodeChannels(bytes));
-    const complete = [...pending.values()].filter(({ tMs }) => !(tMs >= nextBlock?.firstMs));
-    for (const { tMs } of complete) pending.delete(tMs);
+    // A new Map each time: one that is emptied and filled again keeps dead rows from being freed.
+    const [rows, complete] = [pending.values(), []];
+    pending = new Map();
+    for (const row of rows) {
+      if (row.tMs >= nextBlock?.firstMs) pending.set(row.tMs, row);
+      else complete.push(row);
+    }
     return visit(
       complete.sort((a, b) => a.tMs - b.tMs),
       share,
