@@ -36,7 +36,9 @@ const linesAlone = ({ startLine, finishLine, headingDeg, isLineLearned }) => ({
 });
 
 const lapsAt = async (sample, track, pace) => {
-  const timer = createPacedTimer(track && linesAlone(track), { pace });
+  // Without the length, two laps with a missed crossing between them would pass for a long layout.
+  const lines = track && { ...linesAlone(track), lengthM: track.lengthM };
+  const timer = createPacedTimer(lines, { pace });
   await timer.add(sample.map((fix) => ({ fix })));
   const timed = timer.finish();
   await pace();

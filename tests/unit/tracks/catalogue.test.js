@@ -94,6 +94,11 @@ describe("a phone that has never had a signal", () => {
       expect(distanceM(...lines.map(lineCentre))).toBeLessThan(30);
     }
   });
+
+  sharedDataTest("takes no crossing that a poor phone missed for a longer layout", async () => {
+    const picked = await pickLayout(db, recordingFixes("spreewaldring-car-trackaddict"));
+    expect(picked.name).toBe("Spreewaldring");
+  });
 });
 
 test("an upgrade keeps the driver's lines, and the sessions of a twin follow it", async () => {
