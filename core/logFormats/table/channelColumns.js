@@ -34,6 +34,7 @@ const FILE_LABELS = new Map(
     coolantC: "coolanttemp enginecoolanttemp watertemp twater",
     oilC: "engineoiltemp engineoiltemperature",
     intakeC: "intaketemp intaketemperature intakeairtemp",
+    batteryV: "batteryvoltage externalvoltage",
   }).flatMap(([name, labels]) => labels.split(" ").map((label) => [label, name])),
 );
 
