@@ -7,6 +7,7 @@ import { isHeldToPath } from "./rows/forceCheck.js";
 import { createSampler } from "./rows/sampler.js";
 import { steadyClock } from "./rows/steadyClock.js";
 import { createSurvey } from "./rows/survey.js";
+import { onOneLine } from "./sessionNotes.js";
 import { fileOfBytes, readUntil, runReader } from "./source.js";
 import { findCsvTable } from "./table/csvTable.js";
 
@@ -54,7 +55,7 @@ export function* openLog({ size, name = "" }) {
   if (!format) throw new Error(t("logs:errors.unknownFormat", { formats: FORMAT_NAMES }));
 
   let reader = yield* format.open(file);
-  const venue = reader.venue?.trim().slice(0, MAX_TRACK_NAME_LENGTH) || null;
+  const venue = onOneLine(reader.venue ?? "").slice(0, MAX_TRACK_NAME_LENGTH) || null;
   let findings = yield* survey(reader, venue);
   if (findings.isMirrored && reader.mirrored) {
     reader = reader.mirrored();

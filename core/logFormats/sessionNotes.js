@@ -12,7 +12,7 @@ const NOTE = /^\s*"?#\s*(\w+)"?\s*([,;\t|])/;
 // A spreadsheet runs such a text as a formula, unless an apostrophe is put before it.
 const FORMULA = /^'*[=+\-@]/;
 
-export const onOneLine = (text) => text.replace(/\s+/g, " ").trim();
+export const onOneLine = (text) => text.replace(/[\s\u0000-\u001f]+/g, " ").trim();
 
 /** One line of CSV, in which text stays text in a spreadsheet. */
 export const csvLine = (cells) =>

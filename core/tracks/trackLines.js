@@ -8,7 +8,7 @@ export const endsOf = ({ aLat, aLon, bLat, bLon }) => [
 ];
 
 const placeOf = (line) => (line ? [line.aLat, line.aLon, line.bLat, line.bLon].join() : "");
-export const isSameLine = (line, other) => placeOf(line) === placeOf(other);
+const isSameLine = (line, other) => placeOf(line) === placeOf(other);
 
 export const hasSameEnds = (track, other) =>
   isSameLine(track.startLine, other?.startLine) && isSameLine(track.finishLine, other?.finishLine);

@@ -47,12 +47,13 @@ const sessionSchema = z.object({
     .catch([]),
 });
 
+// The samples can be read without it.
 function* readSessionFile(entry) {
   const bytes = entry && (yield* (yield* openZipEntry(entry))(MAX_JSON_BYTES));
   try {
     return sessionSchema.parse(bytes ? JSON.parse(strFromU8(bytes)) : {});
-  } catch (cause) {
-    throw damagedZipError(cause);
+  } catch {
+    return { laps: [], notes: [t("logs:notes.linesDamaged")] };
   }
 }
 
@@ -97,7 +98,7 @@ function* openGroup({ type, arrays }, isReceiver, { wants, damage }) {
       name,
       scale,
       format,
-      width: format === INT32 ? 4 : 8,
+      width: format === INT32 && channel !== POSITION ? 4 : 8,
       take: yield* openZipEntry(entry),
     };
     if (isOwn) own[channel] = array;
@@ -114,7 +115,8 @@ function* openGroup({ type, arrays }, isReceiver, { wants, damage }) {
       const value = valueAt(array, i);
       if (value !== null) (row.channels ??= {})[array.name] = value * array.scale;
     }
-    if (!(places?.page.byteLength >= 8 * (i + 1)) || valueAt(places, i) === null) return row;
+    if (places?.page.byteLength < 8 * (i + 1)) damage.dropRow("noPosition");
+    if (valueAt(places, i) === null) return row;
     row.speed = valueAt(own[SPEED], i);
     row.heading = compassDegrees(valueAt(own[HEADING], i));
     const degreesAt = (at) => places.page.getInt32(at, true) / UNITS_PER_DEGREE;
@@ -171,7 +173,7 @@ export const raceChronoArchive = {
         t(entries.has("vehicleProfile.json") ? "logs:errors.carProfile" : "logs:errors.zip"),
       );
     }
-    const { trackName, laps } = yield* readSessionFile(entries.get("session.json"));
+    const { trackName, laps, notes } = yield* readSessionFile(entries.get("session.json"));
 
     function* readRows(pass) {
       for (const { folder, groups } of groupArrays(entries)) {
@@ -197,6 +199,6 @@ export const raceChronoArchive = {
         timeMs: lap.finishTimestamp - lap.startTimestamp,
         valid: false,
       }));
-    return { readRows, speedUnit: "m/s", venue: trackName, marks: marksOf(laps), rulings };
+    return { readRows, speedUnit: "m/s", venue: trackName, marks: marksOf(laps), rulings, notes };
   },
 };

@@ -27,7 +27,7 @@ const timeRunUp = (addRow, damage) => {
       else if (runUp.push(row) > RUN_UP_ROWS) damage.dropRow("untimed", runUp.shift().line);
       if (timed?.length === ROWS_MEASURED) release();
     },
-    end: () => timed && release(),
+    end: () => runUp?.length + timed?.length > 0 && release(),
   };
 };
 

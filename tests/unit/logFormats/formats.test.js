@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { strToU8, zipSync } from "fflate";
+import { strToU8, unzipSync, zipSync } from "fflate";
 import { LOG_FORMATS } from "../../../core/logFormats/formats/index.js";
 import { createLogTiming } from "../../../core/logFormats/logTiming.js";
 import { readLog } from "../../../core/logFormats/readLog.js";
@@ -361,6 +361,7 @@ test("TrackAddict's segment mode has fewer values than headings, and its one mar
 test("a Tesla log whose clock never starts is refused", () => {
   const head = ["Lap,Elapsed Time (ms),Latitude (decimal),Longitude (decimal),Power Level (KW)"];
   expect(() => readLog(table(head, (r) => [0, 0, r.lat, r.lon, 5]))).toThrow("has no times");
+  expect(() => readLog(Buffer.from(head[0]))).toThrow("no GPS positions");
 });
 
 describe("a zip", () => {
@@ -382,5 +383,14 @@ describe("a zip", () => {
     ],
   ])("%s is refused", (_name, bytes, cause) => {
     expect(() => readLog(bytes)).toThrow(cause);
+  });
+
+  test.each([
+    ["session.json", 0, "timing lines are damaged"],
+    ["channel_1_100_0_3_1", 2, "2 rows were left out"],
+  ])("whose %s is cut short costs only what is missing", (name, rowsLost, note) => {
+    const entries = unzipSync(RCZ);
+    const { fixes, notes } = readLog(zipSync({ ...entries, [name]: entries[name].slice(0, -12) }));
+    expect([fixes.length, notes]).toEqual([ROWS.length - rowsLost, [expect.stringContaining(note)]]);
   });
 });
