@@ -45,7 +45,7 @@ export const createImportBatch = ({ importFile, releaseFile }) => {
       const { signal } = (controller = new AbortController());
       const weights = items.map(({ file }) => file.size || 1);
       const totalWeight = weights.reduce((sum, weight) => sum + weight);
-      let doneWeight = 0;
+      let [doneWeight, vehicleId] = [0, null];
       change({ phase: "running" });
       for (const [index, { file }] of items.entries()) {
         const onProgress = (share) => {
@@ -54,7 +54,9 @@ export const createImportBatch = ({ importFile, releaseFile }) => {
           if (progress !== state.get().progress) change({ progress });
         };
         changeItem(index, { status: "reading" });
-        changeItem(index, await outcomeOf(file, { ...choices, signal, onProgress }));
+        const outcome = await outcomeOf(file, { ...choices, vehicleId, signal, onProgress });
+        vehicleId ??= outcome.result?.vehicleId;
+        changeItem(index, outcome);
         doneWeight += weights[index];
       }
       change({ phase: "done" });

@@ -15,7 +15,7 @@ import { createPacedTimer } from "./pacedTimer.js";
 import { createSession, deleteSession, updateSession } from "./sessions.js";
 import { forEachStoredRows } from "./storedRows.js";
 import { suggestTrack } from "./tracks.js";
-import { vehicleNamed } from "./vehicles.js";
+import { findVehicle, getVehicle, vehicleNamed } from "./vehicles.js";
 import { atomically } from "./writes.js";
 
 const READING_SHARE = 0.7;
@@ -50,11 +50,15 @@ const isOnOtherLine = (own, used) =>
 
 /**
  * Saves a logger's file, `{size, name, readRange}` or its bytes, as a session. Gives `{id,
- * lapCount, notes}`, or `{id, isDuplicate}` for a drive that is already there. A session that
+ * lapCount, notes, vehicleId}`, or `{id, isDuplicate}` for a drive that is already there. A session that
  * `isGuest` is someone else's, and holds no record. A failed or aborted import leaves nothing.
  */
 export const importLog = async (db, source, choices = {}) => {
   const { vehicleName = "", isGuest, driverName = "", signal, onProgress = () => {} } = choices;
+  // An import can outlast a renaming, so it holds on to the vehicle's id.
+  const vehicleId = choices.vehicleId ?? (await findVehicle(db, vehicleName))?.id;
+  const ownVehicle = async (within) =>
+    (await getVehicle(within, vehicleId)) ?? vehicleNamed(within, vehicleName);
   const file = source.readRange ? source : fileOfBytes(source);
   const pace = createPacer(signal);
   const readRange = async (offset, length) => {
@@ -90,22 +94,24 @@ export const importLog = async (db, source, choices = {}) => {
     if (startedAt !== datedAt) notes.push(t("logs:notes.undated"));
 
     await pace();
-    await atomically(db, async (transaction) => {
+    const vehicle = await atomically(db, async (transaction) => {
+      // A guest's car is not one of this phone's vehicles.
+      const driven = isGuest ? null : await ownVehicle(transaction);
       await replaceLaps(transaction, id, laps);
       await updateSession(transaction, id, {
         state: "saved",
         track,
-        // A guest's car is not one of this phone's vehicles.
-        vehicleId: isGuest ? null : ((await vehicleNamed(transaction, vehicleName))?.id ?? null),
+        vehicleId: driven?.id ?? null,
         endedAt: startedAt + Math.round(path.at(-1).tMs),
         options: isGuest
           ? { ownerHandle: driverName.trim(), vehicleName: vehicleName.trim() || null }
           : {},
       });
       await keepFindings(transaction, id);
+      return driven;
     });
     isSaved = true;
-    return { id, lapCount: laps.length, notes };
+    return { id, lapCount: laps.length, notes, vehicleId: vehicle?.id };
   } finally {
     if (!isSaved) await deleteSession(db, id);
   }
