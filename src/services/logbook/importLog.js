@@ -21,7 +21,7 @@ import { atomically } from "./writes.js";
 const READING_SHARE = 0.7;
 const SAME_LINE_M = 1;
 
-const findLayout = async (db, { path, track, venue }, pace) => {
+const findLayout = async (db, path, { track, venue }, pace) => {
   const named = venue && parseTrack({ name: venue });
   const layout = await pickLayout(db, path, track ?? named, { pace });
   if (!layout) return track ?? (await suggestTrack(db, path[path.length >> 1])) ?? named;
@@ -31,10 +31,18 @@ const findLayout = async (db, { path, track, venue }, pace) => {
   return { ...layout, sectorLines: linesIn("sectorLines"), cornerLines: linesIn("cornerLines") };
 };
 
+// The path is large, so it is let go of before the timing begins.
+const storeAndRecognise = async (db, { id, startedAt }, log, reading) => {
+  const { path, ...stored } = await importSamples(db, id, log, reading);
+  const earlierId = await findSameDrive(db, path, startedAt);
+  const layout = earlierId ? null : await findLayout(db, path, log, reading.pace);
+  return { ...stored, earlierId, layout, lastMs: path.at(-1).tMs };
+};
+
 // From the stored samples, so that timing the session again, or its export, gives the same laps.
 const timeSession = async (db, sessionId, log, pace, onShare) => {
   const rulings = log.rulings.map((lap) => ({ ...lap, startMs: lap.startMs - log.firstMs }));
-  const timer = createPacedTimer(await findLayout(db, log, pace), { rulings, pace });
+  const timer = createPacedTimer(log.layout, { rulings, pace });
   const streams = log.hasMotion ? [FIX_STREAM, CHANNEL_STREAM] : [FIX_STREAM];
   await forEachStoredRows(db, sessionId, streams, (rows, share) => {
     onShare(share);
@@ -75,15 +83,14 @@ export const importLog = async (db, source, choices = {}) => {
   let isSaved = false;
   try {
     let readBytes = 0;
-    const stored = await importSamples(db, id, log, {
+    const stored = await storeAndRecognise(db, { id, startedAt }, log, {
       pace,
       readRange: (offset, length) => {
         onProgress(READING_SHARE * Math.min(1, (readBytes += length) / file.size));
         return readRange(offset, length);
       },
     });
-    const { path, notes } = stored;
-    const earlierId = await findSameDrive(db, path, startedAt);
+    const { earlierId, lastMs, notes } = stored;
     if (earlierId) return { id: earlierId, isDuplicate: true };
 
     const { track, laps } = await timeSession(db, id, { ...log, ...stored }, pace, (share) =>
@@ -102,7 +109,7 @@ export const importLog = async (db, source, choices = {}) => {
         state: "saved",
         track,
         vehicleId: driven?.id ?? null,
-        endedAt: startedAt + Math.round(path.at(-1).tMs),
+        endedAt: startedAt + Math.round(lastMs),
         options: isGuest
           ? { ownerHandle: driverName.trim(), vehicleName: vehicleName.trim() || null }
           : {},

@@ -391,6 +391,9 @@ describe("a zip", () => {
   ])("whose %s is cut short costs only what is missing", (name, rowsLost, note) => {
     const entries = unzipSync(RCZ);
     const { fixes, notes } = readLog(zipSync({ ...entries, [name]: entries[name].slice(0, -12) }));
-    expect([fixes.length, notes]).toEqual([ROWS.length - rowsLost, [expect.stringContaining(note)]]);
+    expect([fixes.length, notes]).toEqual([
+      ROWS.length - rowsLost,
+      [expect.stringContaining(note)],
+    ]);
   });
 });
