@@ -94,6 +94,7 @@ test("the summary shows grid laps, each direction's best, corner names and the m
   ]);
   await rows.last().scrollIntoViewIfNeeded();
   await inspect(app, "summary-race");
+  await expect(app.getByTestId("lap-columns")).toContainText("Carousel");
   await rows.nth(2).click();
-  await expect(app.getByText("Carousel")).toBeVisible();
+  await expect(app.getByRole("dialog").getByText("Carousel")).toBeVisible();
 });
