@@ -13,7 +13,7 @@ const ChipText = (props) => <AppText variant="caption" maxFontSizeMultiplier={1.
 export const LapChips = ({ traces, isInHeader, onMakeReference }) => {
   const { t } = useTranslation("analysis");
   const showsOrigin = traces.some(
-    ({ session }) => isAnothers(session) || session.id !== traces[0].session.id,
+    ({ session }) => isAnothers(session) || session.lineup || session.id !== traces[0].session.id,
   );
   return (
     <View style={[styles.chips, isInHeader && styles.inHeader]}>
@@ -37,7 +37,7 @@ export const LapChips = ({ traces, isInHeader, onMakeReference }) => {
           {lap.reversed && <ChipText>{t("laps.reversed")}</ChipText>}
           {showsOrigin && (
             <ChipText numberOfLines={2} style={styles.origin}>
-              {shortOriginOf(session, t)}
+              {shortOriginOf({ lap, session }, t)}
             </ChipText>
           )}
         </Card>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
+import { driverOf } from "../../../core/model/lineup.js";
 import { lapContext } from "../../../core/text/trackWording.js";
 import { formatLapTime } from "../../../core/utils/format.js";
 import {
@@ -67,7 +68,12 @@ const LapList = ({ session, laps, onChange }) => {
       <OptionRow
         role="checkbox"
         title={t("lap", lapWording({ lap, session }))}
-        subtitle={[formatLapTime(lap.timeMs), mark, lap.reversed && t("laps.reversed")]
+        subtitle={[
+          formatLapTime(lap.timeMs),
+          driverOf(lap, session.lineup),
+          mark,
+          lap.reversed && t("laps.reversed"),
+        ]
           .filter(Boolean)
           .join(" · ")}
         selected={selected}

@@ -1,4 +1,5 @@
 import { isAnothers } from "../../../core/analysis/comparison.js";
+import { driverOf } from "../../../core/model/lineup.js";
 import { lapContext } from "../../../core/text/trackWording.js";
 import {
   formatDateTime,
@@ -32,7 +33,11 @@ export const originOf = ({ kind, options, startedAt }, t) => {
     : t("laps.shared");
 };
 
-export const shortOriginOf = (session, t) =>
-  isAnothers(session)
+/** Who drove a lap, or if that is the driver, when. */
+export const shortOriginOf = ({ lap, session }, t) => {
+  const driver = lap && driverOf(lap, session.lineup);
+  if (driver) return driver;
+  return isAnothers(session)
     ? session.options.ownerHandle || originOf(session, t)
     : formatDayTime(session.startedAt);
+};

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { cornerTimesOf } from "../../../core/model/lap.js";
+import { driverOf } from "../../../core/model/lineup.js";
 import { formatLapTime } from "../../../core/utils/format.js";
 import { useRivals } from "../../hooks/analysis/useCorner.js";
 import { lapWording, originOf, shortOriginOf } from "../analysis/labels.js";
@@ -33,6 +34,7 @@ const LapOptions = ({ view: { corner, laps, own }, onChoose }) => {
       title={t("lap", lapWording({ ...own, lap }))}
       subtitle={joined(
         formatLapTime(cornerTimesOf(lap)[corner], 2),
+        driverOf(lap, own.session.lineup),
         !lap.valid && t("laps.invalid"),
         lap.reversed && t("laps.reversed"),
       )}
@@ -87,14 +89,16 @@ export const CornerLapChoice = ({ view, onChoose }) => {
   const titleOf = (side, ms) =>
     side.lap ? joined(t("lap", lapWording(side)), ms && formatLapTime(ms, 2)) : t("corner.choose");
   const rivalNote =
-    rival.session.id === own.session.id
+    rival.session.id === own.session.id && !own.session.lineup
       ? t(ownMs < rivalMs ? "corner.nextBest" : "corner.ownBest")
-      : shortOriginOf(rival.session, t);
+      : shortOriginOf(rival, t);
   const sides = [
     {
       purpose: t("corner.chooseLap", lapWording(own)),
       title: titleOf(own, ownMs),
-      note: t(isTypical ? "corner.typical" : "corner.thisSession"),
+      note:
+        driverOf(own.lap, own.session.lineup) ??
+        t(isTypical ? "corner.typical" : "corner.thisSession"),
       Options: LapOptions,
     },
     {

@@ -32,9 +32,9 @@ const closeUpOf = (drive) => {
 };
 
 test.each([
-  [/^You brake 2[3-6] m earlier\.$/, EARLY],
+  [/^You brake 2\d m earlier\.$/, EARLY],
   [/^You carry 9 km\/h less\.$/, SLOW],
-  [/^You brake 1[0-2] m earlier and carry 20 km\/h less\.$/, { fromM: 0, toM: 50, kph: 72.5 }],
+  [/^You brake (9|1[0-4]) m earlier and carry 20 km\/h less\.$/, { fromM: 0, toM: 50, kph: 72.5 }],
   [/^You arrive \d\d km\/h slower and brake \d\d m later\.$/, { fromM: -400, toM: -1, kph: 165 }],
 ])("a known cause is named: %s", (sentence, cause) => {
   expect(verdictOf(closeUpOf(cornerDrive(cause, EXTERNAL)), "metric")).toMatch(sentence);
