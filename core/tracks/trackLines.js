@@ -1,5 +1,4 @@
-import { cornerTimesOf } from "../model/lap.js";
-import { cornerLinesOf, fitsLayoutLength, startHeadingOf } from "../model/track.js";
+import { fitsLayoutLength, startHeadingOf } from "../model/track.js";
 import { isOpposite } from "./outline.js";
 
 export const endsOf = ({ aLat, aLon, bLat, bLon }) => [
@@ -47,10 +46,3 @@ export const isSameAddress = (address, other) =>
 /** What a track's lines lie on, `{points, isOpen}`: its outline, or an editor's `guide`. */
 export const pathOf = ({ guide, outline, finishLine }) =>
   guide ?? { points: outline ?? undefined, isOpen: Boolean(finishLine) };
-
-/** The driver's name for the corner whose exit `lap` reaches next at `tMs`, if it has one. */
-export const cornerNameAt = (track, lap, tMs) => {
-  const lines = lap.reversed ? [...cornerLinesOf(track)].reverse() : cornerLinesOf(track);
-  let exitMs = lap.startMs;
-  return lines.find((_, index) => (exitMs += cornerTimesOf(lap)[index] ?? NaN) >= tMs)?.name;
-};
