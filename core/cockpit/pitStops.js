@@ -18,12 +18,11 @@ export const createPitStops = ({ stored = [AT_THE_START], seenMs = 0, enteredMs,
   // once the car has stood in the pits, or a driver is said to have got in.
   let halt = stops.at(-1);
   let [followedMs, stoodAtMs, movedAtMs] = [seenMs, seenMs, seenMs];
-  let [lastKph, isInLane, isStanding] = [undefined, false, false];
+  let [lastKph, isStanding] = [undefined, false];
   let [hasStood, hasRaced] = [true, false];
 
   const isOpen = () => halt.outMs === null;
   const isStop = () => halt === stops.at(-1);
-  const isHalted = () => isOpen() && (isStanding || isInLane || (isStop() && halt.inMs > 0));
   const keep = () => onChange((stops = [...stops.filter(({ inMs }) => inMs < halt.inMs), halt]));
 
   const open = (tMs) => {
@@ -39,7 +38,7 @@ export const createPitStops = ({ stored = [AT_THE_START], seenMs = 0, enteredMs,
   };
 
   const follow = (tMs, { speedKph, inPit, lapCount }) => {
-    [followedMs, lastKph, isInLane] = [tMs, speedKph ?? lastKph, inPit];
+    [followedMs, lastKph] = [tMs, speedKph ?? lastKph];
     if (lastKph < (speedKph === null ? GARAGE_KPH : STANDING.kph)) stoodAtMs = tMs;
     else movedAtMs = tMs;
     isStanding = tMs - movedAtMs >= STANDING.leastMs;
@@ -53,8 +52,6 @@ export const createPitStops = ({ stored = [AT_THE_START], seenMs = 0, enteredMs,
   };
 
   return {
-    isHalted,
-
     /** The app was closed for so long that the car may have left, or stopped again. */
     skipBreak: () => {
       if (isOpen()) close();
@@ -75,7 +72,7 @@ export const createPitStops = ({ stored = [AT_THE_START], seenMs = 0, enteredMs,
     countInto: (frame, tMs, stintFromMs = Infinity) => {
       if (tMs > followedMs) follow(tMs, frame);
       const { outMs } = stops.findLast(({ inMs }) => inMs <= stintFromMs);
-      frame.isHalted = isHalted();
+      frame.isHalted = isOpen() && (isStanding || frame.inPit || (isStop() && halt.inMs > 0));
       frame.pitMs = frame.isHalted && halt.inMs > 0 ? Math.max(0, tMs - halt.inMs) : null;
       frame.inPit ||= frame.pitMs !== null && isStop();
       frame.stintMs = outMs === null ? null : Math.max(0, tMs - outMs);

@@ -113,8 +113,7 @@ export const openRecorder = async ({ db, session, fromMs, fallbackReference, onE
 
   /** `driver` got in at the stop that is under way or, out on the track, at the last one. */
   const changeDriver = (driver) => {
-    const staysIn = driver === lineup.changes.at(-1).driver;
-    if (staysIn && !pits.isHalted()) return;
+    if (driver === lineup.changes.at(-1).driver) return;
     lineup = withDriverFrom(lineup, pits.confirm(), driver);
     changeSession(track);
     board.setLineup(lineup);
