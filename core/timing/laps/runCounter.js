@@ -1,5 +1,5 @@
 import { clamp } from "../numbers.js";
-import { GRACE_M, offsetOnGateM, pastGateM, wayOfHeading } from "./gate.js";
+import { crossingOf, GRACE_M, offsetOnGateM, pastGateM, wayOfHeading } from "./gate.js";
 import { createPassWatch } from "./passes.js";
 
 // Every figure here is assumed.
@@ -22,11 +22,20 @@ const SLOWEST_RUN_MPS = 7;
 
 const reachM = ({ strayM }) => GRACE_M + STRAY_SIGMAS * strayM;
 
+/** Whether a course leads through its finish before its end, as a sprint of a lap and a half does. */
+const passesFinishEarly = ({ outline }, plane, finishGate) => {
+  const early = (outline ?? [])
+    .slice(0, DUE_SHARE * outline?.length)
+    .map(({ lat, lon }) => plane.toXY(lat, lon));
+  return early.some((place, i) => i > 0 && crossingOf(finishGate, early[i - 1], place, 0));
+};
+
 /**
  * Times runs from a start line to a finish line. `timer` hears `beginLap(pass)`, and then
  * `addLap(start, end)` if the run is finished, and `leaveLap()` however it ends.
  */
-export const createRunCounter = ({ gate, finishGate, headingDeg, track, trace, timer }) => {
+export const createRunCounter = ({ plane, gate, finishGate, headingDeg, track, trace, timer }) => {
+  const isLapped = passesFinishEarly(track, plane, finishGate);
   let startWay = wayOfHeading(gate, headingDeg);
   let finishWay = wayOfHeading(finishGate, track.finishLine.headingDeg);
   let start = null;
@@ -56,6 +65,7 @@ export const createRunCounter = ({ gate, finishGate, headingDeg, track, trace, t
     const isOnCourse =
       isUnderWay &&
       (start.isFromRest ||
+        (isLapped && pass.travelM - start.travelM < timer.lapLengthM()) ||
         pass.beyondM > 0 ||
         (pass.way !== start.way && pass.speed < start.speed));
     if (!isOnCourse) begin(pass);
@@ -65,7 +75,8 @@ export const createRunCounter = ({ gate, finishGate, headingDeg, track, trace, t
     if (!start || pass.way === -finishWay) return;
     const drivenM = pass.travelM - start.travelM;
     const isEarly = drivenM < DUE_SHARE * timer.lapLengthM();
-    if (drivenM < SHORTEST_RUN_M || pass.beyondM > (isEarly ? 0 : reachM(pass))) return;
+    if (drivenM < SHORTEST_RUN_M || pass.beyondM > reachM(pass)) return;
+    if (isEarly && (isLapped || pass.beyondM > 0)) return;
     if (1000 * drivenM > SLOWEST_RUN_MPS * (pass.tMs - start.tMs)) {
       [startWay, finishWay] = [start.way, pass.way];
     }

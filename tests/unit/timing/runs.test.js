@@ -87,6 +87,14 @@ describe.each([
     expect(laps.map(({ valid }) => valid)).toEqual([false, true]);
   });
 
+  test("a sprint of a lap and a half ends at its second pass of the finish", () => {
+    const { fixes, truth } = generateDrive({ seed: 2, laps: 2, runUpM: 20, receiver, rateHz });
+    const sprint = during(fixes, 0, truth.timeAt(2, 0.5));
+    const { laps } = timeLaps(sprint, proposeCourse(sprint));
+    expect(verdicts(laps)).toEqual(["valid"]);
+    expect(laps[0].timeMs).toBeGreaterThan(1.3 * truth.laps[0].timeMs);
+  });
+
   test("a course proposed from the drive times every run", () => {
     const course = proposeCourse(dayOf(runs));
     expect(distanceM(lineCentre(course.startLine), runs[0].fixes[0])).toBeLessThan(15);
