@@ -14,12 +14,12 @@ const repeatsOf = (from, to, circuits, trace) => {
   const [strideM, slack] = [lapM / PLACES_A_CIRCUIT, DUE_SHARE * PLACES_A_CIRCUIT];
   const places = trace.placesBefore(to.travelM, strideM, count - 1).reverse();
   if (places.length < count - 1) return [];
-  const apartM = places.slice(PLACES_A_CIRCUIT + slack).map(({ x, y }, i) => {
+  const later = places.slice(PLACES_A_CIRCUIT + slack);
+  const retraced = later.filter(({ x, y }, i) => {
     const aLapEarlier = places.slice(i, i + 2 * slack + 1);
-    return Math.min(...aLapEarlier.map((place) => lengthOf(x - place.x, y - place.y)));
+    return aLapEarlier.some((place) => lengthOf(x - place.x, y - place.y) < strideM);
   });
-  if (apartM.filter((metres) => metres < strideM).length < RETRACED_SHARE * apartM.length)
-    return [];
+  if (retraced.length < RETRACED_SHARE * later.length) return [];
   return places.filter((_, i) => (i + 1) % PLACES_A_CIRCUIT === 0);
 };
 

@@ -10,11 +10,18 @@ const STRAY = { errors: 2, accuracyShare: 0.5, mostDriftM: 5 };
 // Assumed: a position that slips from its speed and heading by more each second than its usual error
 // and this share of the speed is on an excursion, which lasts about this long.
 const EXCURSION = { speedShare: 0.04, memoryMs: 25_000 };
-const PARKED = { mps: 1, intervalMs: 1000 };
+// Assumed: between its first and last, points this far apart are enough of a car that stands.
+const PARKED = { mps: 1, intervalMs: 12_000 };
 
 const isOnExcursion = ({ slipX, slipY, bearing, errorM, speed, gapMs }) => {
   const usualM = ((errorM + EXCURSION.speedShare * speed) * gapMs) / 1000;
   return bearing !== null && slipX * slipX + slipY * slipY > usualM * usualM;
+};
+
+const placeBetween = (from, to, travelM) => {
+  const share = (travelM - from.travelM) / (to.travelM - from.travelM);
+  const at = (name) => mix(from[name], to[name], share);
+  return { tMs: at("tMs"), x: at("x"), y: at("y"), travelM };
 };
 
 /**
@@ -34,6 +41,11 @@ export const createTrace = () => {
     return sample.gapMs > LONGEST_BRIDGE_MS ? chordM : Math.max(chordM, bySpeedM);
   };
 
+  /** Whether the latest point lies between two others at rest, and so adds nothing. */
+  const isStillParked = (tMs) =>
+    tMs - points.at(-2)?.tMs < PARKED.intervalMs &&
+    Math.max(points.at(-2).speed, points.at(-1).speed) < PARKED.mps;
+
   const add = (sample, path) => {
     const { tMs, x, y, speed, errorM, accuracyM } = sample;
     const driftM = Math.min(STRAY.mostDriftM, STRAY.accuracyShare * accuracyM);
@@ -44,11 +56,8 @@ export const createTrace = () => {
     const slipY = last ? kept * last.slipY + (isSlipping ? sample.slipY : 0) : 0;
     const strayM = lengthOf(STRAY.errors * errorM, driftM);
     last = { tMs, x, y, speed, strayM, slipX, slipY, travelM, path, sample };
-    const sinceMs = points.length > 0 ? tMs - points[points.length - 1].tMs : Infinity;
-    const isKept = speed > PARKED.mps || sinceMs >= PARKED.intervalMs;
-    if (isKept && points.push(last) > 1.1 * MOST_POINTS) {
-      points.splice(0, points.length - MOST_POINTS);
-    }
+    if (speed < PARKED.mps && isStillParked(tMs)) points.pop();
+    if (points.push(last) > 1.1 * MOST_POINTS) points.splice(0, points.length - MOST_POINTS);
     return last;
   };
 
@@ -58,13 +67,12 @@ export const createTrace = () => {
   const placesBefore = (travelM, strideM, count) => {
     const places = [];
     for (let i = points.length - 1; i > 0 && places.length < count;) {
-      const [from, to] = [points[i - 1], points[i]];
-      const wantedM = travelM - strideM * (places.length + 1);
+      const from = points[i - 1];
+      const to = points[i];
       if (to.tMs - from.tMs > LONGEST_BRIDGE_MS) break;
-      const share = (wantedM - from.travelM) / (to.travelM - from.travelM);
-      const at = (name) => mix(from[name], to[name], share);
+      const wantedM = travelM - strideM * (places.length + 1);
       if (from.travelM >= wantedM) i--;
-      else places.push({ tMs: at("tMs"), x: at("x"), y: at("y"), travelM: wantedM });
+      else places.push(placeBetween(from, to, wantedM));
     }
     return places;
   };
