@@ -5,6 +5,7 @@ import { createFixGuard } from "./signal/fixGuard.js";
 import { createTrackLearner } from "./trackLearner.js";
 import { createTrackTimer } from "./trackTimer.js";
 
+// Fitted: what one held fix costs to time on a phone.
 const CATCH_UP_US = 60;
 // Assumed: with a clear view of the sky, a receiver's measured and claimed errors stay under these.
 const CLEAR_SKY = { errorM: 3, accuracyM: 8 };

@@ -16,6 +16,7 @@ const PROVEN = { laps: 2, corneringMps2: 4.5 };
 const UNLAPPED_SHARE = 0.7;
 // Assumed: when a lap is this late, the car may have left for the real circuit.
 const OVERDUE = { share: 1.3, longestMs: 240_000 };
+// Assumed: fixes this far apart time a lap as well as all of them.
 const HELD_INTERVAL_MS = { moving: 90, parked: 900 };
 const PARKED_KPH = 3;
 // Forty minutes of driving at ten fixes a second, in blocks that are dropped whole.

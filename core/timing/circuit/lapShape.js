@@ -1,10 +1,12 @@
 import { compassHeading, GATE_WIDTH_M, lineAcross, planeAround } from "../../utils/geo.js";
 
+// Every figure here is assumed.
 const STEP_S = 0.5;
 const MOST_SAMPLES = 1200;
 // Binomial weights over 4 s: enough to quieten a phone's scatter, and less than a kart's corner.
 const REACH = 4;
 const NARROWEST_GATE_M = 16;
+const FASTEST_MPS = 110;
 
 const resample = (fixes, plane, count) => {
   const [x, y] = [new Float64Array(count), new Float64Array(count)];
@@ -83,7 +85,7 @@ export const clearanceM = ({ x, y, east, north, speed, count, stepS }, index, li
   const [alongX, alongY] = [east[index] / speed[index], north[index] / speed[index]];
   const ahead = (at) => (x[at] - x[index]) * alongX + (y[at] - y[index]) * alongY;
   const aside = (at) => (x[at] - x[index]) * alongY - (y[at] - y[index]) * alongX;
-  const longestStepM = 110 * stepS;
+  const longestStepM = FASTEST_MPS * stepS;
   let nearestM = limitM;
   for (let step = 2; step < count - 2;) {
     const from = (index + step) % count;

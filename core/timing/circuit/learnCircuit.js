@@ -13,8 +13,8 @@ const STRAIGHT_S = 2.5;
 const BEFORE_EXIT = { metres: 220, lapShare: 0.2, sigmaShare: 0.7 };
 // Fitted: a line that the car did not pass on its way out costs a lap, and is worth this share.
 const UNPASSED_SHARE = 0.7;
+// Assumed: one of this many best places has room for a gate.
 const CANDIDATES = 12;
-const ROOM_WANTED_M = GATE_WIDTH_M;
 
 /** Speed over the next moments, marked down for any cornering in them or just before. */
 const straightScores = (shape) => {
@@ -64,7 +64,7 @@ const findStart = (shape, entry) => {
   let best = { index: 0, score: 0 };
   for (let index = 0; index < shape.count; index++) {
     if (scores[index] < lowest || scores[index] <= best.score) continue;
-    const room = clearanceM(shape, index, ROOM_WANTED_M) / ROOM_WANTED_M;
+    const room = clearanceM(shape, index, GATE_WIDTH_M) / GATE_WIDTH_M;
     const score = scores[index] * (3 + room) * 0.25;
     if (score > best.score) best = { index, score };
   }

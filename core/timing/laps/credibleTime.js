@@ -7,11 +7,15 @@ const TOLERATED_MS = 500;
 // Assumed: of many doubtful times, this share are the quickest by luck.
 const LUCKY_SHARE = 1 / 3;
 
-const excursionM = ({ slipM, strayM }) => (slipM > USUAL_SLIP_SIGMAS * strayM ? slipM : 0);
+const excursionM = ({ slipM }, strayM) => (slipM > USUAL_SLIP_SIGMAS * strayM ? slipM : 0);
 
 /** An excursion that moves the line towards the car also leaves the lap short by its speed. */
 const isDoubtful = ({ start, end, drivenM }, usualRoute) => {
-  const gainM = Math.min(excursionM(start) + excursionM(end), usualRoute?.lengthM - drivenM);
+  const strayM = Math.max(start.strayM, end.strayM, usualRoute?.strayM);
+  const gainM = Math.min(
+    excursionM(start, strayM) + excursionM(end, strayM),
+    usualRoute?.lengthM - drivenM,
+  );
   const msOf = (metres) => (1000 * metres) / end.speed;
   return msOf(end.strayM) > DOUBTFUL_STRAY_MS || msOf(gainM) > TOLERATED_MS;
 };

@@ -20,6 +20,7 @@ const LINE_STRETCH_M = 60;
 const HANDICAP_M = 5;
 // Assumed: one poor fix can make the wrong stretch seem nearer, but not for this many laps.
 const TRIAL_LAPS = 5;
+// Assumed: more than a kart track gives in the laps that it takes to close a loop.
 const MOST_LOOSE_PASSES = 60;
 
 const isLapApart = (from, to) =>
@@ -90,8 +91,9 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
   const closesLoop = (first, pass) => {
     if (first.way !== pass.way || !isLapApart(first, pass)) return false;
     if (pass.travelM - first.travelM < ROUND_SHARE * timer.route()?.lengthM) return false;
-    if (loop && senseOf(loop, first) * senseOf(loop, pass) < 0) return false;
-    if (loop && senseOf(loop, pass) > 0 && isOnOtherStretch(pass)) return false;
+    const [senseBefore, sense] = [first, pass].map((each) => (loop ? senseOf(loop, each) : 0));
+    const hasTurnedRound = senseBefore * sense < 0;
+    if (hasTurnedRound || (sense > 0 && isOnOtherStretch(pass))) return false;
     if (first.isUnseen || pass.isUnseen) return (first.isUnseen ? pass : first).beyondM <= GRACE_M;
     const alone = createUsualCrossing(first.way);
     alone.add(first);
@@ -103,7 +105,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     if (isSlowBeside(first, pass.speed)) return first.beyondM <= 0 && pass.beyondM <= GRACE_M;
     return (
       (first.isAtEdge && pass.isAtEdge) ||
-      (!alone.isAside(pass) && alone.asideM(pass) < metres) ||
+      Math.abs(pass.offsetM - first.offsetM) < Math.min(metres, alone.slackM(pass)) ||
       alone.hasApproachOf(pass) ||
       isDue(first, pass, timer.lapLengthM()) ||
       (first.isFromPits && slower === first && pass.beyondM <= 0 && first.beyondM <= 0)
@@ -142,7 +144,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     if (!trial) trace.forgetBefore(start.tMs);
     // A car that was counted in the pit lane may come back out before the line.
     const isRestart = usual.isInLane(start) && !hasBeenRound(pass);
-    if (!isRestart && !isDue(start, pass, usualRoute().lengthM)) {
+    if (pass.trackM - start.trackM > (1 + ROUND_SHARE) * usualRoute().lengthM) {
       for (const missed of missedPasses(start, pass, loose, trace)) count(missed, start);
     }
     usual.add(pass);

@@ -2,11 +2,16 @@
 import { clamp, floorIndex, lengthOf, mix } from "../numbers.js";
 import { OUTAGE_MS } from "../signal/prediction.js";
 
+// Assumed: about a second, so that every receiver leaves the same route.
 const CRUMB = { ms: 900, metres: 5 };
 // Assumed: a car this near a route, and heading within 60° of it, is on the same piece of track.
 const ON_ROUTE = { metres: 12, sigmas: 2, cosine: 0.5 };
 // Assumed: how far distance by speed is from distance along a route, from one crumb to the next.
 const SEARCH_M = 60;
+// Assumed: this many places of an approach show which way round the car is going.
+const SENSE_PLACES = 2;
+// Assumed: a short cut is measured over this many crumbs on the route, which takes in its two ends.
+const CUT_SPAN = 3;
 // Assumed: while its receiver is blind, a car may have gone this much faster than the route did.
 const BLIND_PACE = 1.5;
 // Assumed: a tighter line saves less than this in a few seconds. Fitted: a poor phone seems to save
@@ -93,8 +98,6 @@ export const placeOn = ({ crumbs }, point, reachM, heading, first = 0, last = In
 export const placeOfCar = (route, point, reachM = onRouteM(point.strayM)) =>
   placeOn(route, point, reachM, { x: point.sample.vx, y: point.sample.vy });
 
-const SENSE_PLACES = 2;
-
 /** Whether the end of a pass's approach ran along a route (1), against it (-1) or neither (0). */
 export const senseOf = (route, pass) => {
   const places = [pass, ...pass.approach];
@@ -146,7 +149,7 @@ export const cutsShort = (lap, usual) => {
   const mostM = 2 * (usual.lengthM - lap.lengthM);
   if (mostM < leastM) return false;
   return align(lap, usual, mostM).some((from, i, marks) => {
-    const to = marks[Math.min(i + 3, marks.length - 1)];
+    const to = marks[Math.min(i + CUT_SPAN, marks.length - 1)];
     const own = (name) => to.crumb[name] - from.crumb[name];
     const usually = (name) => valueAt(usual, to.place, name) - valueAt(usual, from.place, name);
     const usualM = Math.min(usually("travelM"), usually("pathM"));

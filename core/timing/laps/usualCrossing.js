@@ -41,12 +41,14 @@ export const createUsualCrossing = (way) => {
   };
   /** How far this receiver is seen to stray at the line, as a standard deviation. */
   const strayM = (pass) => Math.max(pass.strayM, scatterM);
-  const isAside = (pass) => asideM(pass) > Math.hypot(TRACK_SIDE_M, 2 * strayM(pass));
+  const slackM = (pass) => Math.hypot(TRACK_SIDE_M, 2 * strayM(pass));
+  const isAside = (pass) => asideM(pass) > slackM(pass);
 
   return Object.assign(usual, {
     add,
     asideM,
     strayM,
+    slackM,
     isAside,
     isInLane: (pass) =>
       isSlowBeside(pass, usual.speed) &&

@@ -1,3 +1,4 @@
+import { RECEIVERS } from "../../../core/timing/generated/receiver.js";
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { timeLaps } from "../../../core/timing/lapTimer.js";
 import { VALID, bump, framesOf, layout, runTimer, shifted, verdicts, without } from "./support.js";
@@ -68,4 +69,32 @@ describe.each([
     const zeroed = fixes.map((fix) => (isLost(fix) ? { ...fix, speedKph: 0, heading: 0 } : fix));
     expect(verdictsOf(zeroed)).toEqual(VALID(5));
   });
+});
+
+test("a phone that strays as far as a kart track's stretches lie apart counts only the line's", () => {
+  const turns = [
+    [120, 0],
+    [120, 130],
+    [60, 130],
+    [60, 90],
+    [-60, 90],
+    [-60, 55],
+    [40, 55],
+    [40, 27],
+    [-60, 27],
+    [-60, 0],
+  ];
+  const corners = layout(...turns.map((turn) => [...turn, 12]));
+  const receiver = { ...RECEIVERS.smoothing, smoothingS: 2 };
+  for (const seed of [4, 5, 6]) {
+    const { track, fixes } = generateDrive({
+      seed,
+      corners,
+      vehicle: "kart",
+      laps: 8,
+      rateHz: 1,
+      receiver,
+    });
+    expect(verdicts(timeLaps(fixes, { ...track, headingDeg: null }).laps)).toEqual(VALID(8));
+  }
 });
