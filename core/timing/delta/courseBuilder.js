@@ -11,7 +11,7 @@ const KNOT_MS = 200;
 const MOST_KNOTS = 1600;
 const SEAM_KNOTS = 10;
 // Assumed: on another day a receiver may sit this far off, however steady it is.
-const OTHER_DAY_M = 1.5;
+const OTHER_DAY_M = 2;
 const CONSENSUS = {
   // Assumed: the course goes on following the driver, as the track and the line change.
   leastShare: 0.12,
@@ -61,10 +61,10 @@ const endMovedS = (course, { x, y }) => {
 // Hindsight smooths away most of the scatter.
 const noiseOf = (samples) => {
   const { scatter, swing, drift } = samples.at(-1).noise;
-  return { scatter: scatter / 3, swing, drift };
+  return { scatter: scatter / 3, swing, drift, offset: 0 };
 };
 
-const totalOf = ({ scatter, swing, drift }) => scatter + swing + drift;
+const totalOf = ({ scatter, swing, drift, offset }) => scatter + swing + drift + offset;
 
 /** Even times through a lap, but none while the car stands still. */
 function* knotTimesOf({ samples, startMs, timeMs }) {
@@ -98,7 +98,7 @@ export function* courseFromLap(lap, isOpen) {
 /** The course as it stands to a lap of another session, when the receiver may have sat elsewhere. */
 export const onAnotherDay = (course) => ({
   ...course,
-  noise: { ...course.noise, drift: course.noise.drift + square(OTHER_DAY_M) },
+  noise: { ...course.noise, offset: square(OTHER_DAY_M) },
 });
 
 /**
@@ -145,7 +145,7 @@ export function* refineCourse(course, samples, aligned) {
     ...lap,
     timeS,
     votes,
-    noise: { scatter: averaged("scatter"), swing: averaged("swing"), drift: averaged("drift") },
+    noise: Object.fromEntries(Object.keys(lapNoise).map((key) => [key, averaged(key)])),
     swingLagS: mix(course.swingLagS, lap.swingLagS, share),
     isOpen: course.isOpen,
     motion: yield* learnMotion(course.motion, samples, aligned, pace),

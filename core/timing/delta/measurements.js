@@ -15,13 +15,13 @@ import {
 
 /** Fitted: what each measurement errs by at least, and with the motion and the measured noise. */
 const ERROR = {
-  speedMps: 0.15,
+  speedMps: 0.35,
   speedPerAcceleration: 0.15,
   speedPerScatter: 0.04,
   speedPerSwing: 0.5,
   speedPerSudden: 1,
   bearingRad: 0.025,
-  bearingPerYawRate: 0.08,
+  bearingPerYawRate: 0.13,
   bearingPerScatter: 0.0003,
   bearingPerSwing: 0.0004,
   alongM: 0.2,

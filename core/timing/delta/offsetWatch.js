@@ -41,6 +41,7 @@ export const createOffsetWatch = () => {
     const swing = own.swing + usual.swing;
     return {
       swingLagS,
+      offset: usual.offset,
       scatter: own.scatter + usual.scatter,
       swing: Math.min(
         swing,

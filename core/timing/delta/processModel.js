@@ -45,13 +45,13 @@ export const RECEIVER = {
   lagSigmaS: 0.7,
   lagMemoryS: 4.5,
   // The share of the course's variance by which its two ends may fail to meet.
-  seamShare: 0.5,
+  seamShare: 0.3,
 };
 
 /** A filter for a car that has just been found near `courseS`. Its first variances are assumed. */
-export const createFilter = (courseS, pace, { drift, swing }) => {
+export const createFilter = (courseS, pace, { drift, offset, swing }) => {
   const filter = createKalman([], [], []);
-  filter.addStates([1, 0.01, 2, 1, drift, drift, 2 * swing, 2 * swing, 0, 0]);
+  filter.addStates([1, 0.01, 2, 1, drift + offset, drift + offset, 2 * swing, 2 * swing, 0, 0]);
   [filter.state[PLACE], filter.state[PACE]] = [courseS, pace];
   return filter;
 };
@@ -141,8 +141,10 @@ const predictSwing = (filter, seconds, last, sample, { swing, swingLagS }) => {
  */
 export const predictReceiver = (filter, last, sample, noise, slip) => {
   const seconds = (sample.tMs - last.tMs) / 1000;
-  const kept = Math.exp(-seconds / RECEIVER.driftMemoryS);
-  fadePair(filter, DRIFT_X, kept, noise.drift * (1 - kept * kept));
+  // Another day's offset makes the drift larger and longer-lived, but no quicker to change.
+  const drift = noise.drift + noise.offset;
+  const kept = Math.exp((-seconds * noise.drift) / (RECEIVER.driftMemoryS * drift));
+  fadePair(filter, DRIFT_X, kept, drift * (1 - kept * kept));
   if (noise.swing > 0 || filter.covariance[SWING_X][SWING_X] > 0) {
     predictSwing(filter, seconds, last, sample, noise);
   }

@@ -5,8 +5,12 @@ import { cross, dot, norm, plus, scaled, squareTo, unit, ZERO } from "./vectors.
 
 // Assumed: a stretch is long beside the error in a receiver's lag, and short beside a corner.
 const STRETCH = { leastMs: 1900, slowestMps: 5, fewest: 10 };
-// Assumed: a sensor that correlates less with the receiver does not move with the car.
-const CORRELATION = { turn: 0.8, push: 0.7 };
+// Assumed: a sensor that correlates less with the receiver does not move with the car. A poor
+// receiver's speed may itself be at fault, so the cornering force can vouch for the accelerometer.
+const CORRELATION = { turn: 0.8, force: 0.7, leastForce: 0.4 };
+
+// Assumed: a firm phone in a car feels most of the cornering, along an axis square to the braking.
+const FIRM = { leastSway: 0.5, mostCosine: 0.6 };
 
 /** The ticks' sums at `tMs`, or null if the sensors were silent then. */
 const sumsAt = (ticks, tMs) => {
@@ -103,15 +107,25 @@ export function* fitMount(samples, ticks) {
   const followsTurns = correlation(rotation, turned, YAW) > CORRELATION.turn;
   const up = followsTurns ? turned : unit(cross(pushed, swayed));
   const forward = unit(squareTo(plus(pushed, cross(swayed, up)), up));
+  // A motorcycle leans until it feels no force to the side.
+  const followsSway = norm(swayed) > FIRM.leastSway;
+  const isSquare = !followsSway || Math.abs(dot(unit(pushed), unit(swayed))) < FIRM.mostCosine;
+  const left = cross(up, forward);
+  const [withSpeed, withSway] = [
+    correlation(force, forward, FORWARDS),
+    correlation(force, left, LEFTWARDS),
+  ];
   return {
     forward,
-    left: cross(up, forward),
+    left,
     up,
     restForce: plus(plus(force.mean, pushed, -car.mean[FORWARDS]), swayed, -car.mean[LEFTWARDS]),
     restRotation: plus(rotation.mean, up, -car.mean[YAW]),
     followsTurns,
-    followsSpeed: correlation(force, forward, FORWARDS) > CORRELATION.push,
-    // A motorcycle leans until it feels no force to the side.
-    followsSway: norm(swayed) > 0.5,
+    followsSpeed:
+      isSquare &&
+      Math.max(withSpeed, withSway) > CORRELATION.force &&
+      withSpeed > CORRELATION.leastForce,
+    followsSway,
   };
 }

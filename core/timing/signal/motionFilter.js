@@ -155,7 +155,9 @@ export const createMotionFilter = (plane) => {
   };
 
   const read = (fix) => {
-    const check = receiver.isFast ? fastCheck : slowCheck;
+    // The rate takes some fixes to show, but a phone that takes over must not pass for the other.
+    const isFast = receiver.isFast && fix.tMs - lastReading.tMs < 3 * SAMPLE_INTERVAL_MS;
+    const check = isFast ? fastCheck : slowCheck;
     verdict = check.verdict;
     lastReading = readingOf(fix, plane, lastReading);
     const { tMs, x, y, speed } = lastReading;

@@ -2,12 +2,13 @@ import { clamp, mix, square } from "../numbers.js";
 
 const NOISE = {
   // Assumed: the scatter of a receiver that has yet to show any, and how many steps that counts for.
-  firstScatterM: 0.4,
-  firstSteps: 6,
+  firstScatterM: 0.6,
+  firstSteps: 2,
   memorySteps: 150,
   leastScatterM: 0.03,
   // Assumed: the change of velocity in a step of hard driving, and how many such steps are recalled.
   hardMps: 7,
+  firstHardSteps: 6,
   hardMemorySteps: 80,
   // Assumed: a step's residual is cut at this many deviations, so that a wild fix counts for little.
   mostSigmas: 3,
@@ -65,7 +66,7 @@ const describe = (speedLagS, bearingLagS, scatter, swing, stepVariance) => {
  */
 export const createReceiverNoise = () => {
   const [speedLag, bearingLag] = [createLag(), createLag()];
-  let [steps, hardSteps] = [NOISE.firstSteps, NOISE.firstSteps];
+  let [steps, hardSteps] = [NOISE.firstSteps, NOISE.firstHardSteps];
   let scatter = square(NOISE.firstScatterM);
   let [stepVariance, sumVariance] = [2 * scatter, square(NOISE.reckoningM)];
   let [sumM, lastAheadM] = [0, 0];

@@ -22,6 +22,21 @@ describe("matching finished laps", () => {
     expect(rms(apart)).toBeLessThan(2);
   });
 
+  test("so does the same place on two runs from point to point", () => {
+    const [first, second] = [1, 2].map((lap) => {
+      const [startMs, endMs] = [0.1, 0.7].map((share) => drive.truth.timeAt(lap, share));
+      const fixes = drive.fixes.filter(({ tMs }) => tMs > startMs - 2000 && tMs < endMs + 2000);
+      return { fixes, startMs, timeMs: endMs - startMs };
+    });
+    const { lengthM, distanceOn } = createLapMatcher(first);
+    const [onFirst, onSecond] = [distanceOn(first), distanceOn(second)];
+    expect(Math.abs(lengthM / drive.track.lengthM - 0.6)).toBeLessThan(0.01);
+    const apart = [0.11, 0.25, 0.4, 0.55, 0.69].map(
+      (share) => onSecond(drive.truth.timeAt(2, share)) - onFirst(drive.truth.timeAt(1, share)),
+    );
+    expect(rms(apart)).toBeLessThan(2);
+  });
+
   test("a lap of another circuit, or of too few fixes, is refused by name", () => {
     const { distanceOn } = createLapMatcher(reference);
     expect(() => distanceOn({ ...other, fixes: shifted(other.fixes, () => [9000, 0]) })).toThrow(
