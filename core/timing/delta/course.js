@@ -40,6 +40,9 @@ export const risingValueAt = (course, column, courseS) =>
   valueAtKnot(column, knotAt(course, courseS)) +
   lapsIn(course, courseS, course.lapS) * (column[course.count] - column[0]);
 
+export const metresBetween = (course, fromS, toS) =>
+  risingValueAt(course, course.distM, toS) - risingValueAt(course, course.distM, fromS);
+
 /** The place that lies `metres` further round the course. */
 export const placeAfter = (course, courseS, metres) => {
   const { distM, timeS, lengthM, lapS } = course;

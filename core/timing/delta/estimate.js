@@ -1,7 +1,7 @@
 import { createFusion } from "../motion/fusion.js";
 import { clamp, fading, lengthOf, mix, square } from "../numbers.js";
 import { OUTAGE_MS } from "../signal/prediction.js";
-import { placeAfter, placeAt, risingValueAt } from "./course.js";
+import { metresBetween, placeAfter, placeAt, risingValueAt } from "./course.js";
 import { aheadOf, leftOf, observeBearing, observePosition, observeSpeed } from "./measurements.js";
 import {
   coastS,
@@ -72,9 +72,7 @@ export const createEstimate = (firstCourse, filter, tMs, driver, fusion = create
   const allowForUnusualStep = (last, sample, seconds) => {
     const drivenM = ((last.speed + sample.speed) / 2) * seconds;
     const coastedS = state[PLACE] + coastS(state[PACE], driver.form, seconds);
-    const coastedM =
-      risingValueAt(course, course.distM, coastedS) -
-      risingValueAt(course, course.distM, state[PLACE]);
+    const coastedM = metresBetween(course, state[PLACE], coastedS);
     const slackM = USUAL_STEP.share * drivenM + USUAL_STEP.sigmas * sample.errorM * seconds;
     if (Math.abs(coastedM - drivenM) < slackM) return;
     const surplusS = placeAfter(course, state[PLACE], drivenM) - coastedS;

@@ -1,5 +1,5 @@
 import { clamp, lengthOf, square } from "../numbers.js";
-import { locate, placeAt, risingValueAt } from "./course.js";
+import { locate, metresBetween, placeAfter, placeAt, risingValueAt } from "./course.js";
 import { createEstimate, movedOnto, reachOf } from "./estimate.js";
 import { createOffsetWatch } from "./offsetWatch.js";
 import { createFilter, crossSeam, EARLIER_PLACE, PACE, PLACE, SIDE } from "./processModel.js";
@@ -110,6 +110,22 @@ export const createTracker = (firstCourse) => {
     return true;
   };
 
+  /** Makes the earlier place that at `startMs`, which lies `share` of the way through the last step. */
+  const markStart = (startMs, share) => {
+    const { filter } = estimate;
+    const fromS = filter.state[EARLIER_PLACE];
+    // The seam's doubt is given to both places, so the earlier one is held relative to the car's.
+    filter.transition(EARLIER_PLACE, 1 - share, PLACE, share - 1);
+    crossSeam(filter, placeAt(course, 0), course.noise);
+    filter.transition(EARLIER_PLACE, 1, PLACE, 1);
+    // A first lap may start slower than it ends, so only distance runs evenly over the line.
+    const stepM = metresBetween(course, fromS, filter.state[PLACE]);
+    filter.state[EARLIER_PLACE] = placeAfter(course, fromS, share * stepM);
+    start.tMs = earlierMs = startMs;
+    start.pace = Math.max(FORM.lapping / 2, filter.state[PACE]);
+    leaveMark(startMs, EARLIER_PLACE);
+  };
+
   /** Counts the place from the start line again. `isOnTime` if the line was seen to be crossed. */
   const beginLap = (startMs, isOnTime) => {
     start = { tMs: null, courseS: 0, pace: 1 };
@@ -122,13 +138,7 @@ export const createTracker = (firstCourse) => {
     estimate.dropLaps(Math.round((lastS - (last.tMs - startMs) / 1000) / course.lapS));
     const share = (startMs - earlierMs) / (last.tMs - earlierMs);
     if (isOnTime && Math.abs(filter.state[PLACE]) < NEAR_LINE_S && Math.abs(share - 0.5) < 2) {
-      // The seam's doubt is given to both places, so the earlier one is held relative to the car's.
-      filter.transition(EARLIER_PLACE, 1 - share, PLACE, share - 1);
-      crossSeam(filter, placeAt(course, 0), course.noise);
-      filter.transition(EARLIER_PLACE, 1, PLACE, 1);
-      start.tMs = earlierMs = startMs;
-      start.pace = Math.max(FORM.lapping / 2, filter.state[PACE]);
-      leaveMark(startMs, EARLIER_PLACE);
+      markStart(startMs, share);
     }
     settle(last);
   };
