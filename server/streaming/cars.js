@@ -36,6 +36,8 @@ export const findCar = (db, id) => selectCars(db).where("liveCars.id", "=", id).
 export const updateCars = (db, ids, changes) =>
   db.updateTable("liveCars").set(changes).where("id", "in", ids).execute();
 
+export const deleteCar = (db, id) => db.deleteFrom("liveCars").where("id", "=", id).execute();
+
 /** What a watcher is told of a car. */
 export const describeCar = ({ id, handle, linkHash, endedAt, details }) => ({
   id,
@@ -98,9 +100,7 @@ export const openCar = (db, ownerId, { sessionId, audience }) =>
       .where("id", "!=", id)
       .orderBy("openedAt", "desc")
       .execute();
-    for (const other of others.splice(STORED_PER_USER - 1)) {
-      await trx.deleteFrom("liveCars").where("id", "=", other.id).execute();
-    }
+    for (const other of others.splice(STORED_PER_USER - 1)) await deleteCar(trx, other.id);
     const endedIds = others.filter(({ endedAt }) => endedAt === null).map((other) => other.id);
     if (endedIds.length > 0) await updateCars(trx, endedIds, { endedAt: now });
     return { ...(await findCar(trx, id)), endedIds };

@@ -13,6 +13,7 @@ import { startRepeatingJob } from "../../core/utils/repeatingJob.js";
 import { bearerToken } from "../accounts/identity.js";
 import { HttpError, notFound } from "../http/errors.js";
 import {
+  deleteCar,
   deleteCarsOf,
   deleteOldCars,
   describeCar,
@@ -147,6 +148,19 @@ export const streamingRoutes = async (app) => {
       if (!car) throw notFound("The car");
       if (car.endedAt) throw new HttpError(409, "session_ended", "That session has ended.");
       return reply.code(201).send(await sendMessage(app, car, { ...body, authorId: user.id }));
+    },
+  });
+
+  app.delete("/live/cars/:id", {
+    onRequest,
+    schema: { summary: "End your own stream, and delete what it stored", params },
+    handler: async ({ user, params: { id } }, reply) => {
+      const car = await findCar(db, id);
+      if (car?.ownerId !== user.id) throw notFound("The car");
+      if (!car.endedAt) bus.publish(driverTopic(user.id), { type: "erased" });
+      await deleteCar(db, id);
+      bus.accessChanged(id);
+      return reply.code(204).send();
     },
   });
 

@@ -185,6 +185,18 @@ describeOnBothDatabases("the pit wall", (server) => {
     await until(look, { cars: [{ laps: [] }] });
   });
 
+  test("a stream is listed with its driver's storage, and only they can delete it", async () => {
+    const car = await goLive(driver, { laps: lapsUpTo(2) });
+    const look = await watchCars(crew, 1);
+    const listed = async () => (await driver.call("GET", "/storage")).body.streams;
+    const [{ id }] = await listed();
+    expect((await crew.call("DELETE", `/live/cars/${id}`)).status).toBe(404);
+    await driver.call("DELETE", `/live/cars/${id}`);
+    await until(() => car, { state: "erased" });
+    await until(look, { cars: [] });
+    expect(await listed()).toEqual([]);
+  });
+
   test("deleting cloud data ends the stream and removes what it stored", async () => {
     const car = await goLive(driver, { laps: lapsUpTo(2) });
     await goLive(crew);
