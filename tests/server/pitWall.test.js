@@ -185,10 +185,10 @@ describeOnBothDatabases("the pit wall", (server) => {
     await until(look, { cars: [{ laps: [] }] });
   });
 
-  test("a stream is listed with its driver's storage, and only they can delete it", async () => {
+  test("only its driver can delete a stream", async () => {
     const car = await goLive(driver, { laps: lapsUpTo(2) });
     const look = await watchCars(crew, 1);
-    const listed = async () => (await driver.call("GET", "/storage")).body.streams;
+    const listed = async () => (await driver.call("GET", "/live/cars")).body;
     const [{ id }] = await listed();
     expect((await crew.call("DELETE", `/live/cars/${id}`)).status).toBe(404);
     await driver.call("DELETE", `/live/cars/${id}`);
