@@ -1,6 +1,6 @@
 // The operator's backup: a folder with a snapshot of the database and the rest of DATA_DIR.
 import { constants, existsSync } from "node:fs";
-import { copyFile, mkdir, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promises";
+import { chmod, copyFile, mkdir, mkdtemp, open, readdir, rename, rm, stat } from "node:fs/promises";
 import { join, sep } from "node:path";
 import { snapshotsOf } from "./snapshots.js";
 
@@ -52,6 +52,8 @@ export const backUpServer = async (settings, folder) => {
   await makePrivateFolder(folder);
   if ((await readdir(folder)).length > 0)
     throw new Error(`${folder} is not empty. Name a new folder`);
+  // The operator may have made the folder, and the snapshot holds password hashes and secrets.
+  await chmod(folder, 0o700);
 
   const snapshots = snapshotsOf(settings);
   const snapshot = join(folder, snapshots.fileName);
