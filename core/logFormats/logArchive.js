@@ -12,7 +12,7 @@ import { blockBodyBytes, decodeChannels, decodeFixes } from "./blockCodec.js";
 import { inflateWithin, tooLargeError } from "./blockInflate.js";
 import { CHANNEL_STREAM, FIX_STREAM } from "./blocks.js";
 
-const VERSION = 1;
+const VERSION = 2;
 // The same session must give the same bytes, so that a broken upload goes on where it stopped.
 const FIXED_DATE = new Date(2000, 0, 1);
 
@@ -80,8 +80,16 @@ const fitted = (schema, value) => {
 /** The `{session, laps, gaps}` of a log, with only what a teammate may see. */
 export const sharedLog = (log) => fitted(sharedSchema, log);
 
-export const zipEntries = ({ header, body }) => {
-  const json = strToU8(JSON.stringify(header));
+// A reader of version 1 would call such a log damaged, or credit its best to the wrong lap or driver.
+const needsVersion2 = ({ session: { kind, track, lineup }, laps }) =>
+  kind === "guest" ||
+  Boolean(lineup || track?.finishLine) ||
+  laps.some(({ tag, reversed }) => reversed || (tag && tag !== "in" && tag !== "out"));
+
+/** The archive states the earliest version that reads it rightly, and never a lower one than it had. */
+export const zipEntries = ({ header: { version: stated = 1, ...log }, body }) => {
+  const version = Math.max(stated, needsVersion2(log) ? 2 : 1);
+  const json = strToU8(JSON.stringify({ version, ...log }));
   if (json.length > MAX_HEADER_BYTES) throw new Error(t("cloud:errors.tooManyLaps"));
   return zipSync({ "log.json": json, "blocks.bin": [body, { level: 0 }] }, { mtime: FIXED_DATE });
 };
@@ -95,7 +103,7 @@ export const packLog = ({ blocks, ...log }) => {
     return [stream, firstMs, lastMs, count, bytes.length];
   });
   const header = fitted(headerSchema, { ...log, clips: [], blocks: index });
-  return zipEntries({ header: { version: VERSION, ...header }, body });
+  return zipEntries({ header, body });
 };
 
 const refusal = (code, key, cause) => Object.assign(new Error(t(key), { cause }), { code });

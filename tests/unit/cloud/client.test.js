@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { encodeChannels } from "../../../core/logFormats/blockCodec.js";
 import { CHANNEL_STREAM, toBlocks } from "../../../core/logFormats/blocks.js";
-import { packLog, unpackLog } from "../../../core/logFormats/logArchive.js";
+import { packLog, unpackLog, unzipEntries } from "../../../core/logFormats/logArchive.js";
 import { DEFAULT_POLICY } from "../../../src/constants/dataUse.js";
 import { createAccountStore } from "../../../src/services/cloud/accountStore.js";
 import { serverAddressSchema } from "../../../src/services/cloud/serverAddress.js";
@@ -98,6 +98,24 @@ describe("a log archive", () => {
     expect(Object.keys(copy.session)).not.toContain("options");
   });
 
+  test("says version 1 only if a reader of that version gets it right", () => {
+    const { session, laps } = log;
+    const versionWith = (sessionFields, lapFields) => {
+      const changed = {
+        session: { ...session, ...sessionFields },
+        laps: [{ ...laps[0], ...lapFields }],
+      };
+      return unzipEntries(packLog({ ...log, ...changed })).header.version;
+    };
+    expect([versionWith(), versionWith({}, { tag: "out" })]).toEqual([1, 1]);
+    expect([
+      versionWith({ kind: "guest" }),
+      versionWith({ track: { ...session.track, finishLine: session.track.startLine } }),
+      versionWith({}, { tag: "standing" }),
+      versionWith({}, { reversed: true }),
+    ]).toEqual([2, 2, 2, 2]);
+  });
+
   const zeros = (megabytes) => new Uint8Array(megabytes * 1e6);
   const withHeader = (fields) => {
     const header = JSON.parse(strFromU8(unzipSync(archive)["log.json"]));
@@ -143,6 +161,6 @@ describe("a log archive", () => {
     );
     const changed = (entries) => () => unpackLog(zipSync({ ...unzipSync(archive), ...entries }));
     expect(changed({ "blocks.bin": new Uint8Array(9) })).toThrow("damaged");
-    expect(changed({ "log.json": strToU8('{"version":2}') })).toThrow("newer version");
+    expect(changed({ "log.json": strToU8('{"version":3}') })).toThrow("newer version");
   });
 });
