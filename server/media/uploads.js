@@ -196,7 +196,7 @@ export const createUploadStore = (app, { kind, ownerlessQuotaBytes = 0, inspect,
       return receive(item, { offset, bytes: bytes.subarray(offset), of: content.checksum });
     },
     /** The row of the item's whole file, which may have gone from the disk. */
-    findWhole: async (item) => (await find(item)).whole,
+    findWhole: async (item, trx) => (await find(item, trx)).whole,
     /** Where the item's whole file is, or null. */
     pathOf: async (item) => {
       const { whole } = await find(item);

@@ -1,8 +1,7 @@
 import { z } from "zod";
-import { SESSION } from "../../core/api/backupParts.js";
 import { LOGS_PER_PAGE, MAX_ARCHIVE_BYTES, logSummarySchema } from "../../core/api/logSummary.js";
 import { baseSchema, downloadQuery, partsSchema } from "../backup/itemFiles.js";
-import { changeItems, deleteItems, findItem } from "../backup/items.js";
+import { changeItems, deleteItems } from "../backup/items.js";
 import { notFound } from "../http/errors.js";
 import {
   chunkRoute,
@@ -135,8 +134,9 @@ export const sessionsRoutes = async (app) => {
     handler: async ({ user, params }, reply) => {
       const session = { ownerId: user.id, sessionId: params.id };
       await changeItems(db, user.id, async (trx) => {
-        const isHeld = await findItem(trx, { ownerId: user.id, kind: SESSION, key: params.id });
-        if (!isHeld) return deleteSession(trx, session);
+        // A log whose file is missing counts too: a disk or a phone may yet bring it back.
+        if (!(await logs.findWhole({ ownerId: user.id, itemId: params.id }, trx)))
+          return deleteSession(trx, session);
         const unfinished = (eb) => eb.and(session).and("completedAt", "is", null);
         await deleteUploads({ db: trx, settings }, unfinished);
       });

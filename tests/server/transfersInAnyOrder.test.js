@@ -1,6 +1,6 @@
 // Short sequences that once lost data, spent mobile data, or showed one person's things to another.
 import { randomBytes } from "node:crypto";
-import { rmSync } from "node:fs";
+import { renameSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { CHANNEL_STREAM, toBlocks } from "../../core/logFormats/blocks.js";
 import { unpackLog } from "../../core/logFormats/logArchive.js";
@@ -244,4 +244,20 @@ test("a log and a clip whose files the server has lost are sent again", async ()
   await uploaded(phone, id);
   expect(unpackLog(await listed(`/shared/${log.id}/log`, mate)).laps).toHaveLength(2);
   expect(FILM.equals(await listed("/clips/film"))).toBe(true);
+});
+
+test("a server whose disk is away for a while is not made to delete the only copy", async () => {
+  const phone = await newPhone();
+  const id = await uploaded(phone, await saveFilmedDrive(phone, FILM.subarray(0, 9)));
+  await deleteSession(phone.db, id);
+  const fetchBoth = async () => [
+    (await rig.user.call("GET", `/sessions/${id}/log`)).status,
+    (await rig.user.call("GET", "/clips/film")).status,
+  ];
+  const folder = join(rig.server.dataDir, "media", "uploads", rig.user.id);
+  renameSync(folder, `${folder}-away`);
+  expect(await fetchBoth()).toEqual([404, 404]);
+  await phone.checkCloud().then(phone.settled);
+  renameSync(`${folder}-away`, folder);
+  expect(await fetchBoth()).toEqual([200, 200]);
 });
