@@ -44,7 +44,14 @@ export const replyFormSchema = z.object({ body });
 
 export const newReplySchema = replyFormSchema.extend({ id: id.optional() });
 
-/** Tickets to look at in one call, each with the version that the caller has. */
+/** Tickets to look at in one call. `known` is the caller's version, and `id` finds a deleted one. */
 export const ticketNewsSchema = z
-  .array(z.object({ reference: z.string(), secret: z.string(), known: z.string().nullish() }))
+  .array(
+    z.object({
+      id: id.optional(),
+      reference: z.string(),
+      secret: z.string(),
+      known: z.string().nullish(),
+    }),
+  )
   .max(TICKET_LIMITS.newsAtOnce);

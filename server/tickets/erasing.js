@@ -44,14 +44,16 @@ export const createEraser = ({ db, settings }, attachments) => {
     for (const ticket of tickets) await attachments.remove(ticket);
   };
 
-  /** Its id is remembered, since a phone that never heard back may send the ticket again. */
-  const eraseForGood = async ({ id }) => {
-    await db
-      .insertInto("deletedTickets")
-      .values({ id, deletedAt: Date.now() })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await eraseTickets((eb) => eb("id", "=", id));
+  /** Their ids are remembered, so that no phone sends one again or keeps its copy. */
+  const eraseForGood = async (filter) => {
+    for (const { id } of await chosen(filter).select("id").execute()) {
+      await db
+        .insertInto("deletedTickets")
+        .values({ id, deletedAt: Date.now() })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+    await eraseTickets(filter);
   };
 
   const eraseExpired = async () => {
@@ -60,5 +62,5 @@ export const createEraser = ({ db, settings }, attachments) => {
     await db.deleteFrom("deletedTickets").where("deletedAt", "<", oldest).execute();
   };
 
-  return { eraseTickets, eraseExtras, eraseForGood, eraseExpired };
+  return { eraseExtras, eraseForGood, eraseExpired };
 };

@@ -10,7 +10,7 @@ import { createEraser } from "./erasing.js";
 import { resendMail } from "./mail/mailQueue.js";
 import { startMailService } from "./mail/mailService.js";
 import { spendQuota } from "./quotas.js";
-import { addMessage, createTicket, listUserTickets, setStatus } from "./tickets.js";
+import { addMessage, createTicket, listUserTickets, setStatus, wasDeleted } from "./tickets.js";
 import { describeTicket } from "./ticketView.js";
 import { isSameSecret } from "./tokens.js";
 
@@ -34,9 +34,9 @@ export const ticketsRoutes = async (app) => {
   const mail = await startMailService({ db, mailer, attachments, settings, log });
   app.addHook("onClose", mail.stop);
 
-  const { eraseTickets, eraseExtras, eraseForGood, eraseExpired } = createEraser(app, attachments);
+  const { eraseExtras, eraseForGood, eraseExpired } = createEraser(app, attachments);
   app.onEraseUserData(({ userId, deletingAccount }) =>
-    (deletingAccount ? eraseTickets : eraseExtras)((eb) => eb("userId", "=", userId)),
+    (deletingAccount ? eraseForGood : eraseExtras)((eb) => eb("userId", "=", userId)),
   );
   const expiry = startRepeatingJob({
     job: eraseExpired,
@@ -85,11 +85,11 @@ export const ticketsRoutes = async (app) => {
     bodyLimit: TEXT_BODY_BYTES,
     handler: async ({ body }) => {
       const news = [];
-      for (const { reference, secret, known } of body) {
+      for (const { id, reference, secret, known } of body) {
         const ticket = await findByName(db, "reference", reference);
         const view =
           ticket && isSameSecret(secret, ticket.secret) && (await describeTicket(app, ticket));
-        if (!view) news.push({ reference, gone: true });
+        if (!view) news.push({ reference, gone: true, deleted: id && (await wasDeleted(db, id)) });
         else if (view.version !== known) news.push(view);
       }
       return news;
@@ -134,7 +134,8 @@ export const ticketsRoutes = async (app) => {
   app.delete("/tickets/:reference", {
     schema: { summary: "Delete a ticket, named by its reference or its id" },
     handler: async (request, reply) => {
-      await eraseForGood(await deletableTicket(db, request));
+      const { id } = await deletableTicket(db, request);
+      await eraseForGood((eb) => eb("id", "=", id));
       return reply.code(204).send();
     },
   });

@@ -11,6 +11,11 @@ const MAX_MESSAGES = 200;
 export const findTicket = (db, column, value) =>
   db.selectFrom("tickets").selectAll().where(column, "=", value).executeTakeFirst();
 
+export const wasDeleted = async (db, id) =>
+  Boolean(
+    await db.selectFrom("deletedTickets").select("id").where("id", "=", id).executeTakeFirst(),
+  );
+
 export const listMessages = (db, reference) =>
   db
     .selectFrom("ticketMessages")
@@ -34,7 +39,7 @@ export const touchTicket = (trx, reference) =>
 /** Stores a ticket and its mail in one transaction. The same ticket again changes nothing. */
 export const createTicket = (db, limits, { id = randomUUID(), userId, client, ...input }) =>
   db.transaction().execute(async (trx) => {
-    if (await trx.selectFrom("deletedTickets").select("id").where("id", "=", id).executeTakeFirst())
+    if (await wasDeleted(trx, id))
       throw new HttpError(410, "deleted", "This ticket was deleted. Send a new one.");
     const { subject, body, email } = input;
     const fingerprint = ticketFingerprint(input);

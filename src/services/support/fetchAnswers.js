@@ -1,12 +1,42 @@
 import { TICKET_LIMITS } from "../../../core/api/tickets.js";
+import { atomically } from "../logbook/writes.js";
 import { isBeingRemoved } from "./removal.js";
-import { getTicket, listTickets, updateTicket } from "./ticketStore.js";
+import {
+  getTicket,
+  listEveryTicket,
+  listTickets,
+  queueAction,
+  updateTicket,
+} from "./ticketStore.js";
 
-const countAnswers = ({ messages }) => messages.filter(({ author }) => author === "support").length;
+const isAnswer = ({ author }) => author === "support";
+const countAnswers = ({ messages }) => messages.filter(isAnswer).length;
 
-/** Keeps the server's word on a ticket that the phone has. */
-export const keepView = async ({ db, attachments }, id, view) => {
-  await updateTicket(db, id, { serverView: JSON.stringify(view), ownerId: view.accountId });
+/** The messages that the server once confirmed and lacks now, as after it was put back a day. */
+const missingFrom = async (db, id, { messages }) => {
+  const row = await db
+    .selectFrom("tickets")
+    .select("serverView")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  const confirmed = JSON.parse(row?.serverView ?? null)?.messages ?? [];
+  return confirmed.filter((old) => !messages.some((message) => message.id === old.id));
+};
+
+/** Keeps the server's word on a ticket. An answer that it has lost stays, and a reply goes again. */
+export const keepView = async ({ db, attachments, sendNow }, id, view) => {
+  const lost = await missingFrom(db, id, view);
+  const [answers, replies] = [lost.filter(isAnswer), lost.filter((each) => !isAnswer(each))];
+  const messages = [...view.messages, ...answers];
+  if (answers.length > 0) messages.sort((a, b) => a.createdAt - b.createdAt);
+  await atomically(db, async (trx) => {
+    const serverView = JSON.stringify({ ...view, messages });
+    await updateTicket(trx, id, { serverView, ownerId: view.accountId });
+    for (const { id: replyId, body, createdAt } of replies) {
+      await queueAction(trx, id, { id: replyId, type: "reply", body, createdAt });
+    }
+  });
+  if (replies.length > 0) sendNow();
   // Cloud data was deleted, perhaps from another of the account's phones.
   if (view.extrasErased) await attachments.eraseExtras(id);
 };
@@ -40,8 +70,9 @@ const findElsewhere = async ({ db, ticketApi, transfers }, server, userId) => {
 };
 
 const takeNews = async (context, ticket, view, scope) => {
-  const { db, onAnswer, userId } = context;
+  const { db, drafts, onAnswer, userId } = context;
   if (ticket.isNewHere) return view.gone || adopt(db, ticket, view);
+  if (view.deleted) return drafts.discard(ticket.id);
   if (view.gone) {
     const messages = ticket.messages.filter((message) => !message.isPending);
     return keepView(context, ticket.id, { gone: true, messages });
@@ -54,7 +85,7 @@ const takeNews = async (context, ticket, view, scope) => {
 
 /**
  * Brings the phone up to date with the server. `scope` is a ticket's id, "phone" for all that are
- * here, closed ones too, or "account" for these and any sent from the account's other phones.
+ * here, closed and hidden ones too, or "account" for these and any from the account's other phones.
  */
 export const fetchAnswers = async (context, scope) => {
   const { db, ticketApi, serverUrl } = context;
@@ -62,7 +93,7 @@ export const fetchAnswers = async (context, scope) => {
   const elsewhere =
     scope === "account" && userId ? await findElsewhere(context, server, userId) : [];
   const here = ["phone", "account"].includes(scope)
-    ? await listTickets(db, userId)
+    ? await listEveryTicket(db)
     : [await getTicket(db, scope, userId)];
   const wanted = [...here, ...elsewhere].filter(
     (ticket) => ticket?.server === server && (ticket.standing !== "gone" || ticket.id === scope),

@@ -1,14 +1,13 @@
 import { replyFormSchema } from "../../../core/api/ticketSchema.js";
 import { t } from "../../../core/text/i18n.js";
 import { startRepeatingJob } from "../../../core/utils/repeatingJob.js";
-import { newId } from "../../utils/ids.js";
 import { isTemporary } from "../cloud/apiError.js";
 import { atomically } from "../logbook/writes.js";
 import { fetchAnswers } from "./fetchAnswers.js";
 import { awaitsErasure, queueRemoval } from "./removal.js";
 import { sendText } from "./sendText.js";
 import { createTicketApi } from "./ticketApi.js";
-import { claimOlderTickets, getTicket, updateTicket } from "./ticketStore.js";
+import { claimOlderTickets, getTicket, queueAction, updateTicket } from "./ticketStore.js";
 
 const IDLE_MS = 15 * 60_000;
 
@@ -19,12 +18,13 @@ const IDLE_MS = 15 * 60_000;
 export const createOutbox = ({ api, account, onFailure, firstRetryMs = 5000, ...dependencies }) => {
   const { db, drafts, attachments, transfers } = dependencies;
   const userId = () => account.get()?.user.id;
-  const context = { ...dependencies, userId, ticketApi: createTicketApi(api) };
   const wantedScopes = new Set();
   let lane = null;
   let failedRuns = 0;
   let fetchedAt = 0;
   let fetchFailure = null;
+  const sendNow = () => lane?.wake();
+  const context = { ...dependencies, userId, sendNow, ticketApi: createTicketApi(api) };
 
   // Sending and fetching take turns, so that an older view never lands on a newer one.
   const exchange = async () => {
@@ -45,7 +45,6 @@ export const createOutbox = ({ api, account, onFailure, firstRetryMs = 5000, ...
 
   const waitMs = () =>
     failedRuns ? Math.min(firstRetryMs * 2 ** (failedRuns - 1), IDLE_MS) : IDLE_MS;
-  const sendNow = () => lane?.wake();
 
   const ownTicket = async (trx, id) => {
     const ticket = await getTicket(trx, id, userId());
@@ -58,12 +57,6 @@ export const createOutbox = ({ api, account, onFailure, firstRetryMs = 5000, ...
     await atomically(db, async (trx) => change(trx, await ownTicket(trx, id), input));
     sendNow();
   };
-
-  const queueAction = (trx, ticket, { id = newId(), ...action }) =>
-    trx
-      .insertInto("ticketActions")
-      .values({ ...action, id, ticketId: ticket.id, createdAt: Date.now() })
-      .execute();
 
   return {
     /** Call it once the account is known. */
@@ -91,7 +84,7 @@ export const createOutbox = ({ api, account, onFailure, firstRetryMs = 5000, ...
     },
 
     resend: changing(async (trx, ticket) => {
-      if (ticket.reference) await queueAction(trx, ticket, { type: "resend" });
+      if (ticket.reference) await queueAction(trx, ticket.id, { type: "resend" });
       else await updateTicket(trx, ticket.id, { state: "sending" });
       await trx
         .updateTable("ticketActions")
@@ -103,11 +96,11 @@ export const createOutbox = ({ api, account, onFailure, firstRetryMs = 5000, ...
     /** A reply with the `id` of an earlier one is that reply again, as after a double tap. */
     reply: changing(async (trx, ticket, { id, ...fields }) => {
       if (ticket.messages.some((message) => message.id === id)) return;
-      await queueAction(trx, ticket, { id, type: "reply", ...replyFormSchema.parse(fields) });
+      await queueAction(trx, ticket.id, { id, type: "reply", ...replyFormSchema.parse(fields) });
       await updateTicket(trx, ticket.id, { replyDraft: "" });
     }),
 
-    close: changing((trx, ticket) => queueAction(trx, ticket, { type: "close" })),
+    close: changing((trx, ticket) => queueAction(trx, ticket.id, { type: "close" })),
 
     /** The server's copy is queued for deletion first, since what can find it goes with the phone's. */
     remove: async (id) => {

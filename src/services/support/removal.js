@@ -15,7 +15,7 @@ export const queueRemoval = async ({ transfers, serverUrl }, ticket) => {
     await transfers.addRemoval({
       owner: ownerOf({ server }),
       kind: "ticket",
-      title: t("support:ticket.removal"),
+      title: t("support:ticket.removal", { server }),
       path: ticketPath(id),
       headers: { [SECRET_HEADER]: server === ownServer ? secret : fingerprint },
     });

@@ -27,7 +27,8 @@ export const createTicketApi = (api) => {
     /** The server's view of those of `tickets` that are not as the phone last saw them. */
     readNews: (server, tickets) =>
       call({ server }, "POST", "/tickets/news", {
-        body: tickets.map(({ reference, secret, version }) => ({
+        body: tickets.map(({ id, reference, secret, version }) => ({
+          id,
           reference,
           secret,
           known: version,

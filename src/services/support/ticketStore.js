@@ -1,3 +1,4 @@
+import { newId } from "../../utils/ids.js";
 import { assembleTicket } from "./ticketStanding.js";
 
 export const TICKET_TABLES = ["tickets", "ticketActions", "ticketFiles"];
@@ -45,6 +46,15 @@ export const getTicket = async (db, id, userId) =>
 /** Latest activity first. */
 export const listTickets = async (db, userId) =>
   (await readTickets(db, ticketsOpenTo(db, userId))).sort((a, b) => b.activeAt - a.activeAt);
+
+/** For the outbox alone: it has those of accounts that are signed out too. */
+export const listEveryTicket = (db) => readTickets(db, db.selectFrom("tickets"));
+
+export const queueAction = (db, ticketId, { id = newId(), createdAt = Date.now(), ...action }) =>
+  db
+    .insertInto("ticketActions")
+    .values({ ...action, id, ticketId, createdAt })
+    .execute();
 
 /** How many tickets cannot go until the account that wrote them signs in again. */
 export const countHeldTickets = async (db, userId = "") => {

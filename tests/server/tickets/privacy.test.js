@@ -64,13 +64,20 @@ test("a waiting ticket goes under the account that wrote it, or under none", asy
   expect((await onServer(id)).userId).toBe(first.id);
 });
 
-test("deleting the account leaves nothing of its tickets on the phone", async () => {
-  await signIn(await signUp(server.url));
+test("deleting the account leaves nothing of its tickets on either of its phones", async () => {
+  const [user, other] = [await signUp(server.url), await startPhone(server.url)];
+  await signIn(user);
+  await signIn(user, other);
   phone.network.set(CELLULAR);
   await whenStored(await phone.sendTicket({}, withPicture));
   await phone.drafts.save("draft", { topic: "other", subject: "Mine", body: "", email: "" });
+  await other.outbox.refresh("account");
+  expect(await other.tickets()).toHaveLength(1);
   await phone.deleteAccount({ password: PASSWORD });
   await phone.settled();
+  await other.relaunch(null);
+  await other.outbox.retry().finally(other.stop);
+  expect(await rowsOf(other.db, "tickets")).toEqual([]);
   for (const table of ["tickets", "ticketFiles", "transfers"])
     expect(await rowsOf(phone.db, table)).toEqual([]);
   expect(await phone.files.listFiles()).toEqual([]);
