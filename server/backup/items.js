@@ -8,6 +8,7 @@ import {
   printOf,
   printsOf,
   TALLY_MODULUS,
+  withChanges,
 } from "../../core/api/backupParts.js";
 import { lockUser } from "../accounts/queries.js";
 import { HttpError } from "../http/errors.js";
@@ -60,21 +61,44 @@ const totalsOf = (db, ownerId) =>
 // From the clock, so that a server which was put back to an earlier state repeats none.
 const revisionAfter = ({ revision }) => Math.max(revision + 1, Date.now());
 
-const editsAfter = ({ edits, version }, names) =>
-  names.length > MAX_NAMES_IN_EDIT
-    ? []
-    : [...JSON.parse(edits), { from: version, names }].slice(-EDITS_KEPT);
+// An edit keeps the prints that its parts had before it, unless there are too many.
+const editsAfter = ({ edits, version, revision }, oldPrints, prints) => {
+  const names = differingNames(oldPrints, prints);
+  const undo = names.length > MAX_NAMES_IN_EDIT ? null : changesTo(oldPrints, names);
+  return [...JSON.parse(edits), { version, revision, undo }].slice(-EDITS_KEPT);
+};
+
+/** The states that an item is known to have had, oldest first, each with the `undo` that leads back to it. */
+const pastOf = ({ edits, version, revision }) => [
+  ...JSON.parse(edits),
+  { version, revision, undo: { set: {}, unset: [] } },
+];
+
+const undosFrom = (past, index) => {
+  const undos = past.slice(index).map(({ undo }) => undo);
+  return index >= 0 && undos.every(Boolean) ? undos : null;
+};
 
 /** The changes to an item since it had the version `since`, or null if that was too long ago. */
-export const editsSince = ({ version, edits, parts }, since) => {
-  const steps = [...JSON.parse(edits), { from: version, names: [] }];
-  const first = steps.findLastIndex(({ from }) => from === since);
-  return first < 0
-    ? null
-    : changesTo(
-        parts,
-        steps.slice(first).flatMap(({ names }) => names),
-      );
+export const editsSince = (item, since) => {
+  const past = pastOf(item);
+  const index = past.findLastIndex(({ version }) => version === since);
+  const names = undosFrom(past, index)?.flatMap(({ set, unset }) => [
+    ...Object.keys(set),
+    ...unset,
+  ]);
+  return names ? changesTo(item.parts, names) : null;
+};
+
+/**
+ * A server that was put back to an earlier day has forgotten the state on which a phone `agreed`
+ * with it. This then gives the prints of the last state that both knew, or none if that is unknown.
+ */
+export const printsAtFork = (item, agreed) => {
+  const past = pastOf(item);
+  const index = past.findLastIndex(({ revision }) => revision <= agreed.revision);
+  if (index < 0 || past.slice(index).some(({ version }) => version === agreed.version)) return;
+  return undosFrom(past, index)?.reduceRight(withChanges, printsOf(item.parts)) ?? {};
 };
 
 /** `partsFrom` is given the item's last parts. Call it within `changeItems`. */
@@ -101,9 +125,7 @@ export const putItem = async (trx, id, { partsFrom, about, sessionId = null }) =
     sessionId,
     revision,
     firstRevision: old?.version ? old.firstRevision : revision,
-    edits: JSON.stringify(
-      old?.version ? editsAfter(old, differingNames(printsOf(oldParts), prints)) : [],
-    ),
+    edits: JSON.stringify(old?.version ? editsAfter(old, printsOf(oldParts), prints) : []),
     wasDeleted: 0,
     partsBytes: content.parts.length,
   };

@@ -13,8 +13,8 @@ import { isPrivatePart } from "../../core/api/logParts.js";
 import { createClipFiles } from "../clips/queries.js";
 import { notFound } from "../http/errors.js";
 import { holdReserve, requireRoom } from "../media/diskRoom.js";
-import { idParams, transferRate } from "../media/routes.js";
-import { deleteAbandonedUploads, deleteUploads, eraseUploads } from "../media/uploads.js";
+import { transferRate } from "../media/routes.js";
+import { deleteAbandonedUploads, eraseUploads } from "../media/uploads.js";
 import { createLogEditor, createLogFiles } from "../sessions/logFiles.js";
 import { deleteLogs } from "../sessions/queries.js";
 import { forgetOldDeletes } from "./deletes.js";
@@ -27,9 +27,11 @@ import {
   eraseItems,
   findItem,
   listChanges,
+  printsAtFork,
   putItem,
   requireVersion,
 } from "./items.js";
+import { storageRoutes } from "./storageRoutes.js";
 
 const SWEEP_EVERY_MS = 6 * 3_600_000;
 const FIRST_SWEEP_WAIT_MS = 5000;
@@ -89,14 +91,19 @@ export const backupRoutes = async (app) => {
     ...options,
     schema: {
       summary: "The parts of an item that differ from the version `since`, or the `known` prints",
-      body: itemSchema.extend({ since: baseSchema.optional(), known: partsSchema.optional() }),
+      body: itemSchema.extend({
+        since: baseSchema.optional(),
+        known: partsSchema.optional(),
+        agreed: z.object({ version: baseSchema, revision: z.int() }).optional(),
+      }),
     },
-    handler: async ({ user, body: { kind, key, since, known } }) => {
+    handler: async ({ user, body: { kind, key, since, known, agreed } }) => {
       await filesByKind.get(kind)?.requireWhole({ ownerId: user.id, itemId: key });
       const item = await findItem(db, { ownerId: user.id, kind, key });
       if (!item) throw notFound("That item");
       const changes = known ? changesSince(known, item.parts) : editsSince(item, since);
-      return { revision: item.revision, ...(changes ? { changes } : { parts: item.parts }) };
+      const fork = agreed && printsAtFork(item, agreed);
+      return { revision: item.revision, fork, ...(changes ? { changes } : { parts: item.parts }) };
     },
   });
 
@@ -153,39 +160,5 @@ export const backupRoutes = async (app) => {
     },
   });
 
-  app.get("/storage", {
-    onRequest: app.requireUser,
-    schema: { summary: "The room that your files take, your exports, and unfinished uploads" },
-    handler: async ({ user }) => {
-      const uploads = db.selectFrom("uploads").where("ownerId", "=", user.id);
-      const sizes = await uploads
-        .select(({ fn }) => ["kind", fn.sum("sizeBytes").as("bytes")])
-        .groupBy("kind")
-        .execute();
-      return {
-        quotaBytes: settings.userQuotaBytes,
-        bytesByKind: Object.fromEntries(sizes.map(({ kind, bytes }) => [kind, Number(bytes)])),
-        unfinished: await uploads
-          .select(["id", "kind", "sizeBytes", "receivedBytes", "touchedAt"])
-          .where("completedAt", "is", null)
-          .execute(),
-        exports: await db
-          .selectFrom("exports")
-          .select(["id", "state", "sizeBytes"])
-          .where("userId", "=", user.id)
-          .execute(),
-      };
-    },
-  });
-
-  app.delete("/storage/:id", {
-    onRequest: app.requireUser,
-    schema: { summary: "Delete an unfinished upload", params: idParams },
-    handler: async ({ user, params }, reply) => {
-      await deleteUploads(app, (eb) =>
-        eb.and({ ownerId: user.id, id: params.id }).and("completedAt", "is", null),
-      );
-      return reply.code(204).send();
-    },
-  });
+  storageRoutes(app);
 };

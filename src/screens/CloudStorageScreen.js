@@ -32,7 +32,7 @@ const itemRow = (t, item) => {
   };
 };
 
-const otherRows = (t, { unfinished = [], exports = [] } = {}) =>
+const otherRows = (t, { unfinished = [], exports = [], streams = [] } = {}) =>
   [
     ...unfinished.map(({ id, kind, receivedBytes, touchedAt }) => ({
       path: `/storage/${id}`,
@@ -43,6 +43,11 @@ const otherRows = (t, { unfinished = [], exports = [] } = {}) =>
       path: `/exports/${id}`,
       title: kindName(t, "export"),
       subtitle: dotted(sizeBytes && formatBytes(sizeBytes), t("storage.exportWhy")),
+    })),
+    ...streams.map(({ id, openedAt }) => ({
+      path: `/live/cars/${id}`,
+      title: t("storage.stream"),
+      subtitle: dotted(formatDateTime(openedAt), t("storage.streamWhy")),
     })),
   ].map((row) => ({ ...row, id: row.path, group: "other", startedAt: Infinity }));
 

@@ -27,15 +27,16 @@ export const createCloudSync = (given) => {
   };
 
   const items = createItems(given);
-  const onChecked = (changed) => {
+  const onChecked = async (changed, lost, owner) => {
     if (changed.length > 0) given.onCloudChanged?.();
+    if (lost.length > 0) await resendLost(owner, lost);
     return showStates(changed.flatMap(({ sessionId }) => sessionId ?? []));
   };
   const index = createCloudIndex({ ...given, onChecked });
   const onChange = ({ sessionId }) => showStates(sessionId ? [sessionId] : []);
   const itemJobs = createItemJobs({ db, items, index, transfers, onChange });
   const dependencies = { ...given, transfers, items, index, itemJobs, showStates };
-  const { dropOrphanedTransfers, ...sessionSync } = createSessionSync(dependencies);
+  const { dropOrphanedTransfers, resendLost, ...sessionSync } = createSessionSync(dependencies);
   const backup = createBackupPlanner({ ...dependencies, dropOrphanedTransfers });
 
   transfers.define("download", {

@@ -1,5 +1,6 @@
 const bytesOf = (clips) => clips.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
 const isHeld = ({ version, standing }) => Boolean(version) && standing !== "deleting";
+const isAhead = ({ print, agreedPrint, standing }) => print !== agreedPrint || standing === "older";
 
 /**
  * What a card may say of a session's copy in the cloud, from `lookAtSession`, or null if signed out.
@@ -10,7 +11,7 @@ export const describeCopy = ({ uploadState, track }, looked) => {
   const standings = [log, ...clips].map(({ standing }) => standing);
   const unsentVideoBytes = bytesOf(clips.filter((clip) => clip.parts && !isHeld(clip)));
   const shortfall =
-    ["conflict", "edited", "newer"].find((each) => standings.includes(each)) ??
+    ["conflict", "older", "edited", "newer"].find((each) => standings.includes(each)) ??
     (unsentVideoBytes > 0 && "noVideo");
   return {
     title: track?.name,
@@ -19,9 +20,7 @@ export const describeCopy = ({ uploadState, track }, looked) => {
       (uploadState === "uploaded" && shortfall) ||
       uploadState,
     isInCloud: isHeld(log),
-    hasUnsentEdits: [log, ...clips].some(
-      (item) => item.parts && isHeld(item) && item.print !== item.agreedPrint,
-    ),
+    hasUnsentEdits: [log, ...clips].some((item) => item.parts && isHeld(item) && isAhead(item)),
     conflicts: [log, ...clips].filter(({ standing }) => standing === "conflict"),
     unsentVideoBytes,
     cloudOnlyVideoBytes: bytesOf(clips.filter(({ standing }) => standing === "missing")),

@@ -2,7 +2,8 @@ import { CLIP, SESSION } from "../../../core/api/backupParts.js";
 import { t } from "../../../core/text/i18n.js";
 import { listClips } from "../logbook/clips.js";
 import { itemId, listCloudItems, noteOnItem } from "./backup/cloudIndex.js";
-import { clashOf } from "./backup/standing.js";
+import { readPlan } from "./backup/plans.js";
+import { clashOf, hasFile, isToBackUp } from "./backup/standing.js";
 import { ownerOfKey } from "./owners.js";
 import { createTeamLogs, teamLogJobId } from "./teamLogs.js";
 import { isBeingDeleted } from "./uploadStates.js";
@@ -136,6 +137,20 @@ export const createSessionSync = (dependencies) => {
     sendItems: async (chosen) => {
       for (const item of chosen)
         await itemJobs.sync(account.required().owner, item, { send: true });
+    },
+
+    /** Queues again the uploads that a server has `lost`, where backup will not see to them. */
+    resendLost: async (owner, lost) => {
+      const plan = await readPlan(db, owner);
+      const lostIds = new Set(lost.map(itemId));
+      const isLeft = (item) => hasFile(item) && !isToBackUp({ ...item, standing: "new" }, plan);
+      for (const id of lost.filter(isLeft)) {
+        const item = await items.look(owner, id);
+        const hasLog = item.session?.version || lostIds.has(sessionJobId(item.sessionId));
+        if (item.standing === "new" && hasLog && !isBeingDeleted(transfers.get(), item)) {
+          await itemJobs.sync(owner, item, { send: true });
+        }
+      }
     },
 
     /** Queues the deletion of an item, or of whatever else is at `path`. Resolves to the job's id. */

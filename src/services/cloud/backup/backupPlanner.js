@@ -6,7 +6,7 @@ import { isSameOwner } from "../owners.js";
 import { sizeOf } from "./backupReport.js";
 import { itemId } from "./cloudIndex.js";
 import { changePlan, readPlan } from "./plans.js";
-import { clashOf, hasFile, isToBackUp, isToRestore } from "./standing.js";
+import { clashOf, hasFile, isToBackUp, isToMerge, isToRestore } from "./standing.js";
 
 // A burst of edits is looked at once.
 const SETTLE_MS = 500;
@@ -29,7 +29,7 @@ const wishesFor = (item, plan) => {
     return waitsForSession ? null : { fetch: true, keep: { side: "theirs", clash: clashOf(item) } };
   }
   const follows =
-    item.standing === "newer" && (hasFile(item) || isVehicle(item) || plan.isOn || plan.restore);
+    isToMerge(item) && (hasFile(item) || isVehicle(item) || plan.isOn || plan.restore);
   return follows || isToBackUp(item, plan) ? {} : null;
 };
 

@@ -1,5 +1,5 @@
 import { CLIP, SESSION } from "../../../../core/api/backupParts.js";
-import { isToBackUp, isToRestore } from "./standing.js";
+import { isToBackUp, isToMerge, isToRestore } from "./standing.js";
 
 export const sizeOf = (items) => ({
   count: items.length,
@@ -28,7 +28,7 @@ export const reportOn = ({ plan, items }) => {
     held,
     heldSessionCount: held.filter(({ kind }) => kind === SESSION).length,
     heldBytes: sizeOf(held).bytes,
-    dueCount: items.filter((item) => isToBackUp(item, plan) || item.standing === "newer").length,
+    dueCount: items.filter((item) => isToBackUp(item, plan) || isToMerge(item)).length,
     conflicts: standing("conflict"),
     leftOut: standing("leftOut").filter(({ kind }) => kind !== CLIP || plan.withVideo),
     absent: {

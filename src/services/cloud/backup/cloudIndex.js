@@ -20,7 +20,8 @@ const summaries = (db, owner) =>
   itemsOf(db, owner)
     .select(["kind", "key", "clash", ...LISTED])
     .select(sql`agreed ->> 'print'`.as("agreedPrint"))
-    .select(sql`agreed ->> 'version'`.as("agreedVersion"));
+    .select(sql`agreed ->> 'version'`.as("agreedVersion"))
+    .select(sql`agreed ->> 'revision'`.as("agreedRevision"));
 const fromRow = (row) => ({ ...row, about: JSON.parse(row.about), clash: JSON.parse(row.clash) });
 
 export const listCloudItems = async (db, owner, match = {}) =>
@@ -57,9 +58,12 @@ const totalsOf = (db, owner) =>
     .select(sql`total(revision % ${sql.lit(TALLY_MODULUS)})`.as("tally"))
     .executeTakeFirst();
 
-// An item that was deleted and made anew, or that has gone back in time, shares no past with ours.
-const STILL_AGREED = sql`case when excluded.firstRevision = firstRevision
-  and excluded.revision >= revision then agreed end`;
+const ON_RELISTING = {
+  // An item that was deleted and made anew shares no past with ours.
+  agreed: sql`case when excluded.firstRevision = firstRevision then agreed end`,
+  // A server that was put back may list a delete which a later upload had undone.
+  wasDeleted: sql`excluded.wasDeleted and (wasDeleted or excluded.revision > revision)`,
+};
 
 const saveItems = async (trx, owner, items) => {
   const rows = items.map((item) => ({
@@ -72,7 +76,7 @@ const saveItems = async (trx, owner, items) => {
     await trx
       .insertInto("cloudItems")
       .values(rows.splice(0, ROWS_PER_INSERT))
-      .onConflict((conflict) => conflict.doUpdateSet({ ...listed, agreed: STILL_AGREED }))
+      .onConflict((conflict) => conflict.doUpdateSet({ ...listed, ...ON_RELISTING }))
       .execute();
   }
 };
@@ -80,11 +84,21 @@ const saveItems = async (trx, owner, items) => {
 // Backup would put back at once all that the driver has just deleted from another phone.
 const stopBackupIfErased = async (trx, owner, items) => {
   const erasure = items.find(({ kind }) => kind === ERASURE);
-  if (!erasure || (await getCloudItem(trx, owner, erasure)).revision === erasure.revision) return;
+  if (!erasure || (await getCloudItem(trx, owner, erasure)).revision >= erasure.revision) return;
   const backedUp = itemsOf(trx, owner)
     .select("key")
     .where(sql`coalesce(agreed, sent) is not null`);
   if (await backedUp.limit(1).executeTakeFirst()) await changePlan(trx, owner, ERASED);
+};
+
+/** Those of the `known` items that a whole `list` no longer holds, though nobody deleted them. */
+const lostFrom = (list, known) => {
+  const listed = new Map(list.map((item) => [itemId(item), item]));
+  const erasedAt = list.find(({ kind }) => kind === ERASURE)?.revision ?? 0;
+  return known.filter((item) => {
+    const { version, revision = erasedAt } = listed.get(itemId(item)) ?? {};
+    return item.version && item.agreedVersion && !version && revision < item.revision;
+  });
 };
 
 const explainOldServer = (error) => {
@@ -95,7 +109,7 @@ const explainOldServer = (error) => {
 
 export const itemId = ({ kind, key }) => `${kind}:${key}`;
 
-/** `onChecked(items)` is awaited after each check, with the items that have changed. */
+/** `onChecked(changed, lost, owner)` is awaited after each check, with those two lists of items. */
 export const createCloudIndex = ({ db, api, onChecked, now = Date.now }) => {
   let last = { owner: null, at: 0 };
   let turn = Promise.resolve();
@@ -103,6 +117,7 @@ export const createCloudIndex = ({ db, api, onChecked, now = Date.now }) => {
   /** Resolves to whether the phone's list now adds up to the server's. */
   const catchUp = async (owner, call, since) => {
     const items = [];
+    let lost = [];
     let page;
     do {
       const path = `/backup?since=${items.at(-1)?.revision ?? since}`;
@@ -114,18 +129,20 @@ export const createCloudIndex = ({ db, api, onChecked, now = Date.now }) => {
       await stopBackupIfErased(trx, owner, items);
       if (since === 0) {
         const listed = new Set(items.map(itemId));
-        const gone = (await listCloudItems(trx, owner)).filter((item) => !listed.has(itemId(item)));
+        const known = await listCloudItems(trx, owner);
+        lost = lostFrom(items, known);
+        const gone = known.filter((item) => !listed.has(itemId(item)));
         items.push(...gone.map((item) => ({ ...item, ...UNLISTED })));
       }
       await saveItems(trx, owner, items);
       await trx
         .updateTable("cloudItems")
-        .set({ agreed: sql`sent`, sent: null })
+        .set({ agreed: sql`json_set(sent, '$.revision', revision)`, sent: null })
         .where("owner", "=", ownerKey(owner))
         .where(sql`sent ->> 'version' = version`)
         .execute();
     });
-    await onChecked(items);
+    await onChecked(items, lost, owner);
     return (await totalsOf(db, owner)).tally === page.tally;
   };
 

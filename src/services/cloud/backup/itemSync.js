@@ -8,9 +8,9 @@ import {
 import { t } from "../../../../core/text/i18n.js";
 import { ApiError } from "../apiError.js";
 import { getCloudItem, noteOnItem } from "./cloudIndex.js";
-import { agreementOf, mergeParts, printsWith } from "./mergeParts.js";
+import { agreedAt, agreementOf, mergeParts, printsWith } from "./mergeParts.js";
 import { readPlan } from "./plans.js";
-import { clashOf, hasFile, itemPath, isToBackUp } from "./standing.js";
+import { clashOf, hasFile, itemPath, isToBackUp, isToMerge } from "./standing.js";
 
 const MAX_STEPS = 6;
 const OVERTAKEN = ["changed", "not_found"];
@@ -38,16 +38,23 @@ export const syncItem = async ({ db, items, index }, { owner, payload, isAutomat
     const known = isVersion
       ? { since: item.print }
       : { known: item.prints ?? printsOf(knownParts) };
-    const reply = await tools.call("POST", "/backup/read", { body: { ...id, ...known } });
+    const past = item.agreedRevision && {
+      agreed: { version: item.agreedVersion, revision: item.agreedRevision },
+    };
+    const reply = await tools.call("POST", "/backup/read", { body: { ...id, ...known, ...past } });
     if (reply.revision !== item.revision) throw changedError();
-    return reply.parts ?? withChanges(knownParts, reply.changes);
+    return { cloudParts: reply.parts ?? withChanges(knownParts, reply.changes), fork: reply.fork };
   };
 
   const pull = async (item) => {
     // An archive holds most of its item's parts, which then need not come twice.
     const archive = !item.parts && kind.partsIn ? await kind.download(tools, item) : null;
-    const cloudParts = await readCloud(item, archive ? kind.partsIn(archive) : item.parts);
-    const merged = mergeParts(item, cloudParts, { ...kind, keep: choiceFor(item) });
+    const { cloudParts, fork } = await readCloud(
+      item,
+      archive ? kind.partsIn(archive) : item.parts,
+    );
+    const mine = fork ? { ...item, agreed: agreedAt(fork, item.agreed) } : item;
+    const merged = mergeParts(mine, cloudParts, { ...kind, keep: choiceFor(item) });
     if (merged.clashes) {
       return noteOnItem(db, owner, id, { clash: { id: clashOf(item), names: merged.clashes } });
     }
@@ -59,11 +66,12 @@ export const syncItem = async ({ db, items, index }, { owner, payload, isAutomat
       if (now.print !== item.print || now.revision !== item.revision) throw changedError();
       const isChanged = !item.parts || merged.taken.length > 0;
       if (isChanged) await kind.write(trx, item, merged.parts, downloaded);
-      const agreed = merged.agree(isChanged ? printsOf(await kind.read(trx, id.key)) : item.prints);
+      const written = isChanged ? printsOf(await kind.read(trx, id.key)) : item.prints;
+      const agreed = { ...merged.agree(written), revision: item.revision };
       await noteOnItem(trx, owner, id, { agreed, sent: null, clash: null });
     });
-    // An upload by version 0.1.0 lacks the private parts, which is no edit of the driver's.
-    if (hasFile(item) && item.parts && !item.agreed) maySend = true;
+    // An upload by version 0.1.0 lacks the private parts, and a server that was put back what it lost.
+    if (fork || (hasFile(item) && item.parts && !item.agreed)) maySend = true;
   };
 
   const push = async (item) => {
@@ -88,7 +96,7 @@ export const syncItem = async ({ db, items, index }, { owner, payload, isAutomat
 
   const nextStep = async (item) => {
     const { standing } = item;
-    if (standing === "newer" || (standing === "conflict" && choiceFor(item))) return pull;
+    if (isToMerge(item) || (standing === "conflict" && choiceFor(item))) return pull;
     if (standing === "same") return isToVerify && pull;
     if (payload.fetch && ["missing", "removed"].includes(standing)) return pull;
     if (payload.send && ["new", "leftOut"].includes(standing)) return push;

@@ -20,6 +20,10 @@ export const agreementOf = (local, remote) => ({
 
 export const printsWith = (prints, source, names) => withChanges(prints, changesTo(source, names));
 
+/** What is left of an agreement that the server has forgotten: the prints at the `fork`. */
+export const agreedAt = (fork, { local, remote }) =>
+  agreementOf(printsWith(local, fork, differingNames(remote, fork)), fork);
+
 const isWithin = (part, other) =>
   [part, other].every((each) => each && typeof each === "object" && !Array.isArray(each)) &&
   Object.entries(printsOf(part)).every(([name, print]) => printOf(other[name] ?? null) === print);

@@ -14,8 +14,9 @@ export const clashOf = ({ print, version }) => `${print} ${version}`;
  * How the phone's copy of an item (`print`, or null for none) stands to the cloud's (`version`),
  * given the two as they were when they last agreed.
  *
- * same · new · edited · newer (the cloud's) · conflict · missing (from the phone) ·
- * removed (from the phone, and the cloud should follow) · leftOut (deleted from the cloud) · gone
+ * same · new · edited · newer (the cloud's) · older (the server was put back) · conflict ·
+ * missing (from the phone) · removed (from the phone, and the cloud should follow) ·
+ * leftOut (deleted from the cloud) · gone
  */
 export const standingOf = (item) => {
   const { kind, print, version, agreedPrint, agreedVersion, wasDeleted, clash } = item;
@@ -26,9 +27,13 @@ export const standingOf = (item) => {
   if (!version) return wasDeleted && (hasFile(item) || !isEdited) ? "leftOut" : "new";
   if (!isBehind) return isEdited ? "edited" : "same";
   if (clash?.id === clashOf(item)) return "conflict";
+  if (item.revision < item.agreedRevision) return "older";
   // Another phone's settings, such as what may use mobile data, come only with Restore.
   return kind === SETTING && !isEdited ? "missing" : "newer";
 };
+
+/** Whether the cloud's copy has changed in a way that the phone has yet to look at. */
+export const isToMerge = ({ standing }) => standing === "newer" || standing === "older";
 
 /** Whether the backup `plan` sends this item to the cloud. */
 export const isToBackUp = (item, { isOn, withVideo }) => {
