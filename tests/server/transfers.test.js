@@ -1,5 +1,6 @@
 // The phone's queue, policy and ledger against the real server, through a counting proxy.
 import { randomBytes } from "node:crypto";
+import { issueResetCode } from "../../server/accounts/resetCodes.js";
 import { DEFAULT_POLICY } from "../../src/constants/dataUse.js";
 import { sessionJobId } from "../../src/services/cloud/sessionSync.js";
 import {
@@ -265,4 +266,16 @@ test("a token that the server ended signs the phone out", async () => {
   await user.call("POST", "/auth/signout");
   await expect(phone.api.request("GET", "/teams")).rejects.toMatchObject({ status: 401 });
   expect(phone.account.get()).toBeNull();
+});
+
+test("a password reset whose reply was lost signs in at the second try", async () => {
+  const phone = await newPhone({}, null);
+  const code = await issueResetCode(server.db, user.id);
+  const form = { handle: user.handle, code, newPassword: "trail braking" };
+  await user.call("POST", "/auth/reset", form);
+  await expect(phone.resetPassword({ ...form, newPassword: "another one" })).rejects.toMatchObject({
+    code: "wrong_code",
+  });
+  await phone.resetPassword(form);
+  expect(phone.account.owner().userId).toBe(user.id);
 });

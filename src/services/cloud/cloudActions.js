@@ -25,6 +25,17 @@ export const createCloudActions = ({
     });
   };
 
+  const signIn = enter("/auth/signin");
+
+  // A try whose reply was lost has used up the code, and has set the password.
+  const resetPassword = async (body) => {
+    const refusal = await api.request("POST", "/auth/reset", { body }).catch((error) => error);
+    if (refusal && refusal.code !== "wrong_code") throw refusal;
+    await signIn({ handle: body.handle, password: body.newPassword }).catch((error) => {
+      throw refusal ?? error;
+    });
+  };
+
   const signOut = async () => {
     try {
       await api.request("POST", "/auth/signout", { approved: true, timeoutMs: 5000 });
@@ -67,7 +78,8 @@ export const createCloudActions = ({
 
   return {
     signUp: enter("/auth/signup"),
-    signIn: enter("/auth/signin"),
+    signIn,
+    resetPassword,
     signOut,
     changePassword: (body) => api.request("PUT", "/me/password", { body }),
 
