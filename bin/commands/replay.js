@@ -4,6 +4,8 @@ import { createLogTiming, isTimedOn } from "../../core/logFormats/logTiming.js";
 import { openLog } from "../../core/logFormats/readLog.js";
 import { fileOfBytes, runReader } from "../../core/logFormats/source.js";
 import { parseTrackJson } from "../../core/model/track.js";
+import { proposeCourse } from "../../core/timing/circuit/proposeCourse.js";
+import { timeLaps } from "../../core/timing/lapTimer.js";
 import { lapTable } from "./replayTable.js";
 
 const READ_FAULTS = {
@@ -32,6 +34,17 @@ const openFile = (path) => {
   return { size: stats.size, name: basename(path), readRange };
 };
 
+/** A drive that closes no circuit may be a hill climb or an autocross. */
+const courseTable = (log, run) => {
+  const fixes = [];
+  const addFix = (fix) => fixes.push(fix);
+  run(log.readSamples({ addFix, addChannels: () => {}, wantsChannel: () => false }));
+  const course = proposeCourse(fixes);
+  const results =
+    course && timeLaps(fixes, { ...course, name: "From point to point", sectorLines: [] });
+  return results?.laps.length > 0 ? lapTable(results) : [];
+};
+
 export const replay = async (logPath, { track: trackPath, json }) => {
   const given =
     trackPath && reading("track", trackPath, () => parseTrackJson(readFileSync(trackPath, "utf8")));
@@ -47,6 +60,6 @@ export const replay = async (logPath, { track: trackPath, json }) => {
   const results = finish();
   const lines = json
     ? notes.map((text) => JSON.stringify({ type: "note", text }))
-    : [...lapTable(results), ...notes];
+    : [...lapTable(results), ...(results.track?.startLine ? [] : courseTable(log, run)), ...notes];
   if (lines.length > 0) console.log(lines.join("\n"));
 };
