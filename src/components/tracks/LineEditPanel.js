@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { formatLength } from "../../../core/utils/format.js";
+import { useUnits } from "../../contexts/PreferencesContext.js";
 import { AppText, Button, IconButton, Row } from "../common/index.js";
 import { lineLook } from "../map/lineLook.js";
 
@@ -17,13 +19,14 @@ const RESHAPES = [
 ];
 
 const Prompt = ({ draft: { track, selected, line, widthM, isOffTrack, hasNoPath } }) => {
+  const width = formatLength(widthM, useUnits());
   const { t } = useTranslation("tracks");
   const name = selected && lineLook(track, { ...selected, line }).label;
   const step = line ? "move" : (PLACING[selected?.field] ?? "choose");
   const warning = isOffTrack ? "edit.offTrack" : hasNoPath && !line && "edit.noPath";
   return (
     <View aria-live="polite" style={styles.prompt}>
-      <AppText variant="strong">{t(`edit.${step}.title`, { name, widthM })}</AppText>
+      <AppText variant="strong">{t(`edit.${step}.title`, { name, width })}</AppText>
       <AppText variant="secondary" tone={warning ? "warning" : "muted"}>
         {t(warning || `edit.${step}.hint`)}
       </AppText>
