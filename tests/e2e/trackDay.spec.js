@@ -126,7 +126,7 @@ test("a whole track day", async ({ page, context, server }, testInfo) => {
     await inspect(page, "account");
     await enterAccount(page, "driver", { isNew: true });
     await button(page, "Upload").click();
-    await expect(text(page, /^Uploaded$/)).toBeVisible();
+    await expect(text(page, "The video is only on this phone.")).toBeVisible();
     await text(page, "Waiting for an unmetered network.").scrollIntoViewIfNeeded();
     await inspect(page, "upload");
     await back(page);
