@@ -10,6 +10,8 @@ const PARKED = { mps: 1.5, ms: 8000 };
 const EXIT = { mps: 25, paceShare: 0.9 };
 // A log that begins at over this share of that pace begins on the track.
 const ON_TRACK_SHARE = 0.5;
+// After a longer slow drive, where the car got up to speed says nothing of where the pits are.
+const LONGEST_WAY_OUT_M = 900;
 
 /**
  * A job that finds where a drive `[{tMs, lat, lon}]` came onto `loop`: where it got up to speed after
@@ -31,8 +33,9 @@ export function* findTrackEntry(fixes, loop, loopMps) {
     if (speed > PARKED.mps) movedMs = next.tMs;
     if (next.tMs - movedMs > PARKED.ms) [entry, crumbs] = [null, []];
     if (!entry) crumbs.push(next);
-    const isFromPits = last.tMs > fixes[0].tMs;
-    if (speed > (isFromPits ? exitMps : ON_TRACK_SHARE * loopMps)) {
+    const hasBegun = last.tMs > fixes[0].tMs;
+    const isFromPits = hasBegun && last.pathM - crumbs[0].pathM < LONGEST_WAY_OUT_M;
+    if (speed > (hasBegun ? exitMps : ON_TRACK_SHARE * loopMps)) {
       entry ??= {
         ...last,
         east,

@@ -113,3 +113,8 @@ for (const [name, ways] of [
     expect(laps.map((lap) => lap.invalidReason ?? Number(lap.reversed)).join("")).toBe(ways);
   });
 }
+
+sharedDataTest("the first lap after a loop of the paddock holds none of the slow way out", () => {
+  const [first] = timeLaps(faultFixes("paddock-loop"), null).laps;
+  expect(Math.abs(first.timeMs - 58_790)).toBeLessThan(200);
+});
