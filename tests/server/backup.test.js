@@ -1,5 +1,6 @@
 import { sql } from "kysely";
 import { unzipEntries } from "../../core/logFormats/logArchive.js";
+import { openCar } from "../../server/streaming/cars.js";
 import { reportOn } from "../../src/services/cloud/backup/backupReport.js";
 import { sessionItem } from "../../src/services/cloud/sessionSync.js";
 import { noteCameraStart, shiftTake } from "../../src/services/logbook/clips.js";
@@ -216,6 +217,15 @@ test("no delete reaches into another phone, and what was deleted from the cloud 
   await second.sendItems(leftOut);
   await second.settled();
   expect(reportOf(second)).toMatchObject({ leftOut: [], heldSessionCount: 1 });
+});
+
+test("a live stream is listed for its driver alone, and can be deleted from that list", async () => {
+  const [phone, other] = [await newPhone(), await seedUser(rig.server)];
+  const streamsOf = async (user) => (await user.call("GET", "/storage")).body.streams;
+  const { id } = await openCar(rig.server.db, rig.user.id, { sessionId: "race", audience: {} });
+  expect([await streamsOf(rig.user), await streamsOf(other)]).toMatchObject([[{ id }], []]);
+  await phone.deleteFromCloud({ path: `/live/cars/${id}` }).then(phone.settled);
+  expect(await streamsOf(rig.user)).toEqual([]);
 });
 
 test("Delete my cloud data switches backup off on every phone", async () => {

@@ -1,3 +1,4 @@
+import { openDatabase } from "../../../server/database/openDatabase.js";
 import { SUPPORT_EMAIL } from "../../support/mailClient.js";
 import { startServer } from "../../support/server.js";
 import { smtpError, startSmtp } from "../../support/smtp.js";
@@ -91,6 +92,10 @@ test("mail that hangs holds up no other, shows as failed, and can be resent", as
   );
   await deliveryBecomes(await postTicket(server.url), "emailed");
 
+  const db = await openDatabase(server);
+  const tenSecondsOn = (eb) => ({ dueAt: eb("dueAt", "-", 10_000) });
+  await db.updateTable("ticketMails").set(tenSecondsOn).execute();
+  await db.destroy();
   await viewWhen(hung[0], ({ problem }) => problem === "delayed");
   smtp.onMail = () => {};
   await hung[0].call("POST", "/resend");

@@ -15,7 +15,7 @@ test("200 tickets come through lost answers, mail outages and kills with none mi
   const server = await startServer(mailSettings(smtp));
   const phone = await startPhone(server.url);
   const db = await openDatabase({ dataDir: server.dataDir });
-  const rowsOf = (table) => db.selectFrom(table).selectAll().execute();
+  const stored = () => db.selectFrom("tickets").select("reference").execute();
   try {
     const fates = fc.sample(fc.constantFrom(fetch, fetch, fetch, loseAnswer, noSignal), {
       seed: 6,
@@ -40,9 +40,7 @@ test("200 tickets come through lost answers, mail outages and kills with none mi
     for (let index = 0; index < COUNT; index += 1) {
       await phone.sendTicket({ subject: `Ticket ${index}` });
       if (index % 10 > 0) continue;
-      await eventually(
-        async () => (await phone.outbox.retry(), (await rowsOf("tickets")).length > index),
-      );
+      await eventually(async () => (await phone.outbox.retry(), (await stored()).length > index));
       if (index % 50 === 0) await phone.relaunch();
       await smtp[OUTAGES[index]]?.();
     }
@@ -51,14 +49,12 @@ test("200 tickets come through lost answers, mail outages and kills with none mi
       const tickets = await phone.tickets();
       return tickets.every(({ reference }) => reference) && tickets;
     });
-    await eventually(
-      async () => (await rowsOf("ticketMails")).every(({ state }) => state === "emailed"),
-      120_000,
-    );
+    const unsent = db.selectFrom("ticketMails").select("id").where("state", "!=", "emailed");
+    await eventually(async () => !(await unsent.limit(1).executeTakeFirst()), 120_000);
 
     const references = (tickets) => tickets.map(({ reference }) => reference).sort();
     expect(onPhone).toHaveLength(COUNT);
-    expect(references(await rowsOf("tickets"))).toEqual(references(onPhone));
+    expect(references(await stored())).toEqual(references(onPhone));
 
     const mails = smtp.mailsTo(SUPPORT_EMAIL);
     const distinct = (field) => new Set(mails.map((mail) => mail[field])).size;
