@@ -51,6 +51,10 @@ const Summary = ({ summary, navigation }) => {
   const conditions = session.conditions && t(`season:conditions.${session.conditions}`);
   const edit = session.kind === "shared" ? undefined : () => setEditing(true);
 
+  const openCorner = (corner) => {
+    setOpenLapId(null);
+    navigation.navigate("Corner", { sessionId: session.id, corner, lapId: openLapId });
+  };
   const analyse = (params) => {
     setOpenLapId(null);
     navigation.popTo("Tabs", { screen: "Analysis", params });
@@ -126,6 +130,7 @@ const Summary = ({ summary, navigation }) => {
           figures={figures}
           track={track}
           onAnalyse={() => analyse({ lapIds: [openLap.id] })}
+          onOpenCorner={openCorner}
           onClose={() => setOpenLapId(null)}
         />
       )}

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import { cornerName } from "../../../core/text/trackWording.js";
 import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
-import { AppText, Icon, ListRow, Row, Section } from "../common/index.js";
+import { AppText, Card, Icon, ListRow, Row, Section } from "../common/index.js";
 import { CostlyCornersMap } from "../corner/CostlyCornersMap.js";
 import { PractiseButton } from "../recording/PractiseButton.js";
 
@@ -17,9 +17,10 @@ export const CostliestCorners = ({ figures: { costliest, bestCornerMs }, track, 
       <AppText variant="secondary">{t("costliestWhy")}</AppText>
       <CostlyCornersMap session={session} costliest={costliest} onOpen={open} />
       {costliest.map(({ sector, bestMs, lossMs }) => (
-        <View key={sector}>
+        <Card key={sector} size="row" style={styles.card}>
           <ListRow
             testID="costly-corner"
+            style={styles.row}
             icon="arrow-u-right-top"
             tone="danger"
             title={cornerName(track, sector, bestCornerMs.length)}
@@ -35,8 +36,13 @@ export const CostliestCorners = ({ figures: { costliest, bestCornerMs }, track, 
             onPress={() => open(sector)}
           />
           <PractiseButton session={session} corner={sector} />
-        </View>
+        </Card>
       ))}
     </Section>
   );
 };
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12, gap: 8 },
+  row: { borderWidth: 0, boxShadow: "none", paddingVertical: 0, paddingHorizontal: 0 },
+});

@@ -5,17 +5,28 @@ import { cornerTimesOf } from "../../../core/model/lap.js";
 import { cornerName, lapContext } from "../../../core/text/trackWording.js";
 import { formatDelta, formatLapTime } from "../../../core/utils/format.js";
 import { useLapRuling } from "../../hooks/summary/useSessionSummary.js";
-import { AppText, Banner, Button, Card, Row, SheetModal, SwitchRow } from "../common/index.js";
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Icon,
+  Row,
+  SheetModal,
+  SwitchRow,
+  Touchable,
+} from "../common/index.js";
 import { TrustNote } from "./TrustNote.js";
 
-const SplitCard = ({ times, bests, nameOf }) => {
+const SplitCard = ({ times, bests, nameOf, onOpen }) => {
   const { t } = useTranslation("summary");
+  const Line = onOpen ? Touchable : Row;
   return (
-    <Card size="row">
+    <Card size="row" style={styles.card}>
       {times.map((ms, index) => {
         const lossMs = (ms ?? NaN) - (bests[index] ?? NaN);
         return (
-          <Row key={index}>
+          <Line key={index} style={styles.line} onPress={onOpen && (() => onOpen(index))}>
             <AppText style={styles.name}>{nameOf(index)}</AppText>
             <AppText variant="secondary" tone={lossMs <= 0 ? "success" : "muted"}>
               {lossMs === 0 ? t("bestBadge") : formatDelta(lossMs)}
@@ -23,7 +34,8 @@ const SplitCard = ({ times, bests, nameOf }) => {
             <AppText variant="time" style={styles.time}>
               {formatLapTime(ms, 2)}
             </AppText>
-          </Row>
+            {onOpen && <Icon name="chevron-right" tone="neutral" size={20} />}
+          </Line>
         );
       })}
     </Card>
@@ -31,7 +43,7 @@ const SplitCard = ({ times, bests, nameOf }) => {
 };
 
 /** One lap: why it is invalid, the driver's own ruling, and each sector against the best. */
-export const LapModal = ({ lap, figures, track, onAnalyse, onClose }) => {
+export const LapModal = ({ lap, figures, track, onAnalyse, onOpenCorner, onClose }) => {
   const { t } = useTranslation("summary");
   const ruling = useLapRuling();
   const { bestSectorMs, bestCornerMs } = figuresFor(lap, figures);
@@ -64,6 +76,7 @@ export const LapModal = ({ lap, figures, track, onAnalyse, onClose }) => {
           times={cornerMs}
           bests={bestCornerMs}
           nameOf={(index) => cornerName(track, index, cornerMs.length)}
+          onOpen={onOpenCorner}
         />
       )}
       <TrustNote name="lapTrust" errorMs={lap.errorMs} />
@@ -71,4 +84,9 @@ export const LapModal = ({ lap, figures, track, onAnalyse, onClose }) => {
   );
 };
 
-const styles = StyleSheet.create({ name: { flex: 1 }, time: { minWidth: 64, textAlign: "right" } });
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 4 },
+  line: { flexDirection: "row", alignItems: "center", gap: 8, paddingVertical: 8 },
+  name: { flex: 1 },
+  time: { minWidth: 64, textAlign: "right" },
+});
