@@ -29,7 +29,7 @@ const knotWhere = (column, value, guess) => {
 };
 
 /** The knot at a time of the usual lap, which may lie before its start or after its end. */
-export const knotAt = (course, courseS) => {
+const knotAt = (course, courseS) => {
   const { timeS, lapS, count } = course;
   const inLapS = courseS - lapS * lapsIn(course, courseS, lapS);
   return knotWhere(timeS, inLapS, (inLapS / lapS) * count);

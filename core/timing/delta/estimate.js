@@ -38,7 +38,7 @@ export const movedOnto = (refined, course, { courseS, pace }) => {
 };
 
 /**
- * One unbroken run of the `filter` along a course, from the moment `tMs`. `driver` is `{form,
+ * One unbroken run of the `filter` along a course, from the moment `tMs`. `driver` is `{meanPace,
  * unrest}`, as `predictCar` takes it.
  */
 export const createEstimate = (firstCourse, filter, tMs, driver, fusion = createFusion(filter)) => {
@@ -71,7 +71,7 @@ export const createEstimate = (firstCourse, filter, tMs, driver, fusion = create
   /** Where this lap or the usual one holds a spin, the distance driven foretells more than the pace. */
   const allowForUnusualStep = (last, sample, seconds) => {
     const drivenM = ((last.speed + sample.speed) / 2) * seconds;
-    const coastedS = state[PLACE] + coastS(state[PACE], driver.form, seconds);
+    const coastedS = state[PLACE] + coastS(state[PACE], driver.meanPace, seconds);
     const coastedM = metresBetween(course, state[PLACE], coastedS);
     const slackM = USUAL_STEP.share * drivenM + USUAL_STEP.sigmas * sample.errorM * seconds;
     if (Math.abs(coastedM - drivenM) < slackM) return;
@@ -84,7 +84,7 @@ export const createEstimate = (firstCourse, filter, tMs, driver, fusion = create
   const predict = (last, sample, noise, slip) => {
     const seconds = (sample.tMs - last.tMs) / 1000;
     const pace = clamp(state[PACE], 0, 2);
-    driver.form = mix(driver.form, pace, fading(seconds, DRIVING.formMemoryS));
+    driver.meanPace = mix(driver.meanPace, pace, fading(seconds, DRIVING.meanPaceMemoryS));
     driver.unrest = mix(driver.unrest, square(pace - 1), fading(seconds, DRIVING.unrestMemoryS));
     if (1000 * seconds <= OUTAGE_MS) allowForUnusualStep(last, sample, seconds);
     predictReceiver(filter, last, sample, noise, slip);
@@ -137,7 +137,7 @@ export const createEstimate = (firstCourse, filter, tMs, driver, fusion = create
     state[EARLIER_PLACE] = risingValueAt(course, refined.timeS, state[EARLIER_PLACE]);
     state[DRIFT_X] -= after.x - before.x;
     state[DRIFT_Y] -= after.y - before.y;
-    driver.form *= refined.lapS / course.lapS;
+    driver.meanPace *= refined.lapS / course.lapS;
     course = refined;
   };
 

@@ -14,7 +14,7 @@ export const EARLIER_PLACE = 9;
 /** Fitted: how laps differ from the usual one, and how long each difference lasts. */
 export const DRIVING = {
   paceMemoryS: 5,
-  formMemoryS: 8,
+  meanPaceMemoryS: 8,
   unrestMemoryS: 6,
   // The change of speed in a second, in m/s: anywhere, and for each m/s² of braking or cornering.
   steadyMps: 0.45,
@@ -56,10 +56,10 @@ export const createFilter = (courseS, pace, { drift, offset, swing }) => {
   return filter;
 };
 
-/** How far round the course a car gets in `seconds`, its pace settling towards its form. */
-export const coastS = (pace, form, seconds) =>
-  form * seconds +
-  (pace - form) * DRIVING.paceMemoryS * (1 - Math.exp(-seconds / DRIVING.paceMemoryS));
+/** How far round the course a car gets in `seconds`, its pace settling towards its recent mean. */
+export const coastS = (pace, meanPace, seconds) =>
+  meanPace * seconds +
+  (pace - meanPace) * DRIVING.paceMemoryS * (1 - Math.exp(-seconds / DRIVING.paceMemoryS));
 
 /** The share of its offset by which a car closes on the usual line in a second. */
 export const sidePullOf = (state) =>
@@ -81,20 +81,20 @@ const integrate = (filter, level, rate, seconds, variance, memoryS) => {
 
 /**
  * Moves the car along the course, about `place`. Laps differ most under braking and least at full
- * throttle. `form` is the recent pace, and `unrest` the mean square of how far that has been from
+ * throttle. `meanPace` is the recent pace, and `unrest` the mean square of how far that has been from
  * usual: in traffic, in a spin or against a warm-up lap, the usual lap foretells less.
  */
-export const predictCar = (filter, seconds, place, { form, unrest }) => {
+export const predictCar = (filter, seconds, place, { meanPace, unrest }) => {
   const speedChange =
     square(DRIVING.steadyMps) +
     square(DRIVING.brakingShare * Math.min(0, place.acceleration)) +
     square(DRIVING.corneringShare * place.yawRate * place.speed);
   const paceChange = speedChange / square(place.speed) + DRIVING.unrestShare * unrest;
   const { paceMemoryS } = DRIVING;
-  filter.state[PACE] -= form;
+  filter.state[PACE] -= meanPace;
   integrate(filter, PLACE, PACE, seconds, (paceChange * paceMemoryS) / 2, paceMemoryS);
-  filter.state[PACE] += form;
-  filter.state[PLACE] += form * seconds;
+  filter.state[PACE] += meanPace;
+  filter.state[PLACE] += meanPace * seconds;
 
   const sideRateVariance =
     square(DRIVING.sideRateMps + DRIVING.sideRateShare * place.speed) +

@@ -32,7 +32,7 @@ export const createReadout = (gate) => {
   const placeAtTime = (tMs) => {
     if (!basis || !isFresh(basis.view.sample, tMs)) return null;
     const { view } = basis;
-    return view.courseS + coastS(view.pace, view.form, Math.max(0, tMs - view.tMs) / 1000);
+    return view.courseS + coastS(view.pace, view.meanPace, Math.max(0, tMs - view.tMs) / 1000);
   };
 
   const easedDeltaAt = (tMs, courseS) => {

@@ -8,6 +8,8 @@ import { createReferenceChoice, fastestOf, isEligible } from "./referenceChoice.
 // Assumed, as shares of the usual lap's time. A slower lap than the first says nothing of the usual
 // one. A course that a lap beats by the second was made of a warm-up, or has a spin in it.
 const LAP_TIME = { representative: 1.08, outgrown: 0.93 };
+// Assumed: so many slow laps in a row are the new usual, as in rain or behind a faster friend's lap.
+const MOST_SLOW_LAPS = 3;
 // Assumed: a lap that shares less of its way with the course is of another layout. One that shares
 // under half of that cannot be compared at all.
 const SAME_LAYOUT_OVERLAP = 0.8;
@@ -26,7 +28,7 @@ export const createReferenceKeeper = (onChange, { against, isOwnLap, isOpen, gat
   let [course, founder, announced, reference, outside] = [null, null, null, null, null];
   // How each lap lies along this course.
   let alignments = new WeakMap();
-  let misfits = 0;
+  let [misfits, slowLaps] = [0, 0];
   // The samples of the course's first lap, until their motion has been learned.
   let unfelt = null;
 
@@ -99,7 +101,8 @@ export const createReferenceKeeper = (onChange, { against, isOwnLap, isOpen, gat
       yield* announce();
     }
     misfits = fits(aligned) ? 0 : misfits + 1;
-    if (fits(aligned) && course === onto && timeShare < LAP_TIME.representative) {
+    slowLaps = timeShare < LAP_TIME.representative ? 0 : slowLaps + 1;
+    if (fits(aligned) && course === onto && (slowLaps === 0 || slowLaps >= MOST_SLOW_LAPS)) {
       course = yield* refineCourse(course, samples, aligned);
     }
     return misfits < MOST_MISFITS;

@@ -10,7 +10,7 @@ const STEP_MS = 380;
 const LOST = { patienceMs: 300, longestGapMs: 8000 };
 const SEARCH = { everyMs: 900, slowestMps: 2, backtrackS: 5 };
 // Assumed: only a car near its usual pace keeps to the line, and one that has lost it all is parked.
-const FORM = { lapping: 0.7, parked: 0.1 };
+const MEAN_PACE = { lapping: 0.7, parked: 0.1 };
 // Assumed: a lap that begins further than this from the course's start is timed from its own.
 const NEAR_LINE_S = 3;
 // Half an hour of the fastest steps. A longer lap cannot be the reference, so needs no trail.
@@ -65,9 +65,9 @@ export const createTracker = (firstCourse) => {
     const laps = last
       ? Math.floor((foundS - lastS + SEARCH.backtrackS) / lapS)
       : Math.round((foundS - (likelyS ?? foundS)) / lapS);
-    const form = clamp(sample.speed / placeAt(course, foundS).speed, 0, 1.2);
-    const filter = createFilter(isOpen ? foundS : foundS - laps * lapS, form, noise);
-    estimate = createEstimate(course, filter, sample.tMs, { form, unrest: 0 });
+    const meanPace = clamp(sample.speed / placeAt(course, foundS).speed, 0, 1.2);
+    const filter = createFilter(isOpen ? foundS : foundS - laps * lapS, meanPace, noise);
+    estimate = createEstimate(course, filter, sample.tMs, { meanPace, unrest: 0 });
     trail.journals.push(filter.journal);
     [strayedMs, earlierMs] = [null, NaN];
     estimate.correct(sample, noise);
@@ -84,13 +84,13 @@ export const createTracker = (firstCourse) => {
     slip.sudden = Math.max(0, square(slip.x) + square(slip.y) - sample.noise.suddenSlip);
     estimate.predict(last, sample, noise, slip);
     const place = estimate.correct(sample, noise);
-    const { form } = estimate.driver;
-    if (place && Math.min(form, estimate.filter.state[PACE]) > FORM.lapping)
+    const { meanPace } = estimate.driver;
+    if (place && Math.min(meanPace, estimate.filter.state[PACE]) > MEAN_PACE.lapping)
       offsets.add(sample, place, seconds);
     // One stray fix may be the receiver's fault. More of them are the car's doing.
     strayedMs = place ? null : (strayedMs ?? sample.tMs);
     const isOnCourse = place || sample.tMs - strayedMs < LOST.patienceMs;
-    if (isOnCourse && form > FORM.parked) settle(sample);
+    if (isOnCourse && meanPace > MEAN_PACE.parked) settle(sample);
     else estimate = null;
   };
 
@@ -122,7 +122,7 @@ export const createTracker = (firstCourse) => {
     const stepM = metresBetween(course, fromS, filter.state[PLACE]);
     filter.state[EARLIER_PLACE] = placeAfter(course, fromS, share * stepM);
     start.tMs = earlierMs = startMs;
-    start.pace = Math.max(FORM.lapping / 2, filter.state[PACE]);
+    start.pace = Math.max(MEAN_PACE.lapping / 2, filter.state[PACE]);
     leaveMark(startMs, EARLIER_PLACE);
   };
 
@@ -165,7 +165,7 @@ export const createTracker = (firstCourse) => {
       foundMs: searchedMs,
       courseS: state[PLACE],
       pace: state[PACE],
-      form: one.driver.form,
+      meanPace: one.driver.meanPace,
       sideM: state[SIDE],
       doubtS: Math.sqrt(covariance[PLACE][PLACE]),
       // How long the car had been on the course when the lap began.

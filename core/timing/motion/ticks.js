@@ -21,7 +21,7 @@ const vectorOf = (x, y, z, fullScale, unitSize) =>
     : null;
 
 /** A channel row's `force` in m/s² and `rotation` in rad/s, each null if the row lacks it. */
-export const motionOf = ({ tMs, channels: c }) => ({
+const motionOf = ({ tMs, channels: c }) => ({
   tMs,
   force: vectorOf(c.phoneXG, c.phoneYG, c.phoneZG, FULL_SCALE.g, GRAVITY),
   rotation: vectorOf(c.phoneXDps, c.phoneYDps, c.phoneZDps, FULL_SCALE.dps, RADIANS_PER_DEGREE),

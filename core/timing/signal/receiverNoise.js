@@ -72,8 +72,10 @@ export const createReceiverNoise = () => {
   let [sumM, lastAheadM] = [0, 0];
   let noise = describe(0, 0, scatter, 0, stepVariance);
 
-  /** The step ended `aheadM, leftM` from where it was foretold. Only the first tells of the positions,
-   * since a heading may be some degrees off for minutes. */
+  /**
+   * The step ended `aheadM, leftM` from where it was foretold. Only the first tells of the positions,
+   * since a heading may be some degrees off for minutes.
+   */
   const add = ({ aheadM, leftM, speedChange, sidewaysChange }) => {
     const mostM = NOISE.mostSigmas * Math.sqrt(stepVariance) + NOISE.firstScatterM;
     const [ahead, left] = [clamp(aheadM, -mostM, mostM), clamp(leftM, -mostM, mostM)];
