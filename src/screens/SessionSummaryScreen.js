@@ -25,13 +25,10 @@ import { PaceCard } from "../components/summary/PaceCard.js";
 import { SessionActions } from "../components/summary/SessionActions.js";
 import { SessionDetails } from "../components/summary/SessionDetails.js";
 import { StintList } from "../components/summary/StintList.js";
-import { useLapTable } from "../components/summary/useLapTable.js";
+import { MOST_LAPS_ABOVE_DETAILS, useLapTable } from "../components/summary/useLapTable.js";
 import { UnofficialBadge } from "../components/tracks/UnofficialBadge.js";
 import { useDriverSplit } from "../hooks/endurance/useDriverSplit.js";
 import { useSessionSummary } from "../hooks/summary/useSessionSummary.js";
-
-/** Under a longer table nobody would find the details, so they get a view of their own. */
-const MOST_LAPS_ABOVE_DETAILS = 25;
 
 const Summary = ({ summary, navigation }) => {
   const split = useDriverSplit(summary);

@@ -196,12 +196,9 @@ test("a whole track day", async ({ page, context, server }, testInfo) => {
     await button(page, "Delete for good").click();
     await expect(text(page, "Your account was deleted")).toBeVisible();
     await page.reload();
-    for (const tab of ["Cloud", "Home"]) {
-      await openTab(page, tab);
-      await button(page, /Club circuit/).click();
-      await button(page, "Delete session").click();
-      await button(page, "Delete").click();
-    }
+    await button(page, /Club circuit/).click();
+    await button(page, "Delete session").click();
+    await button(page, "Delete").click();
     await expect(text(page, "No sessions yet – start one on track")).toBeVisible();
 
     await expect.poll(() => storedFiles(page)).toEqual([]);

@@ -5,6 +5,9 @@ import { lapColumns } from "./lapColumns.js";
 import { LapRow } from "./LapRow.js";
 import { LapTableHead } from "./LapTableHead.js";
 
+/** A longer table has its page to itself, and so can keep its heading in view. */
+export const MOST_LAPS_ABOVE_DETAILS = 25;
+
 const HEAD = { id: "head" };
 // The list counts the page's own content, above it, as 0.
 const HEAD_STICKS = [1];
@@ -22,7 +25,7 @@ export const useLapTable = ({ session: { track }, laps, gaps, figures }, onOpen)
 
   return {
     data,
-    stickyHeaderIndices: HEAD_STICKS,
+    stickyHeaderIndices: laps.length > MOST_LAPS_ABOVE_DETAILS ? HEAD_STICKS : undefined,
     initialNumToRender: 14,
     renderItem: ({ item }) =>
       item === HEAD ? (
