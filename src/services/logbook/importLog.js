@@ -125,5 +125,8 @@ export const importLog = async (db, source, choices = {}) => {
 };
 
 /** Removes what an import had stored when the app was killed. */
-export const deleteUnfinishedImports = (db) =>
-  db.deleteFrom("sessions").where("state", "=", "importing").execute();
+export const deleteUnfinishedImports = (db) => {
+  // The select reads only an index, where a plain delete would read every session.
+  const unfinished = db.selectFrom("sessions").select("id").where("state", "=", "importing");
+  return db.deleteFrom("sessions").where("id", "in", unfinished).execute();
+};

@@ -95,14 +95,12 @@ export const installBundledTracks = async (db, loadTracks) => {
   const tracks = loadTracks();
   await atomically(db, async (transaction) => {
     await followMergedTracks(transaction, tracks);
+    // Each delete has an index. Joined by "or", they would read every track's outline.
+    const removal = (origin) => transaction.deleteFrom("tracks").where("origin", "=", origin);
+    await removal("bundled").where("serverUrl", "is", null).execute();
     // The server sends again whatever it has that differs from this edition.
     const ids = tracks.map(({ id }) => id);
-    await transaction
-      .deleteFrom("tracks")
-      .where((eb) =>
-        eb("origin", "=", "bundled").or(eb("origin", "=", "catalogue").and("id", "in", ids)),
-      )
-      .execute();
+    await removal("catalogue").where("id", "in", ids).execute();
     await transaction
       .updateTable("tracks")
       .set({ updatedAt: LONG_AGO })
