@@ -7,6 +7,7 @@ const SETTINGS = ["ATE0", "ATL0", "ATS0", "ATH1", "ATAT1", "ATSP0"];
 const REPLY_MS = 2000;
 const RESET_MS = 3500;
 const SETTLE_MS = 300;
+const MAX_LATE_REPLIES = 10;
 
 /** Commands to an ELM327. Each resolves to the text before the next prompt, or to null. */
 export const openElmTerminal = async (link) => {
@@ -14,11 +15,28 @@ export const openElmTerminal = async (link) => {
   const readReplies = createElmFramer(conversation.answer, () => link.count("badFrames")).push;
   let read = readReplies;
   let settings = {};
+  let isAtPrompt = true;
   const stream = await openByteStream(link, (bytes) => read(bytes));
 
-  const write = (text, timeoutMs = REPLY_MS) =>
-    conversation.ask(() => text && stream.write(toBytes(text)), timeoutMs);
-  const send = (command, timeoutMs) => write(`${command}\r`, timeoutMs);
+  const write = async (text, timeoutMs = REPLY_MS) => {
+    const reply = await conversation.ask(() => text && stream.write(toBytes(text)), timeoutMs);
+    isAtPrompt = reply !== null;
+    return reply;
+  };
+
+  /** Sends something harmless, whole or not, and lets every late reply go by. */
+  const regainPrompt = async () => {
+    if ((await write("ATRV\r")) === null) return false;
+    for (let count = 0; count < MAX_LATE_REPLIES; count++) {
+      if ((await write("", SETTLE_MS)) === null) return true;
+    }
+    return false;
+  };
+
+  // A busy adapter spends a character on stopping and obeys the rest, so that the read 21101
+  // would reach the car as 1101, which resets the ECU.
+  const send = async (command, timeoutMs) =>
+    isAtPrompt || (await regainPrompt()) ? write(`${command}\r`, timeoutMs) : null;
 
   return {
     write,

@@ -28,14 +28,16 @@ const canFrames = (message) => {
 };
 
 /**
- * `car.ignition` can be switched while it runs. A clone takes neither batches nor line counts.
+ * `car.ignition`, and `car.answerMs` for a slow car, can be changed while it runs.
+ * A clone takes neither batches nor line counts.
  * `isStn` makes it an OBDLink, with a filter for each id and a link fast enough for the whole bus.
  */
 export const createElm327Simulator = ({ playback, car = { ignition: true }, isClone, isStn }) =>
   serialSimulator(SERIAL_PIPES.generic, (peer) => {
     let settings = DEFAULTS;
     let stnFilters = [];
-    let monitoring = null;
+    // The command in hand. The next character stops it, and is lost.
+    let running = null;
     let typed = "";
 
     const print = (text) => peer.send(toBytes(text));
@@ -77,9 +79,9 @@ export const createElm327Simulator = ({ playback, car = { ignition: true }, isCl
     };
 
     const monitor = (passes) => {
-      const run = (monitoring = { tMs: 0, heldBytes: 0 });
+      const run = (running = { tMs: 0, heldBytes: 0 });
       const tick = () => {
-        if (monitoring !== run) return;
+        if (running !== run) return;
         run.tMs += BUS_TICK_MS;
         const due = BROADCASTS.filter(
           ({ id, everyMs }) => car.ignition && run.tMs % everyMs === 0 && passes(id),
@@ -90,7 +92,7 @@ export const createElm327Simulator = ({ playback, car = { ignition: true }, isCl
           .join("");
         run.heldBytes = isStn ? 0 : Math.max(0, run.heldBytes + text.length - BYTES_A_TICK);
         if (run.heldBytes > BUFFER_BYTES) {
-          monitoring = null;
+          running = null;
           print("BUFFER FULL\r\r>");
         } else if (text) print(text);
         peer.after(BUS_TICK_MS, tick);
@@ -107,13 +109,18 @@ export const createElm327Simulator = ({ playback, car = { ignition: true }, isCl
       const set = { AT: configure, ST: isStn ? configureStn : () => "?" }[command.slice(0, 2)];
       const lines = set ? [set(command.slice(2))] : askCar(command);
       const waitMs = set || command.length % 2 ? BUS_MS : TIMER_MS;
-      return peer.after(waitMs, () => print(`${echo}${lines.join("\r")}\r\r>`));
+      const run = (running = {});
+      return peer.after(set ? waitMs : (car.answerMs ?? waitMs), () => {
+        if (running !== run) return;
+        running = null;
+        print(`${echo}${lines.join("\r")}\r\r>`);
+      });
     };
 
     return (bytes) => {
       for (const character of toText(bytes, "latin1")) {
-        if (monitoring) {
-          monitoring = null;
+        if (running) {
+          running = null;
           print("STOPPED\r\r>");
         } else if (character === "\r") {
           obey(typed);

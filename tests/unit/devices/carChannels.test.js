@@ -1,4 +1,5 @@
 import { CAR_PROFILES } from "../../../core/devices/car/profiles.js";
+import * as simulatedCar from "../../../core/devices/simulators/simulatedCar.js";
 import {
   carChannelSchema,
   DEFAULT_CAR_SETUP,
@@ -156,4 +157,21 @@ test.each([
   await pass(1500);
   expect(device.controls().preview(draft)).toMatchObject(reading);
   expect(device.snapshot().values).not.toHaveProperty("Draft");
+});
+
+test("a request never interrupts the adapter, which would send the car the rest of it", async () => {
+  const askModules = jest.spyOn(simulatedCar, "askModules");
+  const car = { ignition: true };
+  const { device } = connectElm(setupOf([asked("Oil", "7E0", "2101")]), { car });
+  for (const answerMs of [2100, 3000, 5000]) {
+    await pass(4000);
+    car.answerMs = answerMs;
+    await pass(200);
+    car.answerMs = undefined;
+  }
+  await pass(6000);
+  const modes = askModules.mock.calls.map(([, request]) => request.slice(0, 2));
+  askModules.mockRestore();
+  expect(new Set(modes)).toEqual(new Set(["01", "21"]));
+  expect(device.snapshot()).toMatchObject({ status: "connected", counts: { drops: 0 } });
 });
