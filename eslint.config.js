@@ -26,6 +26,16 @@ const zones = [
   { target: ["./core", "./src", "./server"], from: ["./bin", "./tests", "./bench"] },
 ];
 
+// Node and browsers have these, so no test would miss them.
+const NOT_ON_PHONES = `toSorted throwIfAborted difference isSubsetOf isDisjointFrom
+  Object.groupBy Map.groupBy Array.fromAsync Iterator.from
+  Intl.PluralRules Intl.RelativeTimeFormat Intl.ListFormat Intl.DisplayNames Intl.Segmenter`
+  .split(/\s+/)
+  .map((name) => {
+    const [property, object] = name.split(".").reverse();
+    return { ...(object && { object }), property, message: "Hermes may not have this." };
+  });
+
 const HOOK_RULES = expo
   .flatMap(({ rules = {} }) => Object.keys(rules))
   .filter((rule) => rule.startsWith("react-hooks/"));
@@ -47,7 +57,10 @@ module.exports = defineConfig([
       "prefer-const": "error",
     },
   },
-  { files: ["{src,core}/**"], rules: { "no-console": "error" } },
+  {
+    files: ["{src,core}/**"],
+    rules: { "no-console": "error", "no-restricted-properties": ["error", ...NOT_ON_PHONES] },
+  },
   {
     // A protocol's own faults reach the driver only as a DeviceError.
     files: ["{src,core}/**"],
