@@ -113,7 +113,9 @@ export const createEstimate = (firstCourse, filter, tMs, driver, fusion = create
     }
     const awayM = lengthOf(aheadOf(state, point, place), leftOf(state, point, place));
     const forwardMps = sample.vx * place.east + sample.vy * place.north;
-    if (awayM > reachM || forwardMps < -SLOWEST_MPS - REACH.sigmas * sample.errorM) return null;
+    // However poor the receiver, a car that heads back along the course is on another stretch.
+    const slackMps = SLOWEST_MPS + Math.min(REACH.sigmas * sample.errorM, sample.speed / 3);
+    if (awayM > reachM || forwardMps < -slackMps) return null;
 
     if (sample.bearing !== null && forwardMps > SLOWEST_MPS) {
       const lagS = sample.noise.bearingLagS;

@@ -14,14 +14,14 @@ const PUSH = [PUSH_OFFSET, PLACE, PACE, SIDE, SIDE_RATE];
 /** Fitted: how far each sum strays from the usual lap's at one tick, and wanders in a second. */
 const STRAY = {
   turnRad: 0.045,
-  turnPerYawRate: 0.15,
+  turnPerYawRate: 0.07,
   turnWanderRad: 0.005,
   pushMps: 0.6,
   pushWanderMps: 0.35,
   // What each variance gains for a unit of the measured vibration, and of the mount's wobble.
-  turnPerWobble: 1.5,
+  turnPerWobble: 1,
   turnWanderPerShake: 0.2,
-  turnWanderPerWobble: 0.08,
+  turnWanderPerWobble: 0.05,
   pushWanderPerShake: 6,
   pushWanderPerWobble: 100,
 };
@@ -30,7 +30,7 @@ const DISTRUST = {
   knockSigmas: 5,
   // Fitted: the mean square of a sound sensor's innovations, in deviations. A sensor's variances are
   // multiplied by its distrust, which grows while they are larger.
-  usualSurprise: 0.6,
+  usualSurprise: 0.9,
   // Assumed: how much one tick can say, and the distrust at which a gyroscope is given up.
   share: 0.06,
   mostSurprise: 30,
