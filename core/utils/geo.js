@@ -1,4 +1,6 @@
 const EARTH_RADIUS_M = 6371008.8;
+/** In m/s². */
+export const STANDARD_GRAVITY = 9.80665;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 

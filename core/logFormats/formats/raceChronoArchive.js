@@ -3,7 +3,7 @@
 import { strFromU8 } from "fflate";
 import { z } from "zod";
 import { t } from "../../text/i18n.js";
-import { STANDARD_GRAVITY } from "../rows/forceCheck.js";
+import { STANDARD_GRAVITY } from "../../utils/geo.js";
 import { blankRow, compassDegrees, placeRow } from "../rows/row.js";
 import { damagedZipError, openZipEntry, readZipDirectory, viewOf } from "../zip.js";
 

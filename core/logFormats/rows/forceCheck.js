@@ -1,8 +1,7 @@
 import { t } from "../../text/i18n.js";
-import { RADIANS_PER_DEGREE, wrapDegrees } from "../../utils/geo.js";
+import { RADIANS_PER_DEGREE, STANDARD_GRAVITY, wrapDegrees } from "../../utils/geo.js";
 import { quantile } from "./quantile.js";
 
-export const STANDARD_GRAVITY = 9.80665;
 const FORCES = ["longitudinalG", "lateralG", "verticalG"];
 const CHECKED = [...FORCES, "yawRateDps", "steeringDeg"];
 const SWAPPED = { longitudinalG: "lateralG", lateralG: "longitudinalG" };
