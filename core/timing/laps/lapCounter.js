@@ -172,7 +172,7 @@ export const createLapCounter = ({ gate, headingDeg, trace, timer }) => {
     if (pass.beyondM > (isSlowBeside(pass, Infinity) ? 0 : GRACE_M)) return false;
     if (!usual) return !shown || offCentreM(pass) < offCentreM(shown);
     const isRacingOnLine = !usual.isAside(pass) && !isSlowBeside(pass, usual.speed);
-    return isRacingOnLine && pass.way !== usual.way && senseOf(loop, pass) <= 0;
+    return isRacingOnLine && pass.way !== usual.way && senseOf(loop, pass) < 0;
   };
 
   const judge = (pass) => {
