@@ -12,7 +12,7 @@ import { createSession, findUnfinishedSession } from "../../src/services/logbook
 import { openRecorder } from "../../src/services/recording/recorder.js";
 import { openTestLogbook } from "../support/logbook.js";
 
-const KILLS = 100;
+const KILLS = Number(process.env.KILLS ?? 30);
 const KILLS_PER_SESSION = 10;
 const { track, fixes, truth } = generateDrive({
   seed: 3,

@@ -1,4 +1,5 @@
 import { CHANNELS } from "../../model/channels.js";
+import { STANDARD_GRAVITY } from "../../utils/geo.js";
 
 // What loggers and cars call our channels, in lower case with no punctuation.
 const ALIASES = {
@@ -38,7 +39,7 @@ const spelt = (names, convert) =>
 const CONVERSIONS = {
   "km/h": { kph: same, kmh: same, mph: scaled(1.609344), ms: scaled(3.6) },
   m: { m: same, meters: same, ft: scaled(0.3048), feet: scaled(0.3048) },
-  g: { g: same, ms2: scaled(1 / 9.80665) },
+  g: { g: same, ms2: scaled(1 / STANDARD_GRAVITY) },
   "°": { deg: same, degrees: same, rad: scaled(180 / Math.PI) },
   "°/s": { s: same, degs: same, degsec: same, rads: scaled(180 / Math.PI) },
   "°C": {

@@ -1,3 +1,4 @@
+import { STANDARD_GRAVITY } from "../../utils/geo.js";
 import { createExlapFramer, element, encodeExlap, exlapDigest } from "../protocols/exlap.js";
 
 const NONCE = "AAECAwQFBgcICQoLDA0ODw==";
@@ -14,7 +15,7 @@ const OBJECTS = new Map([
   ["vehicleSpeed", asShown("mph", ({ wheelSpeedKph }) => wheelSpeedKph / 1.609344)],
   ["oilTemperature", asShown("F", ({ oilC }) => oilC * 1.8 + 32)],
   ["brakePressure", absolute("bar", ({ brakeBar }) => brakeBar)],
-  ["lateralAcceleration", absolute("m/s^2", ({ lateralG }) => lateralG * 9.80665)],
+  ["lateralAcceleration", absolute("m/s^2", ({ lateralG }) => lateralG * STANDARD_GRAVITY)],
   ["acceleratorPosition", { members: (url, { pedalPct }) => [member("Rel", url, pedalPct / 100)] }],
   ["currentGear", { members: (url, { gear }) => [member("Enm", url, `Gear${gear}`)] }],
 ]);

@@ -8,14 +8,15 @@ const carChannels = (before, fix) => {
   const speedKph = fix.speedKph ?? 0;
   const longitudinalG = clamp((speedKph - (before.speedKph ?? 0)) / 35.3 / seconds, -2, 2);
   const turnDeg = (((fix.heading ?? 0) - (before.heading ?? 0) + 540) % 360) - 180;
-  const yawRateDps = clamp(turnDeg / seconds, -120, 120);
+  // A heading grows to the right, and the channels are positive to the left.
+  const yawRateDps = clamp(-turnDeg / seconds, -120, 120);
   const gear = GEAR_TOPS_KPH.findIndex((top) => speedKph < top) + 1 || GEAR_TOPS_KPH.length;
   const throttlePct = clamp(30 + longitudinalG * 250, 0, 100);
   return {
     longitudinalG,
     lateralG: clamp((yawRateDps * speedKph) / 2023, -3, 3),
     yawRateDps,
-    steeringDeg: clamp((-140 * yawRateDps) / Math.max(20, speedKph), -450, 450),
+    steeringDeg: clamp((140 * yawRateDps) / Math.max(20, speedKph), -450, 450),
     gear,
     rpm: Math.max(900, (7200 * speedKph) / GEAR_TOPS_KPH[gear - 1]),
     wheelSpeedKph: speedKph,

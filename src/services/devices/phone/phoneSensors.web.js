@@ -1,5 +1,6 @@
+import { STANDARD_GRAVITY } from "../../../../core/utils/geo.js";
+
 const STATES = { granted: "granted", denied: "denied", prompt: "undetermined" };
-const STANDARD_GRAVITY = 9.80665;
 
 export const locationPermission = async () => {
   const { state } = await navigator.permissions.query({ name: "geolocation" });
