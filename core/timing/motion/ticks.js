@@ -1,9 +1,7 @@
-import { RADIANS_PER_DEGREE } from "../../utils/geo.js";
+import { RADIANS_PER_DEGREE, STANDARD_GRAVITY } from "../../utils/geo.js";
 import { mix } from "../numbers.js";
 import { dot, plus, scaled, ZERO } from "./vectors.js";
 
-/** Physical, in m/s². */
-export const GRAVITY = 9.80665;
 /** Physical: a car's heading and speed change smoothly over this time. */
 export const TICK_MS = 200;
 export const TICK_S = TICK_MS / 1000;
@@ -23,7 +21,7 @@ const vectorOf = (x, y, z, fullScale, unitSize) =>
 /** A channel row's `force` in m/s² and `rotation` in rad/s, each null if the row lacks it. */
 const motionOf = ({ tMs, channels: c }) => ({
   tMs,
-  force: vectorOf(c.phoneXG, c.phoneYG, c.phoneZG, FULL_SCALE.g, GRAVITY),
+  force: vectorOf(c.phoneXG, c.phoneYG, c.phoneZG, FULL_SCALE.g, STANDARD_GRAVITY),
   rotation: vectorOf(c.phoneXDps, c.phoneYDps, c.phoneZDps, FULL_SCALE.dps, RADIANS_PER_DEGREE),
 });
 

@@ -1,8 +1,8 @@
-import { planeAround, RADIANS_PER_DEGREE } from "../../utils/geo.js";
+import { planeAround, RADIANS_PER_DEGREE, STANDARD_GRAVITY } from "../../utils/geo.js";
 import { samplesOf } from "../delta/outsideLap.js";
 import { runNow } from "../jobs.js";
 import { fitMount } from "./mount.js";
-import { createTicker, GRAVITY } from "./ticks.js";
+import { createTicker } from "./ticks.js";
 import { dot, plus, scaled } from "./vectors.js";
 
 const PHONE_CHANNELS = ["phoneXG", "phoneYG", "phoneZG", "phoneXDps", "phoneYDps", "phoneZDps"];
@@ -41,7 +41,7 @@ export const vehicleChannels = (fixes, series) => {
   const ticks = rowsOf(series).map(createTicker()).filter(Boolean);
   const mount = runNow(fitMount(runNow(samplesOf(fixes, planeAround(fixes[0]))), ticks));
   if (!mount) return {};
-  const forceAlong = (axis) => seriesOf(ticks, "push", mount.restForce, axis, GRAVITY);
+  const forceAlong = (axis) => seriesOf(ticks, "push", mount.restForce, axis, STANDARD_GRAVITY);
   return {
     ...(mount.followsSpeed && { longitudinalG: forceAlong(mount.forward) }),
     ...(mount.followsSpeed && mount.followsSway && { lateralG: forceAlong(mount.left) }),

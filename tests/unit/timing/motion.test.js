@@ -1,9 +1,8 @@
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
 import { timeLaps } from "../../../core/timing/lapTimer.js";
 import { isPhoneLoose, STEADINESS_WINDOW_MS } from "../../../core/timing/motion/steadiness.js";
-import { GRAVITY } from "../../../core/timing/motion/ticks.js";
 import { vehicleChannels } from "../../../core/timing/motion/vehicleChannels.js";
-import { RADIANS_PER_DEGREE } from "../../../core/utils/geo.js";
+import { RADIANS_PER_DEGREE, STANDARD_GRAVITY } from "../../../core/utils/geo.js";
 import { median } from "../../../core/utils/statistics.js";
 import {
   arriving,
@@ -118,8 +117,8 @@ describe("the vehicle's channels, from one lap", () => {
 
   test("are its forces and its yaw rate, whatever the mount", () => {
     const { longitudinalG, lateralG, yawRateDps } = channelsFrom(firm);
-    expect(offShare(longitudinalG, "forwards", GRAVITY, 0.2)).toBeLessThan(0.08);
-    expect(offShare(lateralG, "leftwards", GRAVITY, 0.2)).toBeLessThan(0.15);
+    expect(offShare(longitudinalG, "forwards", STANDARD_GRAVITY, 0.2)).toBeLessThan(0.08);
+    expect(offShare(lateralG, "leftwards", STANDARD_GRAVITY, 0.2)).toBeLessThan(0.15);
     expect(offShare(yawRateDps, "yawRate", RADIANS_PER_DEGREE, 5)).toBeLessThan(0.15);
   });
 

@@ -1,7 +1,6 @@
 import { generateDrive } from "../../../core/timing/generatedDrive.js";
-import { GRAVITY } from "../../../core/timing/motion/ticks.js";
 import { cross, dot, plus, scaled, unit } from "../../../core/timing/motion/vectors.js";
-import { RADIANS_PER_DEGREE, wrapDegrees } from "../../../core/utils/geo.js";
+import { RADIANS_PER_DEGREE, STANDARD_GRAVITY, wrapDegrees } from "../../../core/utils/geo.js";
 
 const ROW_MS = 50;
 const MOUNT = { axis: unit([1, -2, 0.7]), angle: 2 };
@@ -32,9 +31,9 @@ export const phoneRows = (motion, angleAt = () => 0, hinge = unit([1, 1, 1])) =>
     const step = 0.3 * (angleAt(moment) - angle);
     angle += step;
     const felt = (vector) => rotated(rotated(vector, hinge, -angle), MOUNT.axis, MOUNT.angle);
-    const force = felt([moment.forwards, moment.leftwards, GRAVITY]);
+    const force = felt([moment.forwards, moment.leftwards, STANDARD_GRAVITY]);
     const rotation = felt(plus([0, 0, moment.yawRate], hinge, (1000 * step) / ROW_MS));
-    const [phoneXG, phoneYG, phoneZG] = scaled(force, 1 / GRAVITY);
+    const [phoneXG, phoneYG, phoneZG] = scaled(force, 1 / STANDARD_GRAVITY);
     const [phoneXDps, phoneYDps, phoneZDps] = scaled(
       plus(rotation, GYROSCOPE_BIAS),
       1 / RADIANS_PER_DEGREE,
@@ -47,7 +46,7 @@ export const phoneRows = (motion, angleAt = () => 0, hinge = unit([1, 1, 1])) =>
 };
 
 export const leaningRows = (motion) =>
-  phoneRows(motion, ({ leftwards }) => -Math.atan(leftwards / GRAVITY), [1, 0, 0]);
+  phoneRows(motion, ({ leftwards }) => -Math.atan(leftwards / STANDARD_GRAVITY), [1, 0, 0]);
 
 export const withoutGyroscope = (rows) =>
   rows.map(({ tMs, channels: { phoneXG, phoneYG, phoneZG } }) => ({
