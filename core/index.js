@@ -1,4 +1,4 @@
-// What `import … from "laptimer"` gives. docs/timing.md and docs/file-formats.md describe it.
+// What `import … from "laptimer"` gives. docs/laps.md and docs/file-formats.md describe it.
 export { LOG_FORMATS } from "./logFormats/formats/index.js";
 export { openLog, readLog } from "./logFormats/readLog.js";
 export { runReader, runReaderAsync } from "./logFormats/source.js";

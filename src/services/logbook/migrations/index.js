@@ -9,8 +9,8 @@ import * as migration008 from "./008_laps.js";
 import * as migration009 from "./009_catalogue.js";
 import * as migration010 from "./010_backup.js";
 import * as migration011 from "./011_tickets.js";
-import * as migration014 from "./014_season.js";
-import * as migration015 from "./015_lineups.js";
+import * as migration012 from "./012_season.js";
+import * as migration013 from "./013_lineups.js";
 
 // A released migration never changes. A new schema gets a new number.
 export const migrations = {
@@ -25,6 +25,6 @@ export const migrations = {
   "009_catalogue": migration009,
   "010_backup": migration010,
   "011_tickets": migration011,
-  "014_season": migration014,
-  "015_lineups": migration015,
+  "012_season": migration012,
+  "013_lineups": migration013,
 };
