@@ -115,8 +115,9 @@ export const SAME_VENUE_M = 2500;
 const SAME_LAYOUT_SHARE = 0.06;
 
 /** Layouts of a venue often share a start line, but not a length. An unknown length fits any. */
-export const fitsLayoutLength = (drivenM, listedM) =>
-  !(drivenM > 0 && listedM > 0) || Math.abs(drivenM / listedM - 1) <= SAME_LAYOUT_SHARE;
+export const fitsLayoutLength = (drivenM, listedM, errorM = 0) =>
+  !(drivenM > 0 && listedM > 0) ||
+  Math.abs(drivenM - listedM) <= SAME_LAYOUT_SHARE * listedM + errorM;
 
 /** `value` as a Track. Throws an Error that names the first field at fault. */
 export const parseTrack = (value) => {

@@ -95,6 +95,10 @@ export const followsOutline = ({ outline, lengthM, scatterM = 0 }, other) => {
   return gapM(outline, other) <= Math.max(strayM, SCATTER_MARGIN * scatterM);
 };
 
+/** A receiver that strays from lap to lap also mismeasures the lap. */
+export const hasLengthOf = ({ lengthM, scatterM = 0 }, track) =>
+  fitsLayoutLength(lengthM, track.lengthM, SCATTER_MARGIN * scatterM);
+
 export const FIT = { none: 0, startLine: 1, length: 2, outline: 3 };
 
 /** By what a shape is known to be a lap of `track`, as one of FIT. */
@@ -105,7 +109,7 @@ export const fitOf = (shape, track) => {
   if (track.outline) return followsOutline(shape, track.outline) ? FIT.outline : FIT.none;
   // A length that the driver typed, or a sector line that they placed blind, may be wrong.
   if (track.isOwn) return FIT.length;
-  if (!fitsLayoutLength(shape.lengthM, track.lengthM)) return FIT.none;
+  if (!hasLengthOf(shape, track)) return FIT.none;
   if (!track.sectorLines.every(isPassed)) return FIT.none;
   return track.lengthM ? FIT.length : FIT.startLine;
 };

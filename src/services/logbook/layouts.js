@@ -1,11 +1,12 @@
 import { lapRange, samplesIn } from "../../../core/model/lap.js";
-import { fitsLayoutLength, startHeadingOf, trackLocation } from "../../../core/model/track.js";
+import { startHeadingOf, trackLocation } from "../../../core/model/track.js";
 import { t } from "../../../core/text/i18n.js";
 import {
   createThinner,
   FIT,
   fitOf,
   followsOutline,
+  hasLengthOf,
   headingThrough,
   runsAgainst,
   sampleOf,
@@ -145,8 +146,7 @@ export const pickLayout = async (db, fixes, given = null, options = {}) => {
   const { sectorLines = [], cornerLines } = driven.track === given ? given : {};
   const lines = { ...linesDriven(driven), sectorLines, cornerLines };
   const venue = layouts.find(
-    (track) =>
-      !track.startLine && fitsLayoutLength(lines.lengthM, track.lengthM) && isBeside(lines, track),
+    (track) => !track.startLine && hasLengthOf(driven.shapes[0], track) && isBeside(lines, track),
   );
   if (venue) return { ...venue, ...lines };
   const isAnotherTrack = given?.id && (await getTrack(db, given.id));
