@@ -9,7 +9,7 @@ module.exports = defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   fullyParallel: true,
-  workers: 2,
+  workers: "75%",
   reporter: "list",
   use: {
     viewport: { width: 390, height: 844 },
