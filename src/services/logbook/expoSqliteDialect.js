@@ -4,6 +4,8 @@ import { AtomicSqliteAdapter } from "../../../core/utils/migrations.js";
 
 // Durable commits, so that a flat battery loses no more than a killed app does.
 const SETUP = "PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON";
+// The default of 2 MB holds less than a season's sessions, so each list would go to the disk.
+const CACHE = "PRAGMA cache_size = -16000";
 const RETURNS_ROWS = /^\s*(select|with|pragma)\b|\breturning\b/i;
 
 const connectionTo = (database) => ({
@@ -25,7 +27,7 @@ class ExpoSqliteDriver extends SqliteDriver {
 
   async init() {
     const database = await openDatabaseAsync(this.name);
-    await database.execAsync(SETUP);
+    await database.execAsync(`${SETUP}; ${CACHE}`);
     this.connection = connectionTo(database);
   }
 
